@@ -1,0 +1,13 @@
+/** Stated in docs/rules.md. Lengths count characters as people do, so an emoji is one. */
+export const LIMITS = {
+  title: 120,
+  description: 2000,
+  comment: 1000,
+  name: 80,
+  email: 254,
+  shortestPassword: 8,
+  longestPassword: 200,
+  search: 120,
+  page: 200,
+  tasksPerMove: 500,
+} as const;

@@ -1,0 +1,18 @@
+import type { Notification } from "./schemas/notifications";
+
+export const LIVE_PATH = "/live";
+
+/** The server beats this often, so that a client can tell a dead link from a quiet one. */
+export const BEAT_EVERY_MS = 25_000;
+
+/** The close code for a missing, expired or revoked sign-in. */
+export const CLOSED_SIGNED_OUT = 4401;
+
+/** What kind of record to fetch again. `people` covers the reporting line and the caller's account. */
+export type Topic = "tasks" | "people" | "issues" | "broadcasts";
+
+export type ServerMessage =
+  | { type: "ready" }
+  | { type: "beat" }
+  | { type: "changed"; topics: Topic[] }
+  | { type: "notification"; notification: Notification };

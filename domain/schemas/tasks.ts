@@ -1,0 +1,114 @@
+import { z } from "zod";
+import { DUE_PERIODS } from "../calendar";
+import { LIMITS } from "../limits";
+import { TASK_SORTS, TASK_VIEWS } from "../taskFilter";
+import { PRIORITIES, TASK_STATUSES } from "../tasks";
+import {
+  idSchema,
+  instantSchema,
+  line,
+  pagingSchema,
+  paragraphs,
+  personRefSchema,
+  required,
+  searchSchema,
+} from "./common";
+
+export const titleSchema = required("Title", line("Title", LIMITS.title));
+export const descriptionSchema = paragraphs("Description", LIMITS.description);
+const prioritySchema = z.enum(PRIORITIES);
+const statusSchema = z.enum(TASK_STATUSES);
+
+export const taskSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  description: z.string(),
+  priority: prioritySchema,
+  status: statusSchema,
+  dueAt: instantSchema.nullable(),
+  assigneeId: idSchema.nullable(),
+  assignee: personRefSchema.extend({ active: z.boolean() }).nullable(),
+  creatorId: idSchema,
+  creator: personRefSchema,
+  teamId: idSchema.nullable(),
+  sourceIssueId: idSchema.nullable(),
+  notionPageId: z.string().nullable(),
+  notionSyncedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  /** Rises with each change, so that a client can tell the newer of two copies. */
+  revision: z.number(),
+  deleted: z.boolean(),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+export const newTaskSchema = z.strictObject({
+  id: idSchema.optional(),
+  title: titleSchema,
+  description: descriptionSchema.nullish(),
+  priority: prioritySchema.optional(),
+  dueAt: instantSchema.nullish(),
+  assigneeId: idSchema.nullish(),
+});
+export type NewTask = z.infer<typeof newTaskSchema>;
+
+export const taskPatchSchema = newTaskSchema
+  .omit({ id: true })
+  .extend({ status: statusSchema })
+  .partial();
+export type TaskPatch = z.infer<typeof taskPatchSchema>;
+
+export const reassignmentSchema = z.strictObject({
+  taskIds: z
+    .array(idSchema)
+    .min(1, "Choose at least one task")
+    .max(LIMITS.tasksPerMove, `At most ${LIMITS.tasksPerMove} tasks can be moved at once`),
+  assigneeId: idSchema.nullable(),
+});
+export type Reassignment = z.infer<typeof reassignmentSchema>;
+
+function commaSeparated<Item extends z.ZodType<string, string>>(
+  item: Item
+): z.ZodType<z.infer<Item>[], string> {
+  return z
+    .string()
+    .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))])
+    .pipe(z.array(item as z.ZodType<z.infer<Item>, string>));
+}
+
+export const taskQuerySchema = pagingSchema.extend({
+  view: z.enum(TASK_VIEWS).optional(),
+  status: commaSeparated(statusSchema).optional(),
+  priority: commaSeparated(prioritySchema).optional(),
+  assigneeId: z
+    .union([z.enum(["none", "inactive"]), idSchema], "Must be an id, none or inactive")
+    .optional(),
+  due: z.enum(DUE_PERIODS).optional(),
+  under: idSchema.optional(),
+  q: searchSchema.optional(),
+  sort: z.enum(TASK_SORTS).optional(),
+  since: z.string().max(1000).optional(),
+});
+export type TaskQuery = z.infer<typeof taskQuerySchema>;
+
+export const taskFeedSchema = z.object({
+  items: z.array(taskSchema),
+  removed: z.array(idSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+  reset: z.boolean(),
+});
+export type TaskFeed = z.infer<typeof taskFeedSchema>;
+
+/** Counts hold from `asOf` until `nextChangeAt`: the next due time, or midnight. */
+export const freshnessSchema = z.object({ asOf: instantSchema, nextChangeAt: instantSchema });
+
+export const dashboardSchema = freshnessSchema.extend({
+  overdue: z.number(),
+  dueToday: z.number(),
+  highPriority: z.number(),
+  highPriorityUnderWay: z.number(),
+  myTasks: z.number(),
+  myTasksUnderWay: z.number(),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,0 +1,83 @@
+import { type Calendar, type DuePeriod, boundsOf, dueTimeOf } from "./calendar";
+import type { Task } from "./schemas/tasks";
+import { HIGH_PRIORITIES, type Priority, type TaskStatus, UNFINISHED } from "./tasks";
+import { containsText } from "./text";
+
+export const TASK_VIEWS = ["unfinished", "overdue", "dueToday", "highPriority", "myTasks"] as const;
+export type TaskView = (typeof TASK_VIEWS)[number];
+
+export const TASK_SORTS = ["due", "recent"] as const;
+export type TaskSort = (typeof TASK_SORTS)[number];
+
+/** Every part that is given must hold. */
+export interface TaskConditions {
+  status?: readonly TaskStatus[];
+  priority?: readonly Priority[];
+  /** A person's id, `none` or `inactive`. */
+  assigneeId?: string;
+  due?: DuePeriod;
+  /** Assigned to anyone in this person's subtree, not to the person. */
+  under?: string;
+  q?: string;
+}
+
+export interface TaskFilter extends TaskConditions {
+  view?: TaskView;
+}
+
+/** The one definition of each view. Lists, tiles and the overview are all built from it. */
+export function viewConditions(view: TaskView, viewerId: string): TaskConditions {
+  switch (view) {
+    case "unfinished":
+      return { status: UNFINISHED };
+    case "overdue":
+      return { status: UNFINISHED, due: "past" };
+    case "dueToday":
+      return { status: UNFINISHED, due: "today" };
+    case "highPriority":
+      return { status: ["open"], priority: HIGH_PRIORITIES };
+    case "myTasks":
+      return { status: ["open"], assigneeId: viewerId };
+  }
+}
+
+export function conditionsOf(filter: TaskFilter, viewerId: string): TaskConditions[] {
+  return filter.view ? [filter, viewConditions(filter.view, viewerId)] : [filter];
+}
+
+export interface FilterContext {
+  viewerId: string;
+  calendar: Calendar;
+  /** Only the server knows the whole reporting line; a phone answers from what it has seen. */
+  isUnder: (personId: string, managerId: string) => boolean;
+}
+
+function isAssignedAs(task: Task, assigneeId: string): boolean {
+  if (assigneeId === "none") return task.assigneeId === null;
+  if (assigneeId === "inactive") return task.assignee?.active === false;
+  return task.assigneeId === assigneeId;
+}
+
+export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: Calendar): boolean {
+  const [from, until] = boundsOf(period, calendar);
+  const dueTime = dueTimeOf(task);
+  return dueTime >= from && dueTime < until;
+}
+
+/** The phone's twin of the server's SQL; a property test holds the two equal. */
+export function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
+  return conditionsOf(filter, context.viewerId).every(
+    ({ status, priority, assigneeId, due, under, q }) =>
+      (!status || status.includes(task.status)) &&
+      (!priority || priority.includes(task.priority)) &&
+      (!assigneeId || isAssignedAs(task, assigneeId)) &&
+      (!due || isDueIn(task, due, context.calendar)) &&
+      (!under || (task.assigneeId !== null && context.isUnder(task.assigneeId, under))) &&
+      (!q || containsText(task.title, q))
+  );
+}
+
+export const TASK_ORDERS: Record<TaskSort, (a: Task, b: Task) => number> = {
+  due: (a, b) => dueTimeOf(a) - dueTimeOf(b) || Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  recent: (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+};

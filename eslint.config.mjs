@@ -1,0 +1,56 @@
+import js from "@eslint/js";
+import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
+import importX from "eslint-plugin-import-x";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const SOURCE = ["{app,src,domain,server,bench,scripts}/**/*.{ts,tsx}"];
+
+export default defineConfig(
+  { ignores: ["dist", ".expo", "test-results", "ios", "android"] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    // Config files and Jest's mock factories cannot use `import`.
+    files: ["**/*.js", "test/**"],
+    languageOptions: { globals: globals.jest },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  { files: ["{app,src}/**"], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: SOURCE,
+    plugins: { "import-x": importX },
+    settings: {
+      ...importX.flatConfigs.typescript.settings,
+      "import-x/resolver-next": [createTypeScriptImportResolver()],
+      "import-x/ignore": ["node_modules"],
+    },
+    rules: {
+      "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+      "import-x/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: "domain", from: ["app", "src", "server"] },
+            { target: "server", from: ["app", "src"] },
+            { target: "src", from: ["app", "server"] },
+            { target: "app", from: "server" },
+          ],
+        },
+      ],
+    },
+  }
+);

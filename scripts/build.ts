@@ -1,0 +1,68 @@
+/** Builds the server and the web app into dist/, each only if its inputs have changed. */
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { gzipSync } from "node:zlib";
+import { buildSync } from "esbuild";
+
+function filesIn(path: string): string[] {
+  if (!existsSync(path)) return [];
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path).flatMap(name => filesIn(join(path, name)));
+}
+
+function digest(parts: (string | Buffer)[]): string {
+  return parts.reduce((hash, part) => hash.update(part), createHash("sha256")).digest("hex");
+}
+
+function buildIfStale(folder: string, inputs: string[], settings: string, build: () => void): void {
+  const files = ["package-lock.json", "scripts/build.ts", "domain", ...inputs].flatMap(filesIn);
+  const wanted = digest([settings, ...files.flatMap(file => [file, readFileSync(file)])]);
+  const stamp = join(folder, ".inputs");
+  if (existsSync(stamp) && readFileSync(stamp, "utf8") === wanted) return;
+  console.error(`Building ${folder}…`);
+  rmSync(folder, { recursive: true, force: true });
+  build();
+  writeFileSync(stamp, wanted);
+}
+
+buildIfStale("dist/server", ["server"], "", () =>
+  buildSync({
+    entryPoints: ["server/cli.ts"],
+    outdir: "dist/server",
+    outExtension: { ".js": ".mjs" },
+    bundle: true,
+    splitting: true,
+    format: "esm",
+    platform: "node",
+    target: "node20",
+    packages: "external",
+  })
+);
+
+// The web app calls the server that serves it, so of the app's settings only the DSN is built in.
+const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN ?? "";
+const webInputs = ["app", "src", "assets", "public", "app.config.ts", "metro.config.js"];
+
+buildIfStale("dist/web", webInputs, dsn, () => {
+  execFileSync(
+    process.execPath,
+    ["node_modules/expo/bin/cli", "export", "--platform", "web", "--output-dir", "dist/web"],
+    {
+      // Standard output stays clean, because `npm pack` prints the tarball's name there.
+      stdio: ["ignore", "ignore", "inherit"],
+      env: {
+        ...process.env,
+        NODE_ENV: "production",
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_NO_DOTENV: "1",
+        EXPO_PUBLIC_API_URL: "",
+      },
+    }
+  );
+  for (const file of filesIn("dist/web").filter(name => /\.(js|css|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+});
