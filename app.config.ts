@@ -1,0 +1,51 @@
+import type { ExpoConfig } from "expo/config";
+
+// The canvas colours of src/theme.ts, which Expo's config loader cannot import.
+const LIGHT_CANVAS = "#e8e6e1";
+const DARK_CANVAS = "#1c1a17";
+
+const config: ExpoConfig = {
+  name: "Team Tasks",
+  slug: "team-tasks",
+  scheme: "teamtasks",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: "com.example.teamtasks", supportsTablet: true },
+  android: {
+    package: "com.example.teamtasks",
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: "#4a5c78",
+    },
+    // Without it, Android may ring a reminder many minutes late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["android.permission.RECORD_AUDIO"],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  experiments: { baseUrl: "/app" },
+  plugins: [
+    ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: "#4a5c78" }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Team Tasks uses the camera to photograph an issue that you report.",
+        photosPermission: "Team Tasks attaches the photos that you choose to an issue.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 120,
+        backgroundColor: LIGHT_CANVAS,
+        dark: { backgroundColor: DARK_CANVAS },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,46 @@
+import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
+import { DMSans_600SemiBold } from "@expo-google-fonts/dm-sans/600SemiBold";
+import { DMSans_700Bold } from "@expo-google-fonts/dm-sans/700Bold";
+import featherFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
+import { FontDisplay, useFonts } from "expo-font";
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { useSchemeInForce } from "../../store/appearance";
+import { FONT, ICON_FONT, PALETTES } from "../../theme";
+import { ConfirmDialog } from "../ui/dialogs";
+import { SchemeContext } from "../ui/themed";
+import { ToastStack } from "./ToastStack";
+
+const FONT_FILES = {
+  [FONT.regular]: { uri: DMSans_400Regular, display: FontDisplay.SWAP },
+  [FONT.semibold]: { uri: DMSans_600SemiBold, display: FontDisplay.SWAP },
+  [FONT.bold]: { uri: DMSans_700Bold, display: FontDisplay.SWAP },
+  [ICON_FONT]: { uri: featherFont, display: FontDisplay.BLOCK },
+};
+
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.canvas } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.canvas } },
+};
+
+/** Wraps the whole app: theme, fonts, status bar, toasts and the confirm dialog. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useSchemeInForce();
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  // A browser swaps fonts in as they arrive; a phone would keep the fallback that it first drew.
+  const mayDraw = Platform.OS === "web" || fontsLoaded || fontFailure !== null;
+  return (
+    <SchemeContext value={scheme}>
+      <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+        <View style={{ flex: 1, backgroundColor: PALETTES[scheme].canvas }}>
+          <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+          {mayDraw && children}
+          <ToastStack />
+          <ConfirmDialog />
+        </View>
+      </ThemeProvider>
+    </SchemeContext>
+  );
+}

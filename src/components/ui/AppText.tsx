@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { TYPE, type TextKind, type Tone } from "../../theme";
+import { usePalette } from "./themed";
+import { typefaceOf } from "./typeface";
+
+export type Ink = Tone | "text" | "onBrand" | "onHeader" | "onHeaderQuiet";
+
+interface AppTextProps extends TextProps {
+  kind?: TextKind;
+  tone?: Ink;
+  centered?: boolean;
+}
+
+export function AppText({
+  kind = "body",
+  tone = "text",
+  centered,
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={TYPE[kind].maxScale}
+      style={[styles.base, typefaces[kind], { color }, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+/** Small spaced capitals over a group of cards or fields. */
+export function SectionLabel({ children }: { children: string }): ReactElement {
+  return (
+    <AppText kind="label" tone="quiet" role="heading" aria-level={2} style={styles.capitals}>
+      {children}
+    </AppText>
+  );
+}
+
+const typefaces = StyleSheet.create(
+  Object.fromEntries(Object.keys(TYPE).map(kind => [kind, typefaceOf(kind as TextKind)])) as Record<
+    TextKind,
+    TextStyle
+  >
+);
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1, minWidth: 0 },
+  centered: { textAlign: "center" },
+  capitals: { textTransform: "uppercase" },
+});

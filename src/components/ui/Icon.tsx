@@ -1,0 +1,31 @@
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json";
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+import { ICON_FONT } from "../../theme";
+import type { Ink } from "./AppText";
+import { usePalette } from "./themed";
+
+export type Glyph = keyof typeof glyphs;
+
+interface IconProps {
+  name: Glyph;
+  size?: number;
+  tone?: Ink;
+}
+
+/** A Feather icon in a fixed box. Decorative: the control around it carries the label. */
+export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, height: size }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT, flexShrink: 0 } });

@@ -1,0 +1,43 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+import { TARGET } from "../../theme";
+
+export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: large enough for a glove, felt when tapped, and dimmed while held. */
+export function Tappable({ onPress, style, disabled, ...rest }: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => {
+        if (Platform.OS !== "web") void selectionAsync();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.7, transform: [{ scale: 0.985 }] },
+  disabled: { opacity: 0.45 },
+});

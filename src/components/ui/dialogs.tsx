@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { Modal, ScrollView } from "react-native";
+import { create } from "zustand";
+import { SPACE, WIDTH } from "../../theme";
+import { AppText } from "./AppText";
+import { ActionButton } from "./buttons";
+import { Column, RaisedCard } from "./layout";
+import { themedStyles } from "./themed";
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The action destroys something. */
+  danger?: boolean;
+}
+
+const useQuestion = create<{ asked?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
+
+/** Resolves to whether the person agreed. `Alert.alert` would do nothing on the web. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useQuestion.getState().asked?.answer(false);
+  return new Promise(resolve => {
+    const answer = (yes: boolean): void => {
+      useQuestion.setState({ asked: undefined });
+      resolve(yes);
+    };
+    useQuestion.setState({ asked: { ...question, answer } });
+  });
+}
+
+export function ConfirmDialog(): ReactElement | null {
+  const styles = useStyles();
+  const asked = useQuestion(state => state.asked);
+  if (!asked) return null;
+  const decline = (): void => asked.answer(false);
+  return (
+    <Modal transparent statusBarTranslucent aria-label={asked.title} onRequestClose={decline}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <RaisedCard gap="xl" style={styles.dialog}>
+          <Column gap="sm">
+            <AppText kind="figure" role="heading">
+              {asked.title}
+            </AppText>
+            {!!asked.message && <AppText tone="quiet">{asked.message}</AppText>}
+          </Column>
+          <Column gap="sm">
+            <ActionButton
+              kind={asked.danger ? "danger" : "primary"}
+              label={asked.confirmLabel}
+              onPress={() => asked.answer(true)}
+            />
+            <ActionButton
+              kind="secondary"
+              label={asked.cancelLabel ?? "Cancel"}
+              onPress={decline}
+            />
+          </Column>
+        </RaisedCard>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  scrim: { backgroundColor: palette.scrim },
+  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SPACE.xl },
+  dialog: {
+    width: "100%",
+    maxWidth: WIDTH.dialog,
+    padding: SPACE.xl,
+    boxShadow: palette.floatShadow,
+  },
+}));
