@@ -1,0 +1,65 @@
+import axios, { type AxiosResponse } from "axios";
+import type { ErrorAnswer } from "../../domain/schemas/common";
+import { ServerError, noAnswer } from "./serverError";
+
+const CALL_PATIENCE_MS = 10_000;
+const UPLOAD_PATIENCE_MS = 120_000;
+
+export interface ServerCall {
+  /** GET unless given. */
+  method?: "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  params?: Record<string, string>;
+  /** Sent as JSON, or as multipart if it is FormData. */
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** For a call that the server may take longer than ten seconds over. */
+  timeoutMs?: number;
+}
+
+/** Resolves with our server's 2xx answer, and otherwise throws a ServerError. */
+export type Caller = <Answer = void>(call: ServerCall) => Promise<Answer>;
+
+/** A proxy's 502 and a Wi-Fi portal's page are answers too, but say nothing about the call. */
+function isOurs({ status, data }: AxiosResponse): boolean {
+  if (status === 204) return true;
+  if (typeof data !== "object" || data === null) return false;
+  return status < 300 || (typeof data.code === "string" && typeof data.message === "string");
+}
+
+export function createCaller(
+  serverUrl: () => string,
+  noteReach: (reached: boolean) => void
+): Caller {
+  const http = axios.create({ validateStatus: null });
+
+  return async <Answer>({ method, path, params, body, headers, timeoutMs }: ServerCall) => {
+    const isUpload = body instanceof FormData;
+    const answer = await http
+      .request({
+        baseURL: serverUrl(),
+        method,
+        url: path,
+        params,
+        data: body,
+        timeout: timeoutMs ?? (isUpload ? UPLOAD_PATIENCE_MS : CALL_PATIENCE_MS),
+        headers: {
+          "Time-Zone": new Intl.DateTimeFormat().resolvedOptions().timeZone,
+          // Left alone, axios labels an empty body as a web form, and on a phone an upload too.
+          ...(body === undefined && { "Content-Type": false }),
+          ...(isUpload && { "Content-Type": "multipart/form-data" }),
+          ...headers,
+        },
+      })
+      .catch(() => undefined);
+
+    if (!answer || !isOurs(answer)) {
+      // A link too weak for a photo may still carry everything else.
+      if (!isUpload) noteReach(false);
+      throw noAnswer();
+    }
+    noteReach(true);
+    if (answer.status >= 300) throw new ServerError(answer.status, answer.data as ErrorAnswer);
+    return answer.data as Answer;
+  };
+}

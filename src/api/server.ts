@@ -1,0 +1,6 @@
+import { serverUrl } from "../lib/serverUrl";
+import { noteReach } from "../store/connection";
+import { type Caller, createCaller } from "./http";
+
+/** For calls that need no sign-in. Any other goes through `useShift().server.call`. */
+export const callSignedOut: Caller = createCaller(serverUrl, noteReach);

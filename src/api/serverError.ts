@@ -1,0 +1,40 @@
+import type { ErrorAnswer } from "../../domain/schemas/common";
+
+const TRY_LATER = [401, 408, 429];
+
+/** Every failed call ends in one of these. Its message is fit to show. */
+export class ServerError extends Error {
+  /** 0 when nothing came back, or what came back was not from our server. */
+  readonly status: number;
+  readonly code: string;
+  /** For a 400, the message for each field at fault. */
+  readonly fields: Record<string, string>;
+
+  constructor(status: number, answer: ErrorAnswer) {
+    super(answer.message);
+    this.name = "ServerError";
+    this.status = status;
+    this.code = answer.code;
+    this.fields = answer.fields ?? {};
+  }
+}
+
+export function noAnswer(
+  message: string = "Can't reach the server. Check your connection and try again."
+): ServerError {
+  return new ServerError(0, { code: "unreachable", message });
+}
+
+export function isUnanswered(error: unknown): error is ServerError {
+  return error instanceof ServerError && error.status === 0;
+}
+
+/** The server has said no, and asking again would not change its mind. */
+export function isRejection(error: unknown): error is ServerError {
+  return (
+    error instanceof ServerError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    !TRY_LATER.includes(error.status)
+  );
+}

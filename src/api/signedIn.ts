@@ -1,0 +1,77 @@
+import type { Session } from "../../domain/schemas/auth";
+import type { Caller, ServerCall } from "./http";
+import { ServerError, isUnanswered } from "./serverError";
+
+/** The server as one person. It holds that person's tokens and can never take on another's. */
+export interface SignedInServer {
+  call: Caller;
+  session: () => Session;
+  /** Trades the refresh token for new tokens. Everyone who asks meanwhile shares the one call. */
+  renew: () => Promise<void>;
+  /** From now on nothing is sent, and a refresh that is still on its way is ignored. */
+  close: () => void;
+}
+
+export interface SignInEvents {
+  onRenewed: (session: Session) => void;
+  onRefused: (refusal: ServerError) => void;
+}
+
+function hasStatus(error: unknown, ...statuses: number[]): error is ServerError {
+  return error instanceof ServerError && statuses.includes(error.status);
+}
+
+export function signedInAs(first: Session, caller: Caller, events: SignInEvents): SignedInServer {
+  let session = first;
+  let renewal: Promise<void> | undefined;
+  let closed = false;
+
+  async function send<Answer>(call: ServerCall): Promise<Answer> {
+    if (closed) throw new ServerError(401, { code: "signed_out", message: "You are signed out." });
+    const headers = { ...call.headers, Authorization: `Bearer ${session.accessToken}` };
+    return caller<Answer>({ ...call, headers });
+  }
+
+  async function tradeRefreshToken(): Promise<void> {
+    try {
+      const body = { refreshToken: session.refreshToken };
+      session = await caller<Session>({ method: "POST", path: "/auth/refresh", body });
+      if (!closed) events.onRenewed(session);
+    } catch (error) {
+      if (!closed && hasStatus(error, 401, 403)) {
+        closed = true;
+        events.onRefused(error);
+      }
+      throw error;
+    } finally {
+      renewal = undefined;
+    }
+  }
+
+  const renew = (): Promise<void> => (renewal ??= tradeRefreshToken());
+
+  async function call<Answer>(request: ServerCall): Promise<Answer> {
+    const sentWith = session;
+    try {
+      return await send<Answer>(request);
+    } catch (error) {
+      if (closed || !hasStatus(error, 401)) throw error;
+      if (session === sentWith) {
+        // The refresh's own 403 must not pass for a rejection of this call, which would drop an edit.
+        await renew().catch((failure: unknown) => {
+          throw isUnanswered(failure) ? failure : error;
+        });
+      }
+      return send<Answer>(request);
+    }
+  }
+
+  return {
+    call,
+    renew,
+    session: () => session,
+    close: () => {
+      closed = true;
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { useMemo, useRef } from "react";
+import type { Comment } from "../../domain/schemas/comments";
+import { isRejection } from "../api/serverError";
+import { newId } from "../lib/newId";
+import { type CommentParent, remark, threadOf } from "../store/commentEdits";
+import { useShift, useViewer } from "../store/session";
+import { useEditsOver, useIsUnsent } from "./useOutbox";
+import { type PagedRead, usePagedList } from "./useServerData";
+
+const DOUBLE_TAP_MS = 1000;
+
+export interface CommentThread extends PagedRead<Comment> {
+  /** Shows the comment at once and queues it. A double tap adds one. */
+  add: (body: string) => Promise<void>;
+}
+
+/** A task's or an issue's comments, oldest first, ending with the viewer's unsent ones. */
+export function useComments(parent: CommentParent): CommentThread {
+  const { outbox } = useShift();
+  const viewer = useViewer();
+  const unsent = useIsUnsent(parent.id);
+  const read = usePagedList<Comment>({ ...threadOf(parent), enabled: !unsent });
+  // While later pages are unread, even a comment that was sent long ago is not among the rows.
+  const edits = useEditsOver<Comment>(read.hasNextPage ? { editsSent: 0 } : read, "comment");
+  const latest = useRef({ id: "", body: "", at: 0 });
+  const { data: rows, error } = read;
+
+  const data = useMemo(() => {
+    const own = edits
+      .map(edit => edit.shown)
+      .filter(comment => comment.parentId === parent.id)
+      .filter(comment => !rows?.some(row => row.id === comment.id));
+    if (own.length === 0 && !unsent) return rows;
+    return isRejection(error) ? undefined : [...(rows ?? []), ...own];
+  }, [edits, rows, parent.id, unsent, error]);
+
+  function add(body: string): Promise<void> {
+    const at = Date.now();
+    const isRepeat = body === latest.current.body && at - latest.current.at < DOUBLE_TAP_MS;
+    latest.current = { id: isRepeat ? latest.current.id : newId(), body, at };
+    return outbox.add(remark(parent, latest.current, viewer));
+  }
+
+  return { ...read, data, add };
+}

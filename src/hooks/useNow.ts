@@ -1,0 +1,37 @@
+import { focusManager } from "@tanstack/react-query";
+import { create } from "zustand";
+import { type Calendar, calendarAt } from "../../domain/calendar";
+
+const MINUTE_MS = 60_000;
+
+const useClock = create<Calendar>(() => calendarAt(Date.now()));
+
+export function tickClock(): void {
+  useClock.setState(calendarAt(Date.now()));
+}
+
+/** Ticks just after each whole minute, which covers midnight, and on waking. Returns how to stop. */
+export function runClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tickAndWait(): void {
+    tickClock();
+    clearTimeout(timer);
+    timer = setTimeout(tickAndWait, MINUTE_MS + 1 - (Date.now() % MINUTE_MS));
+  }
+  tickAndWait();
+  const stopWaking = focusManager.subscribe(tickAndWait);
+  return () => {
+    stopWaking();
+    clearTimeout(timer);
+  };
+}
+
+/** This moment and the device's midnights around it. It moves each minute and when a task falls due. */
+export function useCalendar(): Calendar {
+  return useClock();
+}
+
+/** `useCalendar().now`, in epoch milliseconds. */
+export function useNow(): number {
+  return useClock(calendar => calendar.now);
+}

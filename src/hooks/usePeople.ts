@@ -1,0 +1,54 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { Paged } from "../../domain/schemas/common";
+import type { AssigneeSearch, Candidate, Report } from "../../domain/schemas/team";
+import { containsText } from "../../domain/text";
+import type { Stamped } from "../store/cache";
+import { useShift } from "../store/session";
+import { type PagedRead, ownId, rowsOf, usePagedList } from "./useServerData";
+
+function reportId(report: Report): string {
+  return report.user.id;
+}
+
+/** People at any depth under the viewer or `managerId`, by name. Fetches nothing while `q` is blank. */
+export function useTeamSearch(q: string, managerId?: string): PagedRead<Report> {
+  return usePagedList(
+    { topic: "tasks", path: "/team/search", params: { q, managerId }, enabled: q.trim() !== "" },
+    reportId
+  );
+}
+
+/** Whom the viewer may assign, with their loads. Offline, it searches the people already fetched. */
+export function useAssignees(
+  search: Partial<Pick<AssigneeSearch, "q" | "sort" | "managerId">> = {}
+): PagedRead<Candidate> {
+  const { q = "", sort = "name", managerId } = search;
+  const { queries } = useShift().cache;
+  const read = usePagedList<Candidate>({
+    topic: "tasks",
+    path: "/assignees",
+    params: { q, sort, managerId },
+  });
+  const stranded = read.fetchStatus === "paused" && !read.data;
+
+  const remembered = useMemo(() => {
+    if (!stranded) return undefined;
+    const pages = queries
+      .getQueriesData<InfiniteData<Stamped<Paged<Candidate>>>>({
+        queryKey: ["tasks", "/assignees"],
+      })
+      .flatMap(([, data]) => data?.pages ?? []);
+    if (pages.length === 0) return undefined;
+    return rowsOf(pages, ownId)
+      .filter(person => containsText(person.displayName, q))
+      .filter(person => !managerId || person.managerId === managerId)
+      .sort(
+        (a, b) =>
+          (sort === "load" ? a.load.open - b.load.open : 0) ||
+          a.displayName.localeCompare(b.displayName)
+      );
+  }, [stranded, queries, q, sort, managerId]);
+
+  return { ...read, data: read.data ?? remembered };
+}

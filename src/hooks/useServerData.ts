@@ -1,0 +1,150 @@
+import {
+  type FetchStatus,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from "@tanstack/react-query";
+import { useCallback, useMemo } from "react";
+import { LIMITS } from "../../domain/limits";
+import type { Topic } from "../../domain/live";
+import type { Paged } from "../../domain/schemas/common";
+import { type ServerError, isUnanswered } from "../api/serverError";
+import type { ReadKey, Stamped } from "../store/cache";
+import { useOffline } from "../store/connection";
+import { useShift } from "../store/session";
+import type { Shift } from "../store/shift";
+
+type Param = string | number | boolean | readonly string[] | null | undefined;
+
+export interface ReadRequest {
+  /** A live nudge or an edit on this topic fetches it again. So does a poll, every 30 s. */
+  topic: Topic;
+  path: string;
+  /** Empty values are left out, and lists are joined with commas. */
+  params?: Record<string, Param>;
+  enabled?: boolean;
+  /** False keeps it off the device's storage, as for the admin screens. */
+  saved?: boolean;
+}
+
+/**
+ * With `data`, it is loaded. Without: `error` means failed, `fetchStatus: "paused"` means offline,
+ * and anything else means loading. "paused" with `data` means that it dates from `dataUpdatedAt`.
+ */
+export interface Read<Data> {
+  data: Data | undefined;
+  error: ServerError | null;
+  fetchStatus: FetchStatus;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+  /** How many edits had been sent when this was asked for. `useEditsOver` takes it from here. */
+  editsSent: number;
+}
+
+export interface PagedRead<Item> extends Read<Item[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  /** Safe to call at any time, as from `onEndReached`. */
+  fetchNextPage: () => void;
+}
+
+export function keyOf({ topic, path, params = {} }: ReadRequest): ReadKey {
+  const given = Object.entries(params)
+    .map(([name, value]) => [name, String(value ?? "").trim()])
+    .filter(([, text]) => text !== "");
+  return [topic, path, Object.fromEntries(given)];
+}
+
+async function ask<Answer>(
+  { server, outbox }: Shift,
+  [, path, params]: ReadKey,
+  paging?: Record<string, string>
+): Promise<Stamped<Answer>> {
+  const editsSent = outbox.editsSent();
+  return { editsSent, answer: await server.call({ path, params: { ...params, ...paging } }) };
+}
+
+function useProgress(
+  query: UseQueryResult<unknown, ServerError> | UseInfiniteQueryResult<unknown, ServerError>
+): Omit<Read<never>, "data" | "editsSent"> {
+  const offline = useOffline();
+  const { error, fetchStatus, dataUpdatedAt, refetch } = query;
+  return {
+    error: offline && isUnanswered(error) ? null : error,
+    fetchStatus: offline ? "paused" : fetchStatus,
+    dataUpdatedAt,
+    refetch: useCallback(() => refetch(), [refetch]),
+  };
+}
+
+/** Any GET that answers with one record. */
+export function useServerData<Answer>(request: ReadRequest): Read<Answer> {
+  const shift = useShift();
+  const queryKey = keyOf(request);
+  const query = useQuery<Stamped<Answer>, ServerError>({
+    queryKey,
+    queryFn: () => ask(shift, queryKey),
+    enabled: request.enabled,
+    meta: { saved: request.saved ?? true },
+  });
+  return { ...useProgress(query), data: query.data?.answer, editsSent: query.data?.editsSent ?? 0 };
+}
+
+function withoutSearch([, path, { q: _q, ...params }]: ReadKey): string {
+  return JSON.stringify([path, params]);
+}
+
+/** A row that moves between two fetches can arrive on two pages. */
+export function rowsOf<Item>(pages: Stamped<Paged<Item>>[], idOf: (item: Item) => string): Item[] {
+  const rows = pages.flatMap(page => page.answer.items);
+  return [...new Map(rows.map(row => [idOf(row), row])).values()];
+}
+
+export function ownId(item: unknown): string {
+  return (item as { id: string }).id;
+}
+
+/**
+ * Any GET that answers `{items, next}`, as one list with no row twice. While a new `q` loads, the
+ * rows of the last one stay. `idOf`, for rows with no `id`, must be a constant.
+ */
+export function usePagedList<Item>(
+  request: ReadRequest,
+  idOf: (item: Item) => string = ownId
+): PagedRead<Item> {
+  const shift = useShift();
+  const offline = useOffline();
+  const queryKey = keyOf(request);
+  type Page = Stamped<Paged<Item>>;
+  const query = useInfiniteQuery<Page, ServerError, { pages: Page[] }, ReadKey, string>({
+    queryKey,
+    initialPageParam: "",
+    // Later pages are large, because every page that has been loaded is fetched again on a change.
+    queryFn: ({ pageParam: after }) =>
+      ask(shift, queryKey, after ? { after, limit: String(LIMITS.page) } : {}),
+    getNextPageParam: page => page.answer.next,
+    placeholderData: (rows, last) =>
+      last && withoutSearch(last.queryKey) === withoutSearch(queryKey) ? rows : undefined,
+    enabled: request.enabled,
+    meta: { saved: request.saved ?? true },
+  });
+
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const pages = offline && query.isPlaceholderData ? undefined : query.data?.pages;
+  return {
+    ...useProgress(query),
+    data: useMemo(() => pages && rowsOf(pages, idOf), [pages, idOf]),
+    editsSent: pages?.[0]?.editsSent ?? 0,
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage: useCallback(async () => {
+      if (!hasNextPage || isFetchingNextPage) return;
+      // If a refetch is under way, the first call only joins it, and the second gets the page.
+      const joined = await fetchNextPage({ cancelRefetch: false });
+      if (joined.data?.pages.length === pages?.length && joined.hasNextPage && !joined.isError) {
+        await fetchNextPage({ cancelRefetch: false });
+      }
+    }, [hasNextPage, isFetchingNextPage, fetchNextPage, pages]),
+  };
+}

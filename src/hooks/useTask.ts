@@ -1,0 +1,49 @@
+import { useMemo } from "react";
+import type { AuditEntry } from "../../domain/schemas/audit";
+import type { Task } from "../../domain/schemas/tasks";
+import { ServerError, isRejection } from "../api/serverError";
+import { knownTasks } from "../store/knownTasks";
+import { useShift } from "../store/session";
+import { type TaskEntry, withEdits } from "../store/taskOverlay";
+import { useIsUnsent, useOutboxEntries } from "./useOutbox";
+import { type PagedRead, type Read, usePagedList, useServerData } from "./useServerData";
+
+const DELETED = new ServerError(404, { code: "not_found", message: "This task was deleted." });
+
+function taskPath(id: string): string {
+  return `/tasks/${encodeURIComponent(id)}`;
+}
+
+/**
+ * One task with the viewer's edits applied. It shows at once if any list or the viewer's own copy
+ * holds it. One that is deleted or out of sight has no `data`, and an `error` with status 404.
+ */
+export function useTask(id: string): Read<Task> {
+  const { queries } = useShift().cache;
+  const enabled = !useIsUnsent(id);
+  const read = useServerData<Task>({ topic: "tasks", path: taskPath(id), enabled });
+  const edits = useOutboxEntries(entry => entry.kind === "task" && entry.about.includes(id));
+  const refused = enabled && isRejection(read.error);
+  const { dataUpdatedAt } = read;
+
+  const { task, fetchedAt } = useMemo(() => {
+    const copy = refused ? undefined : knownTasks(queries).get(id);
+    return {
+      task: refused ? undefined : withEdits(copy, edits as TaskEntry[]),
+      fetchedAt: copy?.fetchedAt ?? dataUpdatedAt,
+    };
+  }, [refused, queries, id, edits, dataUpdatedAt]);
+
+  if (task?.deleted) return { ...read, data: undefined, error: DELETED };
+  return { ...read, data: task, dataUpdatedAt: fetchedAt };
+}
+
+const NO_ENTRIES: never[] = [];
+
+/** A task's audit entries, newest first. Empty while the task itself waits to be sent. */
+export function useTaskHistory(id: string): PagedRead<AuditEntry> {
+  const unsent = useIsUnsent(id);
+  const path = `${taskPath(id)}/history`;
+  const read = usePagedList<AuditEntry>({ topic: "tasks", path, enabled: !unsent });
+  return unsent ? { ...read, data: NO_ENTRIES } : read;
+}

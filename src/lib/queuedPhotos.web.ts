@@ -1,0 +1,44 @@
+// A blob: address dies with its page and localStorage is too small, so photos wait in IndexedDB.
+const PHOTOS = "photos";
+
+async function withPhotos<Result>(
+  act: (photos: IDBObjectStore) => IDBRequest<Result>
+): Promise<Result> {
+  const database = await new Promise<IDBDatabase>((resolve, reject) => {
+    const opening = indexedDB.open("team-tasks");
+    opening.onupgradeneeded = () => opening.result.createObjectStore(PHOTOS);
+    opening.onsuccess = () => resolve(opening.result);
+    opening.onerror = () => reject(opening.error);
+  });
+  return new Promise<Result>((resolve, reject) => {
+    const transaction = database.transaction(PHOTOS, "readwrite");
+    const request = act(transaction.objectStore(PHOTOS));
+    transaction.oncomplete = () => resolve(request.result);
+    transaction.onabort = () => reject(transaction.error);
+  }).finally(() => database.close());
+}
+
+async function blobOf(photoId: string): Promise<Blob> {
+  const blob = await withPhotos<Blob | undefined>(photos => photos.get(photoId));
+  if (!blob) throw new Error("The photo is no longer on this device.");
+  return blob;
+}
+
+export async function keepPhoto(photoId: string, uri: string): Promise<void> {
+  const blob = await (await fetch(uri)).blob();
+  await withPhotos(photos => photos.put(blob, photoId));
+}
+
+export async function keptPhotoUri(photoId: string): Promise<string> {
+  return URL.createObjectURL(await blobOf(photoId));
+}
+
+export async function keptPhotoForm(photoId: string): Promise<FormData> {
+  const form = new FormData();
+  form.append("photo", await blobOf(photoId), `${photoId}.jpg`);
+  return form;
+}
+
+export async function discardPhoto(photoId: string): Promise<void> {
+  await withPhotos(photos => photos.delete(photoId));
+}

@@ -1,0 +1,102 @@
+import { type Query, QueryCache, QueryClient } from "@tanstack/react-query";
+import throttle from "es-toolkit/compat/throttle";
+import type { Topic } from "../../domain/live";
+import { ServerError, isRejection } from "../api/serverError";
+
+const POLL_EVERY_MS = 30_000;
+const BURST_MS = 300;
+const CLOSED_READS_KEPT = 60;
+
+export const ALL_TOPICS: Topic[] = ["tasks", "people", "issues", "broadcasts"];
+
+export type ReadKey = readonly [topic: Topic, path: string, params: Record<string, string>];
+
+/** An answer as it is cached, with how many edits had been sent when it was asked for. */
+export interface Stamped<Answer> {
+  answer: Answer;
+  editsSent: number;
+}
+
+export interface ReadCache {
+  queries: QueryClient;
+  /** Fetches again what is on screen, and marks the rest as old. Bursts are coalesced. */
+  refresh: (...topics: Topic[]) => void;
+  /** Drops everything that no screen is showing. */
+  forgetClosed: () => void;
+  close: () => void;
+}
+
+export function createQueries(): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        // What the server now refuses must not come back from the cache when the Wi-Fi drops.
+        if (isRejection(error)) query.setState({ data: undefined, dataUpdatedAt: 0 });
+      },
+    }),
+    defaultOptions: {
+      // Always try: the radio is sometimes wrong about being offline.
+      queries: {
+        networkMode: "always",
+        gcTime: Infinity,
+        retry: (failures, error) =>
+          failures === 0 && error instanceof ServerError && error.status >= 500,
+      },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+export function createReadCache(): ReadCache {
+  const queries = createQueries();
+  const cache = queries.getQueryCache();
+  const changed = new Set<Topic>();
+  const owed = new WeakSet<Query>();
+  const closedReads = (): Query[] => cache.getAll().filter(read => !read.getObserversCount());
+  for (const topic of ALL_TOPICS) {
+    queries.setQueryDefaults([topic], { refetchInterval: POLL_EVERY_MS });
+  }
+
+  function invalidate(read: Query): void {
+    // A fetch under way may predate the change, but restarting it at every nudge would starve a
+    // slow link. It finishes, and one more follows.
+    if (read.state.fetchStatus === "idle") {
+      void queries.invalidateQueries({ predicate: other => other === read });
+    } else {
+      owed.add(read);
+    }
+  }
+
+  const flush = throttle(() => {
+    const reads = cache.getAll().filter(read => changed.has(read.queryKey[0] as Topic));
+    changed.clear();
+    reads.forEach(invalidate);
+  }, BURST_MS);
+
+  const unsubscribe = cache.subscribe(({ type, query }) => {
+    if (type === "updated" && query.state.fetchStatus === "idle" && owed.delete(query)) {
+      queueMicrotask(() => invalidate(query));
+    }
+    if (type === "observerRemoved") {
+      closedReads()
+        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .slice(CLOSED_READS_KEPT)
+        .forEach(read => cache.remove(read));
+    }
+  });
+
+  return {
+    queries,
+    refresh(...topics) {
+      // The reporting line decides what a person sees of everything else.
+      for (const topic of topics.includes("people") ? ALL_TOPICS : topics) changed.add(topic);
+      flush();
+    },
+    forgetClosed: () => closedReads().forEach(read => cache.remove(read)),
+    close() {
+      unsubscribe();
+      flush.cancel();
+      queries.clear();
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager } from "@tanstack/react-query";
+import throttle from "es-toolkit/compat/throttle";
+import type { Session } from "../../domain/schemas/auth";
+import { callSignedOut } from "../api/server";
+import { type SignInEvents, type SignedInServer, signedInAs } from "../api/signedIn";
+import { newId } from "../lib/newId";
+import { discardPhoto, keptPhotoForm } from "../lib/queuedPhotos";
+import { ALL_TOPICS, type ReadCache, createReadCache } from "./cache";
+import { useConnection } from "./connection";
+import { type Drafts, openDrafts } from "./drafts";
+import { backoffMs } from "./lane";
+import { type Outbox, openOutbox } from "./outbox";
+import { eraseSavedCaches, keepCacheSaved } from "./savedCache";
+import { type Shelf, shelfOf } from "./shelf";
+import { showToast } from "./toasts";
+
+const RESUME_AT_MOST_EVERY_MS = 2000;
+
+/** All that belongs to one person while they are signed in on this device. */
+export interface Shift {
+  personId: string;
+  server: SignedInServer;
+  outbox: Outbox;
+  drafts: Drafts;
+  cache: ReadCache;
+  /** Stops all work, as when the app closes. What is on disk stays. */
+  pause: () => Promise<void>;
+  /** Also erases the cache. Unsent edits and drafts stay, for this person's next sign-in. */
+  end: () => Promise<void>;
+}
+
+export function warnOfStorage(): void {
+  showToast({
+    tone: "danger",
+    message: "This device could not save your work. Keep the app open until it has synced.",
+  });
+}
+
+function personalShelf<Row>(name: string, personId: string): Shelf<Row> {
+  return shelfOf({
+    disk: AsyncStorage,
+    prefix: `${name}/${personId}/`,
+    makeRoom: () => eraseSavedCaches(),
+    onFailure: warnOfStorage,
+  });
+}
+
+function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<Outbox> {
+  return openOutbox({
+    shelf: personalShelf("outbox", server.session().user.id),
+    newKey: newId,
+    restMs: backoffMs,
+    send: async ({ call, key, photoId }) =>
+      server.call({
+        ...call,
+        ...(photoId && { body: await keptPhotoForm(photoId) }),
+        headers: { "Idempotency-Key": key },
+      }),
+    onAnswered({ topics, state, summary, problem }) {
+      cache.refresh(...topics);
+      if (state === "rejected") {
+        showToast({ tone: "danger", message: `Not saved: ${summary}. ${problem}` });
+      }
+    },
+    onReleased({ photoId }) {
+      if (photoId) discardPhoto(photoId).catch(warnOfStorage);
+    },
+  });
+}
+
+export async function startShift(session: Session, events: SignInEvents): Promise<Shift> {
+  const personId = session.user.id;
+  const server = signedInAs(session, callSignedOut, events);
+  const cache = createReadCache();
+  let warnedOfCache = false;
+
+  await eraseSavedCaches(personId);
+  const drafts = await openDrafts(personalShelf("drafts", personId));
+  const stopSaving = await keepCacheSaved(cache.queries, personId, () => {
+    if (!warnedOfCache) {
+      showToast({ tone: "danger", message: "This device is full, so less will open offline." });
+    }
+    warnedOfCache = true;
+  });
+  const outbox = await openPersonalOutbox(server, cache);
+
+  // Throttled, because one call that keeps failing among others that work looks like flapping.
+  const resume = throttle(() => {
+    outbox.retry();
+    cache.refresh(...ALL_TOPICS);
+  }, RESUME_AT_MOST_EVERY_MS);
+  const watchers = [
+    useConnection.subscribe(({ offline }) => offline || resume()),
+    focusManager.subscribe(awake => awake && outbox.retry()),
+  ];
+
+  async function pause(): Promise<void> {
+    for (const stop of [...watchers, resume.cancel, stopSaving, server.close, cache.close]) stop();
+    await outbox.close();
+  }
+
+  async function end(): Promise<void> {
+    await pause();
+    await eraseSavedCaches();
+    await outbox.forgetSent();
+  }
+
+  return { personId, server, outbox, drafts, cache, pause, end };
+}
