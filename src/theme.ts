@@ -120,6 +120,7 @@ interface TypeStyle {
 export type TextKind =
   | "display"
   | "title"
+  | "pageTitle"
   | "figure"
   | "heading"
   | "body"
@@ -133,6 +134,7 @@ export type TextKind =
 export const TYPE: Record<TextKind, TypeStyle> = {
   display: { font: "bold", size: 30, leading: 36, tracking: -0.5, maxScale: 1.4 },
   title: { font: "bold", size: 24, leading: 30, tracking: -0.3, maxScale: 1.4 },
+  pageTitle: { font: "bold", size: 20, leading: 24, maxScale: 1.4 },
   figure: { font: "bold", size: 20, leading: 24 },
   heading: { font: "bold", size: 17, leading: 22 },
   body: { font: "regular", size: 16, leading: 22 },

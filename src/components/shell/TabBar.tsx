@@ -1,0 +1,123 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { type Actor, leadsPeople } from "../../../domain/roles";
+import { useViewer } from "../../hooks/useViewer";
+import { RADIUS, SPACE, TAB_BAR_OVERLAP, WIDTH, tintOf } from "../../theme";
+import { AppText } from "../ui/AppText";
+import { type Glyph, Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
+import { themedStyles } from "../ui/themed";
+
+interface Tab {
+  route: string;
+  label: string;
+  icon: Glyph;
+  isFor?: (viewer: Actor) => boolean;
+}
+
+const TABS: readonly Tab[] = [
+  { route: "index", label: "Dashboard", icon: "home" },
+  { route: "tasks", label: "Tasks", icon: "check-square" },
+  { route: "team", label: "Team", icon: "users", isFor: leadsPeople },
+  { route: "issues", label: "Issues", icon: "alert-triangle" },
+  { route: "broadcasts", label: "Broadcasts", icon: "radio" },
+];
+
+interface TabButtonProps {
+  tab: Tab;
+  selected: boolean;
+  unread: number;
+  onPress: () => void;
+}
+
+function TabButton({ tab, selected, unread, onPress }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const tone = selected ? "brand" : "quiet";
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      aria-label={unread ? `${tab.label}, ${unread} unread` : tab.label}
+      style={[styles.tab, selected && styles.selected]}
+      onPress={onPress}
+    >
+      <View>
+        <Icon name={tab.icon} tone={tone} />
+        {unread > 0 && (
+          <View style={styles.unread}>
+            <AppText kind="micro" tone="onBrand" centered>
+              {unread > 9 ? "9+" : unread}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText kind="micro" tone={tone} numberOfLines={1}>
+        {tab.label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const viewer = useViewer();
+  const unreadBroadcasts = 0;
+  const tabs = TABS.filter(
+    tab => state.routeNames.includes(tab.route) && (tab.isFor?.(viewer) ?? true)
+  );
+  return (
+    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
+      <View role="tablist" style={styles.bar}>
+        {tabs.map(tab => (
+          <TabButton
+            key={tab.route}
+            tab={tab}
+            selected={state.routes[state.index]?.name === tab.route}
+            unread={tab.route === "broadcasts" ? unreadBroadcasts : 0}
+            onPress={() => navigation.navigate(tab.route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  dock: {
+    alignItems: "center",
+    marginTop: -TAB_BAR_OVERLAP,
+    paddingHorizontal: SPACE.sm,
+    pointerEvents: "box-none",
+  },
+  bar: {
+    flexDirection: "row",
+    width: "100%",
+    maxWidth: WIDTH.sheet,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.cardEdge,
+    backgroundColor: palette.card,
+    boxShadow: palette.floatShadow,
+  },
+  tab: {
+    // A longer label takes a wider share, so that five fit at 320 px.
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 3,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.hair,
+    borderRadius: RADIUS.card - SPACE.xs,
+  },
+  selected: { backgroundColor: tintOf(palette.brand) },
+  unread: {
+    position: "absolute",
+    top: -6,
+    left: 13,
+    width: 20,
+    paddingVertical: 1,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.danger,
+  },
+}));

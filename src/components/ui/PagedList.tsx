@@ -1,0 +1,68 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme";
+import { Column } from "./layout";
+import { AsOf, type Loadable, NotLoaded } from "./Loaded";
+import { Gutters, useBottomClearance } from "./pageParts";
+import { usePalette } from "./themed";
+import { usePullToRefresh } from "./usePullToRefresh";
+
+/** An infinite query whose `data` is every item loaded so far. */
+export interface PagedLoadable<Item> extends Loadable<readonly Item[]> {
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: PagedLoadable<Item>;
+  /** Rows are recycled, so a row keeps no state of its own. */
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  gap?: keyof typeof SPACE;
+}
+
+/** Mounts only the rows in view, and loads the next page as the end comes near. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  gap = "md",
+}: PagedListProps<Item>): ReactElement {
+  const palette = usePalette();
+  const loadingMore = query.hasNextPage && query.fetchStatus === "fetching";
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => (
+        <Gutters style={{ paddingBottom: SPACE[gap] }}>{renderItem(item)}</Gutters>
+      )}
+      ListHeaderComponent={
+        <Gutters style={styles.header}>
+          <Column>
+            {header}
+            <AsOf query={query} />
+          </Column>
+        </Gutters>
+      }
+      ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
+      ListFooterComponent={
+        <View style={{ paddingBottom: useBottomClearance() }}>
+          {loadingMore && <ActivityIndicator aria-label="Loading more" color={palette.brand} />}
+        </View>
+      }
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+      onEndReachedThreshold={2}
+      // Otherwise a new first row would be added out of sight, above the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...usePullToRefresh(query.refetch)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { Column } from "./layout";
+import { PagedList, type PagedLoadable } from "./PagedList";
+import { Gutters } from "./pageParts";
+import { SearchBox } from "./SearchBox";
+import { Sheet } from "./Sheet";
+import { BlankState } from "./states";
+
+interface PickerSheetProps<Item> {
+  title: string;
+  searchLabel: string;
+  /** The caller searches on the server, so the list may be of any length. */
+  onSearch: (text: string) => void;
+  query: PagedLoadable<Item>;
+  /** Usually an `OptionRow`. */
+  renderItem: (item: Item) => ReactElement;
+  /** Above the results, such as a "Nobody" option. */
+  header?: ReactNode;
+  onClose: () => void;
+}
+
+export function PickerSheet<Item extends { id: string }>({
+  title,
+  searchLabel,
+  onSearch,
+  onClose,
+  ...list
+}: PickerSheetProps<Item>): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose} holdsList>
+      <Column gap="sm" grow>
+        <Gutters>
+          <SearchBox label={searchLabel} onSearch={onSearch} />
+        </Gutters>
+        <PagedList
+          gap="hair"
+          empty={<BlankState icon="search" title="No match" message="Try part of the name." />}
+          {...list}
+        />
+      </Column>
+    </Sheet>
+  );
+}
