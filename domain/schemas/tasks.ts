@@ -67,19 +67,14 @@ export const reassignmentSchema = z.strictObject({
 });
 export type Reassignment = z.infer<typeof reassignmentSchema>;
 
-function commaSeparated<Item extends z.ZodType<string, string>>(
-  item: Item
-): z.ZodType<z.infer<Item>[], string> {
-  return z
-    .string()
-    .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))])
-    .pipe(z.array(item as z.ZodType<z.infer<Item>, string>));
-}
+const commaSeparated = z
+  .string()
+  .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))]);
 
 export const taskQuerySchema = pagingSchema.extend({
   view: z.enum(TASK_VIEWS).optional(),
-  status: commaSeparated(statusSchema).optional(),
-  priority: commaSeparated(prioritySchema).optional(),
+  status: commaSeparated.pipe(z.array(statusSchema)).optional(),
+  priority: commaSeparated.pipe(z.array(prioritySchema)).optional(),
   assigneeId: z
     .union([z.enum(["none", "inactive"]), idSchema], "Must be an id, none or inactive")
     .optional(),
