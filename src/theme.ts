@@ -129,6 +129,7 @@ export type TextKind =
   | "smallStrong"
   | "caption"
   | "label"
+  | "gauge"
   | "micro";
 
 export const TYPE: Record<TextKind, TypeStyle> = {
@@ -143,5 +144,6 @@ export const TYPE: Record<TextKind, TypeStyle> = {
   smallStrong: { font: "semibold", size: 14, leading: 19 },
   caption: { font: "semibold", size: 12, leading: 16 },
   label: { font: "bold", size: 12, leading: 16, tracking: 1.1 },
+  gauge: { font: "bold", size: 13, leading: 15, tracking: -0.3, maxScale: 1 },
   micro: { font: "semibold", size: 11, leading: 14, tracking: -0.1, maxScale: 1 },
 };

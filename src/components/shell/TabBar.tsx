@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { type Actor, leadsPeople } from "../../../domain/roles";
-import { useViewer } from "../../hooks/useViewer";
+import { useViewer } from "../../store/session";
 import { RADIUS, SPACE, TAB_BAR_OVERLAP, WIDTH, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { type Glyph, Icon } from "../ui/Icon";

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActionButton } from "./buttons";
 import { BlankState, LoadingCards, Notice } from "./states";
 import { momentWords } from "./timeWords";
-import { usePresent } from "./usePresent";
+import { useNow } from "../../hooks/useNow";
 
 /** The part of a TanStack query that says how its load went. */
 export interface Loadable<Data> {
@@ -56,7 +56,7 @@ export function NotLoaded({
 
 /** "Showing saved data as of 14:02", when what is shown could not be refreshed. */
 export function AsOf({ query }: { query: Loadable<unknown> }): ReactElement | null {
-  const now = usePresent();
+  const now = useNow();
   const stale = query.fetchStatus === "paused" || query.error !== null;
   if (!stale || query.data === undefined || !query.dataUpdatedAt) return null;
   return (

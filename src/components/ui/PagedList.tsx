@@ -10,7 +10,7 @@ import { usePullToRefresh } from "./usePullToRefresh";
 
 /** An infinite query whose `data` is every item loaded so far. */
 export interface PagedLoadable<Item> extends Loadable<readonly Item[]> {
-  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
 }
 
@@ -33,7 +33,6 @@ export function PagedList<Item extends { id: string }>({
   gap = "md",
 }: PagedListProps<Item>): ReactElement {
   const palette = usePalette();
-  const loadingMore = query.hasNextPage && query.fetchStatus === "fetching";
   return (
     <FlashList
       data={query.data}
@@ -52,10 +51,12 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
       ListFooterComponent={
         <View style={{ paddingBottom: useBottomClearance() }}>
-          {loadingMore && <ActivityIndicator aria-label="Loading more" color={palette.brand} />}
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label="Loading more" color={palette.brand} />
+          )}
         </View>
       }
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+      onEndReached={() => void query.fetchNextPage()}
       onEndReachedThreshold={2}
       // Otherwise a new first row would be added out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}

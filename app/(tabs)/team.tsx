@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { TeamPage } from "../../src/components/team/TeamPage";
+
+export default function TeamRoute(): ReactElement {
+  return <TeamPage />;
+}

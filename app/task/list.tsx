@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import type { TaskView } from "../../domain/taskFilter";
+import { type TaskListParams, filterInLink } from "../../src/components/taskList/taskListHref";
+import { TaskListPage } from "../../src/components/taskList/TaskListPage";
+
+const VIEW_NAMES: Record<TaskView, string> = {
+  unfinished: "Tasks",
+  overdue: "Overdue",
+  dueToday: "Due today",
+  highPriority: "High priority",
+  myTasks: "My tasks",
+};
+
+export default function CountedTasksRoute(): ReactElement {
+  const params = useLocalSearchParams<TaskListParams & { choosing?: string }>();
+  const opened = filterInLink(params);
+  const viewName = VIEW_NAMES[opened.view ?? "unfinished"];
+  const title = params.title ?? viewName;
+  return (
+    <TaskListPage
+      title={title}
+      subtitle={opened.view && title !== viewName ? viewName : undefined}
+      opened={opened}
+      startsChoosing={params.choosing === "true"}
+    />
+  );
+}

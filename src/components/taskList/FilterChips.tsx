@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import type { DuePeriod } from "../../../domain/calendar";
+import { leadsPeople } from "../../../domain/roles";
+import { type TaskConditions, type TaskFilter, conditionsOf } from "../../../domain/taskFilter";
+import {
+  PRIORITIES,
+  PRIORITY_NAMES,
+  TASK_STATUSES,
+  TASK_STATUS_NAMES,
+  UNFINISHED,
+} from "../../../domain/tasks";
+import { useViewer } from "../../store/session";
+import { Chip, ChipRow, type Choice } from "../ui/chips";
+import { MenuChip } from "../ui/MenuChip";
+import { AssigneeChip } from "./AssigneeChip";
+import { type ListChoices, leavesStatusOpen } from "./listChoices";
+
+const DUE_CHOICES: Choice<DuePeriod | undefined>[] = [
+  { value: undefined, label: "Any time" },
+  { value: "past", label: "Past due" },
+  { value: "today", label: "Today" },
+  { value: "tomorrow", label: "Tomorrow" },
+  { value: "week", label: "Next 7 days" },
+  { value: "none", label: "No due date" },
+];
+
+function choicesOf<Value extends string>(
+  anyLabel: string,
+  values: readonly Value[],
+  names: Record<Value, string>
+): Choice<Value | undefined>[] {
+  return [
+    { value: undefined, label: anyLabel },
+    ...values.map(value => ({ value, label: names[value] })),
+  ];
+}
+
+interface FilterChipsProps {
+  opened: TaskFilter;
+  choices: ListChoices;
+  onChange: (changed: ListChoices) => void;
+}
+
+/** There is no chip for what the list was opened on, so its heading always stays true. */
+export function FilterChips({ opened, choices, onChange }: FilterChipsProps): ReactElement {
+  const viewer = useViewer();
+  const conditions = conditionsOf(opened, viewer.id);
+  const isFree = (part: keyof TaskConditions): boolean => conditions.every(given => !given[part]);
+  const anyStatus = leavesStatusOpen(opened);
+  const statuses = anyStatus
+    ? TASK_STATUSES
+    : UNFINISHED.filter(status =>
+        conditions.every(given => given.status?.includes(status) ?? true)
+      );
+  const showsDone = choices.status === "done";
+  return (
+    <ChipRow>
+      {statuses.length > 1 && (
+        <MenuChip
+          label="Status"
+          choices={choicesOf("Unfinished", statuses, TASK_STATUS_NAMES)}
+          value={choices.status}
+          onChange={status => onChange({ status })}
+        />
+      )}
+      {isFree("priority") && (
+        <MenuChip
+          label="Priority"
+          choices={choicesOf("Any priority", [...PRIORITIES].reverse(), PRIORITY_NAMES)}
+          value={choices.priority}
+          onChange={priority => onChange({ priority })}
+        />
+      )}
+      {isFree("assigneeId") && leadsPeople(viewer) && (
+        <AssigneeChip value={choices.assignee} onChange={assignee => onChange({ assignee })} />
+      )}
+      {isFree("due") && (
+        <MenuChip
+          label="Due"
+          choices={DUE_CHOICES}
+          value={choices.due}
+          onChange={due => onChange({ due })}
+        />
+      )}
+      {anyStatus && (
+        <Chip
+          role="checkbox"
+          label="Finished"
+          selected={showsDone}
+          onPress={() => onChange({ status: showsDone ? undefined : "done" })}
+        />
+      )}
+    </ChipRow>
+  );
+}

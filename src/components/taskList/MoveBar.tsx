@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import type { PersonRef } from "../../../domain/schemas/common";
+import type { Task } from "../../../domain/schemas/tasks";
+import { countOf } from "../../../domain/text";
+import { useTeamOverview } from "../../hooks/useCounts";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { showToast } from "../../store/toasts";
+import { ActionButton } from "../ui/buttons";
+import { Row } from "../ui/layout";
+import { MoveSheet } from "./MoveSheet";
+
+interface MoveBarProps {
+  ids: ReadonlySet<string>;
+  rows: readonly Task[];
+  onDone: () => void;
+}
+
+/** The footer of a list while tasks are being chosen. */
+export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
+  const { move } = useTaskActions();
+  const [choosingWho, setChoosingWho] = useState(false);
+  const holders = new Set(rows.filter(row => ids.has(row.id)).map(row => row.assigneeId));
+  const holderId = (holders.size === 1 && [...holders][0]) || undefined;
+  // The trail ends with the holder, so the step before it is their manager.
+  const trail = useTeamOverview(holderId).data?.trail;
+  const nearbyManager = holderId ? (trail?.at(-2) ?? trail?.[0]) : undefined;
+  const tasks = countOf(ids.size, "task");
+
+  function moveTo(assignee: PersonRef): void {
+    onDone();
+    showToast({ tone: "good", message: `Moving ${tasks} to ${assignee.displayName}` });
+    void move([...ids], assignee);
+  }
+
+  return (
+    <Row wrap>
+      <ActionButton kind="secondary" label="Cancel" onPress={onDone} />
+      <ActionButton
+        label={ids.size > 0 ? `Move ${tasks}` : "Tick tasks to move"}
+        disabled={ids.size === 0}
+        style={styles.move}
+        onPress={() => setChoosingWho(true)}
+      />
+      {choosingWho && ids.size > 0 && (
+        <MoveSheet
+          count={ids.size}
+          holderId={holderId}
+          nearbyManager={nearbyManager}
+          onChoose={moveTo}
+          onClose={() => setChoosingWho(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ move: { flexGrow: 1 } });

@@ -1,0 +1,135 @@
+import { type ReactElement, memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { ROLE_NAMES } from "../../../domain/roles";
+import type { Report } from "../../../domain/schemas/team";
+import { wholeLoad } from "../../../domain/workload";
+import { SPACE } from "../../theme";
+import { AppText } from "../ui/AppText";
+import { Avatar } from "../ui/Avatar";
+import { Icon } from "../ui/Icon";
+import { Column, RaisedCard, Row } from "../ui/layout";
+import { Pill } from "../ui/Pill";
+import { Tappable } from "../ui/Tappable";
+import { useNow } from "../../hooks/useNow";
+import { useLargeText } from "../ui/useLargeText";
+import { CellAction, CountCells } from "./CountCells";
+import { ownLinks, teamLinks } from "./countLinks";
+import { openCounted, openNewTaskFor, openTeamOf, openToMove } from "./destinations";
+import { LoadBar } from "./LoadBar";
+import { peopleWords, reportSentence, standingOf } from "./reportWords";
+import { TodayRing } from "./TodayRing";
+
+interface ReportCardProps {
+  report: Report;
+  barScale: number;
+  /** For a search result, which may be anywhere down the line. */
+  namesManager: boolean;
+}
+
+function Person({ report, barScale, namesManager }: ReportCardProps): ReactElement {
+  const { user, manager, own, below, flag } = report;
+  const now = useNow();
+  const standing = standingOf(report, now);
+  const hasRoomForAvatar = !useLargeText();
+  return (
+    <Tappable
+      aria-label={reportSentence(report, now)}
+      style={styles.person}
+      onPress={() => openCounted(ownLinks(report).open)}
+    >
+      <Row gap="md">
+        {hasRoomForAvatar && (
+          <Avatar
+            name={user.displayName}
+            tone={wholeLoad(report).overdue > 0 ? "danger" : "brand"}
+          />
+        )}
+        <Column gap="hair" grow>
+          <View style={styles.nameAndRole}>
+            <AppText kind="heading" numberOfLines={3}>
+              {user.displayName}
+            </AppText>
+            <AppText kind="caption" tone="quiet">
+              {ROLE_NAMES[user.role]}
+              {!user.active && " · deactivated"}
+              {namesManager && manager && ` · reports to ${manager.displayName}`}
+            </AppText>
+          </View>
+          <Row gap="xs">
+            <Icon name={standing.icon} size={14} tone={standing.tone} />
+            <AppText
+              kind={standing.tone === "quiet" ? "small" : "smallStrong"}
+              tone={standing.tone}
+            >
+              {standing.label}
+            </AppText>
+          </Row>
+          {flag && <Pill label={flag} tone="warning" icon="user-x" />}
+        </Column>
+        <TodayRing own={own} />
+      </Row>
+      {(own.open > 0 || !below) && <LoadBar own={own} scale={barScale} />}
+    </Tappable>
+  );
+}
+
+export const ReportCard = memo(function ReportCard(props: ReportCardProps): ReactElement {
+  const { user, own, below } = props.report;
+  const links = ownLinks(props.report);
+  return (
+    <RaisedCard gap="sm" style={styles.card}>
+      <Person {...props} />
+      <CountCells links={links}>
+        {user.active && (
+          <CellAction
+            icon="plus"
+            label="Assign"
+            spoken={`Assign a task to ${user.displayName}`}
+            onPress={() => openNewTaskFor(user)}
+          />
+        )}
+        {!user.active && own.open > 0 && (
+          <CellAction
+            icon="corner-up-right"
+            label="Move"
+            spoken={`Move the tasks of ${user.displayName}`}
+            onPress={() => openToMove(links.open)}
+          />
+        )}
+      </CountCells>
+      {below && (
+        <Column gap="xs" style={styles.team}>
+          <AppText kind="label" tone="quiet" style={styles.teamLabel}>
+            Their team · {peopleWords(below.people)}
+          </AppText>
+          <CountCells links={teamLinks(user, below)}>
+            <CellAction
+              icon="arrow-right"
+              label="Team"
+              spoken={`Open the team of ${user.displayName}`}
+              onPress={() => openTeamOf(user)}
+            />
+          </CountCells>
+        </Column>
+      )}
+    </RaisedCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: SPACE.md },
+  person: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.hair,
+  },
+  nameAndRole: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACE.sm,
+  },
+  team: { paddingTop: SPACE.xs },
+  teamLabel: { paddingHorizontal: SPACE.hair, textTransform: "uppercase" },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { ROLE_NAMES } from "../../../domain/roles";
+import type { Overview } from "../../../domain/schemas/team";
+import { countOf } from "../../../domain/text";
+import { RADIUS, SPACE } from "../../theme";
+import { PageHeading, goBack } from "../shell/PageHeading";
+import { GradientHeader } from "../ui/GradientHeader";
+import { Gutters } from "../ui/pageParts";
+import { teamLinks } from "./countLinks";
+import { peopleWords } from "./reportWords";
+import { Totals } from "./Totals";
+import { Trail } from "./Trail";
+
+/** How far the totals rise into the gradient. */
+const OVERLAP = 44;
+
+function sizeWords({ reports }: Overview): string {
+  const below = reports.reduce((people, report) => people + (report.below?.people ?? 0), 0);
+  const direct = countOf(reports.length, "direct report");
+  return below > 0 ? `${direct} · ${peopleWords(reports.length + below)}` : direct;
+}
+
+interface TeamHeaderProps {
+  overview: Overview | undefined;
+  /** The overview of someone under the viewer, as opposed to the tab. */
+  pushed: boolean;
+}
+
+export function TeamHeader({ overview, pushed }: TeamHeaderProps): ReactElement {
+  const manager = overview?.trail.at(-1);
+  const hasTotals = overview && manager && overview.reports.length > 0;
+  const subtitle = [pushed && manager && ROLE_NAMES[manager.role], overview && sizeWords(overview)];
+  return (
+    <>
+      <GradientHeader style={[styles.band, hasTotals && styles.underTotals]}>
+        <Gutters width="board">
+          <PageHeading
+            onGradient
+            title={pushed && manager ? `${manager.displayName}’s team` : "Team"}
+            subtitle={subtitle.filter(Boolean).join(" · ")}
+            onBack={pushed ? goBack : undefined}
+          />
+          {pushed && overview && <Trail above={overview.trail.slice(0, -1)} />}
+        </Gutters>
+      </GradientHeader>
+      {hasTotals && (
+        <Gutters width="board" style={styles.totals}>
+          <Totals links={teamLinks(manager, overview.totals)} />
+        </Gutters>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    paddingVertical: SPACE.xs,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  underTotals: { paddingBottom: OVERLAP + SPACE.xs },
+  totals: { marginTop: -OVERLAP },
+});

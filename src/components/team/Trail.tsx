@@ -1,0 +1,46 @@
+import { router, useNavigation } from "expo-router";
+import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { PersonRef } from "../../../domain/schemas/common";
+import { SPACE } from "../../theme";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/layout";
+import { Tappable } from "../ui/Tappable";
+
+/** The way back up the line. `above` runs from the viewer to this manager's own manager. */
+export function Trail({ above }: { above: readonly PersonRef[] }): ReactElement {
+  const navigation = useNavigation();
+
+  // A team that is already open underneath is returned to, with its place kept.
+  const climbTo = ({ id }: PersonRef): void => {
+    const routes = navigation.getState()?.routes ?? [];
+    const open = routes.findLastIndex(route => (route.params as { id?: string })?.id === id);
+    if (open >= 0) router.dismiss(routes.length - 1 - open);
+    else router.replace({ pathname: "/team/[id]", params: { id } });
+  };
+
+  return (
+    <Row role="navigation" aria-label="Reporting line" wrap style={styles.trail}>
+      {above.map((manager, depth) => (
+        <Tappable
+          key={manager.id}
+          role="link"
+          style={styles.step}
+          onPress={() => (depth === 0 ? router.dismissTo("/team") : climbTo(manager))}
+        >
+          <AppText kind="smallStrong" tone="onHeader" numberOfLines={1} style={styles.name}>
+            {depth === 0 ? "My team" : manager.displayName}
+          </AppText>
+          <Icon name="chevron-right" size={14} tone="onHeaderQuiet" />
+        </Tappable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  trail: { columnGap: SPACE.xs, rowGap: 0, marginTop: -SPACE.md },
+  step: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
+  name: { textDecorationLine: "underline" },
+});

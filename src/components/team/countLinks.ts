@@ -1,0 +1,53 @@
+import type { PersonRef } from "../../../domain/schemas/common";
+import type { Load, Overview, Report } from "../../../domain/schemas/team";
+import type { TaskFilter, TaskView } from "../../../domain/taskFilter";
+
+/** A number on the Team overview, together with the list that it opens. */
+export interface CountLink {
+  count: number;
+  filter: TaskFilter;
+  /** The heading of the list. */
+  title: string;
+}
+
+export type LoadLinks = Record<keyof Load, CountLink>;
+
+function linksOf(load: Load, whose: TaskFilter, title: string): LoadLinks {
+  const link = (count: number, view: TaskView): CountLink => ({
+    count,
+    filter: { ...whose, view },
+    title,
+  });
+  return {
+    open: link(load.open, "unfinished"),
+    overdue: link(load.overdue, "overdue"),
+    dueToday: link(load.dueToday, "dueToday"),
+  };
+}
+
+export function ownLinks({ user, own }: Report): LoadLinks {
+  return linksOf(own, { assigneeId: user.id }, user.displayName);
+}
+
+/** For everyone under a manager: the totals of their overview, or the lower half of their card. */
+export function teamLinks(manager: PersonRef, load: Load): LoadLinks {
+  return linksOf(load, { under: manager.id }, `${manager.displayName}’s team`);
+}
+
+export function ownerlessLinks(
+  manager: PersonRef,
+  { inactive, unassigned }: Overview["needsOwner"]
+): Record<keyof Overview["needsOwner"], CountLink> {
+  return {
+    inactive: {
+      count: inactive,
+      filter: { view: "unfinished", assigneeId: "inactive", under: manager.id },
+      title: "Left by deactivated people",
+    },
+    unassigned: {
+      count: unassigned,
+      filter: { view: "unfinished", assigneeId: "none" },
+      title: "Unassigned",
+    },
+  };
+}
