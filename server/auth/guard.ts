@@ -1,0 +1,64 @@
+import jwt from "@fastify/jwt";
+import type { Api } from "../http/routes";
+import { followZone } from "../notifications/reminders";
+import { invalid, notAllowed, notSignedIn } from "../refusal";
+import type { Site } from "../site";
+import { calendarIn, canonicalZone } from "../zones";
+import { type Grant, type SignedIn, whoHolds } from "./sessions";
+
+const ACCESS_LIFE_SECONDS = 15 * 60;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+export function accessTokenFor(app: Api, { clock }: Site, grant: Grant): string {
+  const iat = Math.floor(clock() / 1000);
+  const { userId: sub, sessionId: sid, generation } = grant;
+  return app.jwt.sign({ sub, sid, generation, iat, exp: iat + ACCESS_LIFE_SECONDS });
+}
+
+export async function bearerOf(app: Api, site: Site, token: string): Promise<SignedIn | undefined> {
+  let claims: Claims;
+  try {
+    claims = app.jwt.verify<Claims>(token);
+  } catch {
+    return undefined;
+  }
+  return claims.exp * 1000 > site.clock() ? whoHolds(site, claims.sid) : undefined;
+}
+
+function zoneNamed(header: string | string[] | undefined): string | undefined {
+  if (!header) return undefined;
+  const zone = canonicalZone(header.toString());
+  if (zone) return zone;
+  throw invalid("Time-Zone", "Time-Zone must be an IANA time zone, such as Europe/London");
+}
+
+/** Every route needs a signed-in person, unless its `access` says otherwise. */
+export async function requireSignIn(app: Api, site: Site): Promise<void> {
+  await app.register(jwt, {
+    secret: site.secret,
+    // Expiry is checked above, by the site's clock.
+    verify: { algorithms: ["HS256"], ignoreExpiration: true },
+  });
+  app.decorateRequest("viewer");
+
+  app.addHook("onRequest", async (request, reply) => {
+    const { access } = request.routeOptions.config;
+    if (access === "public" || request.is404) return;
+    // Handhelds are shared, so a browser must keep nothing for the next person.
+    reply.header("cache-control", "no-store").header("x-content-type-options", "nosniff");
+
+    const token = request.headers.authorization?.replace(/^bearer +/i, "");
+    const person = token && (await bearerOf(app, site, token));
+    if (!person) throw notSignedIn();
+    if (access && !access(person)) throw notAllowed("Your role does not allow this");
+
+    const zone = zoneNamed(request.headers["time-zone"]);
+    if (zone && zone !== person.timeZone) await followZone(site, person.id, zone);
+    const calendar = calendarIn(zone ?? site.settings.SITE_TIME_ZONE, site.clock());
+    request.viewer = { ...person, timeZone: zone ?? person.timeZone, calendar };
+  });
+}

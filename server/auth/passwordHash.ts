@@ -1,0 +1,21 @@
+import { hash, verify } from "@node-rs/argon2";
+import { Semaphore } from "es-toolkit/promise";
+
+// Each hash takes 19 MB and a core. Two at a time keeps a shift change from starving other calls.
+const turns = new Semaphore(2);
+
+async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  await turns.acquire();
+  return work().finally(() => turns.release());
+}
+
+export function hashPassword(password: string): Promise<string> {
+  return inTurn(() => hash(password));
+}
+
+/** With no account it does the same work, so that timing does not reveal which addresses exist. */
+export function isPassword(passwordHash: string | undefined, password: string): Promise<boolean> {
+  return inTurn(() =>
+    passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
+  );
+}

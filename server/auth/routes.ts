@@ -1,0 +1,67 @@
+import { z } from "zod";
+import {
+  type Session,
+  credentialsSchema,
+  refreshSchema,
+  sessionSchema,
+  signInOptionsSchema,
+} from "../../domain/schemas/auth";
+import type { Routes } from "../http/routes";
+import { repeat } from "../jobs";
+import { readUser } from "../people/users";
+import { accessTokenFor } from "./guard";
+import { type Grant, clearLapsed, refresh, refreshTokenFor, signIn, signOut } from "./sessions";
+
+export const authRoutes: Routes = (app, site) => {
+  const config = { access: "public" } as const;
+  const sessionFor = async (grant: Grant): Promise<Session> => ({
+    accessToken: accessTokenFor(app, site, grant),
+    refreshToken: refreshTokenFor(site, grant),
+    user: await readUser(site.db, grant.userId),
+  });
+
+  app.get(
+    "/auth/options",
+    {
+      config,
+      schema: {
+        summary: "What the sign-in screen may offer",
+        response: { 200: signInOptionsSchema },
+      },
+    },
+    async () => {
+      const { SMTP_URL, demo } = site.settings;
+      return { resetByEmail: Boolean(SMTP_URL ?? demo), demo: Boolean(demo) };
+    }
+  );
+
+  app.post(
+    "/auth/login",
+    {
+      config,
+      schema: { summary: "Sign in", body: credentialsSchema, response: { 200: sessionSchema } },
+    },
+    async ({ body }) => sessionFor(await signIn(site, body))
+  );
+
+  app.post(
+    "/auth/refresh",
+    {
+      config,
+      schema: {
+        summary: "Exchange a refresh token for new tokens",
+        body: refreshSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ body }) => sessionFor(await refresh(site, body.refreshToken))
+  );
+
+  app.post(
+    "/auth/logout",
+    { config, schema: { summary: "Sign out", body: refreshSchema, response: { 204: z.void() } } },
+    async ({ body }, reply) => reply.code(204).send(await signOut(site, body.refreshToken))
+  );
+
+  repeat(app, "17 * * * *", () => clearLapsed(site));
+};

@@ -1,0 +1,135 @@
+import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
+import type { Actor } from "../../domain/roles";
+import type { Credentials } from "../../domain/schemas/auth";
+import { type Change, write } from "../db/change";
+import { prepared } from "../db/prepared";
+import { Refusal, accountDisabled, notSignedIn } from "../refusal";
+import type { Site } from "../site";
+import { countAttempt, forgetAttempts } from "./attempts";
+import { isPassword } from "./passwordHash";
+
+const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
+
+/** One device's sign-in. Each refresh moves it on a generation. */
+export interface Grant {
+  userId: string;
+  sessionId: string;
+  generation: number;
+}
+
+export interface SignedIn extends Actor {
+  sessionId: string;
+  displayName: string;
+  teamId: string | null;
+  timeZone: string | null;
+  reach: number;
+  scopeVersion: string;
+}
+
+export function refreshTokenFor({ secret }: Site, grant: Grant): string {
+  const claim = `${grant.userId}.${grant.sessionId}.${grant.generation}`;
+  return `${claim}.${createHmac("sha256", secret).update(`refresh ${claim}`).digest("base64url")}`;
+}
+
+function grantIn(site: Site, token: string): Grant | undefined {
+  const [userId = "", sessionId = "", generation] = token.split(".");
+  const grant = { userId, sessionId, generation: Number(generation) };
+  const [given, genuine] = [Buffer.from(token), Buffer.from(refreshTokenFor(site, grant))];
+  return given.length === genuine.length && timingSafeEqual(given, genuine) ? grant : undefined;
+}
+
+const findSession = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .select(["users.id", "sessions.id as sessionId", "role", "displayName", "teamId"])
+    .select(["timeZone", "reach", "scopeVersion"])
+    .where("sessions.id", "=", sessionId)
+);
+
+/** Read on every request, so that a deactivation or a change of role takes effect on the next. */
+export async function whoHolds({ db }: Site, sessionId: string): Promise<SignedIn | undefined> {
+  return (await findSession(db, { sessionId }))[0];
+}
+
+function wrongCredentials(): Refusal {
+  return new Refusal(401, "wrong_credentials", "Wrong email or password");
+}
+
+export async function signIn(site: Site, { email, password }: Credentials): Promise<Grant> {
+  await countAttempt(site, email);
+  const account = site.db.selectFrom("users").selectAll().where("email", "=", email);
+  const user = await account.executeTakeFirst();
+  if (!(await isPassword(user?.passwordHash, password)) || !user) throw wrongCredentials();
+  await forgetAttempts(site.db, email);
+
+  return write(site, user, async ({ tx, now, audit }) => {
+    // The account may have changed while the password was being checked.
+    const [current] = (await tx.executeQuery(account)).rows;
+    if (current?.passwordHash !== user.passwordHash) throw wrongCredentials();
+    if (!current.active) throw accountDisabled();
+    const session = { id: randomUUID(), userId: user.id, generation: 0 };
+    await tx
+      .insertInto("sessions")
+      .values({ ...session, expiresAt: now + IDLE_LIFE_MS })
+      .execute();
+    audit({
+      action: "auth.sign_in",
+      entityType: "user",
+      entityId: user.id,
+      entityName: user.displayName,
+    });
+    return { userId: user.id, sessionId: session.id, generation: 0 };
+  });
+}
+
+export async function endSession({ db, store }: Site, userId: string, id: string): Promise<void> {
+  await db.deleteFrom("sessions").where("id", "=", id).execute();
+  store.announce([{ topic: "sessions", to: [userId] }]);
+}
+
+/**
+ * The token before the current one still answers, with the current one: its first answer may have
+ * been lost on the way. An older one can only be a copy, and ends the sign-in.
+ */
+export async function refresh(site: Site, token: string): Promise<Grant> {
+  const grant = grantIn(site, token);
+  if (!grant) throw notSignedIn();
+  const { userId, sessionId, generation } = grant;
+  const renewed = await site.db
+    .updateTable("sessions")
+    .set({ generation: generation + 1, expiresAt: site.clock() + IDLE_LIFE_MS })
+    .where("id", "=", sessionId)
+    .where("generation", "in", [generation, generation + 1])
+    .where("expiresAt", ">", site.clock())
+    .executeTakeFirst();
+  if (renewed.numUpdatedRows > 0) return { ...grant, generation: generation + 1 };
+
+  await endSession(site, userId, sessionId);
+  const user = site.db.selectFrom("users").select("active").where("id", "=", userId);
+  throw (await user.executeTakeFirst())?.active === 0 ? accountDisabled() : notSignedIn();
+}
+
+export async function signOut(site: Site, token: string): Promise<void> {
+  const grant = grantIn(site, token);
+  if (grant) await endSession(site, grant.userId, grant.sessionId);
+}
+
+/** Signs a person out on every device, or on every other one. */
+export async function signOutEverywhere(
+  { tx, nudge }: Change,
+  userId: string,
+  exceptSessionId: string = ""
+): Promise<void> {
+  await tx
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("id", "!=", exceptSessionId)
+    .execute();
+  nudge({ topic: "sessions", to: [userId] });
+}
+
+export async function clearLapsed({ db, clock }: Site): Promise<void> {
+  await db.deleteFrom("sessions").where("expiresAt", "<=", clock()).execute();
+  await db.deleteFrom("attempts").where("expiresAt", "<=", clock()).execute();
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import type { SelectQueryBuilder } from "kysely";
+import type { Actor } from "../../domain/roles";
+import type { Comment, NewComment } from "../../domain/schemas/comments";
+import type { Paged, Paging } from "../../domain/schemas/common";
+import type { Change } from "../db/change";
+import { readPage } from "../db/paging";
+import type { Db } from "../db/store";
+import { type Tables, isoTime } from "../db/tables";
+import { conflict } from "../refusal";
+
+/** A kind of record that can be commented on. */
+export interface Commentable<Parent extends { id: string; title: string }> {
+  type: Comment["parentType"];
+  /** Refuses with 404 what the actor cannot see. */
+  read(db: Db, actor: Actor, id: string): Promise<Parent>;
+  nudge(change: Change, parent: Parent): void | Promise<void>;
+}
+
+type CommentRow = Tables["comments"] & { displayName: string };
+
+function selectComments(db: Db): SelectQueryBuilder<Tables, "comments" | "users", CommentRow> {
+  return db
+    .selectFrom("comments")
+    .innerJoin("users", "users.id", "comments.authorId")
+    .selectAll("comments")
+    .select("displayName");
+}
+
+function toComment({ seq, displayName, createdAt, ...row }: CommentRow): Comment {
+  return { ...row, author: { id: row.authorId, displayName }, createdAt: isoTime(createdAt) };
+}
+
+export async function readComment(db: Db, id: string): Promise<Comment> {
+  return toComment(
+    await selectComments(db).where("comments.id", "=", id).executeTakeFirstOrThrow()
+  );
+}
+
+export async function addComment<Parent extends { id: string; title: string }>(
+  change: Change,
+  kind: Commentable<Parent>,
+  parentId: string,
+  { id = randomUUID(), body }: NewComment
+): Promise<Comment> {
+  const { tx, actor, now } = change;
+  const parent = await kind.read(tx, actor, parentId);
+  const seq = change.audit({
+    action: `${kind.type}.comment`,
+    entityId: parentId,
+    entityName: parent.title,
+    after: { commentId: id, body },
+  });
+  const added = await tx
+    .insertInto("comments")
+    .values({ seq, id, parentType: kind.type, parentId, authorId: actor.id, body, createdAt: now })
+    .onConflict(clash => clash.column("id").doNothing())
+    .executeTakeFirst();
+  if (!added.numInsertedOrUpdatedRows) throw conflict("A comment with this id already exists");
+  await kind.nudge(change, parent);
+  return readComment(tx, id);
+}
+
+export function listComments(
+  db: Db,
+  type: Comment["parentType"],
+  parentId: string,
+  paging: Paging
+): Promise<Paged<Comment>> {
+  const thread = selectComments(db).where("parentId", "=", parentId).where("parentType", "=", type);
+  return readPage(thread, { by: { seq: "number" } }, paging, toComment);
+}

@@ -1,0 +1,39 @@
+import { Migrator } from "kysely";
+import { mapValues } from "es-toolkit/object";
+import { createBroadcastTables } from "../broadcasts/tables";
+import { createIssueTables } from "../issues/tables";
+import { createNotionTables } from "../notion/tables";
+import { createPasswordTables } from "../passwords/tables";
+import { createCoreTables } from "./coreTables";
+import { type Ddl, ddlFor } from "./ddl";
+import type { Store } from "./store";
+
+/** One entry for each format version. A released one is never edited: add the next. */
+const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
+  "001": [
+    createCoreTables,
+    createPasswordTables,
+    createIssueTables,
+    createBroadcastTables,
+    createNotionTables,
+  ],
+};
+
+export async function migrate({ db, dialect }: Store): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: {
+      getMigrations: async () =>
+        mapValues(MIGRATIONS, steps => ({
+          up: async tx => {
+            for (const step of steps) await step(ddlFor(tx, dialect));
+          },
+        })),
+    },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
+    throw new Error("This store was written by a newer release of Team Tasks. Upgrade to open it.");
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,16 @@
+import { type Expression, type RawBuilder, type SqlBool, sql } from "kysely";
+import { foldText } from "../../domain/text";
+
+export type Condition = Expression<SqlBool>;
+
+export function allOf(conditions: (Condition | false | undefined | "")[]): RawBuilder<SqlBool> {
+  const given = conditions.filter(Boolean);
+  return given.length > 0 ? sql`(${sql.join(given, sql` and `)})` : sql`true`;
+}
+
+/** The typed text, taken literally, anywhere in a column of folded text. */
+export function contains(column: string, typed: string): Condition {
+  const literal = foldText(typed).replace(/[\\%_]/g, "\\$&");
+  // Joined in SQL, because SQLite plans again for each new pattern that is bound whole.
+  return sql`${sql.ref(column)} like '%' || ${literal} || '%' escape '\\'`;
+}

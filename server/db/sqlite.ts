@@ -1,0 +1,50 @@
+import { EventEmitter } from "node:events";
+import { closeSync, mkdirSync, openSync } from "node:fs";
+import { join } from "node:path";
+import Database from "better-sqlite3";
+import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Store } from "./store";
+import type { Tables } from "./tables";
+
+export function sqliteFile(dataDir: string): string {
+  return join(dataDir, "team-tasks.db");
+}
+
+/** SQLite can roll a migration back, but Kysely's own adapter does not ask it to. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function openSqlite(dataDir: string): Store {
+  // The store holds password hashes and the signing secret, so only its owner may read it.
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  closeSync(openSync(sqliteFile(dataDir), "a", 0o600));
+
+  const database = new Database(sqliteFile(dataDir));
+  database.pragma("journal_mode = WAL");
+  database.pragma("synchronous = FULL");
+
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 300,
+    // A deferred transaction fails, instead of waiting, when another process is writing.
+    memoMethod: text => database.prepare(text === "begin" ? "begin immediate" : text),
+  });
+  const dialect = new SqliteDialect({
+    database: { prepare: text => statements.memo(text), close: () => database.close() },
+  });
+  dialect.createAdapter = () => new AtomicMigrations();
+
+  const db = new Kysely<Tables>({ dialect });
+  const bus = new EventEmitter();
+  return {
+    dialect: "sqlite",
+    db,
+    transact: work => db.transaction().execute(work),
+    announce: nudges => nudges.forEach(nudge => bus.emit("nudge", nudge)),
+    onNudge: listener => bus.on("nudge", listener),
+    close: () => db.destroy(),
+  };
+}

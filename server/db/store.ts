@@ -1,0 +1,21 @@
+import type { Kysely } from "kysely";
+import type { Nudge } from "../live/nudge";
+import type { Tables } from "./tables";
+
+export type Db = Kysely<Tables>;
+export type Dialect = "sqlite" | "postgres";
+
+/** All that differs between SQLite and PostgreSQL once the tables exist. */
+export interface Store {
+  dialect: Dialect;
+  db: Db;
+  /**
+   * Writers run one at a time, across processes, so a check made inside still holds at the commit.
+   * Use only `tx` inside, and wait for nothing but queries.
+   */
+  transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** Tells every server process, this one included. */
+  announce(nudges: Nudge[]): void;
+  onNudge(listener: (nudge: Nudge) => void): void;
+  close(): Promise<void>;
+}

@@ -1,0 +1,130 @@
+import type { Role } from "../../domain/roles";
+import type { AuditEntry } from "../../domain/schemas/audit";
+import type { Comment } from "../../domain/schemas/comments";
+import type { Notification } from "../../domain/schemas/notifications";
+import type { Priority, TaskStatus } from "../../domain/tasks";
+import type { BroadcastTables } from "../broadcasts/tables";
+import type { IssueTables } from "../issues/tables";
+import type { NotionTables } from "../notion/tables";
+import type { PasswordTables } from "../passwords/tables";
+
+// Times are epoch milliseconds. A column ending in `Key` holds folded text, to search and sort by.
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export function isoTime(time: number): string;
+export function isoTime(time: number | null): string | null;
+export function isoTime(time: number | null): string | null {
+  return time === null ? null : new Date(time).toISOString();
+}
+
+export interface UserRow {
+  id: string;
+  email: string;
+  displayName: string;
+  nameKey: string;
+  role: Role;
+  managerId: string | null;
+  teamId: string | null;
+  active: Flag;
+  passwordHash: string;
+  pushEnabled: Flag;
+  pushAssignments: Flag;
+  pushReminders: Flag;
+  /** The zone that their device last reported. */
+  timeZone: string | null;
+  /** How many people are under them. */
+  reach: number;
+  /** Changes whenever their subtree does, which makes their change feed start again. */
+  scopeVersion: string;
+  createdAt: number;
+}
+
+/** Every index on tasks starts with the stage, so that years of finished work slow nothing down. */
+export const Stage = { Unfinished: 0, Finished: 1, Deleted: 2 } as const;
+export type Stage = (typeof Stage)[keyof typeof Stage];
+
+export interface TaskRow {
+  /** The `seq` of the audit entry that created it: a compact key, in order of creation. */
+  number: number;
+  /** The `seq` of the audit entry of its latest change. */
+  revision: number;
+  id: string;
+  title: string;
+  titleKey: string;
+  description: string;
+  priority: Priority;
+  status: TaskStatus;
+  stage: Stage;
+  /** `UNDATED` if there is none. */
+  dueAt: number;
+  assigneeId: string | null;
+  creatorId: string;
+  sourceIssueId: string | null;
+  notionPageId: string | null;
+  notionSyncedAt: number | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface AuditRow {
+  /** Counts up in commit order, with no gaps. */
+  seq: number;
+  id: string;
+  actorId: string;
+  action: string;
+  entityType: string;
+  entityId: string;
+  entityName: string;
+  before: string | null;
+  after: string | null;
+  source: AuditEntry["source"];
+  at: number;
+}
+
+export interface NotificationRow {
+  userId: string;
+  createdAt: number;
+  id: string;
+  kind: Notification["kind"];
+  /** A JSON array. */
+  taskIds: string;
+  issueId: string | null;
+  /** Who caused it; nobody for a reminder. */
+  senderId: string | null;
+  delivered: Flag;
+}
+
+export interface Tables extends IssueTables, BroadcastTables, PasswordTables, NotionTables {
+  secrets: { name: string; value: string };
+  users: UserRow;
+  teams: { id: string; name: string; nameKey: string; leadUserId: string | null };
+  /**
+   * One row for each person and each manager above them, and one at depth 0 for the person alone.
+   * Every Superadmin is above everyone who is not one.
+   */
+  lines: { managerId: string; personId: string; depth: number };
+  sessions: { id: string; userId: string; generation: number; expiresAt: number };
+  attempts: { subject: string; count: number; expiresAt: number };
+  tasks: TaskRow;
+  /** Who held a task until this revision, so that the change feed can tell them it has gone. */
+  handovers: { taskNumber: number; revision: number; fromId: string };
+  comments: {
+    seq: number;
+    id: string;
+    parentType: Comment["parentType"];
+    parentId: string;
+    authorId: string;
+    body: string;
+    createdAt: number;
+  };
+  audit: AuditRow;
+  receipts: { userId: string; key: string; fingerprint: string; resultId: string | null };
+  reminders: { taskNumber: number; id: string; fireAt: number; sent: Flag };
+  notifications: NotificationRow;
+}

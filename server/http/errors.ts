@@ -1,0 +1,67 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { ZodType, core } from "zod";
+import { Refusal } from "../refusal";
+
+export const LARGEST_BODY = 128 * 1024;
+const MOST_FIELDS_NAMED = 10;
+
+function fieldsOf(issue: core.$ZodIssue): [field: string, message: string][] {
+  if (issue.code === "unrecognized_keys") {
+    return issue.keys.map(key => [key.slice(0, 60), "Unknown field"]);
+  }
+  return [[String(issue.path[0] ?? "body"), issue.message]];
+}
+
+/** Names the field, unless the message already does. */
+function sentence([field, message]: [string, string]): string {
+  const named = message.toLowerCase().includes(field.toLowerCase());
+  return named ? message : `${field}: ${message}`;
+}
+
+export function validatorFor(
+  schema: ZodType
+): (data: unknown) => { value?: unknown; error?: Error } {
+  return data => {
+    // A request with no body says as much as an empty object.
+    const { data: value, error } = schema.safeParse(data ?? {});
+    if (!error) return { value };
+    const problems = error.issues.flatMap(fieldsOf).slice(0, MOST_FIELDS_NAMED);
+    const fields = Object.fromEntries(problems.reverse());
+    const message = Object.entries(fields).reverse().map(sentence).join(". ");
+    return { error: new Refusal(400, "invalid", message, fields) };
+  };
+}
+
+const STORE_TROUBLE = /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ECONN|08|53|57P)/;
+
+function asRefusal(error: FastifyError): Refusal | undefined {
+  const { statusCode = 500, code } = error;
+  if (error instanceof Refusal) return error;
+  if (code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    return new Refusal(413, "too_large", `The request is over ${LARGEST_BODY / 1024} KB`);
+  }
+  if (statusCode === 413) return new Refusal(413, "too_large", error.message);
+  if (statusCode >= 500) return undefined;
+  return new Refusal(statusCode, "invalid", error.message, { request: error.message });
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): void {
+  const refusal = asRefusal(error);
+  if (refusal) {
+    const { status, code, message, fields } = refusal;
+    reply.code(status).send({ code, message, fields });
+    return;
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, "Request failed");
+  if (STORE_TROUBLE.test(error.code ?? "")) {
+    const message = "The server's database is unavailable or full. Try again in a moment.";
+    reply.code(503).send({ code: "store_unavailable", message });
+  } else {
+    const message = "The server had a problem. Try again in a moment.";
+    reply.code(500).send({ code: "server_error", message });
+  }
+}

@@ -1,0 +1,41 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { Calendar } from "../../domain/calendar";
+import type { Actor } from "../../domain/roles";
+import type { SignedIn } from "../auth/sessions";
+import type { Site } from "../site";
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export type Routes = (app: Api, site: Site) => void | Promise<void>;
+
+/** Who is asking, and what day it is for them. */
+export interface Viewer extends SignedIn {
+  calendar: Calendar;
+}
+
+declare module "fastify" {
+  interface FastifyRequest {
+    viewer: Viewer;
+  }
+  interface FastifyContextConfig {
+    /** Unset means anyone who is signed in. */
+    access?: "public" | ((actor: Actor) => boolean);
+  }
+  interface FastifySchema {
+    summary?: string;
+    hide?: boolean;
+  }
+}

@@ -1,0 +1,59 @@
+import type { WebSocket } from "ws";
+import { CLOSED_SIGNED_OUT, type ServerMessage } from "../../domain/live";
+import { type SignedIn, whoHolds } from "../auth/sessions";
+import { undelivered } from "../notifications/inbox";
+import type { Site } from "../site";
+
+/** One signed-in device's socket. */
+export class Connection {
+  /** The notifications sent on this socket; absent while it is not registered for them. */
+  private pushed?: Set<string>;
+  private answeredLastBeat = true;
+
+  constructor(
+    private readonly site: Site,
+    private readonly socket: WebSocket,
+    readonly userId: string,
+    private readonly sessionId: string
+  ) {
+    socket.on("pong", () => (this.answeredLastBeat = true));
+  }
+
+  send(message: ServerMessage): void {
+    this.socket.send(JSON.stringify(message));
+  }
+
+  /** A ping finds a dead device. The message is for the app, which cannot see pings. */
+  beat(): void {
+    if (!this.answeredLastBeat) return this.socket.terminate();
+    this.answeredLastBeat = false;
+    this.socket.ping();
+    this.send({ type: "beat" });
+  }
+
+  /** Who is signed in on this socket. If nobody is any more, closes it. */
+  async checkSession(): Promise<SignedIn | undefined> {
+    const person = await whoHolds(this.site, this.sessionId);
+    if (!person) this.socket.close(CLOSED_SIGNED_OUT, "Signed out");
+    return person;
+  }
+
+  register(): Promise<void> {
+    this.pushed ??= new Set();
+    return this.deliver();
+  }
+
+  unregister(): void {
+    this.pushed = undefined;
+  }
+
+  async deliver(): Promise<void> {
+    const person = this.pushed && (await this.checkSession());
+    if (!person) return;
+    for (const notification of await undelivered(this.site, person)) {
+      if (!this.pushed || this.pushed.has(notification.id)) continue;
+      this.pushed.add(notification.id);
+      this.send({ type: "notification", notification });
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import { chunk } from "es-toolkit/array";
+import type { Topic } from "../../domain/live";
+
+/** Word that something changed, and for whom. It never carries the records themselves. */
+export interface Nudge {
+  /** The last two are for the server: deliver what waits, and check who is still signed in. */
+  topic: Topic | "notifications" | "sessions";
+  everyone?: true;
+  to?: string[];
+  /** These people, everyone above them, and the Superadmins. */
+  lineOf?: string[];
+}
+
+export const TOPICS: readonly Topic[] = ["tasks", "people", "issues", "broadcasts"];
+
+/** What a process tells itself after a time in which it may have missed nudges. */
+export const CATCH_UP: Nudge[] = [...TOPICS, "notifications" as const, "sessions" as const].map(
+  topic => ({ topic, everyone: true })
+);
+
+/** A PostgreSQL notification holds 8,000 bytes. */
+export function inSmallPieces({ topic, everyone, to = [], lineOf }: Nudge): Nudge[] {
+  if (everyone) return [{ topic, everyone }];
+  return [
+    ...chunk(to, 150).map(some => ({ topic, to: some })),
+    ...(lineOf?.length === 0 ? [{ topic, lineOf }] : []),
+    ...chunk(lineOf ?? [], 150).map(some => ({ topic, lineOf: some })),
+  ];
+}

@@ -1,0 +1,7 @@
+import type { Ddl } from "../db/ddl";
+
+export type NotionTables = object;
+
+export function createNotionTables({ run }: Ddl): Promise<void> {
+  return run();
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from "node:crypto";
+import { pick } from "es-toolkit/object";
+import { isSuperadmin } from "../../domain/roles";
+import type { AuditFields } from "../../domain/schemas/audit";
+import type { NewUser, ProfilePatch, User, UserPatch } from "../../domain/schemas/people";
+import { foldText } from "../../domain/text";
+import { differences } from "../audit/differences";
+import { forgetAttempts } from "../auth/attempts";
+import { signOutEverywhere } from "../auth/sessions";
+import type { Change } from "../db/change";
+import type { Db } from "../db/store";
+import { flag } from "../db/tables";
+import { TOPICS } from "../live/nudge";
+import { conflict, invalid } from "../refusal";
+import { redrawLines, resetScopes } from "./lines";
+import { checkPlace } from "./reportingRules";
+import { findTeam } from "./teams";
+import { findUser, readUser } from "./users";
+
+/** Hashing is slow, so callers do it before the transaction opens. */
+type Hashed<Fields> = Omit<Fields, "password"> & { passwordHash?: string };
+
+function audited({ id, createdAt, ...fields }: User): AuditFields {
+  return fields;
+}
+
+async function checkEmailAndTeam(
+  tx: Db,
+  person: Pick<User, "id" | "email" | "teamId">
+): Promise<void> {
+  const holder = await tx
+    .selectFrom("users")
+    .select("displayName")
+    .where("email", "=", person.email)
+    .where("id", "!=", person.id)
+    .executeTakeFirst();
+  if (holder) {
+    const message = `${holder.displayName} already has this email address`;
+    throw conflict(message, { email: message });
+  }
+  if (person.teamId && !(await findTeam(tx, person.teamId))) {
+    throw invalid("teamId", "That team does not exist");
+  }
+}
+
+export async function createUser(
+  change: Change,
+  fields: Hashed<NewUser> & { passwordHash: string }
+): Promise<User> {
+  const { tx } = change;
+  const { id = randomUUID(), managerId = null, teamId = null } = fields;
+  const person = { ...pick(fields, ["email", "displayName", "role"]), id, managerId, teamId };
+  if (await findUser(tx, id)) throw conflict("A person with this id already exists");
+  await checkEmailAndTeam(tx, person);
+  await checkPlace(tx, { ...person, active: true });
+
+  await tx
+    .insertInto("users")
+    .values({
+      ...person,
+      nameKey: foldText(person.displayName),
+      active: 1,
+      passwordHash: fields.passwordHash,
+      pushEnabled: 1,
+      pushAssignments: 1,
+      pushReminders: 1,
+      reach: 0,
+      scopeVersion: randomUUID(),
+      createdAt: change.now,
+    })
+    .execute();
+  await redrawLines(change, isSuperadmin(person) ? "everyone" : id);
+
+  const user = await readUser(tx, id);
+  change.audit({
+    action: "user.create",
+    entityId: id,
+    entityName: user.displayName,
+    after: audited(user),
+  });
+  change.nudge({ topic: "people", lineOf: [id] });
+  return user;
+}
+
+/** Sets a password, which signs the person out everywhere but on the device that is named. */
+export async function setPassword(
+  change: Change,
+  user: Pick<User, "id" | "email" | "displayName">,
+  passwordHash: string,
+  keptSessionId?: string
+): Promise<void> {
+  await change.tx.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
+  await forgetAttempts(change.tx, user.email);
+  await signOutEverywhere(change, user.id, keptSessionId);
+  change.audit({ action: "user.password_change", entityId: user.id, entityName: user.displayName });
+}
+
+function actionsFor(changed: AuditFields): string[] {
+  const actions = [];
+  if ("role" in changed) actions.push("user.role_change");
+  if ("active" in changed) actions.push(changed.active ? "user.reactivate" : "user.deactivate");
+  return actions.length > 0 ? actions : ["user.update"];
+}
+
+export async function updateUser(
+  change: Change,
+  id: string,
+  { passwordHash, ...patch }: Hashed<UserPatch> & ProfilePatch,
+  keptSessionId?: string
+): Promise<User> {
+  const { tx } = change;
+  const before = await readUser(tx, id);
+  const wanted = { ...before, ...patch };
+  await checkEmailAndTeam(tx, wanted);
+  await checkPlace(tx, wanted, before);
+
+  await tx
+    .updateTable("users")
+    .set({
+      ...pick(wanted, ["email", "displayName", "role", "managerId", "teamId"]),
+      nameKey: foldText(wanted.displayName),
+      active: flag(wanted.active),
+      pushEnabled: flag(wanted.pushEnabled),
+      pushAssignments: flag(wanted.pushAssignments),
+      pushReminders: flag(wanted.pushReminders),
+    })
+    .where("id", "=", id)
+    .execute();
+  const user = await readUser(tx, id);
+  if (passwordHash) await setPassword(change, user, passwordHash, keptSessionId);
+  if (!user.active) await signOutEverywhere(change, id);
+
+  const changed = differences(audited(before), audited(user));
+  if (!changed) return user;
+  for (const action of actionsFor(changed.after)) {
+    change.audit({ action, entityId: id, entityName: user.displayName, ...changed });
+  }
+
+  let rescoped: string[] = [];
+  if (isSuperadmin(user) !== isSuperadmin(before)) {
+    rescoped = [id, ...(await redrawLines(change, "everyone"))];
+  } else if (user.managerId !== before.managerId) {
+    rescoped = await redrawLines(change, id);
+  }
+  await resetScopes(tx, rescoped);
+  for (const topic of TOPICS) change.nudge({ topic, to: rescoped, lineOf: [id] });
+  return user;
+}

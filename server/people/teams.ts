@@ -1,0 +1,98 @@
+import { randomUUID } from "node:crypto";
+import type { SelectQueryBuilder } from "kysely";
+import type { Paged, Paging } from "../../domain/schemas/common";
+import type { NewTeam, Team, TeamPatch } from "../../domain/schemas/people";
+import { foldText } from "../../domain/text";
+import { differences } from "../audit/differences";
+import type { Change } from "../db/change";
+import { readPage } from "../db/paging";
+import { type Condition, allOf, contains } from "../db/sqlParts";
+import type { Db } from "../db/store";
+import type { Tables } from "../db/tables";
+import { conflict, invalid, notFound } from "../refusal";
+import { findUser, personRef } from "./users";
+
+type TeamRow = Tables["teams"] & { leadName: string | null };
+
+function selectTeams(db: Db): SelectQueryBuilder<Tables, "teams", TeamRow> {
+  return db
+    .selectFrom("teams")
+    .selectAll("teams")
+    .select(eb =>
+      eb
+        .selectFrom("users")
+        .select("displayName")
+        .whereRef("users.id", "=", "teams.leadUserId")
+        .as("leadName")
+    );
+}
+
+function toTeam({ id, name, leadUserId, leadName }: TeamRow): Team {
+  return { id, name, leadUserId, lead: personRef(leadUserId, leadName) };
+}
+
+export async function findTeam(db: Db, id: string): Promise<Team | undefined> {
+  const row = await selectTeams(db).where("id", "=", id).executeTakeFirst();
+  return row && toTeam(row);
+}
+
+export async function readTeam(db: Db, id: string): Promise<Team> {
+  const team = await findTeam(db, id);
+  if (!team) throw notFound("team");
+  return team;
+}
+
+export function listTeams(
+  db: Db,
+  search: Paging & { q?: string },
+  only?: Condition
+): Promise<Paged<Team>> {
+  const query = selectTeams(db).where(allOf([only, search.q && contains("nameKey", search.q)]));
+  return readPage(query, { by: { nameKey: "text" } }, search, toTeam);
+}
+
+async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Team): Promise<Team> {
+  const { tx } = change;
+  const { id, name, leadUserId } = wanted;
+  const nameKey = foldText(name);
+  const namesake = selectTeams(tx).where("nameKey", "=", nameKey).where("id", "!=", id);
+  if (await namesake.executeTakeFirst()) {
+    const message = `There is already a team called ${name}`;
+    throw conflict(message, { name: message });
+  }
+  if (leadUserId && leadUserId !== before?.leadUserId) {
+    const lead = await findUser(tx, leadUserId);
+    if (!lead) throw invalid("leadUserId", "That lead does not exist");
+    if (!lead.active) throw conflict(`${lead.displayName} is deactivated and cannot lead a team`);
+  }
+
+  await tx
+    .insertInto("teams")
+    .values({ id, name, nameKey, leadUserId })
+    .onConflict(clash => clash.column("id").doUpdateSet({ name, nameKey, leadUserId }))
+    .execute();
+  const team = await readTeam(tx, id);
+  const changed = before
+    ? differences(before, team)
+    : { after: { name, leadUserId, lead: team.lead } };
+  if (changed) {
+    const action = before ? "team.update" : "team.create";
+    change.audit({ action, entityId: id, entityName: name, ...changed });
+    // A team's lead sees its issues and broadcasts.
+    const lineOf = [leadUserId, before?.leadUserId].filter(lead => typeof lead === "string");
+    for (const topic of ["people", "issues", "broadcasts"] as const)
+      change.nudge({ topic, lineOf });
+  }
+  return team;
+}
+
+export async function createTeam(change: Change, fields: NewTeam): Promise<Team> {
+  const { id = randomUUID(), name, leadUserId = null } = fields;
+  if (await findTeam(change.tx, id)) throw conflict("A team with this id already exists");
+  return saveTeam(change, { id, name, leadUserId });
+}
+
+export async function updateTeam(change: Change, id: string, patch: TeamPatch): Promise<Team> {
+  const before = await readTeam(change.tx, id);
+  return saveTeam(change, { ...before, ...patch }, before);
+}

@@ -1,0 +1,129 @@
+import { sql } from "kysely";
+import { isSuperadmin } from "../../domain/roles";
+import type { TaskFeed, TaskQuery } from "../../domain/schemas/tasks";
+import { type TaskFilter, conditionsOf } from "../../domain/taskFilter";
+import { latestEntry } from "../db/change";
+import { type Sorting, decodeCursor, encodeCursor } from "../db/paging";
+import { type Condition, allOf } from "../db/sqlParts";
+import type { Db } from "../db/store";
+import { Stage } from "../db/tables";
+import type { Viewer } from "../http/routes";
+import { isBelow } from "../people/lines";
+import { invalid } from "../refusal";
+import { atStage, inScopeOf, meets } from "./conditions";
+import { pageOfTasks } from "./list";
+import { toTask, withPeople } from "./records";
+
+const OLDEST_CHANGE_FIRST: Sorting = { by: { "tasks.revision": "number" } };
+
+interface Place {
+  /** The last revision sent. */
+  position: number;
+  /** The audit entry at which the copy is, or is about to be, whole. */
+  base: { seq: number; id: string };
+}
+
+type Batch = Pick<TaskFeed, "items" | "removed" | "more"> & Place;
+type Request = Pick<TaskFilter, "view" | "assigneeId"> & { limit: number };
+
+/** The first copy: what matched at the base. Nothing is removed, as nothing was held before. */
+async function copy(
+  db: Db,
+  viewer: Viewer,
+  request: Request,
+  { position, base }: Place
+): Promise<Batch> {
+  const unsent: Condition = sql`tasks.revision > ${position} and tasks.revision <= ${base.seq}`;
+  const { items, next } = await pageOfTasks(db, viewer, request, OLDEST_CHANGE_FIRST, unsent);
+  return {
+    items: items.map(toTask),
+    removed: [],
+    more: next !== null || (await latestEntry(db)).seq > base.seq,
+    position: (next && items.at(-1)?.revision) || base.seq,
+    base,
+  };
+}
+
+/** What changed since: each task that the viewer sees, or saw at some time after the base. */
+async function changes(
+  db: Db,
+  viewer: Viewer,
+  request: Request,
+  { position, base }: Place
+): Promise<Batch> {
+  const head = await latestEntry(db);
+  const heldEarlier = (holder: Condition): Condition => sql`exists (select 1 from handovers
+    where "taskNumber" = tasks.number and handovers.revision > ${base.seq} and ${holder})`;
+  const seen: Condition = isSuperadmin(viewer)
+    ? sql`true`
+    : sql`(${inScopeOf(viewer)} or ${heldEarlier(isBelow("fromId", viewer.id, "orSelf"))})`;
+  const { assigneeId, limit } = request;
+  const followed: Condition | undefined =
+    assigneeId === undefined || assigneeId === "none"
+      ? undefined
+      : sql`(tasks."assigneeId" = ${assigneeId} or ${heldEarlier(sql`"fromId" = ${assigneeId}`)})`;
+  const matches = [Stage.Unfinished, Stage.Finished].map(stage =>
+    allOf([
+      atStage(stage),
+      ...conditionsOf(request, viewer.id).map(one => meets(one, viewer.calendar, stage)),
+    ])
+  );
+
+  const rows = await withPeople(db.selectFrom("tasks"))
+    .select(sql<unknown>`(${sql.join(matches, sql` or `)}) and ${inScopeOf(viewer)}`.as("kept"))
+    .where(
+      sql<boolean>`tasks.stage in (${sql.join(Object.values(Stage).map(stage => sql.lit(stage)))})`
+    )
+    .where("tasks.revision", ">", position)
+    .where(allOf([followed, seen]))
+    .orderBy("tasks.revision")
+    .limit(sql.lit(limit + 1))
+    .execute();
+  const sent = rows.slice(0, limit);
+  const more = rows.length > limit;
+  const reached = sent.at(-1)?.revision ?? position;
+  return {
+    items: sent.filter(row => row.kept).map(toTask),
+    removed: sent.filter(row => !row.kept).map(row => row.id),
+    more,
+    ...(more ? { position: reached, base } : { position: Math.max(reached, head.seq), base: head }),
+  };
+}
+
+/** Undefined if the copy that this cursor belongs to can no longer be brought up to date. */
+async function placeAt(db: Db, viewer: Viewer, cursor: string): Promise<Place | undefined> {
+  if (cursor === "0") return { position: 0, base: await latestEntry(db) };
+  const kinds = ["number", "number", "text", "text"] as const;
+  const [position, seq, id, scopeVersion] = decodeCursor("since", cursor, [...kinds]);
+  // A store restored to an earlier day has another entry at the base, or none.
+  const base = await db
+    .selectFrom("audit")
+    .select(["seq", "id"])
+    .where("seq", "=", sql<number>`cast(${seq} as bigint)`)
+    .executeTakeFirst();
+  const intact = base && base.id === id && scopeVersion === viewer.scopeVersion;
+  return intact ? { position: Number(position), base } : undefined;
+}
+
+export async function readFeed(
+  db: Db,
+  viewer: Viewer,
+  since: string,
+  query: TaskQuery
+): Promise<TaskFeed> {
+  const { view, assigneeId, limit, since: _since, ...others } = query;
+  const [unfit] = Object.keys(others);
+  if (unfit) throw invalid(unfit, `${unfit} cannot be combined with since`);
+  if (view && view !== "unfinished")
+    throw invalid("view", "With since, view can only be unfinished");
+  if (assigneeId === "inactive")
+    throw invalid("assigneeId", "With since, assigneeId cannot be inactive");
+
+  const place = await placeAt(db, viewer, since);
+  if (!place) return { items: [], removed: [], cursor: "0", more: true, reset: true };
+  const read = place.position < place.base.seq ? copy : changes;
+  const request = { view, assigneeId, limit };
+  const { position, base, ...batch } = await read(db, viewer, request, place);
+  const cursor = encodeCursor([position, base.seq, base.id, viewer.scopeVersion]);
+  return { ...batch, cursor, reset: false };
+}

@@ -1,0 +1,74 @@
+import type { SelectQueryBuilder } from "kysely";
+import { UNDATED } from "../../domain/calendar";
+import type { Actor } from "../../domain/roles";
+import type { Task } from "../../domain/schemas/tasks";
+import type { Db } from "../db/store";
+import { type Flag, Stage, type Tables, type TaskRow, isoTime } from "../db/tables";
+import { notFound } from "../refusal";
+import { visibleTo } from "./conditions";
+
+/** A task with what it shows of its people. */
+export type NamedTaskRow = TaskRow & {
+  assigneeName: string | null;
+  assigneeActive: Flag | null;
+  teamId: string | null;
+  creatorName: string | null;
+};
+
+type TaskQuery<Row> = SelectQueryBuilder<Tables, "tasks", Row>;
+
+export function withPeople(tasks: TaskQuery<object>): TaskQuery<NamedTaskRow> {
+  return tasks
+    .leftJoin("users as assignee", "assignee.id", "tasks.assigneeId")
+    .leftJoin("users as creator", "creator.id", "tasks.creatorId")
+    .selectAll("tasks")
+    .select([
+      "assignee.displayName as assigneeName",
+      "assignee.active as assigneeActive",
+      "assignee.teamId",
+      "creator.displayName as creatorName",
+    ]) as unknown as TaskQuery<NamedTaskRow>;
+}
+
+export function toTask(row: NamedTaskRow): Task {
+  const { assigneeId, creatorId } = row;
+  return {
+    id: row.id,
+    title: row.title,
+    description: row.description,
+    priority: row.priority,
+    status: row.status,
+    dueAt: row.dueAt === UNDATED ? null : isoTime(row.dueAt),
+    assigneeId,
+    assignee:
+      assigneeId === null
+        ? null
+        : { id: assigneeId, displayName: row.assigneeName ?? "", active: row.assigneeActive === 1 },
+    creatorId,
+    creator: { id: creatorId, displayName: row.creatorName ?? "" },
+    teamId: row.teamId,
+    sourceIssueId: row.sourceIssueId,
+    notionPageId: row.notionPageId,
+    notionSyncedAt: isoTime(row.notionSyncedAt),
+    createdAt: isoTime(row.createdAt),
+    updatedAt: isoTime(row.updatedAt),
+    revision: row.revision,
+    deleted: row.stage === Stage.Deleted,
+  };
+}
+
+/** Those of these tasks that the viewer can see. */
+export function findTaskRows(db: Db, viewer: Actor, ids: string[]): Promise<NamedTaskRow[]> {
+  const tasks = db.selectFrom("tasks").where("tasks.id", "in", ids).where(visibleTo(viewer));
+  return withPeople(tasks).execute();
+}
+
+export async function readTaskRow(db: Db, viewer: Actor, id: string): Promise<NamedTaskRow> {
+  const [row] = await findTaskRows(db, viewer, [id]);
+  if (!row) throw notFound("task");
+  return row;
+}
+
+export async function readTask(db: Db, viewer: Actor, id: string): Promise<Task> {
+  return toTask(await readTaskRow(db, viewer, id));
+}

@@ -1,0 +1,145 @@
+import { sortBy } from "es-toolkit/array";
+import { z } from "zod";
+import { auditEntrySchema } from "../../domain/schemas/audit";
+import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
+import {
+  dashboardSchema,
+  newTaskSchema,
+  reassignmentSchema,
+  taskFeedSchema,
+  taskPatchSchema,
+  taskQuerySchema,
+  taskSchema,
+} from "../../domain/schemas/tasks";
+import { mayCreateTasks } from "../../domain/tasks";
+import { listEntries } from "../audit/entries";
+import { commentRoutes } from "../comments/routes";
+import type { Routes } from "../http/routes";
+import { writeOnce } from "../http/writeOnce";
+import { readDashboard } from "./counts";
+import { readFeed } from "./feed";
+import { listTasks } from "./list";
+import { TASK_COMMENTS, createTask, deleteTask, reassignTasks, updateTask } from "./operations";
+import { findTaskRows, readTask, readTaskRow, toTask } from "./records";
+
+export const taskRoutes: Routes = (app, site) => {
+  const { db } = site;
+
+  app.get(
+    "/dashboard",
+    { schema: { summary: "The four tiles' counts", response: { 200: dashboardSchema } } },
+    ({ viewer }) => readDashboard(db, viewer)
+  );
+
+  app.get(
+    "/tasks",
+    {
+      schema: {
+        summary: "List tasks or, with `since`, follow their changes",
+        querystring: taskQuerySchema,
+        response: { 200: z.union([pageOf(taskSchema), taskFeedSchema]) },
+      },
+    },
+    async ({ viewer, query }) =>
+      query.since === undefined
+        ? listTasks(db, viewer, query)
+        : readFeed(db, viewer, query.since, query)
+  );
+
+  app.post(
+    "/tasks",
+    {
+      config: { access: mayCreateTasks },
+      schema: { summary: "Create a task", body: newTaskSchema, response: { 201: taskSchema } },
+    },
+    (request, reply) => {
+      reply.code(201);
+      return writeOnce(
+        site,
+        request,
+        change => createTask(change, request.body),
+        (tx, id) => readTask(tx, request.viewer, id)
+      );
+    }
+  );
+
+  app.post(
+    "/tasks/reassign",
+    {
+      schema: {
+        summary: "Move tasks to one assignee: all of them, or none",
+        body: reassignmentSchema,
+        response: { 200: z.object({ items: z.array(taskSchema) }) },
+      },
+    },
+    request => {
+      const { viewer, body } = request;
+      return writeOnce(
+        site,
+        request,
+        async change => ({ items: await reassignTasks(change, body) }),
+        async tx => {
+          const rows = await findTaskRows(tx, viewer, body.taskIds);
+          return { items: sortBy(rows, [row => body.taskIds.indexOf(row.id)]).map(toTask) };
+        }
+      );
+    }
+  );
+
+  app.get(
+    "/tasks/:id",
+    { schema: { summary: "One task", params: byIdSchema, response: { 200: taskSchema } } },
+    ({ viewer, params }) => readTask(db, viewer, params.id)
+  );
+
+  app.patch(
+    "/tasks/:id",
+    {
+      schema: {
+        summary: "Edit, reassign or change the status of a task",
+        params: byIdSchema,
+        body: taskPatchSchema,
+        response: { 200: taskSchema },
+      },
+    },
+    request =>
+      writeOnce(
+        site,
+        request,
+        change => updateTask(change, request.params.id, request.body),
+        (tx, id) => readTask(tx, request.viewer, id)
+      )
+  );
+
+  app.delete(
+    "/tasks/:id",
+    { schema: { summary: "Delete a task", params: byIdSchema, response: { 204: z.void() } } },
+    async (request, reply) => {
+      await writeOnce(
+        site,
+        request,
+        change => deleteTask(change, request.params.id),
+        async () => {}
+      );
+      return reply.code(204).send();
+    }
+  );
+
+  app.get(
+    "/tasks/:id/history",
+    {
+      schema: {
+        summary: "The task's audit entries, newest first",
+        params: byIdSchema,
+        querystring: pagingSchema,
+        response: { 200: pageOf(auditEntrySchema) },
+      },
+    },
+    async ({ viewer, params, query }) => {
+      await readTaskRow(db, viewer, params.id);
+      return listEntries(db, { ...query, entityType: "task", entityId: params.id });
+    }
+  );
+
+  commentRoutes(app, site, TASK_COMMENTS);
+};
