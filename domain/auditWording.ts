@@ -1,0 +1,124 @@
+import { isPlainObject } from "es-toolkit/predicate";
+import { lowerCase, upperFirst } from "es-toolkit/string";
+import { ROLE_NAMES, type Role } from "./roles";
+import type { AuditEntry, AuditFields } from "./schemas/audit";
+
+/** One field of an entry. It has no `before` when the entry only sets it, as a creation does. */
+export interface FieldChange {
+  label: string;
+  before?: string;
+  after: string;
+}
+
+export interface AuditWording {
+  /** "Priya Shah created the task “Count aisle 4”" */
+  sentence: string;
+  changes: FieldChange[];
+}
+
+interface Voice {
+  /** Words a moment in the reader's zone. */
+  time: (instant: string) => string;
+  /** On a record's own page it is "this task", and needs no name. */
+  onItsPage?: boolean;
+}
+
+/** By whole action, else by its verb. `%` stands for the record. */
+const DEEDS: Record<string, string> = {
+  create: "created %",
+  update: "changed %",
+  delete: "deleted %",
+  comment: "commented on %",
+  unlink: "removed the Notion page of %, which is no longer synced",
+  "auth.sign_in": "signed in",
+  "user.role_change": "changed the role of %",
+  "user.deactivate": "deactivated %",
+  "user.reactivate": "reactivated %",
+  "user.password_change": "set a new password for %",
+  "issue.create": "reported %",
+  "issue.photo_add": "added a photo to %",
+  "issue.team_add": "brought a team in on %",
+  "broadcast.create": "sent %",
+  "notion.config": "changed the Notion settings",
+  "sync.conflict": "settled a conflict between the app and Notion over %",
+};
+
+const LABELS: Record<string, string> = {
+  dueAt: "Due",
+  displayName: "Name",
+  locationText: "Location",
+  body: "Text",
+  pushEnabled: "Notifications",
+  pushAssignments: "Assignment notifications",
+  pushReminders: "Reminder notifications",
+  taskDatabaseId: "Task database",
+  issueDatabaseId: "Issue database",
+};
+
+const CHOICES = ["status", "priority", "severity", "category", "audience"];
+const PEOPLE = ["assignee", "manager", "lead"];
+
+/** Ids mean nothing to a reader, and the sentence already says that a task was deleted. */
+function isShown(field: string): boolean {
+  return field in LABELS || !/^(id|deleted)$|(Id|Key)s?$/.test(field);
+}
+
+function isEmpty(value: unknown): boolean {
+  return value === null || value === undefined || value === "";
+}
+
+function valueWords(field: string, value: unknown, voice: Voice): string {
+  if (isEmpty(value)) return PEOPLE.includes(field) ? "Nobody" : "None";
+  if (field === "role") return ROLE_NAMES[value as Role];
+  if (typeof value === "boolean") {
+    return field.startsWith("push") ? (value ? "On" : "Off") : value ? "Yes" : "No";
+  }
+  if (field.endsWith("At")) return voice.time(String(value));
+  if (CHOICES.includes(field)) return upperFirst(lowerCase(String(value)));
+  if (Array.isArray(value)) return value.map(one => valueWords(field, one, voice)).join(", ");
+  if (!isPlainObject(value)) return String(value);
+  const parts = Object.entries(value).map(
+    ([key, part]) => `${key}: ${valueWords(key, part, voice)}`
+  );
+  return String(value.displayName ?? value.name ?? value.title ?? parts.join(", "));
+}
+
+function changesIn({ before, after }: AuditEntry, voice: Voice): FieldChange[] {
+  const words = (fields: AuditFields | null, field: string): string =>
+    valueWords(field, fields?.[field], voice);
+  return Object.keys({ ...after, ...before })
+    .filter(isShown)
+    .filter(field => before || !(isEmpty(after?.[field]) || typeof after?.[field] === "boolean"))
+    .map(field => ({
+      label: LABELS[field] ?? upperFirst(lowerCase(field)),
+      ...(before && { before: words(before, field) }),
+      after: words(after, field),
+    }));
+}
+
+function recordWords(entry: AuditEntry, { onItsPage }: Voice): string {
+  const { entityType, entityId, entityName, actorId, source } = entry;
+  if (entityType === "user") {
+    const own = entityId === actorId && source === "app";
+    return own ? "their own account" : `the account of ${entityName}`;
+  }
+  const kind = lowerCase(entityType);
+  return onItsPage ? `this ${kind}` : `the ${kind} “${entityName}”`;
+}
+
+function doerOf({ action, actor, source }: AuditEntry): string {
+  if (action === "sync.conflict") return "The sync";
+  // Notion acts as whoever set up the sync, who did not make the edit.
+  if (source === "notion") return "Someone in Notion";
+  return source === "server" ? "The server" : actor.displayName;
+}
+
+/** An audit entry in plain words. Of a conflict, `before` is the version that lost. */
+export function auditWording(entry: AuditEntry, voice: Voice): AuditWording {
+  const verb = entry.action.replace(/.*\./, "");
+  const deed = DEEDS[entry.action] ?? DEEDS[verb] ?? `recorded “${lowerCase(verb)}” for %`;
+  return {
+    sentence: `${doerOf(entry)} ${deed.split("%").join(recordWords(entry, voice))}`,
+    changes: changesIn(entry, voice),
+  };
+}
