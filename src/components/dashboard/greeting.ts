@@ -1,0 +1,15 @@
+/** "Good morning, Priya". A night shift is greeted with the evening until five. */
+export function greetingFor(displayName: string, now: number): string {
+  const hour = new Date(now).getHours();
+  const part = hour < 5 || hour >= 18 ? "evening" : hour < 12 ? "morning" : "afternoon";
+  return `Good ${part}, ${displayName.split(" ")[0]}`;
+}
+
+/** "Wednesday 6 January" */
+export function longDateWords(now: number): string {
+  return new Date(now).toLocaleDateString("en-GB", {
+    weekday: "long",
+    day: "numeric",
+    month: "long",
+  });
+}

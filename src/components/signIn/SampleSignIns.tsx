@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { ROLE_NAMES } from "../../../domain/roles";
+import type { Credentials } from "../../../domain/schemas/auth";
+import { useSampleAccounts } from "../../hooks/useSignInOptions";
+import { AppText, SectionLabel } from "../ui/AppText";
+import { Avatar } from "../ui/Avatar";
+import { Column, RaisedCard } from "../ui/layout";
+import { LinkRow } from "../ui/rows";
+
+/** In the demo, one tap signs in as someone from the sample company. */
+export function SampleSignIns({
+  onChoose,
+}: {
+  onChoose: (credentials: Credentials) => void;
+}): ReactElement | null {
+  const accounts = useSampleAccounts();
+  if (!accounts) return null;
+  const { items, password } = accounts;
+  return (
+    <Column gap="sm">
+      <SectionLabel>Sample company</SectionLabel>
+      <RaisedCard gap="hair">
+        {items.map(({ email, displayName, role, active }) => (
+          <LinkRow
+            key={email}
+            leading={<Avatar name={displayName} tone={active ? "brand" : "quiet"} />}
+            label={displayName}
+            detail={active ? ROLE_NAMES[role] : `${ROLE_NAMES[role]}, deactivated`}
+            onPress={() => onChoose({ email, password })}
+          />
+        ))}
+      </RaisedCard>
+      <AppText kind="small" tone="quiet" centered selectable>
+        {`These people are sample data. Their password is ${password}`}
+      </AppText>
+    </Column>
+  );
+}
