@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification.png", color: "#4a5c78" }],
     [

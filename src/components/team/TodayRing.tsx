@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 import type { OwnLoad } from "../../../domain/schemas/team";
 import { AppText } from "../ui/AppText";
 import { usePalette } from "../ui/themed";
 import { todayTotal } from "./reportWords";
+import { Circle, Svg } from "./svgShapes";
 
 const SIZE = 52;
 const STROKE = 4;
@@ -28,7 +28,7 @@ export function TodayRing({ own }: { own: OwnLoad }): ReactElement {
               stroke={palette.fill.done}
               strokeWidth={STROKE}
               strokeLinecap="round"
-              strokeDasharray={[share * ROUND, ROUND]}
+              strokeDasharray={`${share * ROUND} ${ROUND}`}
             />
           )}
         </Svg>
