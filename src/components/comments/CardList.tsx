@@ -1,0 +1,61 @@
+import { Fragment, type ReactElement } from "react";
+import type { PagedRead } from "../../hooks/useServerData";
+import { AppText } from "../ui/AppText";
+import { ActionButton } from "../ui/buttons";
+import { Notice } from "../ui/states";
+
+interface CardListProps<Item> {
+  query: PagedRead<Item>;
+  /** Such as "comments". */
+  what: string;
+  moreLabel: string;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A short paged list inside a card. Whatever keeps it from loading takes one line, not the page. */
+export function CardList<Item extends { id: string }>({
+  query,
+  what,
+  moreLabel,
+  renderItem,
+}: CardListProps<Item>): ReactElement {
+  const { data, error, fetchStatus } = query;
+
+  function news(): ReactElement | null {
+    if (fetchStatus === "paused" && !data) {
+      return (
+        <Notice tone="warning" icon="wifi-off" message={`Offline: ${what} will load later.`} />
+      );
+    }
+    if (error) {
+      return (
+        <Notice tone="danger" message={`Could not load ${what}.`}>
+          <ActionButton kind="plain" label="Try again" onPress={() => void query.refetch()} />
+        </Notice>
+      );
+    }
+    if (data?.length) return null;
+    return (
+      <AppText kind="small" tone="quiet">
+        {data ? `No ${what} yet.` : `Loading ${what}…`}
+      </AppText>
+    );
+  }
+
+  return (
+    <>
+      {news()}
+      {data?.map(item => (
+        <Fragment key={item.id}>{renderItem(item)}</Fragment>
+      ))}
+      {query.hasNextPage && (
+        <ActionButton
+          kind="plain"
+          label={moreLabel}
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

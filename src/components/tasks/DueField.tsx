@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { useNow } from "../../hooks/useNow";
+import { ChoiceGroup } from "../ui/chips";
+import { Column } from "../ui/layout";
+import { DueInput } from "./DueInput";
+import type { DueInputProps } from "./dueInputProps";
+import { quickDues } from "./quickDues";
+
+export function DueField({
+  value,
+  invalid,
+  onChange,
+}: Pick<DueInputProps, "value" | "onChange"> & { invalid: boolean }): ReactElement {
+  const now = useNow();
+  return (
+    <Column gap="sm">
+      <ChoiceGroup label="Due" choices={quickDues(now)} value={value} onChange={onChange} />
+      <DueInput
+        label="Date and time"
+        value={value}
+        hint={value && Date.parse(value) < now ? "This time has already passed." : undefined}
+        error={invalid ? "Give both a date and a time, or choose None" : undefined}
+        onChange={onChange}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,114 @@
+import { upperFirst } from "es-toolkit/string";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { leadsPeople } from "../../../domain/roles";
+import type { Task } from "../../../domain/schemas/tasks";
+import { isUnfinished } from "../../../domain/tasks";
+import { useNow } from "../../hooks/useNow";
+import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { useViewer } from "../../store/session";
+import { dueTimeWords, dueWords } from "../taskList/dueWords";
+import { PriorityPill, StatusPill, WaitingPill } from "../taskList/taskPills";
+import { AppText } from "../ui/AppText";
+import { ActionButton } from "../ui/buttons";
+import { Column, RaisedCard, Row, Rule } from "../ui/layout";
+import { DetailRow, LinkRow } from "../ui/rows";
+import { useLargeText } from "../ui/useLargeText";
+import { AssigneeSheet } from "./AssigneeSheet";
+
+interface TaskProps {
+  task: Task;
+}
+
+export function TaskSummary({ task }: TaskProps): ReactElement {
+  return (
+    <RaisedCard>
+      <Row wrap gap="xs">
+        <StatusPill status={task.status} />
+        <PriorityPill priority={task.priority} />
+        {useHasWaitingEdits(task.id) && <WaitingPill />}
+      </Row>
+      <AppText kind="title" role="heading" aria-level={2} selectable>
+        {task.title}
+      </AppText>
+      {!!task.description && <AppText selectable>{task.description}</AppText>}
+    </RaisedCard>
+  );
+}
+
+function DueRow({ task }: TaskProps): ReactElement {
+  const now = useNow();
+  const { label, tone } = dueWords(task, now);
+  const when = task.dueAt === null ? label : upperFirst(dueTimeWords(task.dueAt, now));
+  return (
+    <DetailRow icon="clock" label="Due">
+      {tone === "quiet" ? (
+        when
+      ) : (
+        <AppText kind="strong" tone={tone}>
+          {tone === "danger" ? `${when} · ${label}` : when}
+        </AppText>
+      )}
+    </DetailRow>
+  );
+}
+
+function AssigneeRow({ task }: TaskProps): ReactElement {
+  const { edit } = useTaskActions();
+  const [choosing, setChoosing] = useState(false);
+  const { assignee } = task;
+  const name = assignee?.displayName ?? "Nobody";
+  const reassigns = leadsPeople(useViewer()) && isUnfinished(task);
+  const Line = useLargeText() ? Column : Row;
+  return (
+    <Line>
+      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+        <DetailRow icon="user" label="Assignee">
+          {assignee?.active === false ? `${name} (deactivated)` : name}
+        </DetailRow>
+      </Column>
+      {reassigns && (
+        <ActionButton kind="secondary" label="Reassign" onPress={() => setChoosing(true)} />
+      )}
+      {choosing && (
+        <AssigneeSheet
+          current={assignee}
+          onChoose={chosen => void edit(task, { assignee: chosen })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Line>
+  );
+}
+
+export function TaskFacts({ task }: TaskProps): ReactElement {
+  const now = useNow();
+  const { creator, createdAt, notionSyncedAt, sourceIssueId } = task;
+  return (
+    <RaisedCard>
+      <DueRow task={task} />
+      <AssigneeRow task={task} />
+      <DetailRow icon="edit-3" label="Created by">
+        {`${creator.displayName}, ${dueTimeWords(createdAt, now)}`}
+      </DetailRow>
+      {notionSyncedAt !== null && (
+        <DetailRow icon="refresh-cw" label="Synced with Notion">
+          {upperFirst(dueTimeWords(notionSyncedAt, now))}
+        </DetailRow>
+      )}
+      {sourceIssueId !== null && (
+        <>
+          <Rule />
+          <LinkRow
+            role="link"
+            icon="alert-triangle"
+            label="Made from an issue"
+            detail="See the report and its photos"
+            onPress={() => router.push(`/issue/${sourceIssueId}`)}
+          />
+        </>
+      )}
+    </RaisedCard>
+  );
+}

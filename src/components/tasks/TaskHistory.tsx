@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { type FieldChange, auditWording } from "../../../domain/auditWording";
+import type { AuditEntry } from "../../../domain/schemas/audit";
+import { useNow } from "../../hooks/useNow";
+import { useTaskHistory } from "../../hooks/useTask";
+import { SPACE } from "../../theme";
+import { CardList } from "../comments/CardList";
+import { dueTimeWords } from "../taskList/dueWords";
+import { AppText, SectionLabel } from "../ui/AppText";
+import { Column, RaisedCard } from "../ui/layout";
+import { themedStyles } from "../ui/themed";
+import { momentWords } from "../ui/timeWords";
+
+function changeWords({ label, before, after }: FieldChange): string {
+  return before === undefined ? `${label}: ${after}` : `${label}: from ${before} to ${after}`;
+}
+
+function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
+  const now = useNow();
+  const time = (instant: string): string => dueTimeWords(instant, now);
+  const { sentence, changes } = auditWording(entry, { time, onItsPage: true });
+  // The page above already shows what a creation set, and what a comment said.
+  const told = entry.before ? changes : changes.filter(({ label }) => label === "Assignee");
+  return (
+    <View style={useStyles().entry}>
+      <AppText kind="smallStrong">
+        {sentence}
+        <AppText kind="small" tone="quiet">{` · ${momentWords(entry.at, now)}`}</AppText>
+      </AppText>
+      {told.map(change => (
+        <AppText key={change.label} kind="small" tone="quiet" selectable>
+          {changeWords(change)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function TaskHistory({ id }: { id: string }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel>History</SectionLabel>
+      <RaisedCard>
+        <CardList
+          query={useTaskHistory(id)}
+          what="history"
+          moreLabel="Show earlier history"
+          renderItem={entry => <HistoryRow entry={entry} />}
+        />
+      </RaisedCard>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  entry: {
+    gap: SPACE.hair,
+    paddingLeft: SPACE.md,
+    borderLeftWidth: 2,
+    borderLeftColor: palette.line,
+  },
+}));

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import type { Task } from "../../../domain/schemas/tasks";
+import type { Read } from "../../hooks/useServerData";
+import { useTask } from "../../hooks/useTask";
+import { useShift } from "../../store/session";
+import { Discussion } from "../comments/Discussion";
+import { PushedPage } from "../shell/pages";
+import { IconButton } from "../ui/buttons";
+import { AsOf } from "../ui/Loaded";
+import { ScrollBody } from "../ui/pageParts";
+import { MoreActions } from "./MoreActions";
+import { NoTaskPage } from "./NoTaskPage";
+import { StatusButtons } from "./StatusButtons";
+import { TaskFacts, TaskSummary } from "./TaskFacts";
+import { TaskHistory } from "./TaskHistory";
+import { useTaskChoices } from "./useTaskChoices";
+
+function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
+  const { queries } = useShift().cache;
+  const { usual, other } = useTaskChoices(task);
+  return (
+    <PushedPage
+      title="Task"
+      actions={
+        <>
+          <IconButton
+            icon="edit-2"
+            label="Edit"
+            onPress={() => router.push(`/task/edit/${task.id}`)}
+          />
+          {other.length > 0 && <MoreActions choices={other} />}
+        </>
+      }
+      footer={usual.length > 0 && <StatusButtons key={task.status} choices={usual} />}
+    >
+      <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
+        <AsOf query={read} />
+        <TaskSummary task={task} />
+        <TaskFacts task={task} />
+        <Discussion parent={{ type: "task", id: task.id, title: task.title }} />
+        <TaskHistory id={task.id} />
+      </ScrollBody>
+    </PushedPage>
+  );
+}
+
+export function TaskPage({ id }: { id: string }): ReactElement {
+  const read = useTask(id);
+  if (!read.data) return <NoTaskPage title="Task" read={read} />;
+  return <LoadedTask task={read.data} read={read} />;
+}

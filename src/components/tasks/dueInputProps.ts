@@ -1,0 +1,7 @@
+import type { FieldWords } from "../ui/FieldFrame";
+
+export interface DueInputProps extends FieldWords {
+  /** An ISO time, or null for none. In a browser it is "" while only half is typed. */
+  value: string | null;
+  onChange: (dueAt: string | null) => void;
+}

@@ -1,0 +1,71 @@
+import type { Task } from "../../../domain/schemas/tasks";
+import { type TaskStatus, mayDelete, nextStatuses } from "../../../domain/tasks";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { useViewer } from "../../store/session";
+import { showToast } from "../../store/toasts";
+import { goBack } from "../shell/PageHeading";
+import { useFinishTask } from "../taskList/useFinishTask";
+import { askToConfirm } from "../ui/dialogs";
+import type { Glyph } from "../ui/Icon";
+
+export interface TaskChoice {
+  label: string;
+  icon: Glyph;
+  danger?: boolean;
+  take: () => Promise<void>;
+}
+
+const MOVE_LOOKS: Record<TaskStatus, Omit<TaskChoice, "take">> = {
+  open: { label: "Reopen", icon: "rotate-ccw" },
+  in_progress: { label: "Start", icon: "play" },
+  blocked: { label: "Mark blocked", icon: "pause" },
+  done: { label: "Mark done", icon: "check" },
+  cancelled: { label: "Cancel task", icon: "x-circle", danger: true },
+};
+
+/** What this person may do with the task: the usual next steps, and the rarer rest. */
+export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice[]> {
+  const viewer = useViewer();
+  const { setStatus, remove } = useTaskActions();
+  const finish = useFinishTask();
+
+  const isSure = (verb: string, message: string): Promise<boolean> =>
+    askToConfirm({
+      title: `${verb} “${task.title}”?`,
+      message,
+      confirmLabel: `${verb} task`,
+      cancelLabel: "Keep it",
+      danger: true,
+    });
+
+  async function moveTo(status: TaskStatus): Promise<void> {
+    if (status === "done") return finish(task);
+    if (
+      status !== "cancelled" ||
+      (await isSure("Cancel", "A cancelled task cannot be reopened."))
+    ) {
+      await setStatus(task, status);
+    }
+  }
+
+  async function deleteTask(): Promise<void> {
+    if (!(await isSure("Delete", "It will leave everyone’s lists, with its comments."))) return;
+    goBack();
+    await remove(task);
+    showToast({ tone: "info", message: `Deleted: ${task.title}` });
+  }
+
+  const choiceOf = (status: TaskStatus): TaskChoice => ({
+    ...MOVE_LOOKS[status],
+    ...(task.status === "blocked" && status === "in_progress" && { label: "Resume" }),
+    take: () => moveTo(status),
+  });
+  const isRare = (status: TaskStatus): boolean =>
+    status === "cancelled" || (status === "blocked" && task.status === "open");
+  const moves = nextStatuses(viewer, task);
+  const other = moves.filter(isRare).map(choiceOf);
+  if (mayDelete(viewer, task)) {
+    other.push({ label: "Delete task", icon: "trash-2", danger: true, take: deleteTask });
+  }
+  return { usual: moves.filter(status => !isRare(status)).map(choiceOf), other };
+}
