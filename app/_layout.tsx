@@ -1,45 +1,50 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AppFrame } from "../src/components/shell/AppFrame";
+import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { ShiftWatch } from "../src/components/sync/ShiftWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
+import { SyncBanners } from "../src/components/sync/SyncBanners";
 import { runClock } from "../src/hooks/useNow";
 import { isOpenToVisitors, useSignInRouting } from "../src/hooks/useSignInRouting";
+import { startCrashReports } from "../src/lib/crashReports";
 import { watchConnection } from "../src/lib/watchConnection";
 import { createQueries } from "../src/store/cache";
 import { restoreSignIn, useSignIn } from "../src/store/session";
 
+export { CrashScreen as ErrorBoundary } from "../src/components/sync/CrashScreen";
+
+startCrashReports();
+
 const visitorQueries = createQueries();
 
-function guard({
-  route,
-  children,
-}: {
-  route: { name: string };
-  children: ReactElement;
-}): ReactElement {
-  return isOpenToVisitors(route.name) ? children : <SignedInOnly>{children}</SignedInOnly>;
+function guarded(screen: { route: { name: string }; children: ReactElement }): ReactElement {
+  const content = <CrashGuard>{screen.children}</CrashGuard>;
+  return isOpenToVisitors(screen.route.name) ? content : <SignedInOnly>{content}</SignedInOnly>;
 }
 
-function Screens(): ReactNode {
+function SignInRouting(): null {
   useSignInRouting();
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={guard} />;
+  return null;
 }
 
-export default function AppRoot(): ReactNode {
+export default function AppRoot(): ReactElement {
   const queries = useSignIn(state => state.current?.shift.cache.queries ?? visitorQueries);
   useEffect(() => void restoreSignIn(), []);
-  useEffect(watchConnection, []);
-  useEffect(runClock, []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => runClock(), []);
 
   return (
     <QueryClientProvider client={queries}>
       <AppFrame>
+        <SyncBanners>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+        </SyncBanners>
+        <SignInRouting />
         <SignedInOnly>
           <ShiftWatch />
         </SignedInOnly>
-        <Screens />
       </AppFrame>
     </QueryClientProvider>
   );

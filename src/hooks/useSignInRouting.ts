@@ -6,7 +6,7 @@ export function isOpenToVisitors(routeName: string): boolean {
   return routeName.startsWith("(auth)");
 }
 
-function startOverAt(href: string): void {
+export function startOverAt(href: string): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href as Href);
 }

@@ -1,15 +1,13 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { callSignedOut } from "../api/server";
+import { probeServer } from "../api/server";
 import { noteReach, useConnection } from "../store/connection";
 
 const PROBE_EVERY_MS = 3000;
 
 function probe(): void {
-  if (!useConnection.getState().offline || !focusManager.isFocused()) return;
-  // The caller notes whether the server was reached, which is all that this is for.
-  callSignedOut({ path: "/health" }).catch(() => {});
+  if (useConnection.getState().offline && focusManager.isFocused()) probeServer();
 }
 
 /** Keeps `useOffline` true to life and tells the cache when the app sleeps. Returns how to stop. */

@@ -11,8 +11,10 @@ const NOTICEABLE_WAIT_MS = 1000;
 export interface OutboxState {
   /** In the order in which they were made. */
   entries: OutboxEntry[];
-  /** The waiting edits have failed or taken a while, so they are worth pointing out. */
+  /** Edits have been waiting for long enough to be worth pointing out. */
   delayed: boolean;
+  /** The edit at the head of the queue did not get through the last time that it was tried. */
+  failing: boolean;
 }
 
 export interface Outbox {
@@ -44,7 +46,11 @@ export interface OutboxOptions {
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const { shelf, newKey, restMs, send, onAnswered, onReleased } = options;
   const saved = Object.values(await shelf.readAll()).sort((a, b) => a.position - b.position);
-  const store = createStore<OutboxState>(() => ({ entries: saved, delayed: false }));
+  const store = createStore<OutboxState>(() => ({
+    entries: saved,
+    delayed: false,
+    failing: false,
+  }));
   const entries = (): OutboxEntry[] => store.getState().entries;
   const failedUploads = new Map<string, number>();
   let editsSent = saved.reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
@@ -100,6 +106,12 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     await saving;
   }
 
+  async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
+    if (!entry.photoId) return store.setState({ failing: true });
+    failedUploads.set(entry.key, (failedUploads.get(entry.key) ?? 0) + 1);
+    await replace({ ...entry, problem });
+  }
+
   async function attempt(entry: OutboxEntry): Promise<boolean> {
     await shelf.written();
     if (closed) return false;
@@ -111,18 +123,15 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     if (closed) return false;
     if (!entries().some(({ key }) => key === entry.key)) return true;
 
-    if (!failure || (isRejection(failure) && failure.code === ErrorCode.AlreadyApplied)) {
-      await accept(entry);
-    } else if (isRejection(failure)) {
-      await reject(entry, failure.message);
-    } else {
-      if (entry.photoId) {
-        failedUploads.set(entry.key, (failedUploads.get(entry.key) ?? 0) + 1);
-        await replace({ ...entry, problem: (failure as Error).message });
-      }
+    const refusal = isRejection(failure) ? failure : undefined;
+    if (failure && !refusal) {
+      await noteFailure(entry, failure.message);
       return false;
     }
-    if (!entry.photoId) uploadLane.run();
+    if (!entry.photoId && store.getState().failing) store.setState({ failing: false });
+    if (refusal && refusal.code !== ErrorCode.AlreadyApplied) await reject(entry, refusal.message);
+    else await accept(entry);
+    if (entry.creates) uploadLane.run();
     return true;
   }
 

@@ -4,8 +4,10 @@ import type { Credentials, Session } from "../../domain/schemas/auth";
 import type { User } from "../../domain/schemas/people";
 import { callSignedOut } from "../api/server";
 import type { ServerError } from "../api/serverError";
+import { reportCrashesAs } from "../lib/crashReports";
 import { vault } from "../lib/vault";
 import { type Shift, startShift, warnOfStorage } from "./shift";
+import { clearToasts } from "./toasts";
 
 const UNREADABLE = "This device could not read its saved work. Restart the app and try again.";
 
@@ -24,6 +26,7 @@ let handover: Promise<void> = Promise.resolve();
 
 function remember(session: Session, shift: Shift): void {
   useSignIn.setState({ ready: true, current: { session, shift }, notice: null });
+  reportCrashesAs(session.user);
   try {
     vault.write(JSON.stringify(session));
   } catch {
@@ -35,6 +38,8 @@ function leave(notice: string | null): Promise<void> {
   const { current } = useSignIn.getState();
   if (!current) return handover;
   useSignIn.setState({ current: null, notice });
+  reportCrashesAs(null);
+  clearToasts();
   handover = current.shift.end().finally(vault.clear).catch(warnOfStorage);
   return handover;
 }
@@ -47,16 +52,23 @@ function leaveRefused({ code }: ServerError): void {
   );
 }
 
-async function begin(session: Session): Promise<void> {
-  const shift: Shift = await startShift(session, {
-    onRenewed: renewed => remember(renewed, shift),
-    onRefused: leaveRefused,
+function begin(session: Session): Promise<void> {
+  const starting = handover.then(async () => {
+    // A double tap on "Sign in" must not start two shifts.
+    if (useSignIn.getState().current) return;
+    const shift: Shift = await startShift(session, {
+      onRenewed: renewed => remember(renewed, shift),
+      onRefused: leaveRefused,
+    });
+    remember(session, shift);
   });
-  remember(session, shift);
+  handover = starting.catch(() => {});
+  return starting;
 }
 
 /** Picks up the saved sign-in without asking the server, so that it works offline. */
 export async function restoreSignIn(): Promise<void> {
+  if (useSignIn.getState().ready) return;
   try {
     const saved = vault.read();
     if (saved) await begin(JSON.parse(saved) as Session);
@@ -71,10 +83,7 @@ export async function signIn(credentials: Credentials): Promise<void> {
   useSignIn.setState({ notice: null });
   const login = { method: "POST", path: "/auth/login", body: credentials } as const;
   const session = await callSignedOut<Session>(login);
-  // A double tap, or a second sample account tapped too soon, must not start two shifts.
-  const starting = handover.then(() => (useSignIn.getState().current ? undefined : begin(session)));
-  handover = starting.catch(() => {});
-  await starting.catch(() => Promise.reject(new Error(UNREADABLE)));
+  await begin(session).catch(() => Promise.reject(new Error(UNREADABLE)));
 }
 
 /** Works offline too. Warn first if `useWaitingCount` is above zero: those edits stay behind. */

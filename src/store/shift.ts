@@ -2,15 +2,18 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import throttle from "es-toolkit/compat/throttle";
 import type { Session } from "../../domain/schemas/auth";
-import { callSignedOut } from "../api/server";
+import { openLiveLink } from "../api/liveLink";
+import { callSignedOut, probeServer } from "../api/server";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../api/signedIn";
 import { newId } from "../lib/newId";
 import { discardPhoto, keptPhotoForm } from "../lib/queuedPhotos";
+import { serverUrl } from "../lib/serverUrl";
 import { ALL_TOPICS, type ReadCache, createReadCache } from "./cache";
 import { useConnection } from "./connection";
 import { type Drafts, openDrafts } from "./drafts";
 import { backoffMs } from "./lane";
 import { type Outbox, openOutbox } from "./outbox";
+import { type Pushes, startPushes } from "./pushes";
 import { eraseSavedCaches, keepCacheSaved } from "./savedCache";
 import { type Shelf, shelfOf } from "./shelf";
 import { showToast } from "./toasts";
@@ -24,9 +27,10 @@ export interface Shift {
   outbox: Outbox;
   drafts: Drafts;
   cache: ReadCache;
+  pushes: Pushes;
   /** Stops all work, as when the app closes. What is on disk stays. */
   pause: () => Promise<void>;
-  /** Also erases the cache. Unsent edits and drafts stay, for this person's next sign-in. */
+  /** Also erases the cache and the phone's alerts. Unsent edits and drafts stay, for this person's next sign-in. */
   end: () => Promise<void>;
 }
 
@@ -84,6 +88,8 @@ export async function startShift(session: Session, events: SignInEvents): Promis
     warnedOfCache = true;
   });
   const outbox = await openPersonalOutbox(server, cache);
+  const link = openLiveLink(serverUrl, server, probeServer);
+  const pushes = startPushes(link, personalShelf("alerts", personId));
 
   // Throttled, because one call that keeps failing among others that work looks like flapping.
   const resume = throttle(() => {
@@ -91,20 +97,26 @@ export async function startShift(session: Session, events: SignInEvents): Promis
     cache.refresh(...ALL_TOPICS);
   }, RESUME_AT_MOST_EVERY_MS);
   const watchers = [
+    link.listen(message => {
+      // Nudges are not stored, so anything may have changed while the link was down.
+      if (message.type === "ready") resume();
+      if (message.type === "changed") cache.refresh(...message.topics);
+    }),
     useConnection.subscribe(({ offline }) => offline || resume()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];
 
   async function pause(): Promise<void> {
-    for (const stop of [...watchers, resume.cancel, stopSaving, server.close, cache.close]) stop();
+    for (const stop of [...watchers, resume.cancel, stopSaving]) stop();
+    for (const part of [link, server, cache]) part.close();
     await outbox.close();
   }
 
   async function end(): Promise<void> {
-    await pause();
+    await Promise.all([pushes.end(), pause()]);
     await eraseSavedCaches();
     await outbox.forgetSent();
   }
 
-  return { personId, server, outbox, drafts, cache, pause, end };
+  return { personId, server, outbox, drafts, cache, pushes, pause, end };
 }

@@ -1,0 +1,112 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { countOf } from "../../../domain/text";
+import { useOutboxEntries, useWaitingCount } from "../../hooks/useOutbox";
+import { useOffline } from "../../store/connection";
+import type { OutboxEntry } from "../../store/edits";
+import { useShift } from "../../store/session";
+import { SPACE, type Tone, tintOf } from "../../theme";
+import { AppText } from "../ui/AppText";
+import { ActionButton } from "../ui/buttons";
+import { type Glyph, Icon } from "../ui/Icon";
+import { Row } from "../ui/layout";
+import { usePalette } from "../ui/themed";
+import { RejectedEdits } from "./RejectedEdits";
+import { SignedInOnly } from "./SignedInOnly";
+
+interface StripProps {
+  tone: Tone;
+  icon: Glyph;
+  message: string;
+  children: ReactNode;
+}
+
+function Strip({ tone, icon, message, children }: StripProps): ReactElement {
+  const backgroundColor = tintOf(usePalette()[tone]);
+  return (
+    <Row wrap role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
+      <Row style={styles.message}>
+        <Icon name={icon} size={16} tone={tone} />
+        <AppText kind="smallStrong" tone={tone} style={styles.words}>
+          {message}
+        </AppText>
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+function WaitingStrip(): ReactElement | null {
+  const { outbox } = useShift();
+  const offline = useOffline();
+  const waiting = useWaitingCount();
+  const failing = useStore(outbox.store, state => state.failing);
+  if (!offline && !failing) return null;
+  return (
+    <Strip
+      tone="warning"
+      icon={offline ? "wifi-off" : "refresh-cw"}
+      message={offline ? "Offline – changes will sync" : "Server trouble – changes will sync"}
+    >
+      {waiting > 0 && (
+        <AppText kind="small" tone="warning" style={styles.words}>
+          {countOf(waiting, "edit")} waiting
+        </AppText>
+      )}
+    </Strip>
+  );
+}
+
+function RejectedStrip({ entries }: { entries: OutboxEntry[] }): ReactElement {
+  const [reviewing, setReviewing] = useState(false);
+  return (
+    <>
+      <Strip
+        tone="danger"
+        icon="alert-triangle"
+        message={`${countOf(entries.length, "edit was", "edits were")} not saved`}
+      >
+        <ActionButton kind="plain" label="Review" onPress={() => setReviewing(true)} />
+      </Strip>
+      {reviewing && <RejectedEdits entries={entries} onClose={() => setReviewing(false)} />}
+    </>
+  );
+}
+
+function Strips(): ReactElement {
+  const rejected = useOutboxEntries(entry => entry.state === "rejected");
+  return (
+    <>
+      <WaitingStrip />
+      {rejected.length > 0 && <RejectedStrip entries={rejected} />}
+    </>
+  );
+}
+
+/** Puts the offline and not-saved banners above the screens, which move down instead of being covered. */
+export function SyncBanners({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [showing, setShowing] = useState(false);
+  const screenInsets = useMemo(() => (showing ? { ...insets, top: 0 } : insets), [insets, showing]);
+  return (
+    <>
+      <View
+        style={{ marginTop: insets.top - screenInsets.top }}
+        onLayout={event => setShowing(event.nativeEvent.layout.height > 0)}
+      >
+        <SignedInOnly>
+          <Strips />
+        </SignedInOnly>
+      </View>
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { justifyContent: "space-between", paddingHorizontal: SPACE.lg, rowGap: 0 },
+  message: { flexShrink: 1 },
+  words: { paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import type { Reminder } from "../../domain/schemas/notifications";
+import type { Task } from "../../domain/schemas/tasks";
+import { isUnfinished } from "../../domain/tasks";
+import { alertTray } from "../lib/alertTray";
+import { openAlert } from "../store/pushes";
+import { useShift, useViewer } from "../store/session";
+import { useEditsOver } from "./useOutbox";
+import { usePagedList } from "./useServerData";
+
+function endsReminders(change: Partial<Task>, viewerId: string): boolean {
+  const { deleted, status, dueAt, assigneeId = viewerId } = change;
+  const finished = status !== undefined && !isUnfinished({ status });
+  return deleted === true || finished || dueAt !== undefined || assigneeId !== viewerId;
+}
+
+/** Hands the server's upcoming reminders to the phone, and opens whichever alert is tapped. */
+export function usePhoneAlerts(): void {
+  const { pushes, personId } = useShift();
+  const { pushEnabled, pushReminders } = useViewer();
+  // Only the first page: its 50 soonest stay within the 64 that iOS keeps.
+  const read = usePagedList<Reminder>({
+    topic: "tasks",
+    path: "/reminders",
+    enabled: Platform.OS !== "web",
+  });
+  const edits = useEditsOver<Partial<Task>>(read, "task");
+  const { data: reminders, dataUpdatedAt } = read;
+  const wanted = pushEnabled && pushReminders;
+
+  useEffect(() => {
+    if (!reminders) return;
+    // A task finished in a dead spot must not ring, though the server has not heard yet.
+    const ended = new Set(
+      edits
+        .filter(edit => !edit.creates && endsReminders(edit.shown, personId))
+        .flatMap(edit => edit.about)
+    );
+    void pushes.scheduleReminders(reminders.filter(({ taskId }) => wanted && !ended.has(taskId)));
+  }, [reminders, dataUpdatedAt, edits, wanted, pushes, personId]);
+
+  useEffect(() => alertTray.onTap(openAlert), []);
+}

@@ -1,0 +1,5 @@
+import * as sentry from "./sentry";
+
+export async function loadSentry(): Promise<typeof sentry> {
+  return sentry;
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import { vi } from "vitest";
+import { createCaller } from "../../src/api/http";
+import { signedInAs } from "../../src/api/signedIn";
+import { isWaiting } from "../../src/store/edits";
+import { openOutbox } from "../../src/store/outbox";
+import { shelfOf } from "../../src/store/shelf";
+import { creation } from "../../src/store/taskEdits";
+
+export function memoryDisk() {
+  const rows = new Map();
+  return {
+    rows,
+    getAllKeys: async () => [...rows.keys()].sort(),
+    multiGet: async keys => keys.map(key => [key, rows.get(key) ?? null]),
+    multiSet: async pairs => pairs.forEach(([key, row]) => rows.set(key, row)),
+    multiRemove: async keys => keys.forEach(key => rows.delete(key)),
+  };
+}
+
+/** The app's real client and outbox, on a disk in memory. `restart` keeps only what was saved. */
+export async function startHandheld(url, session, { disk = memoryDisk(), restMs = () => 2 } = {}) {
+  let powered;
+  const handheld = {
+    disk,
+    session,
+    refusals: [],
+    answered: [],
+    released: [],
+    storageFailures: 0,
+    reached: true,
+    entries: () => handheld.outbox.store.getState().entries,
+    rejected: () => handheld.entries().filter(entry => entry.state === "rejected"),
+    drained: () =>
+      vi.waitUntil(() => !handheld.entries().some(isWaiting), { timeout: 100_000, interval: 5 }),
+
+    /** Queues a new task, and gives it as the screens would show it. */
+    create(title, more = {}) {
+      const fields = { title, description: "", priority: "medium", dueAt: null, assignee: null };
+      const edit = creation(randomUUID(), { ...fields, ...more }, session.user);
+      void handheld.outbox.add(edit);
+      return edit.shown;
+    },
+
+    stop() {
+      powered.on = false;
+      handheld.server.close();
+      void handheld.outbox.close();
+    },
+
+    async restart() {
+      if (powered) handheld.stop();
+      const power = (powered = { on: true });
+      const whileOn = write => async rows => (power.on ? write(rows) : undefined);
+      const caller = createCaller(
+        () => url,
+        reached => (handheld.reached = reached)
+      );
+      const server = signedInAs(handheld.session, caller, {
+        onRenewed: renewed => (handheld.session = renewed),
+        onRefused: refusal => handheld.refusals.push(refusal),
+      });
+      handheld.server = server;
+      handheld.outbox = await openOutbox({
+        shelf: shelfOf({
+          disk: {
+            ...disk,
+            multiSet: whileOn(pairs => disk.multiSet(pairs)),
+            multiRemove: whileOn(keys => disk.multiRemove(keys)),
+          },
+          prefix: `outbox/${session.user.id}/`,
+          makeRoom: async () => {},
+          onFailure: () => handheld.storageFailures++,
+        }),
+        newKey: randomUUID,
+        restMs,
+        send: ({ call, key }) => server.call({ ...call, headers: { "Idempotency-Key": key } }),
+        onAnswered: entry => handheld.answered.push(entry),
+        onReleased: entry => handheld.released.push(entry),
+      });
+    },
+  };
+  await handheld.restart();
+  return handheld;
+}

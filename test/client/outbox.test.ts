@@ -1,0 +1,177 @@
+import { randomUUID } from "node:crypto";
+import { expect, test, vi } from "vitest";
+import { remark } from "../../src/store/commentEdits";
+import { backoffMs } from "../../src/store/lane";
+import { amendment, deletion, reassignment, statusChange } from "../../src/store/taskEdits";
+import { memoryDisk } from "./handheld";
+import { gate, setUpSite } from "./site";
+
+const site = setUpSite();
+const WRITES = /^(POST|PATCH|DELETE) \/tasks/;
+const titled = title => site.admin.all(`/tasks?q=${encodeURIComponent(title)}`);
+const until = test => vi.waitUntil(test, 30_000);
+
+function comment(handheld, task, body) {
+  const parent = { ...task, type: "task" };
+  return handheld.outbox.add(remark(parent, { id: randomUUID(), body }, handheld.session.user));
+}
+
+async function commentsOn(task) {
+  return (await site.admin.all(`/tasks/${task.id}/comments`)).map(({ body }) => body);
+}
+
+test("an edit shows at once, but is not sent until it is on disk", async () => {
+  const disk = memoryDisk();
+  const handheld = await site.handheldOf(site.lead, { disk });
+  const [held, write] = [gate(), disk.multiSet];
+  disk.multiSet = pairs => held.passed.then(() => write(pairs));
+
+  handheld.create("Saved first");
+  expect(handheld.entries()).toHaveLength(1);
+  await handheld.server.call({ path: "/me" });
+  expect(site.wifi.sent(WRITES)).toEqual([]);
+  held.open();
+  await handheld.drained();
+  expect(await titled("Saved first")).toHaveLength(1);
+});
+
+test("edits go one at a time and in order, with one queued during the replay last", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  const held = gate();
+  site.wifi.fault = ({ method }) => method === "POST" && held.passed;
+  const task = handheld.create("In order");
+  for (const body of ["1", "2", "3"]) await comment(handheld, task, body);
+  await until(() => site.wifi.sent(WRITES).length > 0);
+
+  handheld.outbox.retry();
+  await comment(handheld, task, "4");
+  await handheld.server.call({ path: "/me" });
+  expect(site.wifi.sent(WRITES)).toHaveLength(1);
+  held.open();
+  await handheld.drained();
+  expect(await commentsOn(task)).toEqual(["1", "2", "3", "4"]);
+  expect(site.wifi.sent(WRITES)).toHaveLength(5);
+});
+
+test.each(["lose", "drop", "portal", "502", "500", "429", "408"])(
+  "a create that meets %s is sent again unprompted, with the same key, and leaves one task",
+  async fault => {
+    const handheld = await site.handheldOf(site.lead);
+    site.wifi.spoil(WRITES, fault, fault);
+    handheld.create(`Through ${fault}`);
+    await handheld.drained();
+    const keys = site.wifi.sent(WRITES).map(({ headers }) => headers["idempotency-key"]);
+    expect(keys).toEqual(Array(3).fill(handheld.entries()[0].key));
+    expect(handheld.rejected()).toEqual([]);
+    expect(await titled(`Through ${fault}`)).toHaveLength(1);
+  }
+);
+
+test("a double tap on a form leaves one task", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  handheld.create("Tapped twice");
+  await handheld.outbox.add(handheld.entries()[0]);
+  await handheld.drained();
+  expect(handheld.entries()).toMatchObject([{ state: "sent" }]);
+  expect(await titled("Tapped twice")).toHaveLength(1);
+});
+
+test("a repeat of an edit whose task has since gone out of sight is a success", async () => {
+  const task = await site.supervisor.post("/tasks", { title: "Go", assigneeId: site.picker.id });
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.spoil(WRITES, "lose");
+  await handheld.outbox.add(amendment(task, { assignee: null }));
+  await handheld.drained();
+  expect(site.wifi.sent(WRITES).at(-1).status).toBe(404);
+  expect(handheld.entries()).toMatchObject([{ state: "sent" }]);
+});
+
+test("a rejected create takes its dependent edits with it, and does not block the rest", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  const doomed = handheld.create("Not my picker", { assignee: site.otherPicker });
+  void comment(handheld, doomed, "Typed with care");
+  void handheld.outbox.add(statusChange(doomed, "done"));
+  handheld.create("Unrelated");
+  await handheld.drained();
+
+  expect(site.wifi.sent(WRITES)).toHaveLength(2);
+  expect(await titled("Unrelated")).toHaveLength(1);
+  await handheld.restart();
+  expect(handheld.rejected().map(entry => entry.typed)).toEqual([
+    "Not my picker",
+    "Typed with care",
+    undefined,
+  ]);
+  for (const { key } of handheld.rejected()) await handheld.outbox.dismiss(key);
+  await handheld.restart();
+  expect(handheld.rejected()).toEqual([]);
+});
+
+test("every kind of edit survives the app being killed, and goes before anything newer", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  const [task, spare] = [handheld.create("Before"), handheld.create("Spare")];
+  await handheld.outbox.add(amendment(task, { title: "After", priority: task.priority }));
+  await handheld.outbox.add(reassignment([task.id], site.picker));
+  await handheld.outbox.add(statusChange(task, "in_progress"));
+  await handheld.outbox.add(deletion(spare));
+  for (let n = 0; n < 12; n++) await comment(handheld, task, String(n));
+  expect(handheld.disk.rows.size).toBe(18);
+
+  await handheld.restart();
+  await comment(handheld, task, "12");
+  site.wifi.mend();
+  await handheld.drained();
+  expect(await site.admin.get(`/tasks/${task.id}`)).toMatchObject({
+    title: "After",
+    assigneeId: site.picker.id,
+    status: "in_progress",
+  });
+  expect(await titled("Spare")).toEqual([]);
+  expect(await commentsOn(task)).toEqual(Array.from({ length: 13 }, (_, n) => String(n)));
+  expect(String(site.wifi.sent(/^PATCH/)[0].body)).toBe('{"title":"After"}');
+});
+
+test("one unreadable row is reported, and costs none of the others", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  const task = handheld.create("Beside a torn row");
+  await comment(handheld, task, "Still here");
+  handheld.disk.rows.set(`outbox/${site.lead.id}/torn`, '{"kind":"ta');
+  site.wifi.mend();
+  await handheld.restart();
+  await handheld.drained();
+  expect(handheld.storageFailures).toBe(1);
+  expect(await commentsOn(task)).toEqual(["Still here"]);
+});
+
+test("an upload waits for its record, and neither hanging nor failing holds up other edits", async () => {
+  const handheld = await site.handheldOf(site.lead, { restMs: () => 60_000 });
+  const task = handheld.create("With a photo");
+  const parent = { ...task, type: "task" };
+  const upload = remark(parent, { id: randomUUID(), body: "photo" }, site.lead);
+  const held = gate();
+  site.wifi.fault = ({ body }) => body.includes('"photo"') && held.passed;
+  void handheld.outbox.add({ ...upload, photoId: "p1" });
+  await comment(handheld, task, "during");
+  await until(() => handheld.answered.length === 2);
+
+  held.open("drop");
+  await until(() => handheld.entries()[1].problem);
+  await comment(handheld, task, "after");
+  await until(() => handheld.answered.length === 3);
+  expect(handheld.entries()[1].state).toBe("waiting");
+  expect(handheld.released.some(entry => entry.photoId)).toBe(false);
+
+  site.wifi.mend();
+  handheld.outbox.retry();
+  await until(() => handheld.released.some(entry => entry.photoId));
+  expect(await commentsOn(task)).toEqual(["during", "after", "photo"]);
+});
+
+test("retries back off from about a second to half a minute at most", () => {
+  expect(backoffMs(1)).toBeGreaterThanOrEqual(750);
+  expect(backoffMs(1)).toBeLessThanOrEqual(1000);
+  expect(backoffMs(3)).toBeGreaterThan(backoffMs(2));
+  expect(backoffMs(5000)).toBeLessThanOrEqual(30_000);
+});

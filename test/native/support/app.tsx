@@ -1,0 +1,85 @@
+import { act, cleanup, render, waitFor } from "@testing-library/react-native";
+import { ExpoRoot, router } from "expo-router";
+import { store as routerStore } from "expo-router/build/global-state/router-store";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import { useConnection } from "../../../src/store/connection";
+import { isWaiting } from "../../../src/store/edits";
+import { useSignIn } from "../../../src/store/session";
+import { clearToasts } from "../../../src/store/toasts";
+import { startWifi } from "../../client/wifi";
+import { buildCompany, signIn } from "../../support/client";
+import { spawnServer } from "../../support/serverProcess";
+import { phone } from "./phone";
+
+export { phone };
+
+/**
+ * Call once at the top of a test file. Starts the real server, which the app reaches through `wifi`
+ * (see test/client/wifi.ts), and gives each test a wiped phone. Its fields are set once tests run:
+ * `server`, `wifi`, and each person and team of `buildCompany` (unless the command is "demo").
+ */
+export function setUpSite(serverOptions = {}) {
+  const site = {};
+  beforeAll(async () => {
+    site.server = await spawnServer(serverOptions);
+    site.wifi = await startWifi(site.server.url);
+    process.env.EXPO_PUBLIC_API_URL = site.wifi.url;
+    if (serverOptions.command !== "demo") Object.assign(site, await buildCompany(site.server.url));
+  });
+  afterEach(async () => {
+    await killApp();
+    phone.wipe();
+    site.wifi.mend();
+    site.wifi.requests.length = 0;
+  });
+  afterAll(async () => {
+    await site.wifi?.close();
+    await site.server?.discard();
+  });
+  return site;
+}
+
+/**
+ * Renders the whole app at `path`. With `as`, the phone already holds that person's sign-in.
+ * `routes` adds or replaces route files, such as `{ "probe": Component }`.
+ */
+export async function openApp(path = "/", { as, routes = {} } = {}) {
+  if (as) {
+    const { session } = await signIn(process.env.EXPO_PUBLIC_API_URL, as);
+    phone.keychain.set("session", JSON.stringify(session));
+  }
+  process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+  render(
+    <ExpoRoot context={getMockContext({ appDir: "app", overrides: routes })} location={path} />
+  );
+  await waitFor(() => expect(useSignIn.getState().ready).toBe(true));
+}
+
+/** As when the system ends the app: memory is lost, and `phone` keeps the rest. */
+export async function killApp() {
+  cleanup();
+  await useSignIn.getState().current?.shift.pause();
+  useSignIn.setState(useSignIn.getInitialState());
+  useConnection.setState(useConnection.getInitialState());
+  clearToasts();
+}
+
+export function currentShift() {
+  return useSignIn.getState().current?.shift;
+}
+
+/** The route on show, with its query. */
+export function currentPath() {
+  return routerStore.getRouteInfo().pathnameWithParams;
+}
+
+export function goTo(path) {
+  return act(async () => router.navigate(path));
+}
+
+/** Waits until the server has answered every queued edit. */
+export function outboxDrained() {
+  return waitFor(() =>
+    expect(currentShift().outbox.store.getState().entries.filter(isWaiting)).toEqual([])
+  );
+}

@@ -1,0 +1,134 @@
+/** Stand-ins for the device's native modules. Everything above them is the app's real code. */
+import { configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { phone as mockPhone } from "./phone";
+
+require("expo-router/build/testing-library/mocks");
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Answers arrive from a real server whenever they like, so not every update can be inside act().
+const logError = console.error;
+console.error = (...parts) => /not wrapped in act|support act/.test(parts[0]) || logError(...parts);
+
+globalThis.WebSocket = require("ws");
+// As on a phone.
+delete globalThis.MessageEvent;
+
+// React Native's FormData takes a file as {uri, name, type}. Node's takes its bytes.
+globalThis.FormData = class extends FormData {
+  append(field, part) {
+    if (!part?.uri) return super.append(field, part);
+    if (!mockPhone.files.has(part.uri)) throw new Error(`No file at ${part.uri}`);
+    super.append(field, new Blob([mockPhone.files.get(part.uri)], { type: part.type }), part.name);
+  }
+};
+
+AppState.addEventListener = (type, listener) => ({
+  remove: type === "change" ? mockPhone.listen("appState", listener) : () => {},
+});
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(80),
+  };
+});
+
+// Android's picker is a native dialog: a test answers through the options that `open` was given.
+jest.mock("@react-native-community/datetimepicker/src/DateTimePickerAndroid", () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock("@react-native-community/netinfo", () => ({
+  configure() {},
+  addEventListener(listener) {
+    listener({ isConnected: mockPhone.connected });
+    return mockPhone.listen("radio", listener);
+  },
+}));
+
+jest.mock("@react-native-async-storage/async-storage", () => {
+  const storage = {
+    getAllKeys: async () => [...mockPhone.disk.keys()],
+    getItem: async key => mockPhone.disk.get(key) ?? null,
+    multiGet: async keys => keys.map(key => [key, mockPhone.disk.get(key) ?? null]),
+    setItem: (key, value) => storage.multiSet([[key, value]]),
+    async multiSet(pairs) {
+      const disk = new Map([...mockPhone.disk, ...pairs]);
+      const used = [...disk.values()].reduce((sum, row) => sum + row.length, 0);
+      if (used > mockPhone.diskSpace) throw new Error("database or disk is full");
+      mockPhone.disk = disk;
+    },
+    removeItem: key => storage.multiRemove([key]),
+    multiRemove: async keys => keys.forEach(key => mockPhone.disk.delete(key)),
+  };
+  return storage;
+});
+
+jest.mock("expo-secure-store", () => ({
+  getItem: key => mockPhone.keychain.get(key) ?? null,
+  setItem: (key, value) => void mockPhone.keychain.set(key, value),
+  deleteItemAsync: async key => void mockPhone.keychain.delete(key),
+}));
+
+jest.mock("expo-crypto", () => ({
+  getRandomValues: bytes => require("node:crypto").randomFillSync(bytes),
+}));
+
+jest.mock("expo-clipboard", () => ({
+  async setStringAsync(text) {
+    mockPhone.clipboard = text;
+    return true;
+  },
+}));
+
+jest.mock("expo-file-system", () => ({
+  Paths: { document: "file:///documents", cache: "file:///cache" },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join("/");
+    }
+    get exists() {
+      return mockPhone.files.has(this.uri);
+    }
+    get size() {
+      return mockPhone.files.get(this.uri)?.length ?? 0;
+    }
+    async copy(to) {
+      if (!this.exists) throw new Error(`No file at ${this.uri}`);
+      mockPhone.files.set(to.uri, mockPhone.files.get(this.uri));
+    }
+    delete() {
+      mockPhone.files.delete(this.uri);
+    }
+  },
+}));
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  requestPermissionsAsync: async () => ({ granted: mockPhone.alertsAllowed }),
+  getPermissionsAsync: async () => ({ granted: mockPhone.alertsAllowed }),
+  async scheduleNotificationAsync(request) {
+    if (request.trigger?.date) mockPhone.scheduled.set(request.identifier, request);
+    else mockPhone.show(request);
+  },
+  getAllScheduledNotificationsAsync: async () => [...mockPhone.scheduled.values()],
+  cancelScheduledNotificationAsync: async id => void mockPhone.scheduled.delete(id),
+  dismissAllNotificationsAsync: async () => void (mockPhone.tray = []),
+  getLastNotificationResponse: () => mockPhone.lastTap,
+  clearLastNotificationResponse: () => void (mockPhone.lastTap = null),
+  addNotificationResponseReceivedListener: listener => ({
+    remove: mockPhone.listen("tap", listener),
+  }),
+}));
+
+jest.mock("@sentry/react-native", () => ({}));
