@@ -1,0 +1,48 @@
+import { type Actor, leadsPeople } from "./roles";
+
+export const ISSUE_CATEGORIES = ["stock", "damage", "equipment", "safety", "other"] as const;
+export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
+
+export const SEVERITIES = ["low", "medium", "high"] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
+/** In the order that an issue goes through them. */
+export const ISSUE_STATUSES = ["open", "acknowledged", "resolved"] as const;
+export type IssueStatus = (typeof ISSUE_STATUSES)[number];
+
+export const CATEGORY_NAMES: Record<IssueCategory, string> = {
+  stock: "Stock",
+  damage: "Damage",
+  equipment: "Equipment",
+  safety: "Safety",
+  other: "Other",
+};
+
+export const SEVERITY_NAMES: Record<Severity, string> = {
+  low: "Low",
+  medium: "Medium",
+  high: "High",
+};
+
+export const ISSUE_STATUS_NAMES: Record<IssueStatus, string> = {
+  open: "Open",
+  acknowledged: "Acknowledged",
+  resolved: "Resolved",
+};
+
+export const PHOTO_LIMITS = { perIssue: 5, longerSide: 1600, bytes: 2 * 1024 * 1024 } as const;
+
+export const LONGEST_LOCATION = 120;
+
+/** An issue moves one step at a time, and never back. */
+export function statusAfter(status: IssueStatus): IssueStatus | undefined {
+  return ISSUE_STATUSES[ISSUE_STATUSES.indexOf(status) + 1];
+}
+
+/** Roles 1 to 5 change the status of the issues that they can see, and convert them to tasks. */
+export const mayTriage: (actor: Actor) => boolean = leadsPeople;
+
+/** The photos are the reporter's evidence, so nobody else can use up the five places. */
+export function mayAddPhotos(actor: Actor, issue: { reporterId: string }): boolean {
+  return issue.reporterId === actor.id;
+}

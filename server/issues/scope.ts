@@ -1,0 +1,42 @@
+import { sql } from "kysely";
+import { type Actor, isSuperadmin } from "../../domain/roles";
+import type { Condition } from "../db/sqlParts";
+import { Stage } from "../db/tables";
+import { isBelow } from "../people/lines";
+import { inScopeOf } from "../tasks/conditions";
+
+/** Up to this many people, gathering their issues beats walking the whole company's. */
+const SMALL_SUBTREE = 150;
+
+/** Joins an issue to the task made from it. Worded as its unique index is, so that it is used. */
+export const MADE_FROM_ISSUE: Condition = sql`tasks."sourceIssueId" = issues.id
+  and tasks.stage < ${sql.lit(Stage.Deleted)}`;
+
+/** The viewer's own team, and those that they or someone under them lead. */
+function teamsOf({ id }: Actor): Condition {
+  return sql`(select "teamId" from users where id = ${id}
+    union all select id from teams where ${isBelow("teams.leadUserId", id, "orSelf")})`;
+}
+
+/** An issue is seen through its reporter, a team that was brought in, or the task made from it. */
+export function issueVisibleTo(viewer: Actor): Condition {
+  if (isSuperadmin(viewer)) return sql`true`;
+  // `|| ''` makes the planner read the issue's few teams, not look up each of the viewer's many.
+  return sql`(${isBelow("issues.reporterId", viewer.id, "orSelf")}
+    or exists (select 1 from "issueTeams"
+      where "issueNumber" = issues.number and "teamId" || '' in ${teamsOf(viewer)})
+    or (select ${inScopeOf(viewer)} from tasks where ${MADE_FROM_ISSUE}))`;
+}
+
+/** The same rule for a list, where someone who sees little must not have to check every issue. */
+export function issueListedFor(viewer: Actor & { reach: number }): Condition {
+  if (isSuperadmin(viewer) || viewer.reach > SMALL_SUBTREE) return issueVisibleTo(viewer);
+  const subtree = sql`(select "personId" from lines where "managerId" = ${viewer.id})`;
+  const converted = sql`select issues.number from tasks cross join issues
+    where ${MADE_FROM_ISSUE} and tasks."sourceIssueId" is not null`;
+  return sql`issues.number in (
+    select number from issues where "reporterId" in ${subtree}
+    union all select "issueNumber" from "issueTeams" where "teamId" in ${teamsOf(viewer)}
+    union all ${converted} and tasks."assigneeId" in ${subtree}
+    union all ${converted} and tasks."creatorId" = ${viewer.id})`;
+}
