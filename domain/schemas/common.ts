@@ -32,10 +32,12 @@ export function line(label: string, longest: number): z.ZodString {
 
 export const idSchema = z.guid("Must be a UUID").toLowerCase();
 
-export const instantSchema = z.iso.datetime({
-  offset: true,
-  error: "Must be a real date and time with its zone, such as 2027-03-01T14:00:00Z",
-});
+export const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    error: "Must be a real date and time with its zone, such as 2027-03-01T14:00:00Z",
+  })
+  .regex(/^(19|2\d)/, "Must be between the years 1900 and 2999");
 
 export const searchSchema = line("Search", LIMITS.search);
 

@@ -21,7 +21,7 @@ export function atStage(stage: Stage): Condition {
   return sql`tasks.stage = ${sql.lit(stage)}`;
 }
 
-/** The stages in which a task could meet all of these conditions. */
+/** The stages in which a task could meet all of these conditions; the smallest, if none could. */
 export function stagesFor(all: TaskConditions[]): Stage[] {
   const possible = TASK_STATUSES.filter(one =>
     all.every(({ status }) => status?.includes(one) ?? true)
@@ -29,7 +29,7 @@ export function stagesFor(all: TaskConditions[]): Stage[] {
   const stages = possible.map(status =>
     isUnfinished({ status }) ? Stage.Unfinished : Stage.Finished
   );
-  return [...new Set(stages)];
+  return stages.length > 0 ? [...new Set(stages)] : [Stage.Unfinished];
 }
 
 function oneOf(column: string, values: readonly string[]): Condition {

@@ -35,7 +35,6 @@ export async function pageOfTasks(
       onePage(source.where(wanted).select(keys as never), sorting, filter)
     );
   });
-  if (branches.length === 0) return { items: [], next: null };
 
   const merged = sql.join(
     branches.map(branch => sql`select * from ${branch} as branch`),

@@ -1,4 +1,8 @@
+import { Agent } from "node:http";
 import axios from "axios";
+
+// A kept connection would outlive a server that a test restarts.
+const httpAgent = new Agent({ keepAlive: false });
 
 export const PASSWORD = "a test password";
 export const ADMIN = { email: "admin@example.test", password: PASSWORD };
@@ -9,6 +13,7 @@ export function connect(url, session?) {
     const answer = await axios.request({
       adapter: "http",
       proxy: false,
+      httpAgent,
       method,
       url: url + path,
       data: body,

@@ -1,0 +1,98 @@
+import { expect, test } from "vitest";
+import { sendDueReminders } from "../../server/notifications/reminders";
+import { DAY, HOUR, startCompany } from "../support/testServer";
+
+const upcoming = async (person, headers?) =>
+  (await person.all("/reminders", headers)).map(one => one.fireAt.slice(0, 16));
+const reminded = async (server, person) =>
+  (await (await server.signIn(person)).all("/notifications")).filter(
+    one => one.kind === "reminder"
+  );
+
+test.each([
+  [
+    "two hours before and at 08:00",
+    "2027-03-11T15:00:00Z",
+    ["2027-03-11T08:00", "2027-03-11T13:00"],
+  ],
+  ["not at 08:00 for an earlier deadline", "2027-03-11T01:00:00Z", ["2027-03-10T23:00"]],
+  ["once when both fall on one minute", "2027-03-11T10:00:30Z", ["2027-03-11T08:00"]],
+  ["not at a time that has passed", "2027-03-10T15:00:00Z", ["2027-03-10T13:00"]],
+  ["not at all for a task due within two hours", "2027-03-10T10:00:00Z", []],
+])("reminders come %s", async (_name, dueAt, times) => {
+  const { lead, picker } = await startCompany();
+  await lead.post("/tasks", { title: "Sweep", dueAt, assigneeId: picker.id });
+  expect(await upcoming(picker)).toEqual(times);
+});
+
+test("in London's summer time the 08:00 reminder is at 07:00 UTC, and follows the device's zone", async () => {
+  const { lead, picker } = await startCompany({ env: { SITE_TIME_ZONE: "Europe/London" } });
+  await lead.post("/tasks", {
+    title: "Sweep",
+    dueAt: "2027-07-01T16:00:00Z",
+    assigneeId: picker.id,
+  });
+  expect(await upcoming(picker)).toEqual(["2027-07-01T07:00", "2027-07-01T14:00"]);
+  expect((await picker.all("/reminders"))[0]).toMatchObject({
+    title: "Due at 17:00",
+    body: "Sweep",
+  });
+  expect(await upcoming(picker, { "Time-Zone": "Asia/Tashkent" })).toEqual([
+    "2027-07-01T03:00",
+    "2027-07-01T14:00",
+  ]);
+});
+
+test("each reminder goes once, under the id that the phone was given, across sweeps and restarts", async () => {
+  const { server, lead, picker } = await startCompany();
+  await lead.post("/tasks", { title: "Sweep", dueAt: server.in(5 * HOUR), assigneeId: picker.id });
+  const [{ id }] = await picker.all("/reminders");
+  server.advance(3 * HOUR - 1);
+  await sendDueReminders(server.site);
+  expect(await reminded(server, picker)).toEqual([]);
+
+  server.advance(1);
+  await Promise.all([sendDueReminders(server.site), sendDueReminders(server.site)]);
+  await server.restart();
+  await sendDueReminders(server.site);
+  expect(await reminded(server, picker)).toMatchObject([
+    { id, title: "Due at 14:00", body: "Sweep" },
+  ]);
+});
+
+test("reminders follow the assignee and the due time, and stop with the task", async () => {
+  const { server, lead, picker, colleague } = await startCompany();
+  const assign = async title =>
+    `/tasks/${(await lead.post("/tasks", { title, dueAt: server.in(5 * HOUR), assigneeId: picker.id })).id}`;
+  const untouched = await assign("Untouched");
+  const [before] = await picker.all("/reminders");
+  await lead.patch(untouched, { priority: "high" });
+  await lead.patch(await assign("Moved"), { assigneeId: colleague.id });
+  await lead.patch(await assign("Postponed"), { dueAt: server.in(3 * DAY) });
+  await lead.patch(await assign("Finished"), { status: "done" });
+  await lead.delete(await assign("Deleted"));
+
+  server.advance(4 * HOUR);
+  await sendDueReminders(server.site);
+  expect(await reminded(server, picker)).toMatchObject([{ id: before.id, body: "Untouched" }]);
+  expect(await reminded(server, colleague)).toMatchObject([{ body: "Moved" }]);
+});
+
+test.each([
+  [{}, ["reminder", "assignment"]],
+  [{ pushAssignments: false }, ["reminder"]],
+  [{ pushReminders: false }, ["assignment"]],
+  [{ pushEnabled: false }, []],
+])("with the toggles at %j a person is sent %j", async (toggles, kinds) => {
+  const { server, lead, picker } = await startCompany();
+  await picker.patch("/me", toggles);
+  await lead.post("/tasks", {
+    title: "Sweep",
+    dueAt: server.in(2 * HOUR + 1),
+    assigneeId: picker.id,
+  });
+  expect(await upcoming(picker)).toHaveLength(Number(kinds.includes("reminder")));
+  server.advance(1);
+  await sendDueReminders(server.site);
+  expect((await picker.all("/notifications")).map(one => one.kind)).toEqual(kinds);
+});

@@ -1,0 +1,235 @@
+import { expect, test } from "vitest";
+import { matchesFilter } from "../../domain/taskFilter";
+import { write } from "../../server/db/change";
+import { createUser } from "../../server/people/accounts";
+import { calendarIn } from "../../server/zones";
+import { ADMIN, hire, signIn } from "../support/client";
+import { dice } from "../support/dice";
+import { NaiveCompany } from "../support/naiveCompany";
+import { HOUR, MINUTE, startServer } from "../support/testServer";
+
+const STATUSES = ["open", "in_progress", "blocked", "done", "cancelled"];
+const PRIORITIES = ["low", "medium", "high", "urgent"];
+const VIEWS = ["unfinished", "overdue", "dueToday", "highPriority", "myTasks"];
+const TITLES = ["Café pallets", "CAFE cups", "Count 100% of bay_2", "Sweep bay 2", "Écrous M8"];
+const SEARCHES = ["cafe", " CAFÉ ", "bay_", "%", "ecrou", "2", "nothing"];
+const ZONES = ["UTC", "Europe/London", "Asia/Kathmandu", "America/Santiago", "Pacific/Kiritimati"];
+// Ordinary days, and days on which London's and Santiago's clocks change.
+const MOMENTS = [
+  "2027-03-10T23:55:00Z",
+  "2027-03-28T00:55:00Z",
+  "2027-09-05T03:55:00Z",
+  "2027-10-31T11:00:00Z",
+];
+
+const ids = tasks => tasks.map(task => task.id);
+
+/** Enough people under one manager that the server reaches their tasks by another index. */
+async function addCrowd(server, naive, admin, manager) {
+  await write(server.site, admin, async change => {
+    for (let n = 0; n < 101; n++) {
+      const fields = { email: `extra${n}@example.test`, displayName: `Extra ${n}`, role: 6 };
+      naive.crowd.push(
+        await createUser(change, { ...fields, managerId: manager.id, passwordHash: "" })
+      );
+    }
+  });
+}
+
+async function randomCompany(seed) {
+  const roll = dice(seed);
+  const server = await startServer({ now: MOMENTS[seed % MOMENTS.length] });
+  const naive = new NaiveCompany();
+  const admin = await signIn(server.url, ADMIN);
+  naive.people.push(admin);
+  const managerFor = role =>
+    roll.chance(10)
+      ? null
+      : (roll.pick(naive.people.filter(one => one.active && one.role < role).slice(-4)) ?? null);
+  for (const [n, role] of [1, 2, 3, 3, 4, 4, 5, 5, 5, 6, 6, 6, 6, 6].entries()) {
+    naive.people.push(await hire(server.url, admin, `Person ${n}`, role, managerFor(role)));
+  }
+  if (seed % 2 === 0) await addCrowd(server, naive, admin, managerFor(6) ?? admin);
+  return { roll, server, naive, admin, managerFor };
+}
+
+/** Tries a random edit, and expects the server to allow it exactly when the naive rules do. */
+async function randomEdit({ roll, server, naive }) {
+  const actor = roll.pick(naive.people.filter(one => one.active));
+  const likely = (choices, fits) =>
+    roll.pick(roll.chance(85) ? choices.filter(fits) : choices) ?? roll.pick(choices);
+  const assigneeId = roll.chance(10)
+    ? null
+    : likely(naive.people, one => naive.mayAssign(actor, one.id)).id;
+  const dueAt = roll.chance(20) ? null : server.in((roll.between(-60, 60) * HOUR) / 2);
+  const task = likely(naive.tasks, one => naive.sees(actor, one));
+  const attempt = async (allowed, ...request) => {
+    const { status, body } = await actor.send(...request);
+    expect([request, status < 300]).toEqual([request, allowed]);
+    return allowed && (body || true);
+  };
+
+  const kind = task ? roll.between(1, 20) : 1;
+  if (kind <= 8) {
+    const fields = { title: roll.pick(TITLES), priority: roll.pick(PRIORITIES), dueAt, assigneeId };
+    const made = await attempt(
+      actor.role <= 5 && naive.mayAssign(actor, assigneeId),
+      "POST",
+      "/tasks",
+      fields
+    );
+    if (made) naive.tasks.push({ ...fields, id: made.id, creatorId: actor.id, status: "open" });
+    return;
+  }
+  const status = roll.pick(STATUSES);
+  const [allowed, patch] =
+    kind <= 13
+      ? [naive.mayMove(actor, task, status), { status }]
+      : kind <= 17
+        ? [assigneeId === task.assigneeId || naive.mayAssign(actor, assigneeId), { assigneeId }]
+        : kind <= 19
+          ? [true, { dueAt, title: roll.pick(TITLES), priority: roll.pick(PRIORITIES) }]
+          : [task.creatorId === actor.id || actor.role <= 3, undefined];
+  if (
+    await attempt(
+      naive.sees(actor, task) && allowed,
+      patch ? "PATCH" : "DELETE",
+      `/tasks/${task.id}`,
+      patch
+    )
+  ) {
+    Object.assign(task, patch ?? { deleted: true });
+  }
+}
+
+async function randomReshuffle({ roll, server, naive, admin, managerFor }) {
+  const person = roll.pick(naive.people.slice(1));
+  const role = roll.between(1, 6);
+  const patch = roll.pick([
+    { active: !person.active },
+    { managerId: managerFor(person.role)?.id ?? null },
+    { role, managerId: managerFor(role)?.id ?? null },
+  ]);
+  if ((await admin.send("PATCH", `/admin/users/${person.id}`, patch)).status !== 200) return;
+  Object.assign(person, patch, patch.active && (await server.signIn(person)));
+}
+
+async function checkView({ roll, server, naive }, viewer) {
+  const moment = { now: server.now(), zone: roll.pick(ZONES) };
+  const headers = { "Time-Zone": moment.zone };
+  const expected = filter => naive.list(viewer, filter, moment);
+  const everything = await viewer.all("/tasks?limit=200", headers);
+  expect(ids(everything)).toEqual(ids(expected({})));
+
+  for (let n = 0; n < 4; n++) {
+    const parts = Object.entries({
+      view: roll.pick(VIEWS),
+      status: [roll.pick(STATUSES), roll.pick(STATUSES)],
+      priority: [roll.pick(PRIORITIES), roll.pick(PRIORITIES)],
+      assigneeId: roll.pick(["none", "inactive", viewer.id, roll.pick(naive.people).id]),
+      under: roll.pick(naive.people).id,
+      q: roll.pick(SEARCHES),
+    }).filter(() => roll.chance(25));
+    const filter = Object.fromEntries(parts);
+    const listed = await viewer.all(`/tasks?limit=7&${new URLSearchParams(filter)}`, headers);
+    expect([filter, ids(listed)]).toEqual([filter, ids(expected(filter))]);
+    const context = {
+      viewerId: viewer.id,
+      calendar: calendarIn(moment.zone, moment.now),
+      isUnder: naive.isUnder,
+    };
+    expect(everything.filter(task => matchesFilter(task, filter, context))).toEqual(listed);
+  }
+
+  const underWay = ["in_progress", "blocked"];
+  expect(await viewer.get("/dashboard", headers)).toMatchObject({
+    ...Object.fromEntries(VIEWS.slice(1).map(view => [view, expected({ view }).length])),
+    highPriorityUnderWay: expected({ status: underWay, priority: ["high", "urgent"] }).length,
+    myTasksUnderWay: expected({ status: underWay, assigneeId: viewer.id }).length,
+  });
+
+  const task = roll.pick(naive.tasks);
+  expect((await viewer.send("GET", `/tasks/${task.id}`)).status).toBe(
+    naive.sees(viewer, task) ? 200 : 404
+  );
+  const candidates = await viewer.all(
+    `/assignees?limit=${naive.crowd.length + 5}&sort=${roll.pick(["name", "load"])}`,
+    headers
+  );
+  expect(candidates.map(one => [one.id, one.load.open]).sort()).toEqual(
+    naive
+      .everyone()
+      .filter(one => naive.mayAssign(viewer, one.id))
+      .map(one => [one.id, expected({ view: "unfinished", assigneeId: one.id }).length])
+      .sort()
+  );
+
+  if (viewer.role === 6) return;
+  for (const manager of [viewer, roll.pick(naive.subtree(viewer)) ?? viewer]) {
+    const byId = overview => ({
+      ...overview,
+      reports: overview.reports.sort((a, b) => a.user.id.localeCompare(b.user.id)),
+    });
+    const overview = await viewer.get(`/team/overview?managerId=${manager.id}`, headers);
+    expect(byId(overview)).toMatchObject(byId(naive.overview(viewer, manager, moment)));
+  }
+}
+
+/** A phone's copy, kept by the change feed a page at a time while others go on editing. */
+function follower({ naive }, viewer, filter) {
+  const [copy, onceSeen] = [new Map(), new Set()];
+  let cursor = "0";
+  const step = async () => {
+    const feed = await viewer.get(
+      `/tasks?limit=3&${new URLSearchParams({ ...filter, since: cursor })}`
+    );
+    if (feed.reset) copy.clear();
+    for (const task of feed.items) copy.set(task.id, task);
+    for (const id of feed.removed) copy.delete(id);
+    expect(feed.removed.filter(id => !onceSeen.has(id))).toEqual([]);
+    cursor = feed.cursor;
+    return feed.more;
+  };
+  return {
+    viewer,
+    step,
+    look: () =>
+      naive.tasks.filter(task => naive.sees(viewer, task)).forEach(task => onceSeen.add(task.id)),
+    async check() {
+      while (await step());
+      const summary = tasks =>
+        tasks.map(({ id, title, status, assigneeId }) => [id, title, status, assigneeId]).sort();
+      expect(summary([...copy.values()])).toEqual(summary(naive.list(viewer, filter, {})));
+    },
+  };
+}
+
+test.each([1, 2, 3, 4])(
+  "what each person lists, counts, searches, opens and follows equals a naive reading (seed %i)",
+  async seed => {
+    const world = await randomCompany(seed);
+    const { roll, server, naive } = world;
+    const followers = naive.people.map((person, n) =>
+      follower(
+        world,
+        person,
+        [{}, { view: "unfinished" }, { view: "unfinished", assigneeId: person.id }][(n + seed) % 3]
+      )
+    );
+    const active = () => followers.filter(one => one.viewer.active);
+
+    for (let round = 0; round < 3; round++) {
+      for (let edit = 0; edit < 90; edit++) {
+        await (roll.chance(5) ? randomReshuffle(world) : randomEdit(world));
+        for (const one of followers) one.look();
+        if (roll.chance(50)) await roll.pick(active()).step();
+      }
+      for (const one of active()) {
+        await checkView(world, one.viewer);
+        await one.check();
+      }
+      server.advance(4 * MINUTE);
+    }
+    expect(naive.tasks.length).toBeGreaterThan(30);
+  }
+);
