@@ -1,0 +1,25 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { isSuperadmin } from "../../../domain/roles";
+import { useViewer } from "../../store/session";
+import { ChangePasswordSheet } from "../passwords/ChangePasswordSheet";
+import { LinkRow } from "../ui/rows";
+import { SettingsGroup } from "./SettingsGroup";
+
+export function AccountLinks(): ReactElement {
+  const [changing, setChanging] = useState(false);
+  return (
+    <SettingsGroup title="Account">
+      {isSuperadmin(useViewer()) && (
+        <LinkRow
+          icon="shield"
+          label="Admin"
+          detail="Users, teams, Notion and the audit log"
+          onPress={() => router.push("/admin")}
+        />
+      )}
+      <LinkRow icon="key" label="Change password" onPress={() => setChanging(true)} />
+      {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}
+    </SettingsGroup>
+  );
+}

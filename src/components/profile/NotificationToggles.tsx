@@ -1,0 +1,64 @@
+import { useMutation, useMutationState } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import type { ProfilePatch, User } from "../../../domain/schemas/people";
+import { replaceViewer, useShift, useViewer } from "../../store/session";
+import { showToast } from "../../store/toasts";
+import { Rule } from "../ui/layout";
+import { SwitchRow } from "../ui/rows";
+import { SettingsGroup } from "./SettingsGroup";
+
+const mutationKey = ["notification toggles"];
+
+/** A toggle moves at once, and moves back if the server does not take it. */
+function useToggles(): [User, (patch: ProfilePatch) => void] {
+  const { server, cache } = useShift();
+  const { mutate } = useMutation({
+    mutationKey,
+    // One at a time, so that the last tap wins.
+    scope: { id: "notification toggles" },
+    mutationFn: (body: ProfilePatch) => server.call<User>({ method: "PATCH", path: "/me", body }),
+    async onSuccess(user) {
+      // A read that began before the tap would move the toggle back.
+      await cache.queries.cancelQueries({ queryKey: ["people", "/me"] });
+      replaceViewer(user);
+      cache.refresh("people");
+    },
+    onError: ({ message }) => showToast({ tone: "danger", message: `Not changed. ${message}` }),
+  });
+  const unanswered = useMutationState({
+    filters: { mutationKey, status: "pending" },
+    select: ({ state }) => state.variables,
+  });
+  return [Object.assign({}, useViewer(), ...unanswered), mutate];
+}
+
+export function NotificationToggles(): ReactElement {
+  const [toggles, set] = useToggles();
+  return (
+    <SettingsGroup title="Notifications">
+      <SwitchRow
+        icon="bell"
+        label="Allow notifications"
+        value={toggles.pushEnabled}
+        onChange={pushEnabled => set({ pushEnabled })}
+      />
+      <Rule />
+      <SwitchRow
+        icon="user-check"
+        label="Assignments"
+        detail="When a task is given to you"
+        disabled={!toggles.pushEnabled}
+        value={toggles.pushAssignments}
+        onChange={pushAssignments => set({ pushAssignments })}
+      />
+      <SwitchRow
+        icon="clock"
+        label="Reminders"
+        detail="At 08:00 on the day, and two hours before"
+        disabled={!toggles.pushEnabled}
+        value={toggles.pushReminders}
+        onChange={pushReminders => set({ pushReminders })}
+      />
+    </SettingsGroup>
+  );
+}

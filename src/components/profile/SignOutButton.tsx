@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { countOf } from "../../../domain/text";
+import { useWaitingCount } from "../../hooks/useOutbox";
+import { signOut } from "../../store/session";
+import { ActionButton } from "../ui/buttons";
+import { askToConfirm } from "../ui/dialogs";
+
+export function SignOutButton(): ReactElement {
+  const unsent = useWaitingCount();
+
+  async function leave(): Promise<void> {
+    const agreed =
+      unsent === 0 ||
+      (await askToConfirm({
+        title: `${countOf(unsent, "change has", "changes have")} not been sent`,
+        message: "Unsent work waits on this device until you next sign in on it.",
+        confirmLabel: "Sign out anyway",
+        cancelLabel: "Stay signed in",
+        danger: true,
+      }));
+    if (agreed) await signOut();
+  }
+
+  return <ActionButton kind="danger" icon="log-out" label="Sign out" onPress={leave} />;
+}
