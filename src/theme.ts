@@ -8,6 +8,10 @@ export interface Palette extends Record<Tone, string> {
   card: string;
   /** The inside of an input. */
   well: string;
+  /** A patch sunk into a card. */
+  inset: string;
+  /** The ground of work that needs an owner. */
+  attention: string;
   line: string;
   /** The outline of a control, which must stand out more than a rule between rows. */
   outline: string;
@@ -34,6 +38,8 @@ export const PALETTES: Record<Scheme, Palette> = {
     canvas: "#e8e6e1",
     card: "#f4f2ef",
     well: "#faf9f7",
+    inset: "#eae8e3",
+    attention: "#f3dfb4",
     line: "#d8d5cd",
     outline: "#868177",
     text: "#2b2a28",
@@ -59,6 +65,8 @@ export const PALETTES: Record<Scheme, Palette> = {
     canvas: "#1c1a17",
     card: "#272420",
     well: "#171513",
+    inset: "#201d1a",
+    attention: "#463312",
     line: "#3a362f",
     outline: "#7d776c",
     text: "#ede9e3",

@@ -87,7 +87,7 @@ const useStyles = themedStyles(palette => ({
   dock: {
     alignItems: "center",
     marginTop: -TAB_BAR_OVERLAP,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     pointerEvents: "box-none",
   },
   bar: {

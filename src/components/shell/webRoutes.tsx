@@ -3,7 +3,6 @@
  * async routes load whatever two screens share, such as zod, up front, and open no new screen offline.
  * Here the screens that start a shift are in the first script, and all the rest follow in a second.
  */
-import type {} from "expo/types/metro-require";
 import { type ComponentType, type ReactElement, createElement, useEffect } from "react";
 import { create } from "zustand";
 import { NotLoaded } from "../ui/Loaded";

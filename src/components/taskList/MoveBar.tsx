@@ -23,7 +23,11 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
   const holders = new Set(rows.filter(row => ids.has(row.id)).map(row => row.assigneeId));
   const holderId = (holders.size === 1 && [...holders][0]) || undefined;
   // The trail ends with the holder, so the step before it is their manager.
-  const trail = useTeamOverview(holderId).data?.trail;
+  const overview = useTeamOverview(holderId);
+  const trail = overview.data?.trail;
+  // Opening the sheet sooner would swap its people under a finger.
+  const findingTeam =
+    !!holderId && !trail && overview.fetchStatus === "fetching" && !overview.error;
   const nearbyManager = holderId ? (trail?.at(-2) ?? trail?.[0]) : undefined;
   const tasks = countOf(ids.size, "task");
 
@@ -39,10 +43,11 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
       <ActionButton
         label={ids.size > 0 ? `Move ${tasks}` : "Tick tasks to move"}
         disabled={ids.size === 0}
+        busy={choosingWho && findingTeam}
         style={styles.move}
         onPress={() => setChoosingWho(true)}
       />
-      {choosingWho && ids.size > 0 && (
+      {choosingWho && !findingTeam && ids.size > 0 && (
         <MoveSheet
           count={ids.size}
           holderId={holderId}

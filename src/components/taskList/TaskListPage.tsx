@@ -46,7 +46,9 @@ export function TaskListPage({
 
   function choose(next: ListChoices): void {
     setChoices(next);
-    selection.stop();
+    // Ticks do not carry over to other rows, and finished work is not moved.
+    if (ids && narrow(opened, next).sort === "due") selection.start();
+    else selection.stop();
   }
 
   function blank(): ReactElement {

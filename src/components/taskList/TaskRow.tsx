@@ -66,7 +66,7 @@ export const TaskRow = memo(function TaskRow({ task, ticked, onTick }: TaskRowPr
   return (
     <View style={[useSurfaces().card, !useLargeText() && styles.across, ticked && styles.ticked]}>
       <Tappable
-        role={onTick ? "checkbox" : "link"}
+        role={onTick ? "checkbox" : "button"}
         aria-checked={onTick && ticked}
         aria-label={spoken.join(", ")}
         style={styles.main}

@@ -78,7 +78,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.control,
-    backgroundColor: palette.canvas,
+    backgroundColor: palette.inset,
   },
   wideCell: { flexBasis: "45%", paddingVertical: SPACE.xs },
   late: { backgroundColor: tintOf(palette.danger) },

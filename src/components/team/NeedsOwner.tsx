@@ -1,49 +1,54 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { countOf } from "../../../domain/text";
-import { RADIUS, SPACE, tintOf } from "../../theme";
-import { AppText } from "../ui/AppText";
-import { type Glyph, Icon } from "../ui/Icon";
-import { LinkRow } from "../ui/rows";
+import { RADIUS, SPACE } from "../../theme";
+import { AppText, SectionLabel } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
+import { useTextScale } from "../ui/typeface";
 import type { CountLink, ownerlessLinks } from "./countLinks";
 import { openCounted } from "./destinations";
 
+function Pile({ link, flag }: { link: CountLink; flag: string }): ReactElement | null {
+  const styles = useStyles();
+  const flexBasis = 150 * useTextScale();
+  if (link.count === 0) return null;
+  const tasks = countOf(link.count, "task");
+  return (
+    <Tappable
+      aria-label={`Needs an owner: ${tasks}, ${flag}`}
+      style={[styles.pile, { flexBasis }]}
+      onPress={() => openCounted(link)}
+    >
+      <View style={styles.words}>
+        <AppText kind="heading">{tasks}</AppText>
+        <AppText kind="caption" tone="warning">
+          {flag}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={18} tone="warning" />
+    </Tappable>
+  );
+}
+
 export function NeedsOwner({
   links: { inactive, unassigned },
+  style,
 }: {
   links: ReturnType<typeof ownerlessLinks>;
-}): ReactElement | null {
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
   const styles = useStyles();
-  if (inactive.count + unassigned.count === 0) return null;
-  const row = (
-    link: CountLink,
-    icon: Glyph,
-    label: string,
-    detail?: string
-  ): ReactElement | false =>
-    link.count > 0 && (
-      <LinkRow
-        leading={<Icon name={icon} tone="warning" />}
-        label={label}
-        detail={detail}
-        style={styles.row}
-        onPress={() => openCounted(link)}
-      />
-    );
   return (
-    <View style={styles.panel}>
-      <AppText kind="label" tone="warning" role="heading" aria-level={2} style={styles.heading}>
-        Needs an owner
-      </AppText>
-      <View style={styles.rows}>
-        {row(
-          inactive,
-          "user-x",
-          `${countOf(inactive.count, "task")} of deactivated people`,
-          "unassigned-inactive"
-        )}
-        {row(unassigned, "inbox", countOf(unassigned.count, "unassigned task"))}
+    <View style={[styles.panel, style]}>
+      <View style={styles.heading}>
+        <Icon name="user-x" size={14} tone="warning" />
+        <SectionLabel tone="warning">Needs an owner</SectionLabel>
+      </View>
+      <View style={styles.piles}>
+        <Pile link={inactive} flag="unassigned-inactive" />
+        <Pile link={unassigned} flag="unassigned" />
       </View>
     </View>
   );
@@ -51,13 +56,23 @@ export function NeedsOwner({
 
 const useStyles = themedStyles(palette => ({
   panel: {
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.hair,
+    gap: 6,
+    padding: SPACE.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: tintOf(palette.warning),
+    backgroundColor: palette.attention,
   },
-  heading: { textTransform: "uppercase" },
-  rows: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xxl },
-  row: { flexGrow: 1, flexShrink: 1, flexBasis: 300, paddingVertical: SPACE.hair },
+  heading: { flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: SPACE.md },
+  piles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  pile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card - SPACE.sm,
+    backgroundColor: palette.card,
+  },
+  words: { flex: 1, minWidth: 0 },
 }));

@@ -4,10 +4,10 @@ import { ROLE_NAMES } from "../../../domain/roles";
 import type { Report } from "../../../domain/schemas/team";
 import { wholeLoad } from "../../../domain/workload";
 import { SPACE } from "../../theme";
-import { AppText } from "../ui/AppText";
+import { AppText, SectionLabel } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
-import { Column, RaisedCard, Row } from "../ui/layout";
+import { Column, RaisedCard, Row, Rule } from "../ui/layout";
 import { Pill } from "../ui/Pill";
 import { Tappable } from "../ui/Tappable";
 import { useNow } from "../../hooks/useNow";
@@ -98,10 +98,9 @@ export const ReportCard = memo(function ReportCard(props: ReportCardProps): Reac
         )}
       </CountCells>
       {below && (
-        <Column gap="xs" style={styles.team}>
-          <AppText kind="label" tone="quiet" style={styles.teamLabel}>
-            Their team · {peopleWords(below.people)}
-          </AppText>
+        <Column gap="sm" style={styles.team}>
+          <Rule />
+          <SectionLabel>Their team · {peopleWords(below.people)}</SectionLabel>
           <CountCells links={teamLinks(user, below)}>
             <CellAction
               icon="arrow-right"
@@ -117,11 +116,11 @@ export const ReportCard = memo(function ReportCard(props: ReportCardProps): Reac
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: SPACE.md },
+  card: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: 10 },
   person: {
     flexGrow: 1,
     justifyContent: "space-between",
-    gap: SPACE.sm,
+    gap: 6,
     paddingHorizontal: SPACE.hair,
   },
   nameAndRole: {
@@ -131,5 +130,4 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   team: { paddingTop: SPACE.xs },
-  teamLabel: { paddingHorizontal: SPACE.hair, textTransform: "uppercase" },
 });

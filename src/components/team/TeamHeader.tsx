@@ -41,7 +41,7 @@ export function TeamHeader({ overview, pushed }: TeamHeaderProps): ReactElement 
             subtitle={subtitle.filter(Boolean).join(" · ")}
             onBack={pushed ? goBack : undefined}
           />
-          {pushed && overview && <Trail above={overview.trail.slice(0, -1)} />}
+          {pushed && overview && <Trail trail={overview.trail} />}
         </Gutters>
       </GradientHeader>
       {hasTotals && (

@@ -15,10 +15,9 @@ import { AsOf, NotLoaded } from "../ui/Loaded";
 import { Gutters } from "../ui/pageParts";
 import { BlankState, LoadingCards, Notice } from "../ui/states";
 import { usePalette } from "../ui/themed";
-import { ownerlessLinks } from "./countLinks";
-import { NeedsOwner } from "./NeedsOwner";
 import { ReportGrid } from "./ReportGrid";
 import { TeamHeader } from "./TeamHeader";
+import { TeamHighlights } from "./TeamHighlights";
 import { TeamTools } from "./TeamTools";
 import { useHeldOrder } from "./useHeldOrder";
 
@@ -35,7 +34,6 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
   const search = useTeamSearch(q, managerId);
   const uncounted = useUncountedEdits();
   const team = overview.data;
-  const manager = team?.trail.at(-1);
 
   // Offline, only the direct reports are here to be searched.
   const searchesLocally = !!q && !search.data && search.fetchStatus === "paused";
@@ -86,7 +84,7 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
                     message={`${countOf(uncounted, "waiting change")} not counted yet`}
                   />
                 )}
-                {team && manager && <NeedsOwner links={ownerlessLinks(manager, team.needsOwner)} />}
+                {team && <TeamHighlights team={team} />}
                 {!!team?.reports.length && (
                   <TeamTools
                     sort={sort}

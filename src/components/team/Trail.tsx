@@ -8,8 +8,8 @@ import { Icon } from "../ui/Icon";
 import { Row } from "../ui/layout";
 import { Tappable } from "../ui/Tappable";
 
-/** The way back up the line. `above` runs from the viewer to this manager's own manager. */
-export function Trail({ above }: { above: readonly PersonRef[] }): ReactElement {
+/** The way back up the line. `trail` runs from the viewer down to this team's manager. */
+export function Trail({ trail }: { trail: readonly PersonRef[] }): ReactElement {
   const navigation = useNavigation();
 
   // A team that is already open underneath is returned to, with its place kept.
@@ -22,10 +22,10 @@ export function Trail({ above }: { above: readonly PersonRef[] }): ReactElement 
 
   return (
     <Row role="navigation" aria-label="Reporting line" wrap style={styles.trail}>
-      {above.map((manager, depth) => (
+      {trail.slice(0, -1).map((manager, depth) => (
         <Tappable
           key={manager.id}
-          role="link"
+
           style={styles.step}
           onPress={() => (depth === 0 ? router.dismissTo("/team") : climbTo(manager))}
         >
@@ -35,6 +35,9 @@ export function Trail({ above }: { above: readonly PersonRef[] }): ReactElement 
           <Icon name="chevron-right" size={14} tone="onHeaderQuiet" />
         </Tappable>
       ))}
+      <AppText kind="small" tone="onHeaderQuiet" numberOfLines={1}>
+        {trail.at(-1)?.displayName}
+      </AppText>
     </Row>
   );
 }

@@ -30,9 +30,12 @@ export function AppText({
 }
 
 /** Small spaced capitals over a group of cards or fields. */
-export function SectionLabel({ children }: { children: string }): ReactElement {
+export function SectionLabel({
+  tone = "quiet",
+  children,
+}: Pick<AppTextProps, "tone" | "children">): ReactElement {
   return (
-    <AppText kind="label" tone="quiet" role="heading" aria-level={2} style={styles.capitals}>
+    <AppText kind="label" tone={tone} role="heading" aria-level={2} style={styles.capitals}>
       {children}
     </AppText>
   );

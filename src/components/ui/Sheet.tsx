@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, holdsList, children }: SheetProps): Reac
   return (
     <Modal
       transparent
+      animationType={Platform.OS === "web" ? "none" : "fade"}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
