@@ -60,6 +60,10 @@ export const userSchema = colleagueSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** One person as an administrator opens them. */
+export const accountSchema = userSchema.extend({ unfinishedTasks: z.number() });
+export type Account = z.infer<typeof accountSchema>;
+
 export const profilePatchSchema = togglesSchema.partial();
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 

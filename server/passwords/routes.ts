@@ -1,3 +1,90 @@
+import { randomInt } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
+import { z } from "zod";
+import { forgotSchema, passwordChangeSchema, resetSchema } from "../../domain/schemas/auth";
+import { countAttempt, forgetAttempts } from "../auth/attempts";
+import { hashPassword, isPassword } from "../auth/passwordHash";
+import { write } from "../db/change";
 import type { Routes } from "../http/routes";
+import { writeOnce } from "../http/writeOnce";
+import { setPassword } from "../people/accounts";
+import { invalid } from "../refusal";
+import { holderOfLink } from "./resetLinks";
+import { mailResetLink } from "./resetMail";
 
-export const passwordRoutes: Routes = () => {};
+const LONGEST_WAIT_MS = 500;
+
+export const passwordRoutes: Routes = (app, site) => {
+  const { db, clock, settings } = site;
+  const config = { access: "public" } as const;
+  const response = { 204: z.void() };
+
+  const mailing = new Set<Promise<unknown>>();
+  app.addHook("onClose", () => Promise.all(mailing));
+
+  app.post(
+    "/auth/forgot",
+    { config, schema: { summary: "Mail a reset link", body: forgotSchema, response } },
+    async ({ body }, reply) => {
+      if (settings.SMTP_URL ?? settings.demo) {
+        // The address is looked up a random while after the answer, so that the timing of
+        // neither this call nor the next shows whether it has an account.
+        const job: Promise<unknown> = setTimeout(randomInt(LONGEST_WAIT_MS))
+          .then(() => mailResetLink(site, body.email))
+          .catch((err: unknown) => app.log.error({ err }, "A reset link could not be mailed"))
+          .finally(() => mailing.delete(job));
+        mailing.add(job);
+      }
+      return reply.code(204).send();
+    }
+  );
+
+  app.post(
+    "/auth/reset",
+    {
+      config,
+      schema: { summary: "Set a password with a link's token", body: resetSchema, response },
+    },
+    async ({ body: { token, password } }, reply) => {
+      const holder = await holderOfLink(db, token, clock());
+      const passwordHash = await hashPassword(password);
+      await write(site, holder, async change =>
+        // Read again, since the link may have been used while the password was being hashed.
+        setPassword(change, await holderOfLink(change.tx, token, change.now), passwordHash)
+      );
+      return reply.code(204).send();
+    }
+  );
+
+  app.post(
+    "/me/password",
+    { schema: { summary: "Change the caller's password", body: passwordChangeSchema, response } },
+    async (request, reply) => {
+      const { viewer, body } = request;
+      // Counted apart from sign-ins, so that a stranger's guesses there cannot block a change.
+      const guesses = `password of ${viewer.id}`;
+      await countAttempt(site, guesses);
+      const account = db.selectFrom("users").selectAll().where("id", "=", viewer.id);
+      const user = await account.executeTakeFirstOrThrow();
+      const known = await isPassword(user.passwordHash, body.currentPassword);
+      const passwordHash = known && (await hashPassword(body.password));
+
+      // Refused only inside, because to a repeat the current password is no longer current.
+      await writeOnce(
+        site,
+        request,
+        async change => {
+          const [current] = (await change.tx.executeQuery(account)).rows;
+          if (!passwordHash || current?.passwordHash !== user.passwordHash) {
+            // A 401 would tell the app that its sign-in has ended.
+            throw invalid("currentPassword", "That is not your current password");
+          }
+          await forgetAttempts(change.tx, guesses);
+          await setPassword(change, current, passwordHash, viewer.sessionId);
+        },
+        async () => {}
+      );
+      return reply.code(204).send();
+    }
+  );
+};

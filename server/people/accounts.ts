@@ -11,6 +11,7 @@ import type { Change } from "../db/change";
 import type { Db } from "../db/store";
 import { flag } from "../db/tables";
 import { TOPICS } from "../live/nudge";
+import { voidLinksOf } from "../passwords/resetLinks";
 import { conflict, invalid } from "../refusal";
 import { redrawLines, resetScopes } from "./lines";
 import { checkPlace } from "./reportingRules";
@@ -91,6 +92,7 @@ export async function setPassword(
 ): Promise<void> {
   await change.tx.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
   await forgetAttempts(change.tx, user.email);
+  await voidLinksOf(change.tx, user.id);
   await signOutEverywhere(change, user.id, keptSessionId);
   change.audit({ action: "user.password_change", entityId: user.id, entityName: user.displayName });
 }
@@ -129,6 +131,7 @@ export async function updateUser(
   const user = await readUser(tx, id);
   if (passwordHash) await setPassword(change, user, passwordHash, keptSessionId);
   if (!user.active) await signOutEverywhere(change, id);
+  if (!user.active || user.email !== before.email) await voidLinksOf(tx, id);
 
   const changed = differences(audited(before), audited(user));
   if (!changed) return user;

@@ -1,6 +1,7 @@
 import { isSuperadmin } from "../../domain/roles";
 import { byIdSchema, pageOf } from "../../domain/schemas/common";
 import {
+  accountSchema,
   nameSearchSchema,
   newTeamSchema,
   newUserSchema,
@@ -16,7 +17,7 @@ import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { createUser, updateUser } from "./accounts";
 import { createTeam, listTeams, readTeam, updateTeam } from "./teams";
-import { listUsers, readUser } from "./users";
+import { listUsers, readAccount, readUser } from "./users";
 
 export const peopleRoutes: Routes = (app, site) => {
   const { db } = site;
@@ -63,9 +64,13 @@ export const peopleRoutes: Routes = (app, site) => {
     "/admin/users/:id",
     {
       config,
-      schema: { summary: "One account", params: byIdSchema, response: { 200: userSchema } },
+      schema: {
+        summary: "One account, with how many unfinished tasks it holds",
+        params: byIdSchema,
+        response: { 200: accountSchema },
+      },
     },
-    ({ params }) => readUser(db, params.id)
+    ({ params }) => readAccount(db, params.id)
   );
 
   app.post(

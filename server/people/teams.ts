@@ -63,7 +63,10 @@ async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Tea
   if (leadUserId && leadUserId !== before?.leadUserId) {
     const lead = await findUser(tx, leadUserId);
     if (!lead) throw invalid("leadUserId", "That lead does not exist");
-    if (!lead.active) throw conflict(`${lead.displayName} is deactivated and cannot lead a team`);
+    if (!lead.active) {
+      const message = `${lead.displayName} is deactivated and cannot lead a team`;
+      throw conflict(message, { leadUserId: message });
+    }
   }
 
   await tx

@@ -1,10 +1,10 @@
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import type { Paged, PersonRef } from "../../domain/schemas/common";
-import type { Colleague, User, UserSearch } from "../../domain/schemas/people";
+import type { Account, Colleague, User, UserSearch } from "../../domain/schemas/people";
 import { type Sorting, readPage } from "../db/paging";
 import { contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { type Tables, type UserRow, isoTime } from "../db/tables";
+import { Stage, type Tables, type UserRow, isoTime } from "../db/tables";
 import { notFound } from "../refusal";
 
 export const BY_NAME: Sorting = { by: { "users.nameKey": "text", "users.id": "text" } };
@@ -62,10 +62,24 @@ export async function readUser(db: Db, id: string): Promise<User> {
   return user;
 }
 
+export async function readAccount(db: Db, id: string): Promise<Account> {
+  const { count } = await db
+    .selectFrom("tasks")
+    .select(eb => eb.fn.countAll().as("count"))
+    .where("stage", "=", Stage.Unfinished)
+    .where("assigneeId", "=", id)
+    .executeTakeFirstOrThrow();
+  return { ...(await readUser(db, id)), unfinishedTasks: Number(count) };
+}
+
 export function listUsers(db: Db, search: UserSearch): Promise<Paged<User>> {
   const { q, outranks, active } = search;
   let query = selectUsers(db);
-  if (q) query = query.where(eb => eb.or([contains("nameKey", q), contains("email", q)]));
+  if (q) {
+    // An address is stored with its accents, so it is not searched as folded text.
+    const inEmail = sql<boolean>`replace(email, ${q.toLowerCase().normalize()}, '') <> email`;
+    query = query.where(eb => eb.or([contains("nameKey", q), inEmail]));
+  }
   if (outranks) query = query.where("role", "<", outranks);
   if (active !== undefined) query = query.where("active", "=", active ? 1 : 0);
   return readPage(query, BY_NAME, search, toUser);
