@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { newCommentSchema } from "../../../domain/schemas/comments";
 import { useDraft } from "../../hooks/useDraft";
-import { ActionButton } from "../ui/buttons";
-import { Column } from "../ui/layout";
+import { IconButton } from "../ui/buttons";
+import { Column, Row } from "../ui/layout";
 import { TextField } from "../ui/TextField";
 
 interface ComposerProps {
@@ -26,17 +26,19 @@ export function Composer({ draftName, onSend }: ComposerProps): ReactElement {
     type("");
   }
 
+  // Send stands beside the box, because the keyboard would cover anything under it.
   return (
-    <Column gap="sm">
-      <TextField multiline label="Add a comment" value={typed} error={error} onChangeText={type} />
-      <ActionButton
-        kind="secondary"
-        icon="send"
-        label="Send"
-        disabled={!typed.trim()}
-        style={{ alignSelf: "flex-end" }}
-        onPress={send}
-      />
-    </Column>
+    <Row style={{ alignItems: "flex-end" }}>
+      <Column grow>
+        <TextField
+          multiline
+          label="Add a comment"
+          value={typed}
+          error={error}
+          onChangeText={type}
+        />
+      </Column>
+      <IconButton kind="primary" icon="send" label="Send" disabled={!typed.trim()} onPress={send} />
+    </Row>
   );
 }

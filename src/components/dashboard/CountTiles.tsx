@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Dashboard } from "../../../domain/schemas/tasks";
 import { useViewer } from "../../store/session";
-import { SPACE } from "../../theme";
+import { SPACE, TARGET } from "../../theme";
 import { taskListHref } from "../taskList/taskListHref";
 import { AppText } from "../ui/AppText";
 import { IconDisc } from "../ui/Avatar";
@@ -35,23 +35,28 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
         </Row>
         <AppText kind="strong">{label}</AppText>
       </Tappable>
+      {look.underWay && <Rule />}
+      {look.underWay && underWay === 0 && (
+        <View style={styles.underWay}>
+          <AppText kind="small" tone="quiet">
+            None under way
+          </AppText>
+        </View>
+      )}
       {underWay > 0 && (
-        <>
-          <Rule />
-          <Tappable
-            role="link"
-            aria-label={`${label}, +${underWay} under way`}
-            style={[styles.underWay, styles.apart]}
-            onPress={() =>
-              router.push(taskListHref(underWayFilter(view, viewer.id), `${label}, under way`))
-            }
-          >
-            <AppText kind="smallStrong" tone="quiet">
-              {`+${underWay.toLocaleString("en")} under way`}
-            </AppText>
-            <Icon name="chevron-right" size={16} tone="quiet" />
-          </Tappable>
-        </>
+        <Tappable
+          role="link"
+          aria-label={`${label}, +${underWay} under way`}
+          style={[styles.underWay, styles.apart]}
+          onPress={() =>
+            router.push(taskListHref(underWayFilter(view, viewer.id), `${label}, under way`))
+          }
+        >
+          <AppText kind="smallStrong" tone="quiet">
+            {`+${underWay.toLocaleString("en")} under way`}
+          </AppText>
+          <Icon name="chevron-right" size={16} tone="quiet" />
+        </Tappable>
       )}
     </View>
   );
@@ -81,6 +86,7 @@ const styles = StyleSheet.create({
   underWay: {
     flexDirection: "row",
     alignItems: "center",
+    minHeight: TARGET,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.sm,
   },

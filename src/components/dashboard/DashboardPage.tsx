@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { countOf } from "../../../domain/text";
@@ -7,12 +6,12 @@ import { useNow } from "../../hooks/useNow";
 import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useShift, useViewer } from "../../store/session";
 import { TabPage } from "../shell/pages";
-import { ActionButton } from "../ui/buttons";
 import { Loaded } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { LoadingCards, Notice } from "../ui/states";
 import { CountTiles } from "./CountTiles";
 import { greetingFor, longDateWords } from "./greeting";
+import { NewTaskButton } from "./NewTaskButton";
 import { NextUp } from "./NextUp";
 
 export function DashboardPage(): ReactElement {
@@ -30,16 +29,14 @@ export function DashboardPage(): ReactElement {
               {uncounted > 0 && (
                 <Notice
                   icon="upload-cloud"
-                  message={`These counts do not include ${countOf(uncounted, "waiting edit")} yet.`}
+                  message={`${countOf(uncounted, "waiting change")} not counted yet`}
                 />
               )}
               <CountTiles counts={counts} />
             </>
           )}
         </Loaded>
-        {mayCreateTasks(viewer) && (
-          <ActionButton icon="plus" label="New task" onPress={() => router.push("/task/new")} />
-        )}
+        {mayCreateTasks(viewer) && <NewTaskButton />}
         <NextUp />
       </ScrollBody>
     </TabPage>

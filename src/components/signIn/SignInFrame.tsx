@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../theme";
@@ -16,16 +16,24 @@ interface SignInFrameProps {
   children: ReactNode;
   /** Under the card. */
   below?: ReactNode;
+  scroller?: Ref<ScrollView>;
 }
 
 /** A card over the dark header, for every screen that a visitor can open. */
-export function SignInFrame({ title, subtitle, children, below }: SignInFrameProps): ReactElement {
+export function SignInFrame({
+  title,
+  subtitle,
+  children,
+  below,
+  scroller,
+}: SignInFrameProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.statusBar, { height: top }]} />
       <ScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
       >

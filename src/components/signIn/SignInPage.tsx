@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import type { TextInput } from "react-native";
+import type { ScrollView, TextInput } from "react-native";
 import type { Credentials } from "../../../domain/schemas/auth";
 import { ServerError } from "../../api/serverError";
 import { signIn, useSignIn } from "../../store/session";
@@ -17,6 +17,7 @@ export function SignInPage(): ReactElement {
   const [typed, setTyped] = useState<Credentials>({ email: "", password: "" });
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Error>();
+  const scroller = useRef<ScrollView>(null);
   const passwordInput = useRef<TextInput>(null);
 
   async function submit(credentials: Credentials): Promise<void> {
@@ -38,10 +39,12 @@ export function SignInPage(): ReactElement {
   return (
     <SignInFrame
       title="Welcome back"
-      subtitle="Use the account that your administrator gave you."
+      subtitle="Sign in with your work account."
+      scroller={scroller}
       below={
         <SampleSignIns
           onChoose={credentials => {
+            scroller.current?.scrollTo({ y: 0 });
             setTyped(credentials);
             void submit(credentials);
           }}

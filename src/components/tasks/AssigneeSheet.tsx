@@ -5,7 +5,6 @@ import type { Candidate } from "../../../domain/schemas/team";
 import { mayUnassign } from "../../../domain/tasks";
 import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session";
-import { loadWords } from "../team/reportWords";
 import { Avatar } from "../ui/Avatar";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
@@ -17,6 +16,13 @@ interface AssigneeSheetProps {
   current: PersonRef | null;
   onChoose: (assignee: PersonRef | null) => void;
   onClose: () => void;
+}
+
+/** "Senior Picker · 7 open · 2 overdue" */
+function standingWords({ role, load }: Assignable): string {
+  return [ROLE_NAMES[role], load && `${load.open} open`, load?.overdue && `${load.overdue} overdue`]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** The viewer first, then the active people under them. */
@@ -58,9 +64,7 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
         <OptionRow
           leading={<Avatar name={person.displayName} />}
           label={person.id === viewer.id ? `${person.displayName} (you)` : person.displayName}
-          detail={[ROLE_NAMES[person.role], person.load && loadWords(person.load)]
-            .filter(Boolean)
-            .join(" · ")}
+          detail={standingWords(person)}
           selected={current?.id === person.id}
           onPress={() => choose(person)}
         />

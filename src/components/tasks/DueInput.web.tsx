@@ -22,6 +22,10 @@ export function DueInput({ value, onChange, ...words }: DueInputProps): ReactEle
     if (value === null && input.current) input.current.value = "";
   }, [value]);
 
+  useEffect(() => {
+    if (words.error) input.current?.scrollIntoView({ block: "center" });
+  }, [words.error]);
+
   return (
     <FieldFrame {...words}>
       <View style={[wells.well, focused && wells.focused, !!words.error && wells.invalid]}>
