@@ -21,17 +21,24 @@ export const broadcastSchema = z.object({
 });
 export type Broadcast = z.infer<typeof broadcastSchema>;
 
-export const newBroadcastSchema = z
-  .strictObject({
-    id: idSchema.optional(),
-    title: titleSchema,
-    body: required("Message", paragraphs("Message", LONGEST_BROADCAST)),
-    audience: audienceSchema,
-    teamId: idSchema.nullish(),
-  })
+const typedSchema = z.strictObject({
+  title: titleSchema,
+  body: required("Message", paragraphs("Message", LONGEST_BROADCAST)),
+  audience: audienceSchema,
+});
+const NO_TEAM = "Choose the team to send it to";
+
+/** The form holds the team with its name, to show before the server has answered. */
+export const broadcastFormSchema = typedSchema
+  .extend({ team: broadcastSchema.shape.team })
+  .refine(({ audience, team }) => audience === "all" || team, { path: ["team"], error: NO_TEAM });
+export type BroadcastForm = z.infer<typeof broadcastFormSchema>;
+
+export const newBroadcastSchema = typedSchema
+  .extend({ id: idSchema.optional(), teamId: idSchema.nullish() })
   .refine(({ audience, teamId }) => audience === "all" || teamId, {
     path: ["teamId"],
-    error: "Choose the team to send it to",
+    error: NO_TEAM,
   })
   // Otherwise a message meant for one team could reach the whole company.
   .refine(({ audience, teamId }) => audience === "team" || !teamId, {

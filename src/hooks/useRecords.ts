@@ -1,0 +1,58 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { Paged } from "../../domain/schemas/common";
+import { isRejection } from "../api/serverError";
+import type { Stamped } from "../store/cache";
+import { type OutboxEntry, isMissingFrom } from "../store/edits";
+import { type RecordEdit, rowsWithEdits } from "../store/recordOverlay";
+import { useShift } from "../store/session";
+import { useIsUnsent, useOutboxEntries } from "./useOutbox";
+import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
+
+/** Records that are listed newest first at `/topic`, and read one by one at `/topic/id`. */
+export interface RecordKind<Item> {
+  topic: "issues" | "broadcasts";
+  /** What an edit in the outbox does to a record of this kind, if anything. */
+  effectOf: (entry: OutboxEntry) => RecordEdit<Item> | undefined;
+}
+
+function useEffects<Item>({ effectOf }: RecordKind<Item>, editsSent: number): RecordEdit<Item>[] {
+  const entries = useOutboxEntries(entry => isMissingFrom(entry, editsSent) && !!effectOf(entry));
+  return useMemo(() => entries.flatMap(entry => effectOf(entry) ?? []), [entries, effectOf]);
+}
+
+/** The list, with the viewer's edits applied. */
+export function useRecordList<Item extends { id: string }>(
+  kind: RecordKind<Item>
+): PagedRead<Item> {
+  const read = usePagedList<Item>({ topic: kind.topic, path: `/${kind.topic}` });
+  const effects = useEffects(kind, read.editsSent);
+  return { ...read, data: useMemo(() => rowsWithEdits(read.data, effects), [read.data, effects]) };
+}
+
+/** One record with the viewer's edits applied. It opens at once, and offline, if the list holds it. */
+export function useRecord<Item extends { id: string }>(
+  kind: RecordKind<Item>,
+  id: string,
+  /** A copy from some other read, to use if there is no better one. */
+  spare?: Item
+): Read<Item> {
+  const { topic } = kind;
+  const enabled = !useIsUnsent(id);
+  const own = useServerData<Item>({ topic, path: `/${topic}/${encodeURIComponent(id)}`, enabled });
+  const list = useShift().cache.queries.getQueryState<InfiniteData<Stamped<Paged<Item>>>>(
+    keyOf({ topic, path: `/${topic}` })
+  );
+
+  let read = own;
+  if (list && list.dataUpdatedAt > own.dataUpdatedAt) {
+    for (const { answer, editsSent } of list.data?.pages ?? []) {
+      const data = answer.items.find(item => item.id === id);
+      if (data) read = { ...own, data, editsSent, dataUpdatedAt: list.dataUpdatedAt };
+    }
+  }
+  const effects = useEffects(kind, read.editsSent);
+  if (enabled && isRejection(own.error)) return { ...own, data: undefined };
+  const copy = read.data ?? spare;
+  return { ...read, data: rowsWithEdits(copy && [copy], effects)?.find(item => item.id === id) };
+}
