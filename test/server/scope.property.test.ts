@@ -4,7 +4,7 @@ import { write } from "../../server/db/change";
 import { createUser } from "../../server/people/accounts";
 import { calendarIn } from "../../server/zones";
 import { ADMIN, hire, signIn } from "../support/client";
-import { dice } from "../support/dice";
+import { dice } from "../../bench/dice";
 import { NaiveCompany } from "../support/naiveCompany";
 import { HOUR, MINUTE, startServer } from "../support/testServer";
 
