@@ -58,6 +58,24 @@ function isAssignedAs(task: Task, assigneeId: string): boolean {
   return task.assigneeId === assigneeId;
 }
 
+/** As much of a task as a count looks at. */
+export interface Countable extends Pick<Task, "status" | "priority"> {
+  dueTime: number;
+}
+
+/** The test for the conditions that do not depend on people or text. */
+export function testFor(
+  { status, priority, due }: TaskConditions,
+  calendar: Calendar
+): (task: Countable) => boolean {
+  const [from, until] = due ? boundsOf(due, calendar) : [-Infinity, Infinity];
+  return task =>
+    task.dueTime >= from &&
+    task.dueTime < until &&
+    (!status || status.includes(task.status)) &&
+    (!priority || priority.includes(task.priority));
+}
+
 export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: Calendar): boolean {
   const [from, until] = boundsOf(period, calendar);
   const dueTime = dueTimeOf(task);
@@ -66,15 +84,16 @@ export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: 
 
 /** The phone's twin of the server's SQL; a property test holds the two equal. */
 export function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
-  return conditionsOf(filter, context.viewerId).every(
-    ({ status, priority, assigneeId, due, under, q }) =>
-      (!status || status.includes(task.status)) &&
-      (!priority || priority.includes(task.priority)) &&
+  const countable = { status: task.status, priority: task.priority, dueTime: dueTimeOf(task) };
+  return conditionsOf(filter, context.viewerId).every(conditions => {
+    const { assigneeId, under, q } = conditions;
+    return (
+      testFor(conditions, context.calendar)(countable) &&
       (!assigneeId || isAssignedAs(task, assigneeId)) &&
-      (!due || isDueIn(task, due, context.calendar)) &&
       (!under || (task.assigneeId !== null && context.isUnder(task.assigneeId, under))) &&
       (!q || containsText(task.title, q))
-  );
+    );
+  });
 }
 
 export const TASK_ORDERS: Record<TaskSort, (a: Task, b: Task) => number> = {

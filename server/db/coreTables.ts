@@ -24,7 +24,6 @@ function createPeople({ run, keyed }: Ddl): Promise<void> {
       primary key ("managerId", "personId")
     ) ${keyed}`,
     `create index lines_upward on lines ("personId", "managerId", depth)`,
-    `create index lines_direct on lines ("managerId", "personId", depth) where depth = 1`,
     `create table sessions (
       id text primary key, "userId" text not null references users (id),
       generation integer not null, "expiresAt" bigint not null
@@ -48,9 +47,9 @@ function createTasks({ run, keyed }: Ddl): Promise<void> {
       "createdAt" bigint not null, "updatedAt" bigint not null
     )`,
     `create index tasks_by_assignee on tasks
-      (stage, "assigneeId", "dueAt", number, status, priority)`,
+      (stage, "assigneeId", "dueAt", number, status, priority, "creatorId", "titleKey")`,
     `create index tasks_by_creator on tasks
-      (stage, "creatorId", "dueAt", number, status, priority, "assigneeId")`,
+      (stage, "creatorId", "dueAt", number, status, priority, "titleKey")`,
     `create index tasks_by_due on tasks
       (stage, "dueAt", number, "titleKey", status, priority, "assigneeId", "creatorId")`,
     `create index tasks_by_revision on tasks (stage, revision)`,
@@ -85,6 +84,26 @@ function createTasks({ run, keyed }: Ddl): Promise<void> {
     ) ${keyed}`,
     `create index notifications_waiting on notifications ("userId", "createdAt", id)
       where delivered = 0`
+  );
+}
+
+/** Finished tasks pile up for years, too many to read for each search. */
+function createTitleIndex({ run, dialect }: Ddl): Promise<void> {
+  if (dialect === "postgres") {
+    return run(
+      `create extension if not exists pg_trgm`,
+      `create index finished_titles on tasks using gin ("titleKey" gin_trgm_ops) where stage = 1`
+    );
+  }
+  const add = `insert into finished_titles (rowid, title)
+    select new.number, new."titleKey" where new.stage = 1`;
+  return run(
+    `create virtual table finished_titles using fts5
+      (title, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+    `create trigger title_added after insert on tasks when new.stage = 1 begin ${add}; end`,
+    `create trigger title_changed after update on tasks
+      when 1 in (old.stage, new.stage) and (old.stage, old."titleKey") <> (new.stage, new."titleKey")
+      begin delete from finished_titles where rowid = old.number; ${add}; end`
   );
 }
 
@@ -126,5 +145,6 @@ function createAudit({ run, dialect }: Ddl): Promise<void> {
 export async function createCoreTables(ddl: Ddl): Promise<void> {
   await createPeople(ddl);
   await createTasks(ddl);
+  await createTitleIndex(ddl);
   await createAudit(ddl);
 }

@@ -1,3 +1,4 @@
+import { zipObject } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { z } from "zod";
 import type { Paged, Paging } from "../../domain/schemas/common";
@@ -85,4 +86,18 @@ export async function readPage<Db, Table extends keyof Db, Row, Item>(
   const rows = (await onePage(query, sorting, paging).execute()) as Row[];
   const { items, next } = toPage(rows, sorting, paging.limit);
   return { items: items.map(toItem), next };
+}
+
+/** The same paging for rows that are in memory. */
+export function pageInMemory<Row>(rows: Row[], sorting: Sorting, paging: Paging): Paged<Row> {
+  type Sortable = Record<string, SortValue>;
+  const names = Object.keys(sorting.by);
+  const compare = (a: Sortable, b: Sortable): number => {
+    const deciding = names.find(name => a[name] !== b[name]);
+    return deciding ? ((a[deciding] ?? 0) < (b[deciding] ?? 0) ? -1 : 1) : 0;
+  };
+  const { after, limit } = paging;
+  const last = after && zipObject(names, decodeCursor("after", after, Object.values(sorting.by)));
+  const rest = (rows as Sortable[]).filter(row => !last || compare(row, last) > 0);
+  return toPage(rest.sort(compare) as Row[], sorting, limit);
 }

@@ -1,5 +1,6 @@
 import { type Expression, type RawBuilder, type SqlBool, sql } from "kysely";
 import { foldText } from "../../domain/text";
+import type { Tables } from "./tables";
 
 export type Condition = Expression<SqlBool>;
 
@@ -13,4 +14,13 @@ export function contains(column: string, typed: string): Condition {
   const literal = foldText(typed).replace(/[\\%_]/g, "\\$&");
   // Joined in SQL, because SQLite plans again for each new pattern that is bound whole.
   return sql`${sql.ref(column)} like '%' || ${literal} || '%' escape '\\'`;
+}
+
+/**
+ * A table, with the index to walk. SQLite keeps no statistics here, so that its plans never drift,
+ * and its driver turns this comment into a clause. PostgreSQL reads it as the comment that it is.
+ */
+export function through<Table extends keyof Tables>(table: Table, index: string): Table {
+  const hinted = sql.raw(`${table} /* indexed by ${index} */`);
+  return { toOperationNode: () => hinted.toOperationNode() } as unknown as Table;
 }

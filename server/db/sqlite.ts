@@ -18,6 +18,12 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
+function inSqliteWords(statement: string): string {
+  // A deferred transaction fails, instead of waiting, when another process is writing.
+  if (statement === "begin") return "begin immediate";
+  return statement.replace(/\/\* (indexed by \w+) \*\//g, "$1");
+}
+
 export function openSqlite(dataDir: string): Store {
   // The store holds password hashes and the signing secret, so only its owner may read it.
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -29,8 +35,7 @@ export function openSqlite(dataDir: string): Store {
 
   const statements = new LRUCache<string, Database.Statement>({
     max: 300,
-    // A deferred transaction fails, instead of waiting, when another process is writing.
-    memoMethod: text => database.prepare(text === "begin" ? "begin immediate" : text),
+    memoMethod: text => database.prepare(inSqliteWords(text)),
   });
   const dialect = new SqliteDialect({
     database: { prepare: text => statements.memo(text), close: () => database.close() },

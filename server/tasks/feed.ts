@@ -4,14 +4,15 @@ import type { TaskFeed, TaskQuery } from "../../domain/schemas/tasks";
 import { type TaskFilter, conditionsOf } from "../../domain/taskFilter";
 import { latestEntry } from "../db/change";
 import { type Sorting, decodeCursor, encodeCursor } from "../db/paging";
-import { type Condition, allOf } from "../db/sqlParts";
+import { type Condition, allOf, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import { isBelow } from "../people/lines";
 import { invalid } from "../refusal";
+import type { Site } from "../site";
 import { atStage, inScopeOf, meets } from "./conditions";
-import { pageOfTasks } from "./list";
+import { mergedPage, pageOfTasks } from "./list";
 import { toTask, withPeople } from "./records";
 
 const OLDEST_CHANGE_FIRST: Sorting = { by: { "tasks.revision": "number" } };
@@ -28,17 +29,17 @@ type Request = Pick<TaskFilter, "view" | "assigneeId"> & { limit: number };
 
 /** The first copy: what matched at the base. Nothing is removed, as nothing was held before. */
 async function copy(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
-  const unsent: Condition = sql`tasks.revision > ${position} and tasks.revision <= ${base.seq}`;
-  const { items, next } = await pageOfTasks(db, viewer, request, OLDEST_CHANGE_FIRST, unsent);
+  const unsent: Condition = sql`tasks.revision > cast(${position} as bigint) and tasks.revision <= ${base.seq}`;
+  const { items, next } = await pageOfTasks(site, viewer, request, OLDEST_CHANGE_FIRST, unsent);
   return {
     items: items.map(toTask),
     removed: [],
-    more: next !== null || (await latestEntry(db)).seq > base.seq,
+    more: next !== null || (await latestEntry(site.db)).seq > base.seq,
     position: (next && items.at(-1)?.revision) || base.seq,
     base,
   };
@@ -46,11 +47,12 @@ async function copy(
 
 /** What changed since: each task that the viewer sees, or saw at some time after the base. */
 async function changes(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
+  const { db } = site;
   const head = await latestEntry(db);
   const heldEarlier = (holder: Condition): Condition => sql`exists (select 1 from handovers
     where "taskNumber" = tasks.number and handovers.revision > ${base.seq} and ${holder})`;
@@ -69,15 +71,15 @@ async function changes(
     ])
   );
 
-  const rows = await withPeople(db.selectFrom("tasks"))
+  const changed = Object.values(Stage).map(stage =>
+    db
+      .selectFrom(through("tasks", "tasks_by_revision"))
+      .where(
+        allOf([atStage(stage), sql`tasks.revision > cast(${position} as bigint)`, followed, seen])
+      )
+  );
+  const rows = await withPeople(mergedPage(db, changed, OLDEST_CHANGE_FIRST, { limit }))
     .select(sql<unknown>`(${sql.join(matches, sql` or `)}) and ${inScopeOf(viewer)}`.as("kept"))
-    .where(
-      sql<boolean>`tasks.stage in (${sql.join(Object.values(Stage).map(stage => sql.lit(stage)))})`
-    )
-    .where("tasks.revision", ">", position)
-    .where(allOf([followed, seen]))
-    .orderBy("tasks.revision")
-    .limit(sql.lit(limit + 1))
     .execute();
   const sent = rows.slice(0, limit);
   const more = rows.length > limit;
@@ -106,7 +108,7 @@ async function placeAt(db: Db, viewer: Viewer, cursor: string): Promise<Place | 
 }
 
 export async function readFeed(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   since: string,
   query: TaskQuery
@@ -119,11 +121,11 @@ export async function readFeed(
   if (assigneeId === "inactive")
     throw invalid("assigneeId", "With since, assigneeId cannot be inactive");
 
-  const place = await placeAt(db, viewer, since);
+  const place = await placeAt(site.db, viewer, since);
   if (!place) return { items: [], removed: [], cursor: "0", more: true, reset: true };
   const read = place.position < place.base.seq ? copy : changes;
   const request = { view, assigneeId, limit };
-  const { position, base, ...batch } = await read(db, viewer, request, place);
+  const { position, base, ...batch } = await read(site, viewer, request, place);
   const cursor = encodeCursor([position, base.seq, base.id, viewer.scopeVersion]);
   return { ...batch, cursor, reset: false };
 }

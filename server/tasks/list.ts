@@ -6,57 +6,62 @@ import { type Sorting, onePage, sorted, toPage } from "../db/paging";
 import { type Condition, allOf } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { Viewer } from "../http/routes";
+import type { Site } from "../site";
 import { atStage, meets, stagesFor } from "./conditions";
 import { type NamedTaskRow, toTask, withPeople } from "./records";
-import { type TaskSource, sourcesFor } from "./sources";
+import { type TaskSource, sourcesFor, tasksNumbered } from "./sources";
 
 const SORTINGS: Record<TaskSort, Sorting> = {
   due: { by: { "tasks.dueAt": "number", "tasks.number": "number" } },
   recent: { by: { "tasks.revision": "number" }, descending: true },
 };
 
-/** Takes a page of keys from each index, merges them, and only then reads the rows. */
-export async function pageOfTasks(
+/** Takes a page of keys from each source and merges them, so that only one page of rows is read. */
+export function mergedPage(
   db: Db,
+  sources: TaskSource[],
+  sorting: Sorting,
+  paging: Paging
+): TaskSource {
+  const keys = [...new Set(["tasks.number", ...Object.keys(sorting.by)])].map(key => sql.ref(key));
+  const pages = sources.map(source => onePage(source.select(keys as never), sorting, paging));
+  const union = sql.join(
+    pages.map(page => sql`select * from ${page} as page`),
+    sql` union `
+  );
+  const merged = db
+    .selectFrom(sql`(${union})`.as("tasks"))
+    .select(sql<number>`number`.as("number"));
+  return sorted(tasksNumbered(db, onePage(merged, sorting, { limit: paging.limit })), sorting);
+}
+
+export async function pageOfTasks(
+  site: Site,
   viewer: Viewer,
   filter: TaskFilter & Paging,
   sorting: Sorting,
   also?: Condition
 ): Promise<Paged<NamedTaskRow>> {
   const all = conditionsOf(filter, viewer.id);
-  const keys = [...new Set(["tasks.number", ...Object.keys(sorting.by)])].map(key => sql.ref(key));
-  const branches = stagesFor(all).flatMap(stage => {
+  const sources: TaskSource[] = [];
+  for (const stage of stagesFor(all)) {
     const wanted = allOf([
       atStage(stage),
       also,
       ...all.map(one => meets(one, viewer.calendar, stage)),
     ]);
-    return sourcesFor(db, viewer, all).map(source =>
-      onePage(source.where(wanted).select(keys as never), sorting, filter)
-    );
-  });
-
-  const merged = sql.join(
-    branches.map(branch => sql`select * from ${branch} as branch`),
-    sql` union `
-  );
-  const page = onePage(
-    db.selectFrom(sql`(${merged})`.as("tasks")).select(sql`number`.as("number")),
-    sorting,
-    { limit: filter.limit }
-  );
-  const tasks = db
-    .selectFrom(page.as("page"))
-    .crossJoin("tasks")
-    .where(sql<boolean>`tasks.number = page.number`) as unknown as TaskSource;
-  return toPage(await sorted(withPeople(tasks), sorting).execute(), sorting, filter.limit);
+    const found = await sourcesFor(site, viewer, all, stage, "tasks.revision" in sorting.by);
+    sources.push(...found.map(source => source.where(wanted)));
+  }
+  const rows = await withPeople(mergedPage(site.db, sources, sorting, filter)).execute();
+  return toPage(rows, sorting, filter.limit);
 }
 
 export async function listTasks(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   query: TaskFilter & Paging & { sort?: TaskSort }
 ): Promise<Paged<Task>> {
-  const { items, next } = await pageOfTasks(db, viewer, query, SORTINGS[query.sort ?? "due"]);
+  const { items, next } = await pageOfTasks(site, viewer, query, SORTINGS[query.sort ?? "due"]);
   return { items: items.map(toTask), next };
 }

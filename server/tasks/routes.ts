@@ -14,9 +14,10 @@ import {
 import { mayCreateTasks } from "../../domain/tasks";
 import { listEntries } from "../audit/entries";
 import { commentRoutes } from "../comments/routes";
+import { currentBoard } from "../counts/board";
+import { dashboardFor } from "../counts/dashboard";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
-import { readDashboard } from "./counts";
 import { readFeed } from "./feed";
 import { listTasks } from "./list";
 import { TASK_COMMENTS, createTask, deleteTask, reassignTasks, updateTask } from "./operations";
@@ -24,11 +25,13 @@ import { findTaskRows, readTask, readTaskRow, toTask } from "./records";
 
 export const taskRoutes: Routes = (app, site) => {
   const { db } = site;
+  // Filled before the first request, which would otherwise wait for it.
+  app.addHook("onReady", async () => void (await currentBoard(site)));
 
   app.get(
     "/dashboard",
     { schema: { summary: "The four tiles' counts", response: { 200: dashboardSchema } } },
-    ({ viewer }) => readDashboard(db, viewer)
+    async ({ viewer }) => dashboardFor(await currentBoard(site), viewer)
   );
 
   app.get(
@@ -42,8 +45,8 @@ export const taskRoutes: Routes = (app, site) => {
     },
     async ({ viewer, query }) =>
       query.since === undefined
-        ? listTasks(db, viewer, query)
-        : readFeed(db, viewer, query.since, query)
+        ? listTasks(site, viewer, query)
+        : readFeed(site, viewer, query.since, query)
   );
 
   app.post(

@@ -1,8 +1,13 @@
 import { type Expression, type SelectQueryBuilder, sql } from "kysely";
-import { type Actor, isSuperadmin } from "../../domain/roles";
+import { isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
+import { foldText } from "../../domain/text";
+import { prepared } from "../db/prepared";
+import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import type { Tables } from "../db/tables";
+import { Stage, type Tables } from "../db/tables";
+import type { Viewer } from "../http/routes";
+import type { Site } from "../site";
 import { inScopeOf } from "./conditions";
 
 // Ways to reach the tasks that a person sees. They differ only in the index that they walk.
@@ -11,41 +16,83 @@ export type TaskSource = SelectQueryBuilder<Tables, "tasks", object>;
 
 /** Up to this many people, fetching each one's tasks beats walking the whole company's. */
 const SMALL_SUBTREE = 100;
+/** With more matches than this, a walk in order soon fills a page. */
+const FEW_MATCHES = 1000;
 
-/** The tasks assigned to these people, person by person: SQLite never reorders a cross join. */
-export function heldBy(db: Db, people: Expression<{ id: string }>): TaskSource {
+const findReach = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("users").select("reach").where("id", "=", id)
+);
+
+const findTitles = prepared((db, { phrase }: { phrase: string }) => ({
+  compile: () =>
+    sql<{ number: number }>`select rowid as number from finished_titles
+      where finished_titles match ${phrase} limit ${sql.lit(FEW_MATCHES + 1)}`.compile(db),
+}));
+
+/** The finished tasks with this text, if they are few. PostgreSQL consults its index unasked. */
+async function rareMatches({ db, store }: Site, q: string): Promise<TaskSource | undefined> {
+  const text = foldText(q);
+  if (store.dialect !== "sqlite" || [...text].length < 3) return undefined;
+  const found = await findTitles(db, { phrase: `"${text.replaceAll('"', '""')}"` });
+  if (found.length > FEW_MATCHES) return undefined;
+  const numbers = JSON.stringify(found.map(row => row.number));
+  return tasksNumbered(db, sql`(select value as number from json_each(${numbers}))`);
+}
+
+/** SQLite never reorders a cross join, so these are read one by one and no index is walked. */
+export function tasksNumbered(db: Db, numbers: Expression<{ number: number }>): TaskSource {
   return db
-    .selectFrom(sql`${people}`.as("holders"))
+    .selectFrom(sql`${numbers}`.as("chosen"))
     .crossJoin("tasks")
-    .where(sql<boolean>`tasks."assigneeId" = holders.id`) as unknown as TaskSource;
+    .where(sql<boolean>`tasks.number = chosen.number`) as unknown as TaskSource;
 }
 
-export function subtreeOf(
-  db: Db,
-  managerId: string
-): SelectQueryBuilder<Tables, "lines", { id: string }> {
-  return db.selectFrom("lines").select("personId as id").where("lines.managerId", "=", managerId);
-}
-
-/** Together these hold every visible task that the conditions could match. They may overlap. */
-export function sourcesFor(
-  db: Db,
-  viewer: Actor & { reach: number },
-  all: TaskConditions[]
-): TaskSource[] {
-  const visible = db.selectFrom("tasks").where(inScopeOf(viewer));
+/** Together these hold every visible task at this stage that could match. They may overlap. */
+export async function sourcesFor(
+  site: Site,
+  viewer: Viewer,
+  all: TaskConditions[],
+  stage: Stage,
+  byRevision: boolean
+): Promise<TaskSource[]> {
+  const { db } = site;
+  const { under, q } = all[0] ?? {};
   const holders = all.flatMap(({ assigneeId }) => assigneeId ?? []);
-  const under = all.find(conditions => conditions.under)?.under;
+  const inScope = inScopeOf(viewer);
 
-  if (holders.some(holder => holder !== "inactive")) return [visible];
-  if (holders.length > 0) {
-    const inactive = db.selectFrom("users").select("id").where("active", "=", sql.lit(0));
-    return [heldBy(db, inactive).where(inScopeOf(viewer))];
+  const index = (column: "assignee" | "creator"): "tasks" =>
+    through(
+      "tasks",
+      `${byRevision && stage === Stage.Finished ? "finished" : "tasks"}_by_${column}`
+    );
+  const heldBy = (people: Expression<{ id: string }>): TaskSource =>
+    db
+      .selectFrom(sql`${people}`.as("holders"))
+      .crossJoin(index("assignee"))
+      .where(sql<boolean>`tasks."assigneeId" = holders.id`) as unknown as TaskSource;
+  const heldUnder = (managerId: string): TaskSource =>
+    heldBy(db.selectFrom("lines").select("personId as id").where("managerId", "=", managerId));
+
+  if (holders.some(holder => holder !== "inactive")) {
+    return [db.selectFrom(index("assignee")).where(inScope)];
   }
-  if (under) return [heldBy(db, subtreeOf(db, under)).where(inScopeOf(viewer))];
-  if (isSuperadmin(viewer) || viewer.reach > SMALL_SUBTREE) return [visible];
-  return [
-    heldBy(db, subtreeOf(db, viewer.id)),
-    db.selectFrom("tasks").where("creatorId", "=", viewer.id),
-  ];
+  if (holders.length > 0) {
+    return [
+      heldBy(db.selectFrom("users").select("id").where("active", "=", sql.lit(0))).where(inScope),
+    ];
+  }
+  if (under && ((await findReach(db, { id: under }))[0]?.reach ?? 0) <= SMALL_SUBTREE) {
+    return [heldUnder(under).where(inScope)];
+  }
+  if (!isSuperadmin(viewer) && viewer.reach <= SMALL_SUBTREE) {
+    return [
+      heldUnder(viewer.id),
+      db.selectFrom(index("creator")).where("creatorId", "=", viewer.id),
+    ];
+  }
+  const rare = q && stage === Stage.Finished && (await rareMatches(site, q));
+  const everything = db.selectFrom(
+    through("tasks", byRevision ? "tasks_by_revision" : "tasks_by_due")
+  );
+  return [(rare || everything).where(inScope)];
 }

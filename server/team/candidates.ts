@@ -1,14 +1,14 @@
-import { sql } from "kysely";
+import { keyBy } from "es-toolkit/array";
 import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
 import type { AssigneeSearch, Candidate } from "../../domain/schemas/team";
-import { type Sorting, readPage } from "../db/paging";
-import { allOf, contains } from "../db/sqlParts";
-import type { Db } from "../db/store";
+import { foldText } from "../../domain/text";
+import { sumLoads } from "../../domain/workload";
+import { currentBoard } from "../counts/board";
+import { type Sorting, pageInMemory } from "../db/paging";
 import type { Viewer } from "../http/routes";
-import { isBelow } from "../people/lines";
 import { selectUsers, toUser } from "../people/users";
-import { NO_LOAD, loadsOf } from "./loads";
+import type { Site } from "../site";
 
 const SORTINGS: Record<AssigneeSearch["sort"], Sorting> = {
   name: { by: { nameKey: "text", id: "text" } },
@@ -16,40 +16,36 @@ const SORTINGS: Record<AssigneeSearch["sort"], Sorting> = {
 };
 
 export async function listCandidates(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   search: AssigneeSearch
 ): Promise<Paged<Candidate>> {
-  const { q, managerId, sort } = search;
-  const people = selectUsers(db)
-    .select(
-      sql<number>`(select count(*) from tasks where stage = 0 and "assigneeId" = users.id)`.as(
-        "open"
-      )
-    )
-    .where("active", "=", 1)
-    .where(
-      allOf([
-        q && contains("users.nameKey", q),
-        managerId && sql`users."managerId" = ${managerId}`,
-        !isSuperadmin(viewer) && isBelow("users.id", viewer.id, "orSelf"),
-      ])
-    );
-  const { items, next } = await readPage(
-    db.selectFrom(people.as("people")).selectAll(),
-    SORTINGS[sort],
-    search,
-    toUser
-  );
+  const { roster, piles } = await currentBoard(site);
+  const { q = "", managerId, sort } = search;
+  const typed = foldText(q);
+  const choices = [...roster.members.values()]
+    .filter(({ user, nameKey }) => user.active && nameKey.includes(typed))
+    .filter(({ user }) => !managerId || user.managerId === managerId)
+    .filter(({ id }) => isSuperadmin(viewer) || roster.isUnderOrSelf(id, viewer.id))
+    .map(({ id, nameKey }) => {
+      const tally = piles.heldBy(id, viewer.calendar);
+      return { id, nameKey, open: tally.open, tally };
+    });
+  const { items, next } = pageInMemory(choices, SORTINGS[sort], search);
   if (items.length === 0) return { items: [], next };
-  const ids = db
-    .selectFrom("users")
-    .select("id")
+
+  const rows = await selectUsers(site.db)
     .where(
-      "id",
+      "users.id",
       "in",
-      items.map(person => person.id)
-    );
-  const loads = await loadsOf(db, ids, viewer.calendar);
-  return { items: items.map(user => ({ ...user, load: loads.get(user.id) ?? NO_LOAD })), next };
+      items.map(({ id }) => id)
+    )
+    .execute();
+  const users = keyBy(rows.map(toUser), user => user.id);
+  return {
+    items: items.flatMap(({ id, tally }) =>
+      users[id] ? { ...users[id], load: sumLoads([tally]) } : []
+    ),
+    next,
+  };
 }

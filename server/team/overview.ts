@@ -1,126 +1,148 @@
 import { sql } from "kysely";
+import { type Calendar, UNDATED } from "../../domain/calendar";
+import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
 import type { Colleague } from "../../domain/schemas/people";
 import type { Overview, Report, TeamSearch } from "../../domain/schemas/team";
-import { REPORT_ORDERS, sumLoads, wholeLoad } from "../../domain/workload";
-import { readPage } from "../db/paging";
-import { allOf, contains } from "../db/sqlParts";
+import { foldText } from "../../domain/text";
+import { REPORT_ORDERS, sumLoads } from "../../domain/workload";
+import { type Board, currentBoard } from "../counts/board";
+import type { Member, Roster } from "../counts/roster";
+import { type Tally, freshnessOf, totalOf } from "../counts/tally";
+import { pageInMemory } from "../db/paging";
+import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { Stage } from "../db/tables";
+import { Stage, isoTime } from "../db/tables";
 import type { Viewer } from "../http/routes";
-import { isBelow } from "../people/lines";
-import { BY_NAME, type NamedUserRow, personRef, selectUsers, toColleague } from "../people/users";
+import { personRef } from "../people/users";
 import { notFound } from "../refusal";
-import { atStage, inScopeOf } from "../tasks/conditions";
-import { freshness } from "../tasks/counts";
-import { heldBy } from "../tasks/sources";
-import { NO_LOAD, loadsBelow, ownLoadsOf } from "./loads";
+import type { Site } from "../site";
+import { atStage, meets } from "../tasks/conditions";
 
 /** From the viewer down to the manager, who must be the viewer or someone under them. */
-async function trailTo(db: Db, viewer: Viewer, managerId: string): Promise<Colleague[]> {
-  const trail = await db
-    .selectFrom("lines")
-    .crossJoin("users")
-    .selectAll("users")
-    .whereRef("users.id", "=", "lines.managerId")
-    .where("personId", "=", managerId)
-    .where(isBelow("lines.managerId", viewer.id, "orSelf"))
-    .orderBy("depth", "desc")
-    .execute();
-  if (trail.length === 0) throw notFound("person");
-  return trail.map(toColleague);
+function trailTo(roster: Roster, fromId: string, managerId: string): Colleague[] {
+  const from = roster.members.get(fromId);
+  if (!from || !roster.isUnderOrSelf(managerId, fromId)) throw notFound("person");
+  if (fromId === managerId) return [from.user];
+  const next = roster.directReports(fromId).find(one => roster.isUnderOrSelf(managerId, one.id));
+  return [from.user, ...trailTo(roster, next?.id ?? "", managerId)];
 }
 
-async function reportsFor(
+function talliesBelow({ roster, piles }: Board, managerId: string, calendar: Calendar): Tally[] {
+  return [...roster.subtree(managerId)].map(member => piles.heldBy(member.id, calendar));
+}
+
+async function doneTodayBy(
   db: Db,
-  { calendar }: Viewer,
-  people: NamedUserRow[]
-): Promise<{ reports: Report[]; dueTimes: (number | null)[] }> {
-  if (people.length === 0) return { reports: [], dueTimes: [] };
-  const ids = db
-    .selectFrom("users")
-    .select("id")
+  people: Member[],
+  calendar: Calendar
+): Promise<Map<string | null, number>> {
+  if (people.length === 0) return new Map();
+  const rows = await db
+    .selectFrom(through("tasks", "tasks_by_assignee"))
+    .select(["assigneeId", sql<number>`count(*)`.as("count")])
+    .where(atStage(Stage.Finished))
     .where(
-      "id",
+      "assigneeId",
       "in",
       people.map(person => person.id)
-    );
-  const ownLoad = await ownLoadsOf(db, ids, calendar);
-  const below = await loadsBelow(db, ids, calendar);
-  const reports = people.map((person): Report => {
-    const own = ownLoad(person.id);
-    const { open, overdue, dueToday } = below.get(person.id) ?? NO_LOAD;
-    return {
-      user: toColleague(person),
-      manager: personRef(person.managerId, person.managerName),
-      own,
-      below: person.reach > 0 ? { open, overdue, dueToday, people: person.reach } : null,
-      flag: !person.active && own.open > 0 ? "unassigned-inactive" : null,
-    };
-  });
+    )
+    .where(meets({ status: ["done"], due: "today" }, calendar, Stage.Finished))
+    .groupBy("assigneeId")
+    .execute();
+  return new Map(rows.map(row => [row.assigneeId, row.count]));
+}
+
+function isListed({ roster, piles }: Board, { id, user }: Member, calendar: Calendar): boolean {
+  return user.active || piles.heldBy(id, calendar).open > 0 || roster.subtree(id).size > 0;
+}
+
+function reportOn(
+  board: Board,
+  { id, user }: Member,
+  doneToday: number,
+  calendar: Calendar
+): Report {
+  const own = board.piles.heldBy(id, calendar);
+  const { open, overdue, dueToday, notStarted, inProgress, blocked } = own;
+  const below = talliesBelow(board, id, calendar);
+  const manager = board.roster.members.get(user.managerId ?? "");
   return {
-    reports: reports.filter(({ user, own, below }) => user.active || own.open > 0 || below),
-    dueTimes: [
-      ...reports.map(({ own }) => (own.nextDueAt ? Date.parse(own.nextDueAt) : null)),
-      ...[...below.values()].map(load => load.nextDue),
-    ],
+    user,
+    manager: personRef(user.managerId, manager?.user.displayName ?? null),
+    own: {
+      open,
+      overdue,
+      dueToday,
+      notStarted,
+      inProgress,
+      blocked,
+      doneToday,
+      oldestOverdueAt: overdue > 0 ? isoTime(own.firstDue) : null,
+      nextDueAt: own.nextDue === UNDATED ? null : isoTime(own.nextDue),
+    },
+    below: below.length > 0 ? { ...sumLoads(below), people: below.length } : null,
+    flag: !user.active && open > 0 ? "unassigned-inactive" : null,
+  };
+}
+
+function needsOwner(
+  { roster, piles }: Board,
+  viewer: Viewer,
+  managerId: string
+): Overview["needsOwner"] {
+  const leavers = [...roster.subtree(managerId)].filter(member => !member.user.active);
+  return {
+    unassigned: isSuperadmin(viewer)
+      ? piles.heldBy(null, viewer.calendar).open
+      : piles.createdBy(viewer.id).filter(slip => slip.assigneeId === null).length,
+    inactive: totalOf(
+      leavers.map(member => piles.heldBy(member.id, viewer.calendar)),
+      "open"
+    ),
   };
 }
 
 export async function readOverview(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   managerId: string = viewer.id
 ): Promise<Overview> {
-  const trail = await trailTo(db, viewer, managerId);
-  const direct = db
-    .selectFrom("lines")
-    .select("personId")
-    .where("lines.managerId", "=", managerId)
-    .where("depth", "=", sql.lit(1));
-  const { reports, dueTimes } = await reportsFor(
-    db,
-    viewer,
-    await selectUsers(db).where("users.id", "in", direct).execute()
-  );
-  const count = sql<number>`count(*)`.as("count");
-  const unassigned = await db
-    .selectFrom("tasks")
-    .select(count)
-    .where(atStage(Stage.Unfinished))
-    .where("assigneeId", "is", null)
-    .where(inScopeOf(viewer))
-    .executeTakeFirstOrThrow();
-  const inactive = await heldBy(
-    db,
-    db
-      .selectFrom("users")
-      .select("id")
-      .where("active", "=", sql.lit(0))
-      .where(isBelow("users.id", managerId))
-  )
-    .select(count)
-    .where(atStage(Stage.Unfinished))
-    .executeTakeFirstOrThrow();
+  const { calendar } = viewer;
+  const board = await currentBoard(site);
+  const trail = trailTo(board.roster, viewer.id, managerId);
+  const direct = board.roster.directReports(managerId);
+  const done = await doneTodayBy(site.db, direct, calendar);
+  const everyone = talliesBelow(board, managerId, calendar);
   return {
     trail,
-    totals: sumLoads(reports.map(wholeLoad)),
-    reports: reports.sort(REPORT_ORDERS.worst),
-    needsOwner: { unassigned: unassigned.count, inactive: inactive.count },
-    ...freshness(viewer.calendar, dueTimes),
+    totals: sumLoads(everyone),
+    reports: direct
+      .filter(member => isListed(board, member, calendar))
+      .map(member => reportOn(board, member, done.get(member.id) ?? 0, calendar))
+      .sort(REPORT_ORDERS.worst),
+    needsOwner: needsOwner(board, viewer, managerId),
+    ...freshnessOf(everyone, calendar),
   };
 }
 
 export async function searchSubtree(
-  db: Db,
+  site: Site,
   viewer: Viewer,
   search: TeamSearch
 ): Promise<Paged<Report>> {
-  const { managerId = viewer.id, q } = search;
-  await trailTo(db, viewer, managerId);
-  const matches = selectUsers(db).where(
-    allOf([q && contains("users.nameKey", q), isBelow("users.id", managerId)])
+  const { calendar } = viewer;
+  const { managerId = viewer.id, q = "" } = search;
+  const board = await currentBoard(site);
+  if (!board.roster.isUnderOrSelf(managerId, viewer.id)) throw notFound("person");
+  const typed = foldText(q);
+  const matches = [...board.roster.subtree(managerId)].filter(
+    member => member.nameKey.includes(typed) && isListed(board, member, calendar)
   );
-  const { items, next } = await readPage(matches, BY_NAME, search, row => row);
-  return { items: (await reportsFor(db, viewer, items)).reports, next };
+  const { items, next } = pageInMemory(matches, { by: { nameKey: "text", id: "text" } }, search);
+  const done = await doneTodayBy(site.db, items, calendar);
+  return {
+    items: items.map(member => reportOn(board, member, done.get(member.id) ?? 0, calendar)),
+    next,
+  };
 }

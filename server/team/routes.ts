@@ -12,7 +12,7 @@ import type { Routes } from "../http/routes";
 import { listCandidates } from "./candidates";
 import { readOverview, searchSubtree } from "./overview";
 
-export const teamRoutes: Routes = (app, { db }) => {
+export const teamRoutes: Routes = (app, site) => {
   const config = { access: leadsPeople };
 
   app.get(
@@ -25,7 +25,7 @@ export const teamRoutes: Routes = (app, { db }) => {
         response: { 200: overviewSchema },
       },
     },
-    ({ viewer, query }) => readOverview(db, viewer, query.managerId)
+    ({ viewer, query }) => readOverview(site, viewer, query.managerId)
   );
 
   app.get(
@@ -38,7 +38,7 @@ export const teamRoutes: Routes = (app, { db }) => {
         response: { 200: pageOf(reportSchema) },
       },
     },
-    ({ viewer, query }) => searchSubtree(db, viewer, query)
+    ({ viewer, query }) => searchSubtree(site, viewer, query)
   );
 
   app.get(
@@ -50,6 +50,6 @@ export const teamRoutes: Routes = (app, { db }) => {
         response: { 200: pageOf(candidateSchema) },
       },
     },
-    ({ viewer, query }) => listCandidates(db, viewer, query)
+    ({ viewer, query }) => listCandidates(site, viewer, query)
   );
 };

@@ -127,7 +127,7 @@ test("the number of queries does not grow with the number of reports", async () 
       transformResult: async ({ result }) => (count++, result),
     });
     const viewer = { ...supervisor, reach: 5, calendar: calendarIn("UTC", server.now()) };
-    const { reports } = await readOverview(db, viewer);
+    const { reports } = await readOverview({ ...server.site, db }, viewer);
     return [reports.length, count];
   };
   await countQueries();
