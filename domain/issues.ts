@@ -46,3 +46,7 @@ export const mayTriage: (actor: Actor) => boolean = leadsPeople;
 export function mayAddPhotos(actor: Actor, issue: { reporterId: string }): boolean {
   return issue.reporterId === actor.id;
 }
+
+export function isConvertible(issue: { status: IssueStatus; converted: boolean }): boolean {
+  return !issue.converted && issue.status !== "resolved";
+}

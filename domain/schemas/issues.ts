@@ -55,6 +55,9 @@ export const teamInvitationSchema = z.strictObject({ teamId: idSchema });
 export const conversionSchema = newTaskSchema.partial();
 export type Conversion = z.infer<typeof conversionSchema>;
 
+/** A client may choose the photo's key, as it may a record's id. */
+export const newPhotoSchema = z.strictObject({ id: idSchema.optional() });
+
 export const storedPhotoSchema = z.object({ photoKey: idSchema });
 
 export const mediaQuerySchema = z.strictObject({ size: z.literal("thumb").optional() });

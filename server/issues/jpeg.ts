@@ -26,6 +26,18 @@ const imaging = once(async () => {
   return { sharp, turns: new Queue({ concurrency: 1 }) };
 });
 
+/** For the sample company's own drawings. Uploads never reach the SVG decoder. */
+export async function drawScene(svg: string): Promise<Buffer> {
+  const { sharp, turns } = await imaging();
+  const operation = ["VipsForeignLoadSvgBuffer"];
+  const draw = (): Promise<Buffer> => {
+    sharp.unblock({ operation });
+    const drawing = sharp(Buffer.from(svg)).png().toBuffer();
+    return drawing.finally(() => sharp.block({ operation }));
+  };
+  return turns.add(draw, { throwOnTimeout: true });
+}
+
 /** Reads only the header, so that nothing large is ever decoded. */
 async function checkSize(photo: Sharp): Promise<void> {
   const { width, height } = await photo.metadata().catch(() => {

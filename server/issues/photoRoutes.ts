@@ -4,7 +4,7 @@ import type { FastifyError, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { byIdSchema, idSchema } from "../../domain/schemas/common";
-import { mediaQuerySchema, storedPhotoSchema } from "../../domain/schemas/issues";
+import { mediaQuerySchema, newPhotoSchema, storedPhotoSchema } from "../../domain/schemas/issues";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { invalid } from "../refusal";
@@ -39,11 +39,12 @@ export const photoRoutes: Routes = async (app, site) => {
       schema: {
         summary: "Add a photo to an issue, as the multipart file field `photo`",
         params: byIdSchema,
+        querystring: newPhotoSchema,
         response: { 201: storedPhotoSchema },
       },
     },
     async (request, reply) => {
-      const { viewer, params } = request;
+      const { viewer, params, query } = request;
       const upload = await receivePhoto(request);
       await readForPhotos(site.db, viewer, params.id);
       const jpegs = await toJpegPair(upload);
@@ -52,7 +53,7 @@ export const photoRoutes: Routes = async (app, site) => {
       const { id } = await writeOnce(
         site,
         request,
-        async change => ({ id: await addPhoto(change, params.id, jpegs) }),
+        async change => ({ id: await addPhoto(change, params.id, jpegs, query.id) }),
         async (_tx, key) => ({ id: key })
       );
       return reply.code(201).send({ photoKey: id });

@@ -17,17 +17,23 @@ export async function readForPhotos(db: Db, actor: Actor, issueId: string): Prom
 }
 
 /** Returns the photo's key. */
-export async function addPhoto(change: Change, issueId: string, jpegs: JpegPair): Promise<string> {
+export async function addPhoto(
+  change: Change,
+  issueId: string,
+  jpegs: JpegPair,
+  key: string = randomUUID()
+): Promise<string> {
   const issue = await readForPhotos(change.tx, change.actor, issueId);
   const keys = photoKeysOf(issue);
   if (keys.length >= PHOTO_LIMITS.perIssue) {
     throw conflict(`An issue can have at most ${PHOTO_LIMITS.perIssue} photos`);
   }
-  const key = randomUUID();
-  await change.tx
+  const added = await change.tx
     .insertInto("photos")
     .values({ key, issueNumber: issue.number, ...jpegs })
-    .execute();
+    .onConflict(clash => clash.column("key").doNothing())
+    .executeTakeFirst();
+  if (!added.numInsertedOrUpdatedRows) throw conflict("A photo with this id already exists");
   await reviseIssue(
     change,
     issue,

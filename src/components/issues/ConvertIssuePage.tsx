@@ -1,0 +1,51 @@
+import { Redirect, router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { isConvertible, mayTriage } from "../../../domain/issues";
+import type { Issue } from "../../../domain/schemas/issues";
+import { useIssue } from "../../hooks/useIssues";
+import { newId } from "../../lib/newId";
+import { conversion } from "../../store/issueEdits";
+import { useShift, useViewer } from "../../store/session";
+import type { TaskFields } from "../../store/taskEdits";
+import { showToast } from "../../store/toasts";
+import { TaskForm } from "../tasks/TaskForm";
+import { NoIssuePage } from "./IssuePage";
+
+function ConversionForm({ issue }: { issue: Issue }): ReactElement {
+  const { id, title, description, severity, locationText } = issue;
+  const viewer = useViewer();
+  const { outbox } = useShift();
+  const [taskId] = useState(newId);
+  const [wasOffered] = useState(mayTriage(viewer) && isConvertible(issue));
+  if (!wasOffered) return <Redirect href={`/issue/${id}`} />;
+
+  async function convert(fields: TaskFields): Promise<void> {
+    if (issue.converted) {
+      showToast({ tone: "info", message: "Someone else has just made a task from this issue." });
+    } else {
+      await outbox.add(conversion(issue, taskId, fields, viewer));
+    }
+    // The issue links to whichever task the server ends up with.
+    router.dismissTo(`/issue/${id}`);
+  }
+
+  const place = locationText && `Location: ${locationText}`;
+  return (
+    <TaskForm
+      title="Convert to task"
+      draftName={`issue/convert/${id}`}
+      initial={{
+        title,
+        description: [description, place].filter(Boolean).join("\n\n"),
+        priority: severity,
+      }}
+      submitLabel="Create task"
+      onSubmit={convert}
+    />
+  );
+}
+
+export function ConvertIssuePage({ id }: { id: string }): ReactElement {
+  const read = useIssue(id);
+  return read.data ? <ConversionForm issue={read.data} /> : <NoIssuePage read={read} />;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import type { Issue } from "../../../domain/schemas/issues";
+import { useIssue, useIssuePhotos } from "../../hooks/useIssues";
+import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import type { Read } from "../../hooks/useServerData";
+import { useShift } from "../../store/session";
+import { Discussion } from "../comments/Discussion";
+import { MissingPage } from "../shell/MissingPage";
+import { PushedPage } from "../shell/pages";
+import { WaitingPill } from "../taskList/taskPills";
+import { StatusButtons } from "../tasks/StatusButtons";
+import { AppText } from "../ui/AppText";
+import { RaisedCard, Row } from "../ui/layout";
+import { AsOf } from "../ui/Loaded";
+import { ScrollBody } from "../ui/pageParts";
+import { IssueFacts } from "./IssueFacts";
+import { IssuePills } from "./issueLooks";
+import { IssuePhotos } from "./IssuePhotos";
+import { useIssueChoices } from "./useIssueChoices";
+
+function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): ReactElement {
+  const { id, title, description, status } = issue;
+  const { queries } = useShift().cache;
+  const choices = useIssueChoices(issue);
+  return (
+    <PushedPage
+      title="Issue"
+      footer={choices.length > 0 && <StatusButtons key={status} choices={choices} />}
+    >
+      <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
+        <AsOf query={read} />
+        <RaisedCard>
+          <Row wrap gap="xs">
+            <IssuePills issue={issue} />
+            {useHasWaitingEdits(id) && <WaitingPill />}
+          </Row>
+          <AppText kind="title" role="heading" aria-level={2} selectable>
+            {title}
+          </AppText>
+          {!!description && <AppText selectable>{description}</AppText>}
+          <IssuePhotos photos={useIssuePhotos(issue, read.editsSent)} />
+        </RaisedCard>
+        <IssueFacts issue={issue} />
+        <Discussion parent={{ type: "issue", id, title }} />
+      </ScrollBody>
+    </PushedPage>
+  );
+}
+
+export function NoIssuePage({ read }: { read: Read<Issue> }): ReactElement {
+  const reason = "Someone who can see it can bring your team in.";
+  return <MissingPage what="Issue" reason={reason} read={read} />;
+}
+
+export function IssuePage({ id }: { id: string }): ReactElement {
+  const read = useIssue(id);
+  return read.data ? <LoadedIssue issue={read.data} read={read} /> : <NoIssuePage read={read} />;
+}

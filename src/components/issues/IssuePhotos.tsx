@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { countOf } from "../../../domain/text";
+import type { IssuePhoto } from "../../hooks/useIssues";
+import { useShift } from "../../store/session";
+import { RADIUS, SPACE } from "../../theme";
+import { ActionButton } from "../ui/buttons";
+import { Icon } from "../ui/Icon";
+import { Notice } from "../ui/states";
+import { Tappable } from "../ui/Tappable";
+import { themedStyles } from "../ui/themed";
+import { Photo, PhotoGrid, useTileStyles } from "./Photo";
+import { PhotoViewer } from "./PhotoViewer";
+
+function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
+  const { outbox } = useShift();
+  const unsent = photos.filter(photo => photo.place !== "sent");
+  if (unsent.length === 0) return null;
+  const count = countOf(unsent.length, "photo");
+  if (unsent.every(photo => photo.place === "waiting")) {
+    return <Notice icon="upload-cloud" message={`${count} waiting to upload`} />;
+  }
+  return (
+    <Notice tone="warning" icon="alert-circle" message={`Upload failed. ${count} still queued.`}>
+      <ActionButton kind="plain" label="Retry" aria-label="Retry upload" onPress={outbox.retry} />
+    </Notice>
+  );
+}
+
+/** Thumbnails that open full size, and how those that are not sent yet are getting on. */
+export function IssuePhotos({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
+  const styles = useStyles();
+  const { tile } = useTileStyles();
+  const [shownId, setShownId] = useState<string>();
+  const shown = photos.find(photo => photo.id === shownId);
+  if (photos.length === 0) return null;
+  return (
+    <>
+      <PhotoGrid>
+        {photos.map((photo, index) => (
+          <Tappable
+            key={photo.id}
+            aria-label={`Open photo ${index + 1}${photo.place === "sent" ? "" : ", not sent yet"}`}
+            style={tile}
+            onPress={() => setShownId(photo.id)}
+          >
+            <Photo photo={photo} label={`Photo ${index + 1}`} size="thumb" />
+            {photo.place !== "sent" && (
+              <View style={styles.unsent}>
+                <Icon name="upload-cloud" size={16} tone="info" />
+              </View>
+            )}
+          </Tappable>
+        ))}
+      </PhotoGrid>
+      <UploadNews photos={photos} />
+      {shown && <PhotoViewer photos={photos} shown={shown} onShow={setShownId} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  unsent: {
+    position: "absolute",
+    right: SPACE.xs,
+    bottom: SPACE.xs,
+    padding: 6,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,100 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useForm } from "react-hook-form";
+import {
+  CATEGORY_NAMES,
+  ISSUE_CATEGORIES,
+  SEVERITIES,
+  SEVERITY_NAMES,
+} from "../../../domain/issues";
+import { type NewIssue, newIssueSchema } from "../../../domain/schemas/issues";
+import { useFormDraft } from "../../hooks/useDraft";
+import { newId } from "../../lib/newId";
+import { issueReport, photoUpload } from "../../store/issueEdits";
+import { useShift, useViewer } from "../../store/session";
+import { FormPage } from "../shell/pages";
+import { ActionButton } from "../ui/buttons";
+import { DraftNotice } from "../ui/DraftNotice";
+import { FormChoiceGroup, FormTextField } from "../ui/formFields";
+import { CATEGORY_ICONS } from "./issueLooks";
+import { PhotoField } from "./PhotoField";
+import { usePhotoDraft } from "./usePhotoDraft";
+
+const CATEGORY_CHOICES = ISSUE_CATEGORIES.map(value => ({
+  value,
+  label: CATEGORY_NAMES[value],
+  icon: CATEGORY_ICONS[value],
+}));
+const SEVERITY_CHOICES = SEVERITIES.map(value => ({ value, label: SEVERITY_NAMES[value] }));
+
+export function ReportIssuePage(): ReactElement {
+  const viewer = useViewer();
+  const { outbox } = useShift();
+  const [id] = useState(newId);
+  const form = useForm<NewIssue>({
+    resolver: zodResolver(newIssueSchema),
+    defaultValues: { title: "", severity: "medium", locationText: "", description: "" },
+  });
+  const { control } = form;
+  const draft = useFormDraft("issue/new", form);
+  const photos = usePhotoDraft();
+
+  async function report(fields: NewIssue): Promise<void> {
+    const issue = { ...fields, id };
+    const uploads = photos.ids.map(photoId => photoUpload(issue, photoId));
+    await Promise.all([issueReport(issue, viewer), ...uploads].map(outbox.add));
+    draft.discard();
+    photos.handOver();
+    router.replace(`/issue/${id}`);
+  }
+
+  function startOver(): void {
+    form.reset();
+    draft.discard();
+    photos.remove(photos.ids);
+  }
+
+  return (
+    <FormPage
+      title="Report issue"
+      footer={
+        <ActionButton
+          label="Submit report"
+          busy={photos.busy}
+          onPress={() => void form.handleSubmit(report)()}
+        />
+      }
+    >
+      <DraftNotice restored={draft.restored || photos.ids.length > 0} onDiscard={startOver} />
+      <FormTextField control={control} name="title" label="Title" placeholder="What is wrong?" />
+      <FormChoiceGroup
+        control={control}
+        name="category"
+        label="Category"
+        choices={CATEGORY_CHOICES}
+      />
+      <FormChoiceGroup
+        control={control}
+        name="severity"
+        label="Severity"
+        choices={SEVERITY_CHOICES}
+      />
+      <FormTextField
+        control={control}
+        name="locationText"
+        label="Location"
+        icon="map-pin"
+        placeholder="Aisle, bay or dock"
+      />
+      <PhotoField photos={photos} />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What happened, and what you have done so far"
+      />
+    </FormPage>
+  );
+}
