@@ -76,7 +76,8 @@ export async function toJpegPair(upload: Buffer): Promise<JpegPair> {
     const photo = sharp(upload, { autoOrient: true, failOn: "error", limitInputPixels: false });
     await checkSize(photo);
     const image = await encodeWithinLimit(photo.flatten({ background: "white" }));
-    return { image, thumb: await sharp(image).resize(THUMB_SIDE, THUMB_SIDE).toBuffer() };
+    const thumb = sharp(image).resize(THUMB_SIDE, THUMB_SIDE, { withoutEnlargement: true });
+    return { image, thumb: await thumb.toBuffer() };
   };
   return turns.add(convert, { throwOnTimeout: true });
 }
