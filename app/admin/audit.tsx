@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { AuditLogPage } from "../../src/components/admin/AuditLogPage";
+
+export default function AuditRoute(): ReactElement {
+  return <AuditLogPage />;
+}

@@ -1,0 +1,70 @@
+import { upperFirst } from "es-toolkit/string";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { auditWording } from "../../../domain/auditWording";
+import type { AuditEntry } from "../../../domain/schemas/audit";
+import { useNow } from "../../hooks/useNow";
+import { SPACE } from "../../theme";
+import { dueTimeWords } from "../taskList/dueWords";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/buttons";
+import { Column, RaisedCard, Row, Rule } from "../ui/layout";
+
+interface AuditCardProps {
+  entry: AuditEntry;
+  /** Narrows the log to this entry's record. */
+  onFollow?: () => void;
+}
+
+export function AuditCard({ entry, onFollow }: AuditCardProps): ReactElement {
+  const now = useNow();
+  const time = (instant: string): string => dueTimeWords(instant, now);
+  const { sentence, changes } = auditWording(entry, { time });
+  const earlier = entry.action === "sync.conflict" ? "Lost" : "Was";
+  return (
+    <RaisedCard gap="sm" style={styles.card}>
+      <Row style={styles.top}>
+        <Column gap="hair" grow>
+          <AppText kind="smallStrong">{sentence}</AppText>
+          <AppText kind="small" tone="quiet">
+            {upperFirst(time(entry.at))} · {entry.action}
+          </AppText>
+        </Column>
+        {onFollow && (
+          <IconButton
+            kind="plain"
+            icon="filter"
+            label={`Show only ${entry.entityName}`}
+            style={styles.follow}
+            onPress={onFollow}
+          />
+        )}
+      </Row>
+      {changes.length > 0 && <Rule />}
+      {changes.map(({ label, before, after }) => (
+        <Row key={label} style={styles.top}>
+          <AppText kind="small" tone="quiet" style={styles.label}>
+            {label}
+          </AppText>
+          <Column gap="hair" grow>
+            <AppText kind="small" selectable>
+              {after}
+            </AppText>
+            {before !== undefined && (
+              <AppText kind="small" tone="quiet" selectable>
+                {earlier}: {before}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+      ))}
+    </RaisedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md },
+  top: { alignItems: "flex-start" },
+  follow: { marginRight: -SPACE.sm, marginVertical: -SPACE.xs },
+  label: { width: "32%" },
+});

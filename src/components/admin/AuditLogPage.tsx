@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from "react";
+import { useAuditLog } from "../../hooks/useAdmin";
+import { PushedPage } from "../shell/pages";
+import { ActionButton } from "../ui/buttons";
+import { PagedList } from "../ui/PagedList";
+import { Gutters } from "../ui/pageParts";
+import { BlankState } from "../ui/states";
+import { AuditCard } from "./AuditCard";
+import { type AuditChoices, AuditFilters } from "./AuditFilters";
+import { NeedsConnection } from "./NeedsConnection";
+
+export function AuditLogPage(): ReactElement {
+  const [choices, setChoices] = useState<AuditChoices>({});
+  const { actor, entityType, record, period } = choices;
+  const change = (changed: AuditChoices): void => setChoices({ ...choices, ...changed });
+  const filter = {
+    actorId: actor?.id,
+    ...(record ? { entityId: record.entityId } : { entityType }),
+    from: period?.from,
+    to: period?.to,
+  };
+  return (
+    <PushedPage title="Audit log">
+      <Gutters>
+        <AuditFilters choices={choices} onChange={change} />
+      </Gutters>
+      <PagedList
+        // A new filter starts at its newest entry.
+        key={JSON.stringify(filter)}
+        gap="sm"
+        query={useAuditLog(filter)}
+        header={<NeedsConnection />}
+        empty={
+          <BlankState icon="search" title="No entries match">
+            <ActionButton kind="secondary" label="Clear filters" onPress={() => setChoices({})} />
+          </BlankState>
+        }
+        renderItem={entry => (
+          <AuditCard
+            entry={entry}
+            onFollow={record ? undefined : () => change({ record: entry })}
+          />
+        )}
+      />
+    </PushedPage>
+  );
+}

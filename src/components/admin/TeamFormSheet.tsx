@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { type Team, newTeamSchema } from "../../../domain/schemas/people";
+import { useAdminWrite } from "../../hooks/useAdmin";
+import { useServerForm } from "../../hooks/useServerForm";
+import { showToast } from "../../store/toasts";
+import { FormTextField } from "../ui/formFields";
+import { Sheet } from "../ui/Sheet";
+import { changedFields } from "./changedFields";
+import { PersonField } from "./pickerFields";
+import { SaveButton } from "./SaveButton";
+
+interface TeamFormSheetProps {
+  /** Absent for a new one. */
+  team?: Team;
+  onClose: () => void;
+}
+
+export function TeamFormSheet({ team, onClose }: TeamFormSheetProps): ReactElement {
+  const write = useAdminWrite();
+  const { form, ...saving } = useServerForm({
+    schema: newTeamSchema,
+    defaultValues: { name: team?.name ?? "", leadUserId: team?.leadUserId ?? null },
+    async send(body) {
+      await write(
+        team
+          ? { method: "PATCH", path: `/admin/teams/${team.id}`, body: changedFields(body, team) }
+          : { method: "POST", path: "/admin/teams", body }
+      );
+      onClose();
+      showToast({ tone: "good", message: `${body.name} was saved` });
+    },
+  });
+  return (
+    <Sheet title={team ? "Edit team" : "New team"} onClose={onClose}>
+      <FormTextField control={form.control} name="name" label="Name" autoComplete="off" />
+      <Controller
+        control={form.control}
+        name="leadUserId"
+        render={binding => (
+          <PersonField
+            {...binding}
+            label="Lead"
+            among={{ active: true }}
+            initialName={team?.lead?.displayName}
+          />
+        )}
+      />
+      <SaveButton label={team ? "Save" : "Create team"} {...saving} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { z } from "zod";
+import { ROLES, ROLE_NAMES, Role } from "../../../domain/roles";
+import { type User, newPasswordSchema, newUserSchema } from "../../../domain/schemas/people";
+import { useAdminWrite } from "../../hooks/useAdmin";
+import { useServerForm } from "../../hooks/useServerForm";
+import { replaceViewer } from "../../store/session";
+import { showToast } from "../../store/toasts";
+import { EmailField } from "../passwords/EmailField";
+import { NewPasswordField } from "../passwords/NewPasswordField";
+import { goBack } from "../shell/PageHeading";
+import { FormPage } from "../shell/pages";
+import { askToConfirm } from "../ui/dialogs";
+import { FormChoiceGroup, FormTextField } from "../ui/formFields";
+import { changedFields } from "./changedFields";
+import { PersonField, TeamField } from "./pickerFields";
+import { SaveButton } from "./SaveButton";
+
+const ROLE_CHOICES = ROLES.map(value => ({ value, label: ROLE_NAMES[value] }));
+
+const editedUserSchema = newUserSchema.extend({
+  password: z
+    .string()
+    .transform(typed => typed || undefined)
+    .pipe(newPasswordSchema.optional()),
+});
+
+/** Asks before what was typed is lost. It is not kept as a draft, since it may hold a password. */
+function useLeaving(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    const question = { title: "Discard your changes?", confirmLabel: "Discard", danger: true };
+    if (saved.current || (await askToConfirm({ ...question, cancelLabel: "Keep editing" }))) {
+      navigation.dispatch(data.action);
+    }
+  });
+  return () => {
+    saved.current = true;
+    goBack();
+  };
+}
+
+interface UserFormProps {
+  /** Absent for a new one. Read once, so that a refetch never resets the form. */
+  user?: User;
+  /** Above the fields. */
+  children?: ReactNode;
+}
+
+export function UserForm({ user, children }: UserFormProps): ReactElement {
+  const write = useAdminWrite();
+  const [opened] = useState(user);
+  const { displayName = "", email = "", role = Role.SeniorPicker } = opened ?? {};
+  const { managerId = null, teamId = null } = opened ?? {};
+
+  const { form, ...saving } = useServerForm({
+    schema: opened ? editedUserSchema : newUserSchema,
+    defaultValues: { displayName, email, role, managerId, teamId, password: "" },
+    async send(fields) {
+      // Nobody outranks a Superadmin.
+      const body = fields.role === Role.Superadmin ? { ...fields, managerId: null } : fields;
+      const saved = await write<User>(
+        opened
+          ? {
+              method: "PATCH",
+              path: `/admin/users/${opened.id}`,
+              body: changedFields(body, opened),
+            }
+          : { method: "POST", path: "/admin/users", body }
+      );
+      const news = opened ? "was saved" : "can now sign in";
+      showToast({ tone: "good", message: `${saved.displayName} ${news}` });
+      leave();
+      replaceViewer(saved);
+    },
+  });
+  const { control } = form;
+  const leave = useLeaving(form.formState.isDirty);
+  const chosenRole = useWatch({ control, name: "role" });
+
+  return (
+    <FormPage
+      title={opened ? displayName : "New user"}
+      footer={<SaveButton label={opened ? "Save" : "Create user"} {...saving} />}
+    >
+      {children}
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <EmailField control={control} name="email" autoComplete="off" />
+      <FormChoiceGroup control={control} name="role" label="Role" choices={ROLE_CHOICES} />
+      <Controller
+        control={control}
+        name="managerId"
+        render={binding => (
+          <PersonField
+            {...binding}
+            hidden={chosenRole === Role.Superadmin}
+            label="Manager"
+            among={{ active: true, outranks: chosenRole }}
+            initialName={opened?.manager?.displayName}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="teamId"
+        render={binding => <TeamField {...binding} initialName={opened?.team?.name} />}
+      />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={opened ? "New password" : "First password"}
+        {...(opened && { hint: "Leave empty to keep theirs. A new one signs them out." })}
+      />
+    </FormPage>
+  );
+}

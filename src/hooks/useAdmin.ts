@@ -1,0 +1,50 @@
+import { useEffect, useRef } from "react";
+import type { AuditEntry, AuditQuery } from "../../domain/schemas/audit";
+import type { Account, Team, User, UserSearch } from "../../domain/schemas/people";
+import type { Caller, ServerCall } from "../api/http";
+import { newId } from "../lib/newId";
+import { useShift } from "../store/session";
+import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
+
+export type UserFilter = Pick<UserSearch, "q" | "outranks" | "active">;
+export type AuditFilter = Omit<AuditQuery, "limit" | "after">;
+
+export function useUserList(params: UserFilter): PagedRead<User> {
+  return usePagedList({ topic: "people", path: "/admin/users", params, saved: false });
+}
+
+export function useAccount(id: string): Read<Account> {
+  const { queries } = useShift().cache;
+  const path = `/admin/users/${encodeURIComponent(id)}`;
+  // A copy kept from this visit would fill the next one's form with values since changed.
+  useEffect(
+    () => () => queries.removeQueries({ queryKey: keyOf({ topic: "tasks", path }) }),
+    [queries, path]
+  );
+  // Under "tasks", so that its count of them stays live. A change of people refreshes that too.
+  return useServerData({ topic: "tasks", path, saved: false });
+}
+
+export function useTeamList(q: string): PagedRead<Team> {
+  return usePagedList({ topic: "people", path: "/teams", params: { q } });
+}
+
+export function useAuditLog(params: AuditFilter): PagedRead<AuditEntry> {
+  return usePagedList({ topic: "people", path: "/audit", params, saved: false });
+}
+
+/** Writes at once, never through the outbox. Trying again after a lost answer applies it once. */
+export function useAdminWrite(): Caller {
+  const { server, cache } = useShift();
+  const unanswered = useRef<{ text: string; key: string }>(undefined);
+
+  return async <Answer>(call: ServerCall) => {
+    const text = JSON.stringify(call);
+    if (unanswered.current?.text !== text) unanswered.current = { text, key: newId() };
+    const headers = { "Idempotency-Key": unanswered.current.key };
+    const answer = await server.call<Answer>({ ...call, headers });
+    unanswered.current = undefined;
+    cache.refresh("people");
+    return answer;
+  };
+}
