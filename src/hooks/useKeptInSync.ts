@@ -16,7 +16,7 @@ function useOwnTasksCopy(): void {
     async queryFn(): Promise<Stamped<OwnTasks>> {
       const editsSent = outbox.editsSent();
       const copy = cache.queries.getQueryData<Stamped<OwnTasks>>(OWN_TASKS_KEY)?.answer;
-      const feed = { call: server.call, personId, onReset: cache.forgetClosed };
+      const feed = { call: server.call, personId, onReset: cache.startAfresh };
       return { editsSent, answer: await catchUp(copy, feed) };
     },
   });

@@ -1,11 +1,9 @@
-import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
-import type { Paged } from "../../domain/schemas/common";
 import type { AssigneeSearch, Candidate, Report } from "../../domain/schemas/team";
 import { containsText } from "../../domain/text";
-import type { Stamped } from "../store/cache";
+import { knownAssignees } from "../store/knownPeople";
 import { useShift } from "../store/session";
-import { type PagedRead, ownId, rowsOf, usePagedList } from "./useServerData";
+import { type PagedRead, usePagedList } from "./useServerData";
 
 function reportId(report: Report): string {
   return report.user.id;
@@ -33,14 +31,9 @@ export function useAssignees(
   const stranded = read.fetchStatus === "paused" && !read.data;
 
   const remembered = useMemo(() => {
-    if (!stranded) return undefined;
-    const pages = queries
-      .getQueriesData<InfiniteData<Stamped<Paged<Candidate>>>>({
-        queryKey: ["tasks", "/assignees"],
-      })
-      .flatMap(([, data]) => data?.pages ?? []);
-    if (pages.length === 0) return undefined;
-    return rowsOf(pages, ownId)
+    const people = stranded ? knownAssignees(queries) : [];
+    if (people.length === 0) return undefined;
+    return people
       .filter(person => containsText(person.displayName, q))
       .filter(person => !managerId || person.managerId === managerId)
       .sort(

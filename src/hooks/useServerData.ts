@@ -9,8 +9,8 @@ import { useCallback, useMemo } from "react";
 import { LIMITS } from "../../domain/limits";
 import type { Topic } from "../../domain/live";
 import type { Paged } from "../../domain/schemas/common";
-import { type ServerError, isUnanswered } from "../api/serverError";
-import type { ReadKey, Stamped } from "../store/cache";
+import { ServerError, isRejection, isUnanswered } from "../api/serverError";
+import type { CachedPages, CachedRecord, ReadKey, Stamped } from "../store/cache";
 import { useOffline } from "../store/connection";
 import { useShift } from "../store/session";
 import type { Shift } from "../store/shift";
@@ -65,6 +65,14 @@ async function ask<Answer>(
   return { editsSent, answer: await server.call({ path, params: { ...params, ...paging } }) };
 }
 
+function askForRecord<Answer>(shift: Shift, key: ReadKey): Promise<CachedRecord<Answer>> {
+  return ask<Answer>(shift, key).catch((error: unknown) => {
+    if (!isRejection(error)) throw error;
+    const { status, code, message } = error;
+    return { editsSent: shift.outbox.editsSent(), refusal: { status, code, message } };
+  });
+}
+
 function useProgress(
   query: UseQueryResult<unknown, ServerError> | UseInfiniteQueryResult<unknown, ServerError>
 ): Omit<Read<never>, "data" | "editsSent"> {
@@ -82,13 +90,18 @@ function useProgress(
 export function useServerData<Answer>(request: ReadRequest): Read<Answer> {
   const shift = useShift();
   const queryKey = keyOf(request);
-  const query = useQuery<Stamped<Answer>, ServerError>({
+  const query = useQuery<CachedRecord<Answer>, ServerError>({
     queryKey,
-    queryFn: () => ask(shift, queryKey),
+    queryFn: () => askForRecord(shift, queryKey),
     enabled: request.enabled,
     meta: { saved: request.saved ?? true },
   });
-  return { ...useProgress(query), data: query.data?.answer, editsSent: query.data?.editsSent ?? 0 };
+  const progress = useProgress(query);
+  const { answer, refusal, editsSent = 0 } = query.data ?? {};
+  const refused = useMemo(() => refusal && new ServerError(refusal.status, refusal), [refusal]);
+  // A refusal from an earlier visit may no longer hold, so it waits for the fresh answer.
+  const error = (query.isFetchedAfterMount && refused) || progress.error;
+  return { ...progress, data: answer, error, editsSent };
 }
 
 function withoutSearch([, path, { q: _q, ...params }]: ReadKey): string {
@@ -96,12 +109,12 @@ function withoutSearch([, path, { q: _q, ...params }]: ReadKey): string {
 }
 
 /** A row that moves between two fetches can arrive on two pages. */
-export function rowsOf<Item>(pages: Stamped<Paged<Item>>[], idOf: (item: Item) => string): Item[] {
+function rowsOf<Item>(pages: Stamped<Paged<Item>>[], idOf: (item: Item) => string): Item[] {
   const rows = pages.flatMap(page => page.answer.items);
   return [...new Map(rows.map(row => [idOf(row), row])).values()];
 }
 
-export function ownId(item: unknown): string {
+function ownId(item: unknown): string {
   return (item as { id: string }).id;
 }
 
@@ -117,7 +130,7 @@ export function usePagedList<Item>(
   const offline = useOffline();
   const queryKey = keyOf(request);
   type Page = Stamped<Paged<Item>>;
-  const query = useInfiniteQuery<Page, ServerError, { pages: Page[] }, ReadKey, string>({
+  const query = useInfiniteQuery<Page, ServerError, CachedPages<Item>, ReadKey, string>({
     queryKey,
     initialPageParam: "",
     // Later pages are large, because every page that has been loaded is fetched again on a change.

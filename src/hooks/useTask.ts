@@ -27,7 +27,7 @@ export function useTask(id: string): Read<Task> {
   const { dataUpdatedAt } = read;
 
   const { task, fetchedAt } = useMemo(() => {
-    const copy = refused ? undefined : knownTasks(queries).get(id);
+    const copy = knownTasks(queries).get(id);
     return {
       task: refused ? undefined : withEdits(copy, edits as TaskEntry[]),
       fetchedAt: copy?.fetchedAt ?? dataUpdatedAt,

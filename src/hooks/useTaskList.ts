@@ -1,21 +1,11 @@
-import type { QueryClient } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { LIMITS } from "../../domain/limits";
-import { ROLES } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
-import {
-  type FilterContext,
-  TASK_ORDERS,
-  type TaskFilter,
-  type TaskSort,
-  matchesFilter,
-} from "../../domain/taskFilter";
-import { isMissingFrom } from "../store/edits";
-import { knownManagers, knownTasks, outdatedBy } from "../store/knownTasks";
-import { OWN_TASKS_KEY } from "../store/ownTasks";
+import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
+import { ownTasksIn } from "../store/knownTasks";
 import { useShift } from "../store/session";
-import { editsByTask, overlayList, withEdits } from "../store/taskOverlay";
+import { taskListView } from "../store/taskListView";
 import { useCalendar } from "./useNow";
 import { useEditsOver } from "./useOutbox";
 import { type PagedRead, keyOf, usePagedList } from "./useServerData";
@@ -27,88 +17,45 @@ export interface TaskListRead extends PagedRead<Task> {
 
 const EVERY_EDIT = { editsSent: 0 };
 
-/** A person is under a manager if the server's rows or the known reporting line say so. */
-function subtreeGuess(
-  queries: QueryClient,
-  viewerId: string,
-  rows: Task[]
-): FilterContext["isUnder"] {
-  const listed = new Set(rows.map(row => row.assigneeId));
-  const managers = knownManagers(queries);
-  return (personId, managerId) => {
-    if (personId === managerId || personId === viewerId) return false;
-    if (managerId === viewerId || listed.has(personId)) return true;
-    let above = managers.get(personId);
-    for (let step = 0; above && above !== managerId && step < ROLES.length; step++) {
-      above = managers.get(above);
-    }
-    return above === managerId;
-  };
-}
-
 /**
  * The tasks that match, page by page, with the viewer's edits already applied. Offline, any filter
  * or search works on the tasks that the device holds, which include all of the viewer's own.
  */
 export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskListRead {
-  const { personId, cache } = useShift();
+  const { personId: viewerId, cache } = useShift();
   const { queries } = cache;
   const calendar = useCalendar();
   const read = usePagedList<Task>({ topic: "tasks", path: "/tasks", params: { ...given, sort } });
   const edits = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
-  const { data: rows, editsSent, dataUpdatedAt, hasNextPage } = read;
+  const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore } = read;
   const offline = read.fetchStatus === "paused";
+  const standIn = offline && !rows ? ownTasksIn(queries) : undefined;
+  const partial = standIn !== undefined;
+  const { editsSent } = standIn ?? read;
+  // As text, so that callers need not memoise it. An empty list of choices filters nothing.
   const filterText = JSON.stringify(given, (_, part) => (part?.length === 0 ? undefined : part));
-  const ownAsOf = queries.getQueryState(OWN_TASKS_KEY)?.dataUpdatedAt ?? 0;
-  const partial = offline && !rows && ownAsOf > 0;
 
-  const data = useMemo(() => {
-    if (!rows && !partial) return undefined;
-    const missing = edits.filter(edit => isMissingFrom(edit, editsSent));
-    if (missing.length === 0 && !offline) return rows;
+  const asked = useMemo(
+    () => ({ queries, viewerId, calendar, sort, filter: JSON.parse(filterText) as TaskFilter }),
+    [queries, viewerId, calendar, sort, filterText]
+  );
+  const data = useMemo(
+    () =>
+      rows || partial
+        ? taskListView({
+            ...asked,
+            rows: rows ?? [],
+            fetchedAt,
+            editsSent,
+            hasMore,
+            edits,
+            offline,
+          })
+        : undefined,
+    [asked, rows, partial, fetchedAt, editsSent, hasMore, edits, offline]
+  );
 
-    const filter = JSON.parse(filterText) as TaskFilter;
-    const known = knownTasks(queries);
-    const isOutdated = outdatedBy(queries, personId);
-    const byTask = editsByTask(edits);
-    const changed = new Map<string, Task | undefined>();
-    const edited = new Set(missing.flatMap(edit => edit.about));
-    for (const id of edited) changed.set(id, withEdits(known.get(id), byTask.get(id)));
-    if (offline) {
-      const listed = new Set(rows?.map(row => row.id));
-      for (const [id, copy] of known) {
-        const isOwn = copy.task.assigneeId === personId;
-        if (!isOwn && !listed.has(id) && copy.fetchedAt < dataUpdatedAt) continue;
-        // An edit of the viewer's own explains why a task has left their copy.
-        const isGone = isOutdated(copy) && !byTask.has(id);
-        changed.set(id, isGone ? undefined : withEdits(copy, byTask.get(id)));
-      }
-    }
-
-    const isUnder = subtreeGuess(queries, personId, rows ?? []);
-    return overlayList({
-      rows: rows ?? [],
-      changed,
-      belongs: task => matchesFilter(task, filter, { viewerId: personId, calendar, isUnder }),
-      order: TASK_ORDERS[sort],
-      hasMore: hasNextPage && !offline,
-    });
-  }, [
-    rows,
-    partial,
-    edits,
-    editsSent,
-    offline,
-    filterText,
-    queries,
-    personId,
-    dataUpdatedAt,
-    calendar,
-    sort,
-    hasNextPage,
-  ]);
-
-  return { ...read, data, partial, dataUpdatedAt: partial ? ownAsOf : dataUpdatedAt };
+  return { ...read, data, partial, dataUpdatedAt: standIn?.fetchedAt ?? fetchedAt };
 }
 
 /**

@@ -1,6 +1,7 @@
-import { type Query, QueryCache, QueryClient } from "@tanstack/react-query";
+import { type InfiniteData, type Query, QueryCache, QueryClient } from "@tanstack/react-query";
 import throttle from "es-toolkit/compat/throttle";
 import type { Topic } from "../../domain/live";
+import type { ErrorAnswer, Paged } from "../../domain/schemas/common";
 import { ServerError, isRejection } from "../api/serverError";
 
 const POLL_EVERY_MS = 30_000;
@@ -17,12 +18,20 @@ export interface Stamped<Answer> {
   editsSent: number;
 }
 
+export type CachedPages<Item> = InfiniteData<Stamped<Paged<Item>>>;
+
+/** A refusal is cached like an answer, so that an older copy cannot resurface during the next poll. */
+export interface CachedRecord<Answer> extends Partial<Stamped<Answer>> {
+  editsSent: number;
+  refusal?: ErrorAnswer & { status: number };
+}
+
 export interface ReadCache {
   queries: QueryClient;
   /** Fetches again what is on screen, and marks the rest as old. Bursts are coalesced. */
   refresh: (...topics: Topic[]) => void;
-  /** Drops everything that no screen is showing. */
-  forgetClosed: () => void;
+  /** For a change of scope: drops all that no screen is showing, and fetches the rest again. */
+  startAfresh: () => void;
   close: () => void;
 }
 
@@ -85,14 +94,19 @@ export function createReadCache(): ReadCache {
     }
   });
 
+  function refresh(...topics: Topic[]): void {
+    // The reporting line decides what a person sees of everything else.
+    for (const topic of topics.includes("people") ? ALL_TOPICS : topics) changed.add(topic);
+    flush();
+  }
+
   return {
     queries,
-    refresh(...topics) {
-      // The reporting line decides what a person sees of everything else.
-      for (const topic of topics.includes("people") ? ALL_TOPICS : topics) changed.add(topic);
-      flush();
+    refresh,
+    startAfresh() {
+      closedReads().forEach(read => cache.remove(read));
+      refresh(...ALL_TOPICS);
     },
-    forgetClosed: () => closedReads().forEach(read => cache.remove(read)),
     close() {
       unsubscribe();
       flush.cancel();

@@ -2,11 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { DehydratedState, InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 import { type PersistedClient, persistQueryClient } from "@tanstack/react-query-persist-client";
-import { isOwnTasksKey } from "./ownTasks";
+import type { Stamped } from "./cache";
+import { type OwnTasks, cutToFit, isOwnTasksKey } from "./ownTasks";
 
 const CACHE_PREFIX = "cache/";
 /** Android reads a row of about 2 MB at most, and a character takes up to three bytes. */
 const CHARACTERS_PER_ROW = 600_000;
+const ROW_OVERHEAD = 2000;
 const PAGES_SAVED = 2;
 
 type SavedRead = DehydratedState["queries"][number];
@@ -15,14 +17,22 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data;
 }
 
+function worthSaving({ queryKey, state: { data } }: SavedRead): unknown {
+  if (isOwnTasksKey(queryKey)) {
+    const own = data as Stamped<OwnTasks>;
+    return { ...own, answer: cutToFit(own.answer, CHARACTERS_PER_ROW - ROW_OVERHEAD) };
+  }
+  if (!isPaged(data)) return data;
+  return {
+    pages: data.pages.slice(0, PAGES_SAVED),
+    pageParams: data.pageParams.slice(0, PAGES_SAVED),
+  };
+}
+
 function trimmed(read: SavedRead): SavedRead {
-  const { data } = read.state;
-  const kept = isPaged(data)
-    ? { pages: data.pages.slice(0, PAGES_SAVED), pageParams: data.pageParams.slice(0, PAGES_SAVED) }
-    : data;
   // The last good answer is saved even if the latest fetch failed, which offline it always has.
   const healthy = { status: "success", error: null, fetchFailureReason: null } as const;
-  return { ...read, state: { ...read.state, ...healthy, data: kept } };
+  return { ...read, state: { ...read.state, ...healthy, data: worthSaving(read) } };
 }
 
 /** The most recently fetched reads that fit one row. */

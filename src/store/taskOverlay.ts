@@ -28,28 +28,3 @@ export function withEdits(copy: TaskCopy | undefined, edits: TaskEntry[] = []): 
   }
   return task;
 }
-
-export interface ListOverlay {
-  rows: Task[];
-  /** The present state of each task that the rows may have wrong. `undefined` takes one out. */
-  changed: Map<string, Task | undefined>;
-  belongs: (task: Task) => boolean;
-  order: (a: Task, b: Task) => number;
-  /** More pages will follow, and a task that sorts after the last row will arrive with them. */
-  hasMore: boolean;
-}
-
-export function overlayList({ rows, changed, belongs, order, hasMore }: ListOverlay): Task[] {
-  if (changed.size === 0) return rows;
-  const last = hasMore ? rows.at(-1) : undefined;
-  const fits = (task: Task | undefined): task is Task =>
-    task !== undefined && !task.deleted && belongs(task);
-  const listed = new Set(rows.map(row => row.id));
-  const staying = rows.flatMap(row =>
-    changed.has(row.id) ? [changed.get(row.id)].filter(fits) : [row]
-  );
-  const joining = [...changed.values()]
-    .filter(fits)
-    .filter(task => !listed.has(task.id) && (!last || order(task, last) <= 0));
-  return [...staying, ...joining].sort(order);
-}
