@@ -1,7 +1,110 @@
+import type { SyncedKind } from "../../domain/notion";
 import type { Ddl } from "../db/ddl";
 
-export type NotionTables = object;
+/** The one row that says who runs the sync and how the last run went. */
+export interface SyncRow {
+  id: 1;
+  /** The Superadmin who saved the settings. */
+  actorId: string;
+  /** Counts saves of the settings, so that a run notices that its own are out of date. */
+  version: number;
+  /** 1 from "Sync now" until a run takes it up. */
+  wanted: 0 | 1;
+  nextRunAt: number;
+  leaseOwner: string | null;
+  leaseUntil: number;
+  /** From Notion's `Retry-After`, for whichever process runs next. */
+  pausedUntil: number;
+  lastSyncAt: number | null;
+  lastError: string | null;
+}
 
-export function createNotionTables({ run }: Ddl): Promise<void> {
-  return run();
+/** A Notion database that is synced, or was until its links have been cleared away. */
+export interface SourceRow {
+  id: string;
+  kind: SyncedKind;
+  replaced: 0 | 1;
+  /** The id that the Superadmin gave: the database's, or its data source's. */
+  givenId: string;
+  databaseId: string;
+  dataSourceId: string;
+  name: string;
+  /** JSON: each synced field's property. */
+  mapping: string;
+  /** Changes in the app up to this audit entry have been queued. */
+  revision: number;
+  /** When the last complete listing of edited pages began. */
+  listedAt: number | null;
+  /** The creation time from which the listing of every page goes on. */
+  sweptTo: number;
+}
+
+/** The order in which waiting rows are dealt with. */
+export const Turn = {
+  Edit: 0,
+  Missing: 1,
+  Unfinished: 2,
+  Retry: 3,
+  Finished: 4,
+  NextRun: 5,
+} as const;
+export type Turn = (typeof Turn)[keyof typeof Turn];
+
+/** Joins a record to its page. Either may be yet to be made. The waiting links are the queue. */
+export interface LinkRow {
+  id: string;
+  sourceId: string;
+  recordId: string | null;
+  pageId: string | null;
+  pageCreatedAt: number | null;
+  /** `lost` means that the page was deleted, and is linked again if it returns. `ended` is final. */
+  state: "live" | "lost" | "ended";
+  /** JSON: what each side held at the last sync. */
+  agreed: string;
+  turn: Turn | null;
+  queuedAt: number;
+  /** When a creation was sent that may have succeeded unheard. */
+  attemptedAt: number | null;
+  /** When the page was last found archived, moved or out of reach. */
+  hiddenAt: number | null;
+  /** The runs in a row in which Notion answered 404 for the page. */
+  misses: number;
+  name: string | null;
+  problem: string | null;
+}
+
+export interface NotionTables {
+  notionSync: SyncRow;
+  notionSources: SourceRow;
+  notionLinks: LinkRow;
+}
+
+export function createNotionTables({ run, keyed }: Ddl): Promise<void> {
+  return run(
+    `create table "notionSync" (
+      id integer primary key, "actorId" text not null, version integer not null,
+      wanted smallint not null, "nextRunAt" bigint not null,
+      "leaseOwner" text, "leaseUntil" bigint not null, "pausedUntil" bigint not null,
+      "lastSyncAt" bigint, "lastError" text
+    )`,
+    `create table "notionSources" (
+      id text primary key, kind text not null, replaced smallint not null,
+      "givenId" text not null, "databaseId" text not null, "dataSourceId" text not null,
+      name text not null, mapping text not null,
+      revision integer not null, "listedAt" bigint, "sweptTo" bigint not null
+    ) ${keyed}`,
+    `create table "notionLinks" (
+      id text primary key, "sourceId" text not null, "recordId" text,
+      "pageId" text, "pageCreatedAt" bigint, state text not null, agreed text not null,
+      turn smallint, "queuedAt" bigint not null, "attemptedAt" bigint, "hiddenAt" bigint,
+      misses integer not null, name text, problem text
+    )`,
+    `create unique index links_by_record on "notionLinks" ("sourceId", "recordId")`,
+    `create unique index links_by_page on "notionLinks" ("pageId", "sourceId")`,
+    `create index links_by_age on "notionLinks" ("sourceId", "pageCreatedAt")
+      where state = 'live' and "pageId" is not null`,
+    `create index links_waiting on "notionLinks" (turn, "queuedAt" desc) where turn is not null`,
+    `create index links_missed on "notionLinks" ("sourceId", misses) where misses > 0`,
+    `create index links_with_problems on "notionLinks" (name) where problem is not null`
+  );
 }

@@ -1,0 +1,58 @@
+import { sql } from "kysely";
+import { latestEntry } from "../db/change";
+import type { Synced } from "./kinds";
+import { agreedIn, linksOf, newLink } from "./links";
+import { valuesOf } from "./merge";
+import type { Pairing } from "./pairing";
+import { updateSource } from "./sources";
+import { type LinkRow, Turn } from "./tables";
+
+/** Few enough that one step holds up nobody's request. */
+const STEP = 250;
+
+function turnFor(record: Synced, link?: LinkRow): Turn | undefined {
+  if (link ? link.state !== "live" : record.deleted) return undefined;
+  if (!link?.pageId) return record.finished ? Turn.Finished : Turn.Unfinished;
+  const values = valuesOf(record);
+  const differs = Object.entries(agreedIn(link)).some(([field, { app }]) => app !== values[field]);
+  return record.deleted || differs ? Turn.Edit : undefined;
+}
+
+async function queueStep(pairing: Pairing, after: number, upTo: number): Promise<void> {
+  const { site, source, kind } = pairing;
+  const changed = await kind.find(site.db, sql`revision > ${after} and revision <= ${upTo}`);
+  if (changed.length === 0) return;
+  const ids = changed.map(record => record.id);
+  const found = await linksOf(site.db, source.id)
+    .selectAll()
+    .where("recordId", "in", ids)
+    .execute();
+  const links = new Map(found.map(link => [link.recordId, link]));
+  const queued = changed.flatMap(record => {
+    const link = links.get(record.id);
+    const turn = turnFor(record, link);
+    return turn === undefined ? [] : newLink(pairing, { recordId: record.id, turn });
+  });
+  if (queued.length === 0) return;
+  await site.db
+    .insertInto("notionLinks")
+    .values(queued)
+    .onConflict(clash =>
+      clash.columns(["sourceId", "recordId"]).doUpdateSet(eb => ({
+        turn: eb.ref("excluded.turn"),
+        queuedAt: eb.ref("excluded.queuedAt"),
+      }))
+    )
+    .execute();
+}
+
+/** Queues the records that have changed in the app, or have no page yet. */
+export async function queueAppChanges(pairing: Pairing): Promise<void> {
+  const { site, source } = pairing;
+  const { seq: revision } = await latestEntry(site.db);
+  for (let after = source.revision; after < revision; after += STEP) {
+    await queueStep(pairing, after, Math.min(after + STEP, revision));
+    await pairing.breathe();
+  }
+  await updateSource(site.db, source, { revision });
+}

@@ -1,0 +1,130 @@
+import { sql } from "kysely";
+import { UNDATED } from "../../domain/calendar";
+import {
+  CATEGORY_NAMES,
+  ISSUE_STATUS_NAMES,
+  type IssueStatus,
+  SEVERITY_NAMES,
+} from "../../domain/issues";
+import type { SyncedKind } from "../../domain/notion";
+import type { IssuePatch, NewIssue } from "../../domain/schemas/issues";
+import type { NewTask, TaskPatch } from "../../domain/schemas/tasks";
+import { PRIORITY_NAMES, TASK_STATUS_NAMES, type TaskStatus } from "../../domain/tasks";
+import type { Change } from "../db/change";
+import type { Condition } from "../db/sqlParts";
+import type { Db } from "../db/store";
+import { Stage, isoTime } from "../db/tables";
+import { createIssue, updateIssue } from "../issues/operations";
+import { createTask, updateTask } from "../tasks/operations";
+
+// All that the sync needs to know about tasks and issues, and all that differs between them.
+
+/** A field's value in the app's terms. Empty text is null. */
+export type Value = string | null;
+export type Values = Record<string, Value>;
+
+export interface Synced {
+  id: string;
+  revision: number;
+  title: string;
+  values: Values;
+  finished: boolean;
+  deleted: boolean;
+}
+
+export interface Kind {
+  /** For each field that is a choice, the names of its values. */
+  choices: Record<string, Record<string, string>>;
+  find(db: Db, where: Condition): Promise<Synced[]>;
+  create(change: Change, values: Values): Promise<{ id: string }>;
+  update(change: Change, id: string, values: Values): Promise<unknown>;
+  notePage(tx: Db, ids: string[], pageId: string | null, now: number): Promise<unknown>;
+  /** Deals with a record whose page was deleted, and says whether the page may come back. */
+  losePage(change: Change, record: Synced): Promise<boolean>;
+}
+
+/** Notion keeps no seconds. */
+export function toMinute(time: number): number {
+  return Math.floor(time / 60_000) * 60_000;
+}
+
+const TASKS: Kind = {
+  choices: { status: TASK_STATUS_NAMES, priority: PRIORITY_NAMES },
+  async find(db, where) {
+    const rows = await db
+      .selectFrom("tasks")
+      .selectAll()
+      // Naming every stage lets a range of revisions use its index.
+      .where("stage", "in", Object.values(Stage))
+      .where(where)
+      .execute();
+    return rows.map(({ id, revision, title, status, priority, assigneeId, stage, ...row }) => ({
+      id,
+      revision,
+      title,
+      values: {
+        title,
+        description: row.description || null,
+        status,
+        priority,
+        dueAt: row.dueAt === UNDATED ? null : isoTime(toMinute(row.dueAt)),
+        assigneeId,
+      },
+      finished: stage === Stage.Finished,
+      deleted: stage === Stage.Deleted,
+    }));
+  },
+  create: (change, { status, ...fields }) =>
+    createTask(change, fields as NewTask, { status: (status ?? "open") as TaskStatus }),
+  update: (change, id, values) => updateTask(change, id, values as TaskPatch),
+  notePage: (tx, ids, notionPageId, now) =>
+    tx
+      .updateTable("tasks")
+      .set({ notionPageId, notionSyncedAt: notionPageId === null ? null : now })
+      .where("id", "in", ids)
+      .execute(),
+  async losePage(change, { id, values }) {
+    // Tidying Notion must not rewrite the record of finished work.
+    if (values.status === "done") return false;
+    await updateTask(change, id, { status: "cancelled" });
+    return true;
+  },
+};
+
+const ISSUES: Kind = {
+  choices: { status: ISSUE_STATUS_NAMES, category: CATEGORY_NAMES, severity: SEVERITY_NAMES },
+  async find(db, where) {
+    const rows = await db.selectFrom("issues").selectAll().where(where).execute();
+    return rows.map(({ id, revision, title, status, category, severity, ...row }) => ({
+      id,
+      revision,
+      title,
+      values: {
+        title,
+        description: row.description || null,
+        status,
+        category,
+        severity,
+        locationText: row.locationText,
+      },
+      finished: status === "resolved",
+      deleted: false,
+    }));
+  },
+  create: (change, { status, category, severity, ...words }) =>
+    createIssue(
+      change,
+      { ...words, category: category ?? "other", severity: severity ?? "medium" } as NewIssue,
+      { status: (status ?? "open") as IssueStatus }
+    ),
+  update: (change, id, values) => updateIssue(change, id, values as IssuePatch),
+  notePage: (tx, ids, notionPageId) =>
+    tx.updateTable("issues").set({ notionPageId }).where("id", "in", ids).execute(),
+  losePage: async () => true,
+};
+
+export const KINDS: Record<SyncedKind, Kind> = { task: TASKS, issue: ISSUES };
+
+export async function findRecords(db: Db, kind: Kind, ids: Value[]): Promise<Synced[]> {
+  return ids.length > 0 ? kind.find(db, sql`id in (${sql.join(ids)})`) : [];
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import { type SelectQueryBuilder, sql } from "kysely";
+import type { Db } from "../db/store";
+import type { Tables } from "../db/tables";
+import type { Agreed } from "./merge";
+import type { Pairing } from "./pairing";
+import type { Page } from "./properties";
+import type { LinkRow } from "./tables";
+
+export type LinkUpdate = Partial<LinkRow>;
+
+// Written out, since SQLite uses a partial index only for a condition that has no bound values.
+export const HAS_PAGE = sql<boolean>`state = 'live' and "pageId" is not null`;
+export const MISSED = sql<boolean>`misses > 0`;
+
+/** Nothing to do and nothing to report. */
+export const AT_REST = { turn: null, hiddenAt: null, misses: 0, name: null, problem: null };
+
+export function linksOf(
+  db: Db,
+  sourceId: string
+): SelectQueryBuilder<Tables, "notionLinks", object> {
+  return db.selectFrom("notionLinks").where("sourceId", "=", sourceId);
+}
+
+export function newLink({ source, site }: Pairing, fields: LinkUpdate): LinkRow {
+  return {
+    ...AT_REST,
+    id: randomUUID(),
+    sourceId: source.id,
+    recordId: null,
+    pageId: null,
+    pageCreatedAt: null,
+    state: "live",
+    agreed: "{}",
+    queuedAt: site.clock(),
+    attemptedAt: null,
+    ...fields,
+  };
+}
+
+export async function updateLinks(
+  db: Db,
+  links: { id: string }[],
+  update: LinkUpdate
+): Promise<void> {
+  const ids = links.map(link => link.id);
+  if (ids.length > 0)
+    await db.updateTable("notionLinks").set(update).where("id", "in", ids).execute();
+}
+
+export function agreedIn(link: LinkRow): Agreed {
+  return JSON.parse(link.agreed) as Agreed;
+}
+
+export function pageKeys(page: Page): Pick<LinkRow, "pageId" | "pageCreatedAt"> {
+  return { pageId: page.id, pageCreatedAt: Date.parse(page.created_time) };
+}
+
+function storable(text: string): string {
+  return text.replace(/[\p{Cc}\p{Cs}]/gu, " ");
+}
+
+/** What the settings screen says about a row. */
+export function reporting(name: string, problems: string[]): Pick<LinkRow, "name" | "problem"> {
+  if (problems.length === 0) return { name: null, problem: null };
+  return { name: storable(name), problem: storable(problems.join(" ")) };
+}

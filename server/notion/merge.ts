@@ -1,0 +1,130 @@
+import { once } from "es-toolkit/function";
+import { type Synced, type Value, type Values, toMinute } from "./kinds";
+import type { Pairing } from "./pairing";
+import {
+  type Page,
+  type PageProperties,
+  type Reading,
+  readProperty,
+  writeProperty,
+} from "./properties";
+
+/** What each side held in one field at the last sync. They differ where Notion cannot show it. */
+export interface AgreedField {
+  property: string;
+  app: Value;
+  notion: Value;
+  /** Set while the app's value is owed to Notion: how it will read there once it has arrived. */
+  sending?: Value;
+}
+export type Agreed = Record<string, AgreedField>;
+
+export interface MergePlan {
+  pull: Values;
+  /** Keyed by property id. */
+  push: PageProperties;
+  /** The fields that both sides changed. */
+  lost: Values;
+  won: Values;
+  problems: string[];
+  /** As it stands once the pull is made, and before the push. */
+  agreed: Agreed;
+}
+
+/** No stored text has a control character, so a flawed reading never passes for a sound one. */
+const FLAWED = "\u0001";
+
+export function fingerprint({ value, flaw }: Reading): Value {
+  return flaw ? FLAWED + flaw.shown : (value ?? null);
+}
+
+export function valuesOf(record: Synced): Values {
+  return { ...record.values, appId: record.id };
+}
+
+/** Notion's times are whole minutes, and a tie goes to the app. Imports are not app edits. */
+async function notionIsNewer(
+  { site, source }: Pairing,
+  record: Synced,
+  page: Page
+): Promise<boolean> {
+  const edit = await site.db
+    .selectFrom("audit")
+    .select("at")
+    .where("entityId", "=", record.id)
+    .where("action", "in", [`${source.kind}.create`, `${source.kind}.update`])
+    .where("source", "<>", "notion")
+    .orderBy("at", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return Date.parse(page.last_edited_time) > toMinute(edit?.at ?? 0);
+}
+
+/** Compares each side with its own last-synced value, field by field. Changes nothing. */
+export async function planMerge(
+  pairing: Pairing,
+  record: Synced,
+  page: Page,
+  last: Agreed
+): Promise<MergePlan> {
+  const plan: MergePlan = { pull: {}, push: {}, lost: {}, won: {}, problems: [], agreed: {} };
+  const notionWins = once(() => notionIsNewer(pairing, record, page));
+  const values = valuesOf(record);
+
+  for (const [field, { id: property }] of Object.entries(pairing.mapping)) {
+    const known = last[field];
+    const was = known?.property === property ? known : { property, app: null, notion: null };
+    const ours = values[field] ?? null;
+    const reading = await readProperty(pairing, page, field);
+    const { value: theirs, flaw } = reading;
+    const seen = fingerprint(reading);
+    // The app has no blank status or priority, and its id is not Notion's to change.
+    const fixed = field === "appId" || (field in pairing.kind.choices && theirs === null);
+    const appChanged = ours !== was.app || was.sending !== undefined;
+    const notionChanged = seen !== was.notion && seen !== was.sending && !fixed;
+    const settle = (app: Value): AgreedField => ({ property, app, notion: flaw ? FLAWED : seen });
+
+    plan.agreed[field] = was;
+    if (theirs === ours) {
+      plan.agreed[field] = settle(ours);
+    } else if (
+      notionChanged &&
+      theirs !== undefined &&
+      (!appChanged || (!flaw && (await notionWins())))
+    ) {
+      plan.pull[field] = theirs;
+      plan.agreed[field] = settle(theirs);
+      if (appChanged) [plan.lost[field], plan.won[field]] = [ours, theirs];
+    } else if (appChanged || fixed) {
+      const writing = await writeProperty(pairing, field, ours);
+      if ("problem" in writing) {
+        plan.problems.push(writing.problem);
+      } else if (writing.reads === seen) {
+        plan.agreed[field] = settle(ours);
+      } else {
+        plan.push[property] = writing.sent;
+        plan.agreed[field] = { property, app: ours, notion: seen, sending: writing.reads };
+        if (notionChanged) [plan.lost[field], plan.won[field]] = [flaw?.shown ?? seen, ours];
+        continue;
+      }
+    }
+    if (flaw) plan.problems.push(flaw.problem);
+  }
+  return plan;
+}
+
+/** Takes the page that Notion answered a write with as agreed, in the written fields alone. */
+export async function afterSending(
+  pairing: Pairing,
+  agreed: Agreed,
+  written: PageProperties,
+  page: Page
+): Promise<Agreed> {
+  const settled = { ...agreed };
+  for (const [field, { property, app }] of Object.entries(agreed)) {
+    if (!(property in written)) continue;
+    const notion = fingerprint(await readProperty(pairing, page, field));
+    settled[field] = { property, app, notion };
+  }
+  return settled;
+}

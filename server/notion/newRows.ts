@@ -1,0 +1,117 @@
+import { mapValues, omit } from "es-toolkit/object";
+import { LIMITS } from "../../domain/limits";
+import { write } from "../db/change";
+import { conflict } from "../refusal";
+import { NotionTrouble } from "./connection";
+import { type Synced, type Values, findRecords } from "./kinds";
+import { AT_REST, pageKeys, reporting, updateLinks } from "./links";
+import { type Agreed, afterSending, valuesOf } from "./merge";
+import { welcome } from "./notionChanges";
+import type { Pairing } from "./pairing";
+import { type Page, type PageProperties, readProperty, writeProperty } from "./properties";
+import { type LinkRow, Turn } from "./tables";
+
+/** How long a page may take to show in queries. Until then, not finding it proves nothing. */
+const SHOWS_WITHIN_MS = 5 * 60_000;
+
+async function findUnheardPage(
+  { notion, source, mapping }: Pairing,
+  recordId: string
+): Promise<Page | undefined> {
+  const filter = { property: mapping.appId?.id ?? "", rich_text: { equals: recordId } };
+  const { results } = await notion.send(client =>
+    client.dataSources.query({ data_source_id: source.dataSourceId, filter, page_size: 1 })
+  );
+  return results[0] as Page | undefined;
+}
+
+/** Notion has no idempotency key, so the attempt is recorded first, and never repeated blindly. */
+export async function createPage(pairing: Pairing, link: LinkRow, record: Synced): Promise<void> {
+  const { site, notion, source, kind, mapping } = pairing;
+  if (link.attemptedAt !== null) {
+    if (site.clock() < link.attemptedAt + SHOWS_WITHIN_MS) {
+      return updateLinks(site.db, [link], { turn: Turn.NextRun });
+    }
+    const page = await findUnheardPage(pairing, record.id);
+    if (page) return welcome(pairing, page);
+  }
+  if (record.deleted) return updateLinks(site.db, [link], { ...AT_REST, state: "ended" });
+
+  const values = valuesOf(record);
+  const properties: PageProperties = {};
+  const sending: Agreed = {};
+  for (const [field, { id: property }] of Object.entries(mapping)) {
+    const app = values[field] ?? null;
+    const writing = await writeProperty(pairing, field, app);
+    if ("problem" in writing) {
+      // The page would get Notion's default status, and so misstate the record.
+      return updateLinks(site.db, [link], {
+        turn: null,
+        ...reporting(record.title, [writing.problem]),
+      });
+    }
+    properties[property] = writing.sent;
+    sending[field] = { property, app, notion: writing.reads };
+  }
+
+  const parent = { data_source_id: source.dataSourceId };
+  await updateLinks(site.db, [link], {
+    attemptedAt: site.clock(),
+    agreed: JSON.stringify(sending),
+  });
+  const page = (await notion
+    .send(client => client.pages.create({ parent, properties }))
+    .catch(async (error: unknown) => {
+      if (!(error instanceof NotionTrouble)) throw error;
+      await updateLinks(site.db, [link], { attemptedAt: error.uncertain ? site.clock() : null });
+      if (!error.uncertain) throw error;
+      throw conflict(`${error.message} A later run looks for the page before making another.`);
+    })) as Page;
+
+  const agreed = JSON.stringify(await afterSending(pairing, sending, properties, page));
+  await site.store.transact(async tx => {
+    await updateLinks(tx, [link], { ...AT_REST, ...pageKeys(page), attemptedAt: null, agreed });
+    await kind.notePage(tx, [record.id], page.id, site.clock());
+  });
+}
+
+/** Makes a record from a page, unless it has no title. The merge that follows does the rest. */
+export async function importPage(
+  pairing: Pairing,
+  link: LinkRow,
+  page: Page
+): Promise<LinkRow | undefined> {
+  const { site, actor, people, kind, mapping } = pairing;
+  const title = await readProperty(pairing, page, "title");
+  if (!title.value) {
+    const name = title.flaw?.shown.trim().slice(0, LIMITS.title) || "Untitled";
+    const problem = `${title.flaw?.problem} The page is ${page.url}`;
+    await updateLinks(site.db, [link], { ...AT_REST, ...reporting(name, [problem]) });
+    return undefined;
+  }
+  const values: Values = {};
+  for (const field of Object.keys(omit(mapping, ["appId"]))) {
+    const { value } = await readProperty(pairing, page, field);
+    if (value) values[field] = value;
+  }
+  if (!people.isActive(values.assigneeId)) delete values.assigneeId;
+
+  return write(
+    site,
+    actor,
+    async change => {
+      const { id: recordId } = await kind.create(change, values);
+      const [record] = await findRecords(change.tx, kind, [recordId]);
+      const agreed = JSON.stringify(
+        mapValues(mapping, ({ id: property }, field) => ({
+          property,
+          app: record?.values[field] ?? null,
+          notion: null,
+        }))
+      );
+      await updateLinks(change.tx, [link], { recordId, agreed });
+      return { ...link, recordId, agreed };
+    },
+    "notion"
+  );
+}

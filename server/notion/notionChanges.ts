@@ -1,0 +1,158 @@
+import type { Client, QueryDataSourceParameters } from "@notionhq/client";
+import { chunk } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+import { idSchema } from "../../domain/schemas/common";
+import { insertAll } from "../db/change";
+import { isoTime } from "../db/tables";
+import { type Synced, findRecords } from "./kinds";
+import { HAS_PAGE, agreedIn, linksOf, newLink, pageKeys, reporting, updateLinks } from "./links";
+import { planMerge } from "./merge";
+import type { Pairing } from "./pairing";
+import { type Page, readProperty } from "./properties";
+import { updateSource } from "./sources";
+import { type LinkRow, Turn } from "./tables";
+
+const BATCH = 100;
+/** Twenty seconds of requests. A larger database is listed over several runs. */
+const ROWS_PER_SWEEP = 6000;
+/** Covers times floored to the minute, queries that trail writes, and clocks that differ. */
+const OVERLAP_MS = 10 * 60_000;
+const RECHECK_HIDDEN_MS = 24 * 3_600_000;
+
+type Filter = Extract<QueryDataSourceParameters["filter"], { timestamp: string }>;
+
+/** Oldest first, and past the 10,000 results at which one query ends. */
+async function* listPages({ notion, source }: Pairing, filter?: Filter): AsyncGenerator<Page> {
+  const { iterateAllDataSourceRows, isFullPage } = await import("@notionhq/client");
+  const query: Client["dataSources"]["query"] = asked =>
+    notion.retrying(() => notion.send(client => client.dataSources.query(asked)));
+  const paced = { dataSources: { query } } as Client;
+  const asked = { data_source_id: source.dataSourceId, page_size: BATCH, filter };
+  for await (const row of iterateAllDataSourceRows(paced, asked)) if (isFullPage(row)) yield row;
+}
+
+/** Links a page that carries the id of a record with no page. Any other is one to import. */
+export async function welcome(pairing: Pairing, page: Page): Promise<void> {
+  const { site, source, kind } = pairing;
+  const claimed = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
+  const [record] = await findRecords(site.db, kind, claimed ? [claimed] : []);
+  const link =
+    record &&
+    (await linksOf(site.db, source.id)
+      .selectAll()
+      .where("recordId", "=", record.id)
+      .executeTakeFirst());
+  const found = { ...pageKeys(page), turn: Turn.Edit };
+  if (link?.pageId === null) return updateLinks(site.db, [link], { ...found, attemptedAt: null });
+  // A row that was duplicated in Notion carries the id too, and becomes a record of its own.
+  const fields = record && !link ? { recordId: record.id } : { turn: Turn.Unfinished };
+  await insertAll(site.db, "notionLinks", [newLink(pairing, { ...found, ...fields })]);
+}
+
+async function needsWork(
+  pairing: Pairing,
+  link: LinkRow,
+  page: Page,
+  record?: Synced
+): Promise<boolean> {
+  if (link.state === "ended" || (link.turn !== null && link.turn !== Turn.Missing)) return false;
+  if (link.state === "lost" || link.hiddenAt !== null || link.misses > 0) return true;
+  if (!record) return (await readProperty(pairing, page, "title")).value !== undefined;
+  const last = agreedIn(link);
+  const { agreed, push, problems } = await pairing.notion.retrying(() =>
+    planMerge(pairing, record, page, last)
+  );
+  const sameProblem = reporting(record.title, problems).problem === link.problem;
+  return !isEqual(agreed, last) || Object.keys(push).length > 0 || !sameProblem;
+}
+
+/** A listing may trail recent writes, so it only says which pages are worth reading afresh. */
+async function queueDiffering(pairing: Pairing, pages: Page[]): Promise<void> {
+  if (pages.length === 0) return;
+  const { site, source, kind } = pairing;
+  const pageIds = pages.map(page => page.id);
+  const found = await site.db
+    .selectFrom("notionLinks")
+    .selectAll()
+    .where("pageId", "in", pageIds)
+    .execute();
+  const links = found.filter(link => link.sourceId === source.id);
+  const records = await findRecords(
+    site.db,
+    kind,
+    links.map(link => link.recordId)
+  );
+  const differing: LinkRow[] = [];
+  for (const page of pages) {
+    const link = links.find(one => one.pageId === page.id);
+    const record = records.find(one => one.id === link?.recordId);
+    if (!link) await welcome(pairing, page).then(pairing.breathe);
+    else if (await needsWork(pairing, link, page, record)) differing.push(link);
+  }
+  await updateLinks(site.db, differing, { turn: Turn.Edit, queuedAt: site.clock() });
+}
+
+async function queueListed(
+  pairing: Pairing,
+  filter?: Filter,
+  goOn = (_page: Page) => true
+): Promise<void> {
+  const batch: Page[] = [];
+  for await (const page of listPages(pairing, filter)) {
+    if (!goOn(page)) break;
+    if (batch.push(page) === BATCH) await queueDiffering(pairing, batch.splice(0));
+  }
+  await queueDiffering(pairing, batch);
+}
+
+/**
+ * Lists the next stretch of all pages, and queues the linked ones that it should have held. Being
+ * unlisted proves nothing: each is then asked for by id. Returns where the next stretch begins.
+ */
+async function sweep(pairing: Pairing): Promise<number> {
+  const { site, source } = pairing;
+  const { sweptTo: from } = source;
+  // A first listing is whole, so that no record gets a page before its old one is recognised.
+  const most = source.listedAt === null ? Infinity : ROWS_PER_SWEEP;
+  const listed = new Set<string | null>();
+  let until = 0;
+  const created_time = { on_or_after: isoTime(from) };
+  await queueListed(
+    pairing,
+    from ? { timestamp: "created_time", created_time } : undefined,
+    page => {
+      const createdAt = Date.parse(page.created_time);
+      if (listed.add(page.id).size >= most && createdAt > from) until = createdAt;
+      return until === 0;
+    }
+  );
+
+  const expected = await linksOf(site.db, source.id)
+    .select(["id", "pageId", "hiddenAt", "turn"])
+    .where(HAS_PAGE)
+    .where("pageCreatedAt", ">=", from)
+    .$if(until > 0, links => links.where("pageCreatedAt", "<", until))
+    .execute();
+  const missing = expected.filter(
+    ({ pageId, turn, hiddenAt }) =>
+      !listed.has(pageId) && turn === null && (hiddenAt ?? 0) < site.clock() - RECHECK_HIDDEN_MS
+  );
+  for (const some of chunk(missing, BATCH)) {
+    await updateLinks(site.db, some, { turn: Turn.Missing });
+    await pairing.breathe();
+  }
+  return until;
+}
+
+/** Queues the pages that were added or edited in Notion and, when sweeping, those that have gone. */
+export async function queueNotionChanges(pairing: Pairing, sweeping: boolean): Promise<void> {
+  const { site, source } = pairing;
+  const listedAt = site.clock();
+  const sweptTo = sweeping ? await sweep(pairing) : source.sweptTo;
+  const sawEverything = sweeping && source.sweptTo === 0 && sweptTo === 0;
+  if (!sawEverything) {
+    const last_edited_time = { on_or_after: isoTime((source.listedAt ?? OVERLAP_MS) - OVERLAP_MS) };
+    await queueListed(pairing, { timestamp: "last_edited_time", last_edited_time });
+  }
+  await updateSource(site.db, source, { listedAt, sweptTo });
+}

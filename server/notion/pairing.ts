@@ -1,0 +1,20 @@
+import type { Actor } from "../../domain/roles";
+import type { Site } from "../site";
+import type { Notion } from "./connection";
+import type { Mapping } from "./databases";
+import type { Kind } from "./kinds";
+import type { People } from "./people";
+import type { SourceRow } from "./tables";
+
+/** One kind of record and its Notion database, for one round of a run. */
+export interface Pairing {
+  site: Site;
+  notion: Notion;
+  actor: Actor;
+  people: People;
+  source: SourceRow;
+  kind: Kind;
+  mapping: Mapping;
+  /** Lets other requests in, keeps the lease, and throws if the run must end. */
+  breathe(): Promise<void>;
+}

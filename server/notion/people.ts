@@ -1,0 +1,63 @@
+import type { UserObjectResponse } from "@notionhq/client";
+import type { PersonRef } from "../../domain/schemas/common";
+import type { Db } from "../db/store";
+import { personRef } from "../people/users";
+import { type Notion, unless } from "./connection";
+
+/** Matches Notion's people with the app's, by email. */
+export interface People {
+  inApp(person: Partial<UserObjectResponse>): Promise<string | undefined>;
+  inNotion(userId: string): Promise<string | undefined>;
+  isActive(userId: string | null | undefined): boolean;
+  named(userId: string | null): PersonRef | null;
+}
+
+function emailOf(person: Partial<UserObjectResponse>): string | undefined {
+  return person.type === "person" ? person.person?.email?.toLowerCase() : undefined;
+}
+
+export async function matchPeople(db: Db, notion: Notion): Promise<People> {
+  const users = await db
+    .selectFrom("users")
+    .select(["id", "email", "displayName", "active"])
+    .execute();
+  const byEmail = new Map(users.map(user => [user.email, user.id]));
+  const byId = new Map(users.map(user => [user.id, user]));
+  const appIds = new Map<string | undefined, string>();
+  const notionIds = new Map<string, string | undefined>();
+  let listed = false;
+
+  function meet(person: Partial<UserObjectResponse>): void {
+    const userId = byEmail.get(emailOf(person) ?? "");
+    if (!userId) return;
+    appIds.set(person.id, userId);
+    notionIds.set(userId, person.id);
+  }
+
+  /** Pages name their people in full, so the members are listed only when one is needed. */
+  async function listMembers(): Promise<void> {
+    for (let cursor: string | undefined; !listed; listed = !cursor) {
+      // A connection that may not read people matches nobody.
+      const page = await notion
+        .send(client => client.users.list({ start_cursor: cursor, page_size: 100 }))
+        .catch(unless(403));
+      page?.results.forEach(meet);
+      cursor = page?.next_cursor ?? undefined;
+    }
+  }
+
+  return {
+    async inApp(person) {
+      meet(person);
+      if (!person.type) await listMembers();
+      return appIds.get(person.id);
+    },
+    async inNotion(userId) {
+      if (!notionIds.has(userId)) await listMembers();
+      return notionIds.get(userId);
+    },
+    isActive: id => byId.get(id ?? "")?.active === 1,
+    // A person with no account here is known by name alone.
+    named: id => personRef(id, byId.get(id ?? "")?.displayName ?? id),
+  };
+}

@@ -1,0 +1,169 @@
+import { compact } from "es-toolkit/array";
+import { type Actor, Role } from "../../domain/roles";
+import type { Db } from "../db/store";
+import { Refusal } from "../refusal";
+import type { Site } from "../site";
+import { queueAppChanges } from "./appChanges";
+import { type Notion, NotionTrouble } from "./connection";
+import { checkReach, currentMapping } from "./databases";
+import { noteMiss, settleDeletions } from "./deletions";
+import { KINDS, findRecords } from "./kinds";
+import { linksOf, reporting, updateLinks } from "./links";
+import { queueNotionChanges } from "./notionChanges";
+import type { Pairing } from "./pairing";
+import { matchPeople } from "./people";
+import { reconcile } from "./reconcile";
+import { currentSources, remapped, updateSource } from "./sources";
+import { type LinkRow, Turn } from "./tables";
+
+/** At two requests a row, under three minutes. Then Notion is asked for its edits again. */
+const ROWS_PER_ROUND = 250;
+/** With this many, the fault is not the rows'. */
+const MOST_FAILURES = 20;
+const LINKS_PER_STEP = 250;
+
+/** What a run's rounds share. */
+export interface Run {
+  site: Site;
+  notion: Notion;
+  actorId: string;
+  breathe(): Promise<void>;
+  /** The links whose pages have answered 404. */
+  missed: Set<string>;
+}
+
+/** Whoever set up the sync or, if they are no longer an active Superadmin, another who is. */
+async function actorFor({ site, actorId }: Run): Promise<Actor> {
+  const admins = await site.db
+    .selectFrom("users")
+    .select(["id", "role"])
+    .where("role", "=", Role.Superadmin)
+    .where("active", "=", 1)
+    .orderBy("createdAt")
+    .execute();
+  return (admins.find(({ id }) => id === actorId) ?? admins[0]) as Actor;
+}
+
+/** Clears the links to databases that are no longer synced. Their records and pages stay as they are. */
+async function forgetReplaced({ site, breathe }: Run): Promise<void> {
+  const replaced = await site.db
+    .selectFrom("notionSources")
+    .selectAll()
+    .where("replaced", "=", 1)
+    .execute();
+  for (const { id, kind } of replaced) {
+    const some = linksOf(site.db, id).select(["id", "recordId"]).limit(LINKS_PER_STEP);
+    for (let links; (links = await some.execute()).length > 0; await breathe()) {
+      const ids = links.map(link => link.id);
+      const recordIds = links.map(link => link.recordId ?? "");
+      await site.store.transact(async tx => {
+        await KINDS[kind].notePage(tx, recordIds, null, site.clock());
+        await tx.deleteFrom("notionLinks").where("id", "in", ids).execute();
+      });
+    }
+    await site.db.deleteFrom("notionSources").where("id", "=", id).execute();
+  }
+}
+
+async function pairUp(run: Run): Promise<Pairing[]> {
+  const { site, notion, breathe } = run;
+  const shared = {
+    site,
+    notion,
+    breathe,
+    actor: await actorFor(run),
+    people: await matchPeople(site.db, notion),
+  };
+  const { task, issue } = await currentSources(site.db);
+  const pairings: Pairing[] = [];
+  for (const saved of compact([task, issue])) {
+    const mapping = await currentMapping(notion, saved);
+    const update = remapped(saved, mapping);
+    if (update) await updateSource(site.db, saved, update);
+    pairings.push({ ...shared, source: { ...saved, ...update }, kind: KINDS[saved.kind], mapping });
+  }
+  return pairings;
+}
+
+/** Within a turn the latest come first, so that a fresh edit does not wait behind a mass edit. */
+function nextInLine(db: Db): Promise<LinkRow | undefined> {
+  return db
+    .selectFrom("notionLinks")
+    .selectAll()
+    .where("turn", "<", Turn.NextRun)
+    .orderBy("turn")
+    .orderBy("queuedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+}
+
+function reread(db: Db, { id }: LinkRow): Promise<LinkRow> {
+  return db.selectFrom("notionLinks").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+}
+
+/** Reports the row and keeps it for the next run. Throws if no other row could fare better. */
+async function setAside(pairing: Pairing, link: LinkRow, error: unknown): Promise<void> {
+  const { site, notion, source, kind } = pairing;
+  if (!(error instanceof NotionTrouble || error instanceof Refusal)) throw error;
+  if (error instanceof NotionTrouble && error.throttled) throw error;
+  if (error.status !== 400) await checkReach(notion, source);
+  const [record] = await findRecords(site.db, kind, [(await reread(site.db, link)).recordId]);
+  const report = reporting(record?.title ?? "A new page", [error.message]);
+  await updateLinks(site.db, [link], { turn: Turn.NextRun, ...report });
+}
+
+async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
+  const { site, notion } = run;
+  const trashed: LinkRow[] = [];
+  let failures = 0;
+  for (let done = 0; done < ROWS_PER_ROUND; done++) {
+    await run.breathe();
+    const link = await nextInLine(site.db);
+    const pairing = pairings.find(({ source }) => source.id === link?.sourceId);
+    if (!link || !pairing) break;
+    try {
+      const outcome = await notion.retrying(async () =>
+        reconcile(pairing, await reread(site.db, link))
+      );
+      if (outcome === "unseen") await noteMiss(pairing, link, run.missed);
+      if (outcome === "trashed") {
+        trashed.push(link);
+        await updateLinks(site.db, [link], { turn: Turn.NextRun });
+      }
+    } catch (error) {
+      await setAside(pairing, link, error);
+      if ((error as NotionTrouble).status !== 400 && ++failures === MOST_FAILURES) throw error;
+    }
+  }
+  for (const pairing of pairings) {
+    await settleDeletions(
+      pairing,
+      trashed.filter(link => link.sourceId === pairing.source.id)
+    );
+  }
+}
+
+async function requeueSetAside({ site, breathe }: Run): Promise<void> {
+  const some = site.db
+    .selectFrom("notionLinks")
+    .select("id")
+    .where("turn", "=", Turn.NextRun)
+    .limit(LINKS_PER_STEP);
+  for (let links; (links = await some.execute()).length > 0; await breathe()) {
+    await updateLinks(site.db, links, { turn: Turn.Retry });
+  }
+}
+
+/**
+ * Finds what has changed on each side, then deals with a bounded share of it. A `thorough` round
+ * also looks for deleted pages and retries failed rows. Resolves to whether work is left.
+ */
+export async function syncRound(run: Run, thorough: boolean): Promise<boolean> {
+  await forgetReplaced(run);
+  const pairings = await pairUp(run);
+  for (const pairing of pairings) await queueNotionChanges(pairing, thorough);
+  for (const pairing of pairings) await queueAppChanges(pairing);
+  if (thorough) await requeueSetAside(run);
+  await workThroughQueue(run, pairings);
+  return (await nextInLine(run.site.db)) !== undefined;
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
+import { Refusal } from "../refusal";
+import type { Site } from "../site";
+import { type Connection, NotionTrouble } from "./connection";
+import { type Run, syncRound } from "./round";
+import type { SyncRow } from "./tables";
+
+/** Five minutes, plus the run itself, would show an edit from Notion later than promised. */
+export const RUN_EVERY_MS = 4 * 60_000;
+/** A run that dies holds up the next one for this long. Longer than any request or single wait. */
+const LEASE_MS = 60_000;
+const RENEW_AFTER_MS = 15_000;
+
+/** The settings were saved, or another process has taken over. */
+class Superseded extends Error {}
+
+export function readSync({ db }: Site): Promise<SyncRow | undefined> {
+  return db.selectFrom("notionSync").selectAll().executeTakeFirst();
+}
+
+export function isRunning(sync: SyncRow | undefined, now: number): boolean {
+  return sync !== undefined && (sync.wanted === 1 || sync.leaseUntil > now);
+}
+
+async function claimLease(site: Site): Promise<SyncRow | undefined> {
+  const now = site.clock();
+  return site.db
+    .updateTable("notionSync")
+    .set({ leaseOwner: randomUUID(), leaseUntil: now + LEASE_MS, wanted: 0 })
+    .where("leaseUntil", "<=", now)
+    .where(eb => eb.or([eb("wanted", "=", 1), eb("nextRunAt", "<=", now)]))
+    .returningAll()
+    .executeTakeFirst();
+}
+
+async function runWithLease(
+  site: Site,
+  connection: Connection,
+  closing: AbortSignal,
+  claimed: SyncRow
+): Promise<void> {
+  const { leaseOwner, version, actorId } = claimed;
+  const leased = site.db.updateTable("notionSync").where("leaseOwner", "=", leaseOwner);
+  const current = leased.where("version", "=", version);
+  connection.nextRequestAt = Math.max(connection.nextRequestAt, claimed.pausedUntil);
+
+  async function breathe(): Promise<void> {
+    await setImmediate();
+    closing.throwIfAborted();
+    const sync = await readSync(site);
+    if (sync?.leaseOwner !== leaseOwner || sync.version !== version) throw new Superseded();
+    const leaseUntil = site.clock() + LEASE_MS;
+    if (leaseUntil - sync.leaseUntil < RENEW_AFTER_MS) return;
+    await leased.set({ leaseUntil, pausedUntil: connection.nextRequestAt }).execute();
+  }
+
+  const run: Run = { site, actorId, breathe, notion: connection.open(breathe), missed: new Set() };
+  let nextRunAt = 0;
+  try {
+    for (let more = true; more;) {
+      const asked = await current
+        .set({ wanted: 0 })
+        .where("wanted", "=", 1)
+        .returning("id")
+        .execute();
+      const thorough = asked.length > 0 || site.clock() >= nextRunAt;
+      if (thorough) {
+        nextRunAt = site.clock() + RUN_EVERY_MS;
+        run.missed.clear();
+      }
+      more = await syncRound(run, thorough);
+      await current
+        .set({ lastSyncAt: site.clock(), lastError: null, ...(!more && { nextRunAt }) })
+        .execute();
+    }
+  } catch (error) {
+    // The run stays due, so whoever comes next takes it up.
+    if (closing.aborted || error instanceof Superseded) return;
+    const understood = error instanceof NotionTrouble || error instanceof Refusal;
+    const lastError = understood ? error.message : "The sync failed. The server's log says why.";
+    await current.set({ lastError, nextRunAt }).execute();
+    if (!understood) throw error;
+  } finally {
+    await leased
+      .set({ leaseOwner: null, leaseUntil: 0, pausedUntil: connection.nextRequestAt })
+      .execute();
+  }
+}
+
+/** Runs the sync if it is due or wanted, unless some process already is. */
+export async function syncIfDue(
+  site: Site,
+  connection: Connection,
+  closing: AbortSignal
+): Promise<void> {
+  const claimed = closing.aborted ? undefined : await claimLease(site);
+  if (claimed) await runWithLease(site, connection, closing, claimed);
+}

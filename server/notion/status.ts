@@ -1,0 +1,57 @@
+import { sql } from "kysely";
+import type { NotionConfig } from "../../domain/schemas/notion";
+import { countOf } from "../../domain/text";
+import type { Condition } from "../db/sqlParts";
+import { isoTime } from "../db/tables";
+import type { Site } from "../site";
+import { countHeld } from "./deletions";
+import { HAS_PAGE } from "./links";
+import { isRunning, readSync } from "./runner";
+import { currentSources, fieldNames } from "./sources";
+
+const MOST_LISTED = 20;
+const MOST_NAMED = 5;
+
+function attentionWords(count: number, listed: NotionConfig["problems"]): string | null {
+  if (count === 0) return null;
+  const names = listed.slice(0, MOST_NAMED).map(({ name }) => `“${name}”`);
+  const rest = count > names.length ? ` and ${count - names.length} more` : "";
+  return `${countOf(count, "row needs", "rows need")} attention: ${names.join(", ")}${rest}.`;
+}
+
+export async function readStatus(site: Site): Promise<NotionConfig> {
+  const { db } = site;
+  const enabled = site.settings.NOTION_TOKEN !== undefined;
+  const sync = await readSync(site);
+  const { task, issue } = await currentSources(db);
+  const count = async (where: Condition): Promise<number> => {
+    const links = db.selectFrom("notionLinks").select(eb => eb.fn.countAll<number>().as("count"));
+    return (await links.where(where).executeTakeFirstOrThrow()).count;
+  };
+  const problems = await db
+    .selectFrom("notionLinks as link")
+    .innerJoin("notionSources as source", "source.id", "sourceId")
+    .select(["link.id", "kind", "link.name", "problem as message"])
+    .where("problem", "is not", null)
+    .orderBy("link.name")
+    .limit(MOST_LISTED)
+    .$narrowType<{ name: string; message: string }>()
+    .execute();
+
+  return {
+    enabled,
+    taskDatabaseId: task?.givenId ?? null,
+    issueDatabaseId: issue?.givenId ?? null,
+    taskDatabaseName: task?.name ?? null,
+    issueDatabaseName: issue?.name ?? null,
+    fieldMap: task && issue ? { task: fieldNames(task), issue: fieldNames(issue) } : {},
+    running: enabled && isRunning(sync, site.clock()),
+    lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
+    lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
+    failing: Boolean(sync?.lastError),
+    linked: await count(HAS_PAGE),
+    waiting: await count(sql`turn is not null`),
+    held: await countHeld(db),
+    problems,
+  };
+}
