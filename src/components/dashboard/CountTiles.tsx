@@ -22,7 +22,6 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
   return (
     <View style={[useSurfaces().card, !useLargeText() && styles.half]}>
       <Tappable
-        role="link"
         aria-label={`${label}: ${count}`}
         style={styles.main}
         onPress={() => router.push(taskListHref({ view }, label))}
@@ -45,7 +44,6 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
       )}
       {underWay > 0 && (
         <Tappable
-          role="link"
           aria-label={`${label}, +${underWay} under way`}
           style={[styles.underWay, styles.apart]}
           onPress={() =>

@@ -5,6 +5,7 @@ import { useDashboard } from "../../hooks/useCounts";
 import { useNow } from "../../hooks/useNow";
 import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useShift, useViewer } from "../../store/session";
+import { UnreadBroadcasts } from "../broadcasts/UnreadBroadcasts";
 import { TabPage } from "../shell/pages";
 import { Loaded } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
@@ -37,6 +38,7 @@ export function DashboardPage(): ReactElement {
           )}
         </Loaded>
         {mayCreateTasks(viewer) && <NewTaskButton />}
+        <UnreadBroadcasts />
         <NextUp />
       </ScrollBody>
     </TabPage>

@@ -101,7 +101,6 @@ export function TaskFacts({ task }: TaskProps): ReactElement {
         <>
           <Rule />
           <LinkRow
-            role="link"
             icon="alert-triangle"
             label="Made from an issue"
             detail="See the report and its photos"
