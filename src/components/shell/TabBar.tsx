@@ -1,13 +1,15 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { type Actor, leadsPeople } from "../../../domain/roles";
+import { useUnreadBroadcastCount } from "../../hooks/useUnreadBroadcastCount";
 import { useViewer } from "../../store/session";
 import { RADIUS, SPACE, TAB_BAR_OVERLAP, WIDTH, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
-import { themedStyles } from "../ui/themed";
+import { themedStyles, usePalette } from "../ui/themed";
 
 interface Tab {
   route: string;
@@ -61,13 +63,15 @@ function TabButton({ tab, selected, unread, onPress }: TabButtonProps): ReactEle
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { canvas } = usePalette();
   const viewer = useViewer();
-  const unreadBroadcasts = 0;
+  const unreadBroadcasts = useUnreadBroadcastCount();
   const tabs = TABS.filter(
     tab => state.routeNames.includes(tab.route) && (tab.isFor?.(viewer) ?? true)
   );
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
+      <LinearGradient colors={[`${canvas}00`, canvas]} style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {tabs.map(tab => (
           <TabButton
@@ -89,6 +93,13 @@ const useStyles = themedStyles(palette => ({
     marginTop: -TAB_BAR_OVERLAP,
     paddingHorizontal: SPACE.md,
     pointerEvents: "box-none",
+  },
+  fade: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    height: TAB_BAR_OVERLAP + 1,
+    pointerEvents: "none",
   },
   bar: {
     flexDirection: "row",

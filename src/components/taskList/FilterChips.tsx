@@ -41,18 +41,30 @@ interface FilterChipsProps {
   onChange: (changed: ListChoices) => void;
 }
 
+export function FinishedChip({ opened, choices, onChange }: FilterChipsProps): ReactElement | null {
+  if (!leavesStatusOpen(opened)) return null;
+  const selected = choices.status === "done";
+  return (
+    <Chip
+      role="checkbox"
+      label="Finished"
+      selected={selected}
+      onPress={() => onChange({ status: selected ? undefined : "done" })}
+    />
+  );
+}
+
 /** There is no chip for what the list was opened on, so its heading always stays true. */
 export function FilterChips({ opened, choices, onChange }: FilterChipsProps): ReactElement {
   const viewer = useViewer();
   const conditions = conditionsOf(opened, viewer.id);
   const isFree = (part: keyof TaskConditions): boolean => conditions.every(given => !given[part]);
-  const anyStatus = leavesStatusOpen(opened);
-  const statuses = anyStatus
+  const statuses = leavesStatusOpen(opened)
     ? TASK_STATUSES
     : UNFINISHED.filter(status =>
         conditions.every(given => given.status?.includes(status) ?? true)
       );
-  const showsDone = choices.status === "done";
+
   return (
     <ChipRow>
       {statuses.length > 1 && (
@@ -80,14 +92,6 @@ export function FilterChips({ opened, choices, onChange }: FilterChipsProps): Re
           choices={DUE_CHOICES}
           value={choices.due}
           onChange={due => onChange({ due })}
-        />
-      )}
-      {anyStatus && (
-        <Chip
-          role="checkbox"
-          label="Finished"
-          selected={showsDone}
-          onPress={() => onChange({ status: showsDone ? undefined : "done" })}
         />
       )}
     </ChipRow>

@@ -8,10 +8,10 @@ import { PushedPage, TabPage } from "../shell/pages";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
 import { PagedList } from "../ui/PagedList";
-import { SearchBox } from "../ui/SearchBox";
+import { SearchRow } from "../ui/SearchBox";
 import { BlankState, Notice } from "../ui/states";
 import { useLargeText } from "../ui/useLargeText";
-import { FilterChips } from "./FilterChips";
+import { FilterChips, FinishedChip } from "./FilterChips";
 import { type ListChoices, narrow } from "./listChoices";
 import { ListSummary } from "./ListSummary";
 import { MoveBar } from "./MoveBar";
@@ -50,6 +50,12 @@ export function TaskListPage({
     if (ids && narrow(opened, next).sort === "due") selection.start();
     else selection.stop();
   }
+
+  const chips = {
+    opened,
+    choices,
+    onChange: (changed: ListChoices) => choose({ ...choices, ...changed }),
+  };
 
   function blank(): ReactElement {
     if (Object.values(choices).some(Boolean)) {
@@ -96,16 +102,14 @@ export function TaskListPage({
         gap="sm"
         header={
           <Column gap="xs">
-            <SearchBox
+            <SearchRow
               key={timesCleared}
               label="Search tasks"
-              onSearch={q => choose({ ...choices, q })}
-            />
-            <FilterChips
-              opened={opened}
-              choices={choices}
-              onChange={changed => choose({ ...choices, ...changed })}
-            />
+              onSearch={q => chips.onChange({ q })}
+            >
+              <FinishedChip {...chips} />
+            </SearchRow>
+            <FilterChips {...chips} />
             {list.partial && (
               <Notice icon="smartphone" message="Showing only the tasks that this device holds." />
             )}

@@ -44,6 +44,8 @@ export function CountCells({
 }): ReactElement {
   const styles = useStyles();
   const cell = useCellStyle();
+  const { open } = links;
+  const figureKind = open.count > 9999 ? "smallStrong" : open.count > 999 ? "heading" : "figure";
   return (
     <View style={styles.cells}>
       {LOAD_PARTS.map(part => {
@@ -56,7 +58,7 @@ export function CountCells({
             style={[cell, tone === "danger" && styles.late]}
             onPress={() => openCounted(links[part])}
           >
-            <AppText kind="figure" tone={tone}>
+            <AppText kind={figureKind} tone={tone}>
               {count.toLocaleString("en")}
             </AppText>
             <AppText kind="caption" tone={tone ?? "quiet"}>

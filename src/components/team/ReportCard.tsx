@@ -1,5 +1,5 @@
 import { type ReactElement, memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Report } from "../../../domain/schemas/team";
 import { wholeLoad } from "../../../domain/workload";
@@ -16,8 +16,10 @@ import { CellAction, CountCells } from "./CountCells";
 import { ownLinks, teamLinks } from "./countLinks";
 import { openCounted, openNewTaskFor, openTeamOf, openToMove } from "./destinations";
 import { LoadBar } from "./LoadBar";
-import { peopleWords, reportSentence, standingOf } from "./reportWords";
+import { peopleWords, reportSentence, standingOf, todayTotal, todayWords } from "./reportWords";
 import { TodayRing } from "./TodayRing";
+
+const AVATAR_FROM_WIDTH = 360;
 
 interface ReportCardProps {
   report: Report;
@@ -30,7 +32,8 @@ function Person({ report, barScale, namesManager }: ReportCardProps): ReactEleme
   const { user, manager, own, below, flag } = report;
   const now = useNow();
   const standing = standingOf(report, now);
-  const hasRoomForAvatar = !useLargeText();
+  const largeText = useLargeText();
+  const hasRoomForAvatar = useWindowDimensions().width >= AVATAR_FROM_WIDTH && !largeText;
   return (
     <Tappable
       aria-label={reportSentence(report, now)}
@@ -46,9 +49,7 @@ function Person({ report, barScale, namesManager }: ReportCardProps): ReactEleme
         )}
         <Column gap="hair" grow>
           <View style={styles.nameAndRole}>
-            <AppText kind="heading" numberOfLines={3}>
-              {user.displayName}
-            </AppText>
+            <AppText kind="heading">{user.displayName}</AppText>
             <AppText kind="caption" tone="quiet">
               {ROLE_NAMES[user.role]}
               {!user.active && " · deactivated"}
@@ -69,6 +70,12 @@ function Person({ report, barScale, namesManager }: ReportCardProps): ReactEleme
         <TodayRing own={own} />
       </Row>
       {(own.open > 0 || !below) && <LoadBar own={own} scale={barScale} />}
+      {/* The words inside the ring cannot grow. */}
+      {largeText && todayTotal(own) > 0 && (
+        <AppText kind="caption" tone="quiet">
+          {todayWords(own)}
+        </AppText>
+      )}
     </Tappable>
   );
 }
@@ -116,7 +123,7 @@ export const ReportCard = memo(function ReportCard(props: ReportCardProps): Reac
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: 10 },
+  card: { flexGrow: 1, padding: SPACE.md, paddingTop: 10 },
   person: {
     flexGrow: 1,
     justifyContent: "space-between",

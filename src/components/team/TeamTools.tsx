@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import type { ReportSort } from "../../../domain/workload";
-import { SPACE } from "../../theme";
 import { IconButton } from "../ui/buttons";
 import type { Choice } from "../ui/chips";
-import { Row } from "../ui/layout";
 import { MenuChip } from "../ui/MenuChip";
-import { SearchBox } from "../ui/SearchBox";
-import { useTextScale } from "../ui/typeface";
+import { SearchRow } from "../ui/SearchBox";
 
 const SORT_CHOICES: Choice<ReportSort>[] = [
   { value: "worst", label: "Worst first" },
@@ -25,10 +21,7 @@ interface TeamToolsProps {
 
 export function TeamTools({ sort, onSort, onSearch, onResort }: TeamToolsProps): ReactElement {
   return (
-    <Row wrap style={styles.tools}>
-      <View style={[styles.search, { flexBasis: 100 * useTextScale() ** 2 }]}>
-        <SearchBox label="Find a person" onSearch={onSearch} />
-      </View>
+    <SearchRow label="Find a person" onSearch={onSearch}>
       {onResort && (
         <IconButton
           kind="primary"
@@ -38,11 +31,6 @@ export function TeamTools({ sort, onSort, onSearch, onResort }: TeamToolsProps):
         />
       )}
       <MenuChip label="Sort" choices={SORT_CHOICES} value={sort} onChange={onSort} />
-    </Row>
+    </SearchRow>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { rowGap: SPACE.xs },
-  search: { flexGrow: 1, flexShrink: 1 },
-});

@@ -6,7 +6,7 @@ import { usePalette } from "../ui/themed";
 import { todayTotal } from "./reportWords";
 import { Circle, Svg } from "./svgShapes";
 
-const SIZE = 50;
+const SIZE = 52;
 const STROKE = 3.5;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, fill: "none" };
 const ROUND = 2 * Math.PI * CIRCLE.r;

@@ -24,7 +24,11 @@ export function Totals({ links }: { links: LoadLinks }): ReactElement {
             style={[surfaces.card, styles.total, stacked ? styles.line : styles.tile]}
             onPress={() => openCounted(links[part])}
           >
-            <AppText kind={links.open.count > 9999 ? "pageTitle" : "display"} tone={tone}>
+            <AppText
+              kind={links.open.count > 999 ? "pageTitle" : "display"}
+              tone={tone}
+              style={styles.figure}
+            >
               {count.toLocaleString("en")}
             </AppText>
             <AppText kind="label" tone={tone ?? "quiet"} style={styles.words}>
@@ -45,7 +49,9 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: "row-reverse",
     justifyContent: "space-between",
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
+  figure: { flexShrink: 0 },
   words: { textTransform: "uppercase", letterSpacing: 0.6 },
 });

@@ -64,6 +64,10 @@ export function todayTotal(own: OwnLoad): number {
   return own.doneToday + own.dueToday;
 }
 
+export function todayWords(own: OwnLoad): string {
+  return `${own.doneToday} of ${todayTotal(own)} done today`;
+}
+
 /** A whole card, for a screen reader. */
 export function reportSentence(report: Report, now: number): string {
   const { user, own, below, flag } = report;
@@ -73,7 +77,7 @@ export function reportSentence(report: Report, now: number): string {
     flag,
     standingOf(report, now).label,
     stages.map(stage => figureWords(own[stage], STAGE_WORDS[stage])).join(", "),
-    todayTotal(own) > 0 && `${own.doneToday} of ${todayTotal(own)} done today`,
+    todayTotal(own) > 0 && todayWords(own),
     below && `their team of ${peopleWords(below.people)} has ${loadWords(below)}`,
   ];
   return `${clauses.filter(Boolean).join("; ")}.`;

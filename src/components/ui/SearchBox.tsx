@@ -1,10 +1,12 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { TextInput, View } from "react-native";
 import { LIMITS } from "../../../domain/limits";
 import { IconButton } from "./buttons";
 import { useWellStyles } from "./FieldFrame";
 import { Icon } from "./Icon";
+import { Row } from "./layout";
 import { usePalette } from "./themed";
+import { useLargeText } from "./useLargeText";
 
 const TYPING_PAUSE_MS = 200;
 
@@ -51,5 +53,20 @@ export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): React
         <IconButton kind="plain" icon="x" label="Clear search" onPress={() => setTyped("")} />
       )}
     </View>
+  );
+}
+
+/** A search box with chips beside it, or under it when text is large. */
+export function SearchRow({
+  children,
+  ...search
+}: SearchBoxProps & { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: useLargeText() ? "100%" : 0 }}>
+        <SearchBox {...search} />
+      </View>
+      {children}
+    </Row>
   );
 }

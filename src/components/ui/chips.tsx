@@ -34,7 +34,7 @@ export function Chip({
       style={styles.target}
       {...rest}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, opens && styles.opens, selected && styles.selected]}>
         {icon && <Icon name={icon} size={15} tone={ink} />}
         <AppText kind="smallStrong" tone={ink}>
           {label}
@@ -124,6 +124,7 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  opens: { paddingRight: SPACE.sm },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },
   wrapping: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
