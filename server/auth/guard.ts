@@ -59,6 +59,6 @@ export async function requireSignIn(app: Api, site: Site): Promise<void> {
     const zone = zoneNamed(request.headers["time-zone"]);
     if (zone && zone !== person.timeZone) await followZone(site, person.id, zone);
     const calendar = calendarIn(zone ?? site.settings.SITE_TIME_ZONE, site.clock());
-    request.viewer = { ...person, timeZone: zone ?? person.timeZone, calendar };
+    request.viewer = Object.assign(person, { timeZone: zone ?? person.timeZone, calendar });
   });
 }

@@ -27,6 +27,7 @@ const changedTasks = prepared((db, { stage, since }: { stage: Stage; since: numb
   db
     .selectFrom(through("tasks", "tasks_by_revision"))
     .select(["number", "revision", "status", "priority", "dueAt", "assigneeId", "creatorId"])
+    .select("titleKey")
     .where("stage", "=", stage)
     .where("revision", ">", since)
     .orderBy("revision")
@@ -55,6 +56,7 @@ async function readTasks(db: Db, piles: Piles, stage: Stage, from: number): Prom
         priority: shared(row.priority),
         assigneeId: shared(row.assigneeId),
         creatorId: shared(row.creatorId),
+        titleKey: row.titleKey,
       };
       piles.update(slip, stage === Stage.Unfinished);
       since = row.revision;

@@ -1,8 +1,10 @@
+import { sumBy } from "es-toolkit/math";
 import { isSuperadmin } from "../../domain/roles";
 import type { Dashboard } from "../../domain/schemas/tasks";
+import { sumLoads } from "../../domain/workload";
 import type { Viewer } from "../http/routes";
 import type { Board } from "./board";
-import { type Tally, freshnessOf, tallyOf, totalOf } from "./tally";
+import { type Tally, freshnessOf, tallyOf } from "./tally";
 
 /** Everything that the viewer sees, with no task in two tallies. */
 function visibleTallies({ roster, piles }: Board, viewer: Viewer): Tally[] {
@@ -17,12 +19,13 @@ function visibleTallies({ roster, piles }: Board, viewer: Viewer): Tally[] {
 
 export function dashboardFor(board: Board, viewer: Viewer): Dashboard {
   const visible = visibleTallies(board, viewer);
+  const { overdue, dueToday } = sumLoads(visible);
   const own = board.piles.heldBy(viewer.id, viewer.calendar);
   return {
-    overdue: totalOf(visible, "overdue"),
-    dueToday: totalOf(visible, "dueToday"),
-    highPriority: totalOf(visible, "highPriority"),
-    highPriorityUnderWay: totalOf(visible, "highPriorityUnderWay"),
+    overdue,
+    dueToday,
+    highPriority: sumBy(visible, tally => tally.highPriority),
+    highPriorityUnderWay: sumBy(visible, tally => tally.highPriorityUnderWay),
     myTasks: own.notStarted,
     myTasksUnderWay: own.inProgress + own.blocked,
     ...freshnessOf(visible, viewer.calendar),

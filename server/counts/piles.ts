@@ -6,6 +6,7 @@ export interface Slip extends Countable {
   number: number;
   assigneeId: string | null;
   creatorId: string;
+  titleKey: string;
 }
 
 /** Some unfinished tasks, counted again only when they change, one falls due or the day differs. */
@@ -56,6 +57,15 @@ export class Piles {
   /** With null, the unassigned tasks. */
   heldBy(assigneeId: string | null, calendar: Calendar): Tally {
     return this.pile(this.byAssignee, assigneeId).tally(calendar);
+  }
+
+  /** The numbers of the tasks whose titles hold this folded text, up to `most` of them. */
+  titled(text: string, most: number): number[] {
+    const numbers: number[] = [];
+    for (const slip of this.byNumber.values()) {
+      if (slip.titleKey.includes(text) && numbers.push(slip.number) === most) break;
+    }
+    return numbers;
   }
 
   createdBy(creatorId: string): Slip[] {

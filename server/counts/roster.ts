@@ -28,6 +28,8 @@ export class Roster {
     const rows = await db
       .selectFrom("users")
       .select(["id", "displayName", "nameKey", "role", "managerId", "teamId", "active"])
+      // Lists of people come by name, and sorting what is nearly sorted is quick.
+      .orderBy("nameKey")
       .execute();
     const members = rows.map(row => ({ id: row.id, nameKey: row.nameKey, user: toColleague(row) }));
     return new Roster(new Map(members.map(member => [member.id, member])), reports);

@@ -1,6 +1,6 @@
-import { mapValues } from "es-toolkit/object";
 import { type Calendar, UNDATED } from "../../domain/calendar";
 import type { Dashboard } from "../../domain/schemas/tasks";
+import type { Load } from "../../domain/schemas/team";
 import {
   type Countable,
   type TaskConditions,
@@ -10,36 +10,38 @@ import {
 import { UNDER_WAY } from "../../domain/tasks";
 import { isoTime } from "../db/tables";
 
-/** Each count is defined by the conditions of the list that it opens. */
-const COUNTED = {
-  open: viewConditions("unfinished", ""),
-  overdue: viewConditions("overdue", ""),
-  dueToday: viewConditions("dueToday", ""),
-  highPriority: viewConditions("highPriority", ""),
-  highPriorityUnderWay: { ...viewConditions("highPriority", ""), status: UNDER_WAY },
-  notStarted: { status: ["open"] },
-  inProgress: { status: ["in_progress"] },
-  blocked: { status: ["blocked"] },
-} satisfies Record<string, TaskConditions>;
-
-export interface Tally extends Record<keyof typeof COUNTED, number> {
+export interface Tally extends Load {
+  highPriority: number;
+  highPriorityUnderWay: number;
+  notStarted: number;
+  inProgress: number;
+  blocked: number;
   /** The earliest due time, and the earliest that has not passed; `UNDATED` if there is none. */
   firstDue: number;
   nextDue: number;
 }
 
+/** Counts unfinished tasks, each count by the conditions of the list that it opens. */
 export function tallyOf(tasks: Countable[], calendar: Calendar): Tally {
-  const counts = mapValues(COUNTED, wanted => tasks.filter(testFor(wanted, calendar)).length);
+  const count = (wanted: TaskConditions): number => tasks.filter(testFor(wanted, calendar)).length;
   const earliestFrom = (from: number): number =>
     tasks.reduce(
       (least, { dueTime }) => (dueTime >= from && dueTime < least ? dueTime : least),
       UNDATED
     );
-  return { ...counts, firstDue: earliestFrom(-UNDATED), nextDue: earliestFrom(calendar.now) };
-}
-
-export function totalOf(tallies: Tally[], count: keyof typeof COUNTED): number {
-  return tallies.reduce((sum, tally) => sum + tally[count], 0);
+  const highPriority = viewConditions("highPriority", "");
+  return {
+    open: tasks.length,
+    overdue: count(viewConditions("overdue", "")),
+    dueToday: count(viewConditions("dueToday", "")),
+    highPriority: count(highPriority),
+    highPriorityUnderWay: count({ priority: highPriority.priority, status: UNDER_WAY }),
+    notStarted: count({ status: ["open"] }),
+    inProgress: count({ status: ["in_progress"] }),
+    blocked: count({ status: ["blocked"] }),
+    firstDue: earliestFrom(-UNDATED),
+    nextDue: earliestFrom(calendar.now),
+  };
 }
 
 export function freshnessOf(

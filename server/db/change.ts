@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { chunk } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
 import type { Insertable } from "kysely";
 import type { Actor } from "../../domain/roles";
 import type { AuditEntry, AuditFields } from "../../domain/schemas/audit";
@@ -47,11 +48,25 @@ export async function latestEntry(db: Db): Promise<{ seq: number; id: string }> 
 /** Few enough rows that a statement stays within both stores' limits on bound values. */
 const ROWS_PER_INSERT = 500;
 
+const insertOne = memoize((tableAndColumns: string) => {
+  const [table = "", ...columns] = tableAndColumns.split(" ");
+  return prepared((db, row: Record<string, unknown>) =>
+    db
+      .insertInto(table as keyof Tables)
+      .values(Object.fromEntries(columns.map(name => [name, row[name]])))
+  );
+});
+
 export async function insertAll<Table extends keyof Tables>(
   tx: Db,
   table: Table,
   rows: Insertable<Tables[Table]>[]
 ): Promise<void> {
+  const [only] = rows;
+  if (only && rows.length === 1) {
+    await insertOne([table, ...Object.keys(only)].join(" "))(tx, only);
+    return;
+  }
   for (const some of chunk(rows, ROWS_PER_INSERT))
     await tx.insertInto(table).values(some).execute();
 }
@@ -68,14 +83,22 @@ export async function write<Result>(
     const now = site.clock();
     const entries: AuditRow[] = [];
     let { seq } = await latestEntry(tx);
-    const audit = ({ action, entityType, before, after, ...entity }: Happening): number => {
+    const audit = ({
+      action,
+      entityType,
+      entityId,
+      entityName,
+      before,
+      after,
+    }: Happening): number => {
       entries.push({
-        ...entity,
         seq: ++seq,
         id: randomUUID(),
         actorId: actor.id,
         action,
         entityType: entityType ?? action.replace(/\..*/, ""),
+        entityId,
+        entityName,
         before: before ? JSON.stringify(before) : null,
         after: after ? JSON.stringify(after) : null,
         source,

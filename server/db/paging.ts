@@ -93,8 +93,11 @@ export function pageInMemory<Row>(rows: Row[], sorting: Sorting, paging: Paging)
   type Sortable = Record<string, SortValue>;
   const names = Object.keys(sorting.by);
   const compare = (a: Sortable, b: Sortable): number => {
-    const deciding = names.find(name => a[name] !== b[name]);
-    return deciding ? ((a[deciding] ?? 0) < (b[deciding] ?? 0) ? -1 : 1) : 0;
+    for (const name of names) {
+      const [first = 0, second = 0] = [a[name], b[name]];
+      if (first !== second) return first < second ? -1 : 1;
+    }
+    return 0;
   };
   const { after, limit } = paging;
   const last = after && zipObject(names, decodeCursor("after", after, Object.values(sorting.by)));

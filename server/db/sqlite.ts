@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events";
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { join } from "node:path";
 import Database from "better-sqlite3";
-import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
+import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
@@ -24,6 +24,25 @@ function inSqliteWords(statement: string): string {
   return statement.replace(/\/\* (indexed by \w+) \*\//g, "$1");
 }
 
+/** The driver builds row objects slowly, so rows are fetched as arrays and named here. */
+function withQuickRows(statement: Database.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(column => column.name);
+  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
+  const named = (values: unknown): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    all: parameters => statement.all(parameters).map(named),
+    run: parameters => statement.run(parameters),
+    iterate: parameters => statement.all(parameters).map(named).values(),
+  };
+}
+
 export function openSqlite(dataDir: string): Store {
   // The store holds password hashes and the signing secret, so only its owner may read it.
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -32,10 +51,12 @@ export function openSqlite(dataDir: string): Store {
   const database = new Database(sqliteFile(dataDir));
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
+  // In KB. The system caches the file too, so more would cost memory and gain little.
+  database.pragma("cache_size = -4000");
 
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 300,
-    memoMethod: text => database.prepare(inSqliteWords(text)),
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 200,
+    memoMethod: text => withQuickRows(database.prepare(inSqliteWords(text))),
   });
   const dialect = new SqliteDialect({
     database: { prepare: text => statements.memo(text), close: () => database.close() },

@@ -1,4 +1,5 @@
-import { sql } from "kysely";
+import { mapKeys } from "es-toolkit/object";
+import { type Expression, sql } from "kysely";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import { type TaskFilter, type TaskSort, conditionsOf } from "../../domain/taskFilter";
@@ -25,14 +26,20 @@ export function mergedPage(
 ): TaskSource {
   const keys = [...new Set(["tasks.number", ...Object.keys(sorting.by)])].map(key => sql.ref(key));
   const pages = sources.map(source => onePage(source.select(keys as never), sorting, paging));
+  const [first, ...others] = pages;
   const union = sql.join(
     pages.map(page => sql`select * from ${page} as page`),
     sql` union `
   );
-  const merged = db
-    .selectFrom(sql`(${union})`.as("tasks"))
-    .select(sql<number>`number`.as("number"));
-  return sorted(tasksNumbered(db, onePage(merged, sorting, { limit: paging.limit })), sorting);
+  const merged =
+    first && others.length === 0
+      ? first
+      : onePage(db.selectFrom(sql`(${union})`.as("tasks")).selectAll(), sorting, {
+          limit: paging.limit,
+        });
+  // Ordered by the merged keys, which SQLite knows to be in order already.
+  const by = mapKeys(sorting.by, (_kind, column) => column.replace("tasks.", "chosen."));
+  return sorted(tasksNumbered(db, merged as Expression<never>), { ...sorting, by });
 }
 
 export async function pageOfTasks(

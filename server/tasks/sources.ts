@@ -2,6 +2,7 @@ import { type Expression, type SelectQueryBuilder, sql } from "kysely";
 import { isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
 import { foldText } from "../../domain/text";
+import { currentBoard } from "../counts/board";
 import { prepared } from "../db/prepared";
 import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
@@ -29,14 +30,23 @@ const findTitles = prepared((db, { phrase }: { phrase: string }) => ({
       where finished_titles match ${phrase} limit ${sql.lit(FEW_MATCHES + 1)}`.compile(db),
 }));
 
-/** The finished tasks with this text, if they are few. PostgreSQL consults its index unasked. */
-async function rareMatches({ db, store }: Site, q: string): Promise<TaskSource | undefined> {
+async function numbersTitled(site: Site, stage: Stage, text: string): Promise<number[]> {
+  if (stage === Stage.Unfinished)
+    return (await currentBoard(site)).piles.titled(text, FEW_MATCHES + 1);
+  const found = await findTitles(site.db, { phrase: `"${text.replaceAll('"', '""')}"` });
+  return found.map(row => row.number);
+}
+
+/** The tasks with this text, if they are few. PostgreSQL consults its own index unasked. */
+async function rareMatches(site: Site, stage: Stage, q: string): Promise<TaskSource | undefined> {
   const text = foldText(q);
-  if (store.dialect !== "sqlite" || [...text].length < 3) return undefined;
-  const found = await findTitles(db, { phrase: `"${text.replaceAll('"', '""')}"` });
-  if (found.length > FEW_MATCHES) return undefined;
-  const numbers = JSON.stringify(found.map(row => row.number));
-  return tasksNumbered(db, sql`(select value as number from json_each(${numbers}))`);
+  if (site.store.dialect !== "sqlite" || [...text].length < 3) return undefined;
+  const numbers = await numbersTitled(site, stage, text);
+  if (numbers.length > FEW_MATCHES) return undefined;
+  return tasksNumbered(
+    site.db,
+    sql`(select value as number from json_each(${JSON.stringify(numbers)}))`
+  );
 }
 
 /** SQLite never reorders a cross join, so these are read one by one and no index is walked. */
@@ -90,7 +100,7 @@ export async function sourcesFor(
       db.selectFrom(index("creator")).where("creatorId", "=", viewer.id),
     ];
   }
-  const rare = q && stage === Stage.Finished && (await rareMatches(site, q));
+  const rare = q && (await rareMatches(site, stage, q));
   const everything = db.selectFrom(
     through("tasks", byRevision ? "tasks_by_revision" : "tasks_by_due")
   );

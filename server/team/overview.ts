@@ -8,7 +8,7 @@ import { foldText } from "../../domain/text";
 import { REPORT_ORDERS, sumLoads } from "../../domain/workload";
 import { type Board, currentBoard } from "../counts/board";
 import type { Member, Roster } from "../counts/roster";
-import { type Tally, freshnessOf, totalOf } from "../counts/tally";
+import { type Tally, freshnessOf } from "../counts/tally";
 import { pageInMemory } from "../db/paging";
 import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
@@ -96,10 +96,7 @@ function needsOwner(
     unassigned: isSuperadmin(viewer)
       ? piles.heldBy(null, viewer.calendar).open
       : piles.createdBy(viewer.id).filter(slip => slip.assigneeId === null).length,
-    inactive: totalOf(
-      leavers.map(member => piles.heldBy(member.id, viewer.calendar)),
-      "open"
-    ),
+    inactive: sumLoads(leavers.map(member => piles.heldBy(member.id, viewer.calendar))).open,
   };
 }
 
