@@ -99,6 +99,21 @@ test("an edit names who is in its way, waits for a connection and undoes nobody 
   expect(await lead.get("/me")).toMatchObject({ role: 4, manager: { displayName: "Amir Area" } });
 });
 
+test("a Superadmin who steps down loses Admin at once", async ({ company, device }) => {
+  const { admin, otherPicker } = company;
+  await admin.patch(`/admin/users/${otherPicker.id}`, { role: 1, managerId: null });
+  const page = await device(otherPicker);
+  await openAdmin(page, "Users");
+  await page.getByRole("searchbox").fill("pat");
+  await button(page, /^Pat Packer,/).click();
+  await page.getByRole("radio", { name: "Supervisor" }).click();
+  await button(page, "Save").click();
+  await expect(page.getByText("For Superadmins only")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(button(page, "Change password")).toBeVisible();
+  await expect(button(page, /^Admin,/)).toBeHidden();
+});
+
 test("a team's creation and change are in the audit log, by actor, entity and date", async ({
   company,
   device,

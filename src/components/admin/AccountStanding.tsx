@@ -30,7 +30,7 @@ export function AccountStanding({ account }: { account: Account }): ReactElement
       unfinishedTasks > 0 ? `${unfinished} will need a new owner.` : "No tasks are left.";
     const agreed = await askToConfirm({
       title: `Deactivate ${displayName}?`,
-      message: `${who} will be signed out everywhere, and cannot sign in again. ${left}`,
+      message: `${who} will be signed out everywhere, until the account is reactivated. ${left}`,
       confirmLabel: "Deactivate",
       danger: true,
     });

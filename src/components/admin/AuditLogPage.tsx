@@ -7,7 +7,6 @@ import { Gutters } from "../ui/pageParts";
 import { BlankState } from "../ui/states";
 import { AuditCard } from "./AuditCard";
 import { type AuditChoices, AuditFilters } from "./AuditFilters";
-import { NeedsConnection } from "./NeedsConnection";
 
 export function AuditLogPage(): ReactElement {
   const [choices, setChoices] = useState<AuditChoices>({});
@@ -29,7 +28,6 @@ export function AuditLogPage(): ReactElement {
         key={JSON.stringify(filter)}
         gap="sm"
         query={useAuditLog(filter)}
-        header={<NeedsConnection />}
         empty={
           <BlankState icon="search" title="No entries match">
             <ActionButton kind="secondary" label="Clear filters" onPress={() => setChoices({})} />

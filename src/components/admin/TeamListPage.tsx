@@ -7,7 +7,6 @@ import { PagedList } from "../ui/PagedList";
 import { SearchBox } from "../ui/SearchBox";
 import { BlankState } from "../ui/states";
 import { CardLink } from "./CardLink";
-import { NeedsConnection } from "./NeedsConnection";
 import { TeamFormSheet } from "./TeamFormSheet";
 
 export function TeamListPage(): ReactElement {
@@ -23,12 +22,7 @@ export function TeamListPage(): ReactElement {
       <PagedList
         gap="sm"
         query={useTeamList(q)}
-        header={
-          <>
-            <NeedsConnection />
-            <SearchBox label="Search teams" onSearch={setQ} />
-          </>
-        }
+        header={<SearchBox label="Search teams" onSearch={setQ} />}
         empty={
           <BlankState
             icon="users"

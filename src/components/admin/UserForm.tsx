@@ -81,11 +81,21 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
   const { control } = form;
   const leave = useLeaving(form.formState.isDirty);
   const chosenRole = useWatch({ control, name: "role" });
+  // Unlike a text field, these do not take the focus, so their error may be scrolled out of view.
+  const { errors } = form.formState;
+  const misplaced =
+    errors.role || errors.managerId ? "Not saved. Check the role and manager." : undefined;
 
   return (
     <FormPage
       title={opened ? displayName : "New user"}
-      footer={<SaveButton label={opened ? "Save" : "Create user"} {...saving} />}
+      footer={
+        <SaveButton
+          label={opened ? "Save" : "Create user"}
+          {...saving}
+          problem={saving.problem ?? misplaced}
+        />
+      }
     >
       {children}
       <FormTextField

@@ -10,7 +10,6 @@ import { PagedList } from "../ui/PagedList";
 import { SearchBox } from "../ui/SearchBox";
 import { BlankState } from "../ui/states";
 import { CardLink } from "./CardLink";
-import { NeedsConnection } from "./NeedsConnection";
 import { personRow } from "./personRow";
 
 const STANDINGS: Choice<boolean | undefined>[] = [
@@ -39,7 +38,6 @@ export function UserListPage(): ReactElement {
         query={useUserList({ q, active })}
         header={
           <Column gap="xs">
-            <NeedsConnection />
             <SearchBox label="Search by name or email" onSearch={setQ} />
             <ChipRow>
               <MenuChip label="Status" choices={STANDINGS} value={active} onChange={setActive} />

@@ -14,7 +14,7 @@ export function AccountLinks(): ReactElement {
         <LinkRow
           icon="shield"
           label="Admin"
-          detail="Users, teams, Notion and the audit log"
+          detail="Users, teams, Notion, audit log"
           onPress={() => router.push("/admin")}
         />
       )}
