@@ -1,4 +1,5 @@
 import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
+import { smallHours } from "./support/smallHours";
 import {
   assignTo,
   button,
@@ -16,7 +17,7 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   company,
   device,
 }) => {
-  const lead = await device(company.lead);
+  const lead = await device(company.lead, { timezoneId: smallHours().timezoneId });
   const picker = await device(company.picker);
   const refused = [];
   for (const page of [lead, picker]) {

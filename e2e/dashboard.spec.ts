@@ -1,20 +1,7 @@
 import { BUILT } from "../test/support/serverProcess";
 import { expect, signInOn, test } from "./support/fixtures";
+import { DAY, smallHours } from "./support/smallHours";
 import { button, cutCalls, expectTiles, taskRow, tile, words } from "./support/taskSteps";
-
-const HOUR = 3_600_000;
-const DAY = 24 * HOUR;
-
-/** A zone that is not the server's, in which it is now between 02:00 and 04:00. */
-function smallHours() {
-  const hour = new Date().getUTCHours();
-  const ahead = ((2 - hour + 35) % 24) - 11 || 1;
-  const midnight = Math.floor((Date.now() + ahead * HOUR) / DAY) * DAY - ahead * HOUR;
-  return {
-    timezoneId: `Etc/GMT${ahead > 0 ? "-" : "+"}${Math.abs(ahead)}`,
-    at: hours => new Date(midnight + hours * HOUR).toISOString(),
-  };
-}
 
 function giver({ lead, picker }) {
   return (title, fields = {}) => lead.post("/tasks", { title, assigneeId: picker.id, ...fields });
@@ -34,7 +21,6 @@ test("acceptance check 5: the Overdue tile rises by itself when a task falls due
   await giver(company)("Seal the trailer", { dueAt: new Date(Date.now() + 6000).toISOString() });
 
   await expectTiles(page, { "My tasks": 1, Overdue: 1 });
-  // It was counted before it was late, and the 30 s poll would have outlasted the wait above.
   expect(counted).toContainEqual(expect.objectContaining({ myTasks: 1, overdue: 0 }));
   await expect(taskRow(page, "Seal the trailer")).toHaveAccessibleName(/1 min late/);
 });

@@ -1,4 +1,5 @@
 import { expect, signInOn, test } from "./support/fixtures";
+import { smallHours } from "./support/smallHours";
 import {
   assignTo,
   button,
@@ -6,6 +7,7 @@ import {
   expectTiles,
   field,
   openTask,
+  taskRow,
   words,
 } from "./support/taskSteps";
 
@@ -143,4 +145,26 @@ test("a rejected change shows its reason and is reverted", async ({ company, dev
   );
   await expect(words(page, "Pia Picker")).toBeVisible();
   await expect(words(page, "Carl Colleague")).toBeHidden();
+});
+
+test("a new task joins the lists and counts that were already open", async ({
+  company,
+  device,
+}) => {
+  const page = await device(company.lead, { timezoneId: smallHours().timezoneId });
+  await expectTiles(page, { "Due today": 0 });
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await button(page, "Create a task").click();
+  await field(page, "Title").fill(TITLE);
+  await assignTo(page, company.lead);
+  await page.getByRole("radio", { name: "Urgent" }).click();
+  await page.getByRole("radio", { name: "Today" }).click();
+  await button(page, "Create task").click();
+  await expect(page.getByRole("heading", { name: TITLE })).toBeVisible();
+
+  await button(page, "Back").click();
+  await expect(taskRow(page, TITLE).last()).toBeVisible();
+  await expect(words(page, "No tasks yet")).toBeHidden();
+  await page.getByRole("tab", { name: "Dashboard" }).click();
+  await expectTiles(page, { "Due today": 1, "High priority": 1, "My tasks": 1, Overdue: 0 });
 });

@@ -10,6 +10,7 @@ import { TabPage } from "../shell/pages";
 import { Loaded } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { LoadingCards, Notice } from "../ui/states";
+import { useLargeText } from "../ui/useLargeText";
 import { CountTiles } from "./CountTiles";
 import { greetingFor, longDateWords } from "./greeting";
 import { NewTaskButton } from "./NewTaskButton";
@@ -22,7 +23,10 @@ export function DashboardPage(): ReactElement {
   const dashboard = useDashboard();
   const uncounted = useUncountedEdits();
   return (
-    <TabPage title={greetingFor(viewer.displayName, now)} subtitle={longDateWords(now)}>
+    <TabPage
+      title={useLargeText() ? "Dashboard" : greetingFor(viewer.displayName, now)}
+      subtitle={longDateWords(now)}
+    >
       <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <Loaded query={dashboard} skeleton={<LoadingCards count={2} height={100} />}>
           {counts => (

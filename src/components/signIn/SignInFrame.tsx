@@ -8,6 +8,7 @@ import { Icon } from "../ui/Icon";
 import { Column, RaisedCard, Row } from "../ui/layout";
 import { Gutters } from "../ui/pageParts";
 import { themedStyles } from "../ui/themed";
+import { useLargeText } from "../ui/useLargeText";
 
 interface SignInFrameProps {
   title: string;
@@ -48,14 +49,17 @@ export function SignInFrame({
                   Team Tasks
                 </AppText>
               </Row>
-              <Column gap="sm">
-                <AppText kind="display" tone="onHeader">
-                  {"The whole shift,\nin one place"}
-                </AppText>
-                <AppText kind="small" tone="onHeaderQuiet">
-                  Tasks, issues and news for the warehouse floor.
-                </AppText>
-              </Column>
+              {/* With large text it would push the fields off the screen. */}
+              {!useLargeText() && (
+                <Column gap="sm">
+                  <AppText kind="display" tone="onHeader">
+                    {"The whole shift,\nin one place"}
+                  </AppText>
+                  <AppText kind="small" tone="onHeaderQuiet">
+                    Tasks, issues and news for the warehouse floor.
+                  </AppText>
+                </Column>
+              )}
             </Column>
           </Gutters>
         </GradientHeader>

@@ -8,6 +8,7 @@ import { useViewer } from "../../store/session";
 import { Avatar } from "../ui/Avatar";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
+import { Notice } from "../ui/states";
 
 /** The viewer can be chosen before their load is known, and with no connection. */
 type Assignable = Pick<Candidate, "id" | "displayName" | "role"> & Partial<Pick<Candidate, "load">>;
@@ -34,7 +35,8 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
     people.find(({ id }) => id === viewer.id) ?? viewer,
     ...people.filter(({ id }) => id !== viewer.id),
   ];
-  const listsViewer = !q && (found.data !== undefined || found.fetchStatus === "paused");
+  const offline = found.fetchStatus === "paused";
+  const listsViewer = !q && (found.data !== undefined || offline);
 
   function choose(person: PersonRef | null): void {
     onClose();
@@ -49,15 +51,21 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
       onClose={onClose}
       query={{ ...found, data: listsViewer ? viewerFirst(found.data) : found.data }}
       header={
-        !q &&
         mayUnassign(viewer) && (
-          <OptionRow
-            icon="inbox"
-            label="Nobody"
-            detail="Seen only by its creator and Superadmins"
-            selected={current === null}
-            onPress={() => choose(null)}
-          />
+          <>
+            {offline && (
+              <Notice icon="smartphone" message="Showing only the people that this device knows." />
+            )}
+            {!q && (
+              <OptionRow
+                icon="inbox"
+                label="Nobody"
+                detail="Seen only by its creator and Superadmins"
+                selected={current === null}
+                onPress={() => choose(null)}
+              />
+            )}
+          </>
         )
       }
       renderItem={person => (

@@ -51,7 +51,8 @@ export function DueInput({ value, onChange, ...words }: DueInputProps): ReactEle
             border: 0,
             outline: 0,
             background: "none",
-            font: `${TYPE.body.size / 16}rem ${FONT.regular}, sans-serif`,
+            // It cannot wrap, so large text grows only as far as the screen allows.
+            font: `min(${TYPE.body.size / 16}rem, 6vw) ${FONT.regular}, sans-serif`,
             color: usePalette()[value === null ? "quiet" : "text"],
             colorScheme: useContext(SchemeContext),
           }}

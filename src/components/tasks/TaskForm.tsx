@@ -112,7 +112,7 @@ export function TaskForm({
         control={control}
         name="description"
         label="Description"
-        placeholder="Where it is, and anything else worth knowing"
+        placeholder="Where, and how"
       />
     </FormPage>
   );
