@@ -4,7 +4,7 @@ import { BEAT_EVERY_MS, CLOSED_SIGNED_OUT, LIVE_PATH } from "../../domain/live";
 import { type ClientMessage, clientMessageSchema } from "../../domain/schemas/notifications";
 import { bearerOf } from "../auth/guard";
 import type { Routes } from "../http/routes";
-import { markDelivered } from "../notifications/inbox";
+import { confirmReceipt } from "../notifications/inbox";
 import { Connection } from "./connection";
 import { Hub } from "./hub";
 
@@ -52,7 +52,7 @@ export const liveRoutes: Routes = async (app, site) => {
       if (message.type === "register") await connection.register();
       if (message.type === "unregister") connection.unregister();
       if (message.type === "received")
-        await markDelivered(site.db, connection.userId, [message.id]);
+        await confirmReceipt(site.db, connection.userId, [message.id]);
     };
 
     let heard = Promise.resolve();

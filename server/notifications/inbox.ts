@@ -90,7 +90,7 @@ export async function listNotifications(
   return { items: await stillCurrent(site, person, items), next };
 }
 
-export async function markDelivered(db: Db, userId: string, ids: string[]): Promise<void> {
+export async function confirmReceipt(db: Db, userId: string, ids: string[]): Promise<void> {
   for (const some of chunk(ids, 1000)) {
     await db
       .updateTable("notifications")
@@ -110,6 +110,6 @@ export async function undelivered(site: Site, person: SignedIn): Promise<Notific
     .execute();
   const current = await stillCurrent(site, person, rows);
   const ids = (list: { id: string }[]): string[] => list.map(one => one.id);
-  await markDelivered(site.db, person.id, difference(ids(rows), ids(current)));
+  await confirmReceipt(site.db, person.id, difference(ids(rows), ids(current)));
   return current;
 }
