@@ -1,0 +1,92 @@
+import { Fragment, type ReactElement } from "react";
+import type { NotionConfig } from "../../../domain/schemas/notion";
+import { countOf } from "../../../domain/text";
+import type { Syncing } from "../../hooks/useNotion";
+import { useNow } from "../../hooks/useNow";
+import { AppText, SectionLabel } from "../ui/AppText";
+import { ActionButton } from "../ui/buttons";
+import { askToConfirm } from "../ui/dialogs";
+import { Column, RaisedCard, Rule } from "../ui/layout";
+import { Pill } from "../ui/Pill";
+import { DetailRow } from "../ui/rows";
+import { Notice } from "../ui/states";
+import { momentWords } from "../ui/timeWords";
+
+function askAboutHeld(held: number): Promise<boolean> {
+  return askToConfirm({
+    title: `Treat ${countOf(held, "page")} as deleted?`,
+    message:
+      "Their unfinished tasks will be cancelled, which cannot be undone. If the pages are only unshared, share them again instead.",
+    confirmLabel: "Treat as deleted",
+    danger: true,
+  });
+}
+
+export function SyncCard({
+  config,
+  syncing,
+}: {
+  config: NotionConfig;
+  syncing: Syncing;
+}): ReactElement {
+  const now = useNow();
+  const { lastSyncAt, lastError, failing, linked, waiting, held } = config;
+  const running = config.running || syncing.isPending;
+  const progress = `${countOf(linked, "record")} linked${waiting > 0 ? `, ${waiting.toLocaleString("en")} waiting` : ""}`;
+  return (
+    <RaisedCard>
+      {running ? (
+        <Pill tone="info" label="Syncing" />
+      ) : (
+        <Pill tone={failing ? "danger" : "good"} label={failing ? "Not syncing" : "Connected"} />
+      )}
+      <DetailRow icon="clock" label="Last sync">
+        {lastSyncAt ? momentWords(lastSyncAt, now) : "Not yet"}
+      </DetailRow>
+      <DetailRow icon="link" label="Progress">
+        {progress}
+      </DetailRow>
+      {lastError && <Notice tone={failing ? "danger" : "warning"} message={lastError} />}
+      {syncing.error && <Notice tone="danger" message={syncing.error.message} />}
+      <ActionButton
+        icon="refresh-cw"
+        label="Sync now"
+        busy={syncing.isPending}
+        onPress={() => syncing.mutate("sync")}
+      />
+      {held > 0 && (
+        <ActionButton
+          kind="danger"
+          label={`Treat ${countOf(held, "missing page")} as deleted`}
+          disabled={syncing.isPending}
+          onPress={async () => (await askAboutHeld(held)) && syncing.mutate("confirm-deleted")}
+        />
+      )}
+    </RaisedCard>
+  );
+}
+
+export function RowProblems({ problems }: Pick<NotionConfig, "problems">): ReactElement | null {
+  if (problems.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <SectionLabel>Needs attention</SectionLabel>
+      <RaisedCard>
+        {problems.map(({ id, kind, name, message }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Rule />}
+            <Column gap="hair">
+              <AppText kind="strong">
+                {name}
+                {kind === "issue" && " (issue)"}
+              </AppText>
+              <AppText kind="small" tone="quiet" selectable>
+                {message}
+              </AppText>
+            </Column>
+          </Fragment>
+        ))}
+      </RaisedCard>
+    </Column>
+  );
+}

@@ -1,0 +1,137 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  PROPERTY_TYPE_NAMES,
+  SYNCED_FIELDS,
+  type SyncedField,
+  type SyncedKind,
+  canHold,
+} from "../../../domain/notion";
+import type { NotionConfig, Proposal } from "../../../domain/schemas/notion";
+import { AppText, SectionLabel } from "../ui/AppText";
+import { Column, RaisedCard, Row, Rule } from "../ui/layout";
+import { DetailRow, OptionRow } from "../ui/rows";
+import { SelectField } from "../ui/SelectField";
+import { Sheet } from "../ui/Sheet";
+
+export const DATABASE_LABELS: Record<SyncedKind, string> = {
+  task: "Task database",
+  issue: "Issue database",
+};
+const LEFT_OUT = "Not synced";
+
+function DatabaseCard({
+  kind,
+  name,
+  children,
+}: {
+  kind: SyncedKind;
+  name: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="sm" role="group" aria-label={DATABASE_LABELS[kind]}>
+      <SectionLabel>{DATABASE_LABELS[kind]}</SectionLabel>
+      <RaisedCard>
+        <DetailRow icon="database" label="Name in Notion">
+          {name}
+        </DetailRow>
+        <Rule />
+        {children}
+      </RaisedCard>
+    </Column>
+  );
+}
+
+export function SavedMapping({
+  kind,
+  config,
+}: {
+  kind: SyncedKind;
+  config: NotionConfig;
+}): ReactElement {
+  return (
+    <DatabaseCard kind={kind} name={config[`${kind}DatabaseName`] ?? ""}>
+      {Object.entries(SYNCED_FIELDS[kind]).map(([key, { label }]) => (
+        <Row key={key} wrap style={styles.pair}>
+          <AppText kind="small" tone="quiet">
+            {label}
+          </AppText>
+          <AppText kind="smallStrong">{config.fieldMap[kind]?.[key] ?? LEFT_OUT}</AppText>
+        </Row>
+      ))}
+    </DatabaseCard>
+  );
+}
+
+interface PropertyPickerProps extends Pick<Proposal, "properties"> {
+  field: SyncedField;
+  chosen: string | null;
+  onChoose: (id: string | null) => void;
+}
+
+function PropertyPicker({
+  field,
+  properties,
+  chosen,
+  onChoose,
+}: PropertyPickerProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const fitting = properties.filter(property => canHold(property, field));
+  const options = field.required ? fitting : [...fitting, { id: null, name: LEFT_OUT }];
+  const types = field.types.map(type => PROPERTY_TYPE_NAMES[type]).join(" or ");
+  const advice = `Choose a ${types} property, or add one in Notion`;
+  return (
+    <>
+      <SelectField
+        label={field.label}
+        value={fitting.find(property => property.id === chosen)?.name}
+        placeholder={LEFT_OUT}
+        error={field.required && !chosen ? advice : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={field.label} onClose={() => setOpen(false)}>
+          <AppText tone="quiet">{advice}.</AppText>
+          <Column role="radiogroup" aria-label={field.label} gap="hair">
+            {options.map(({ id, name }) => (
+              <OptionRow
+                key={id ?? ""}
+                label={name}
+                selected={id === chosen}
+                onPress={() => {
+                  setOpen(false);
+                  onChoose(id);
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface MappingPickerProps {
+  kind: SyncedKind;
+  proposal: Proposal;
+  onChange: (proposal: Proposal) => void;
+}
+
+export function MappingPicker({ kind, proposal, onChange }: MappingPickerProps): ReactElement {
+  return (
+    <DatabaseCard kind={kind} name={proposal.name}>
+      {Object.entries(SYNCED_FIELDS[kind]).map(([key, field]) => (
+        <PropertyPicker
+          key={key}
+          field={field}
+          properties={proposal.properties}
+          chosen={proposal.fields[key] ?? null}
+          onChoose={id => onChange({ ...proposal, fields: { ...proposal.fields, [key]: id } })}
+        />
+      ))}
+    </DatabaseCard>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { justifyContent: "space-between" } });

@@ -1,0 +1,47 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { serveStandIn } from "../../server/demo/notion/standIn";
+import { peopleAt } from "../support/notionPeople";
+import { openApp, setUpSite } from "./support/app";
+
+const env = {};
+let standIn;
+let notion;
+beforeAll(async () => {
+  standIn = await serveStandIn();
+  notion = peopleAt(standIn);
+  Object.assign(env, standIn.env);
+});
+afterAll(() => standIn.close());
+const site = setUpSite({ env });
+
+const press = async (name, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const paste = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test("a Superadmin connects two databases, changes the mapping and reads what went wrong", async () => {
+  notion.addPage({ Name: "Odd row", Status: "Parked" });
+  await openApp("/admin/notion", { as: site.admin });
+  await paste("Task database", "our tasks");
+  await paste("Issue database", "d".repeat(32));
+  await press("Continue to the mapping");
+  await screen.findByText("Paste the database's link from Notion, or its id");
+
+  await paste("Task database", notion.tasks.id);
+  await press("Continue to the mapping");
+  await screen.findByText(/Notion shows no such issue database/);
+
+  await paste("Issue database", notion.issues.id);
+  await press("Continue to the mapping");
+  await press("Priority: Priority");
+  await press("Not synced", "radio");
+  await press("Save and sync");
+  await screen.findByText(/Status “Parked” is not one of Open/);
+  expect((await site.admin.get("/notion/config")).fieldMap.task.priority).toBeNull();
+
+  await screen.findByText("Connected");
+  notion.tasks.shared = false;
+  await press("Sync now");
+  await screen.findByText("Not syncing");
+  expect(screen.getByText(/“Tasks” is in Notion's trash, or no longer shared/)).toBeOnTheScreen();
+});
