@@ -1,8 +1,8 @@
 import { type InfiniteData, type Query, QueryCache, QueryClient } from "@tanstack/react-query";
-import throttle from "es-toolkit/compat/throttle";
 import type { Topic } from "../../domain/live";
 import type { ErrorAnswer, Paged } from "../../domain/schemas/common";
 import { ServerError, isRejection } from "../api/serverError";
+import { coalesce } from "../lib/coalesce";
 
 const POLL_EVERY_MS = 30_000;
 const BURST_MS = 300;
@@ -76,7 +76,7 @@ export function createReadCache(): ReadCache {
     }
   }
 
-  const flush = throttle(() => {
+  const flush = coalesce(() => {
     const reads = cache.getAll().filter(read => changed.has(read.queryKey[0] as Topic));
     changed.clear();
     reads.forEach(invalidate);
@@ -97,7 +97,7 @@ export function createReadCache(): ReadCache {
   function refresh(...topics: Topic[]): void {
     // The reporting line decides what a person sees of everything else.
     for (const topic of topics.includes("people") ? ALL_TOPICS : topics) changed.add(topic);
-    flush();
+    flush.run();
   }
 
   return {
@@ -109,7 +109,7 @@ export function createReadCache(): ReadCache {
     },
     close() {
       unsubscribe();
-      flush.cancel();
+      flush.stop();
       queries.clear();
     },
   };

@@ -1,7 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { DehydratedState, InfiniteData, Query, QueryClient } from "@tanstack/react-query";
-import { type PersistedClient, persistQueryClient } from "@tanstack/react-query-persist-client";
+import {
+  type DehydratedState,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  dehydrate,
+  focusManager,
+  hydrate,
+} from "@tanstack/react-query";
+import { coalesce } from "../lib/coalesce";
 import type { Stamped } from "./cache";
 import { type OwnTasks, cutToFit, isOwnTasksKey } from "./ownTasks";
 
@@ -10,6 +17,13 @@ const CACHE_PREFIX = "cache/";
 const CHARACTERS_PER_ROW = 600_000;
 const ROW_OVERHEAD = 2000;
 const PAGES_SAVED = 2;
+const SAVE_AT_MOST_EVERY_MS = 1000;
+
+/** A person's own tasks have their own row, so that no amount of browsing pushes them out. */
+const ROWS = Object.entries({
+  own: isOwnTasksKey,
+  recent: (key: QueryKey) => !isOwnTasksKey(key),
+});
 
 type SavedRead = DehydratedState["queries"][number];
 
@@ -29,25 +43,23 @@ function worthSaving({ queryKey, state: { data } }: SavedRead): unknown {
   };
 }
 
-function trimmed(read: SavedRead): SavedRead {
+function textOf(read: SavedRead): string {
   // The last good answer is saved even if the latest fetch failed, which offline it always has.
-  const healthy = { status: "success", error: null, fetchFailureReason: null } as const;
-  return { ...read, state: { ...read.state, ...healthy, data: worthSaving(read) } };
+  const healthy = { status: "success", error: null, fetchFailureReason: null };
+  return JSON.stringify({ ...read, state: { ...read.state, ...healthy, data: worthSaving(read) } });
 }
 
 /** The most recently fetched reads that fit one row. */
-function serialize(saved: PersistedClient): string {
+function rowOf(reads: SavedRead[]): string {
   let room = CHARACTERS_PER_ROW;
-  const queries = saved.clientState.queries
-    .map(trimmed)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(read => {
-      const size = JSON.stringify(read).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+  const fitting: string[] = [];
+  for (const read of reads.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+    const text = textOf(read);
+    if (text.length >= room) continue;
+    room -= text.length + 1;
+    fitting.push(text);
+  }
+  return `[${fitting.join()}]`;
 }
 
 /** Removes every saved cache on this device, except that of the person named. */
@@ -59,43 +71,47 @@ export async function eraseSavedCaches(exceptPersonId?: string): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
-/** Restores a person's cache and keeps saving it. Resolves with how to stop. */
+/**
+ * Restores a person's cache and keeps saving it. Resolves with how to stop. TanStack's own persister
+ * is not used because it stops saving for as long as a phone's clock is set back.
+ */
 export async function keepCacheSaved(
   queries: QueryClient,
   personId: string,
   onFailure: () => void
 ): Promise<() => void> {
-  let stopped = false;
+  const keyOf = (row: string): string => `${CACHE_PREFIX}${personId}/${row}`;
 
-  function saveRow(name: string, belongs: (read: Query) => boolean): [() => void, Promise<void>] {
-    return persistQueryClient({
-      queryClient: queries,
-      maxAge: Infinity,
-      dehydrateOptions: {
-        shouldDehydrateQuery: read =>
-          read.state.data !== undefined && read.meta?.saved === true && belongs(read),
-      },
-      persister: createAsyncStoragePersister({
-        key: `${CACHE_PREFIX}${personId}/${name}`,
-        serialize,
-        storage: {
-          getItem: key => AsyncStorage.getItem(key),
-          removeItem: key => AsyncStorage.removeItem(key),
-          // Saving is throttled, so the last write can come due after a sign-out.
-          setItem: async (key, row) => stopped || AsyncStorage.setItem(key, row).catch(onFailure),
-        },
-      }),
+  // A row that cannot be read is only a cache: it is fetched again, and overwritten.
+  await Promise.allSettled(
+    ROWS.map(async ([row]) => {
+      const text = await AsyncStorage.getItem(keyOf(row));
+      if (text) hydrate(queries, { mutations: [], queries: JSON.parse(text) as SavedRead[] });
+    })
+  );
+
+  const written = new Map<string, string>();
+  function save(): void {
+    const { queries: reads } = dehydrate(queries, {
+      shouldDehydrateQuery: read => read.state.data !== undefined && read.meta?.saved === true,
     });
+    for (const [row, holds] of ROWS) {
+      const held = reads.filter(read => holds(read.queryKey));
+      const version = held.map(read => read.queryHash + read.state.dataUpdatedAt).join();
+      if (written.get(row) === version) continue;
+      written.set(row, version);
+      AsyncStorage.setItem(keyOf(row), rowOf(held)).catch(onFailure);
+    }
   }
 
-  // A person's own tasks have their own row, so that no amount of browsing pushes them out.
-  const rows = [
-    saveRow("own", read => isOwnTasksKey(read.queryKey)),
-    saveRow("recent", read => !isOwnTasksKey(read.queryKey)),
+  const saving = coalesce(save, SAVE_AT_MOST_EVERY_MS);
+  const stops = [
+    queries.getQueryCache().subscribe(({ type }) => {
+      if (type === "updated" || type === "removed") saving.run();
+    }),
+    // The system may end a sleeping app without warning.
+    focusManager.subscribe(awake => awake || save()),
+    saving.stop,
   ];
-  await Promise.allSettled(rows.map(([, restored]) => restored));
-  return () => {
-    stopped = true;
-    for (const [stop] of rows) stop();
-  };
+  return () => stops.forEach(stop => stop());
 }

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
-import throttle from "es-toolkit/compat/throttle";
 import type { Session } from "../../domain/schemas/auth";
 import { openLiveLink } from "../api/liveLink";
 import { callSignedOut, probeServer } from "../api/server";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../api/signedIn";
+import { coalesce } from "../lib/coalesce";
 import { newId } from "../lib/newId";
 import { discardPhoto, keptPhotoForm } from "../lib/queuedPhotos";
 import { serverUrl } from "../lib/serverUrl";
@@ -91,23 +91,23 @@ export async function startShift(session: Session, events: SignInEvents): Promis
   const link = openLiveLink(serverUrl, server, probeServer);
   const pushes = startPushes(link, personalShelf("alerts", personId));
 
-  // Throttled, because one call that keeps failing among others that work looks like flapping.
-  const resume = throttle(() => {
+  // Coalesced, because one call that keeps failing among others that work looks like flapping.
+  const resume = coalesce(() => {
     outbox.retry();
     cache.refresh(...ALL_TOPICS);
   }, RESUME_AT_MOST_EVERY_MS);
   const watchers = [
     link.listen(message => {
       // Nudges are not stored, so anything may have changed while the link was down.
-      if (message.type === "ready") resume();
+      if (message.type === "ready") resume.run();
       if (message.type === "changed") cache.refresh(...message.topics);
     }),
-    useConnection.subscribe(({ offline }) => offline || resume()),
+    useConnection.subscribe(({ offline }) => offline || resume.run()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];
 
   async function pause(): Promise<void> {
-    for (const stop of [...watchers, resume.cancel, stopSaving]) stop();
+    for (const stop of [...watchers, resume.stop, stopSaving]) stop();
     for (const part of [link, server, cache]) part.close();
     await outbox.close();
   }

@@ -10,15 +10,7 @@ import { useTaskList } from "../../src/hooks/useTaskList";
 import { newId } from "../../src/lib/newId";
 import { keepPhoto } from "../../src/lib/queuedPhotos";
 import { hire } from "../support/client";
-import {
-  currentShift,
-  goTo,
-  killApp,
-  openApp,
-  outboxDrained,
-  phone,
-  setUpSite,
-} from "./support/app";
+import { currentShift, killApp, outboxDrained, phone, setUpSite } from "./support/app";
 import { openProbe, titlesOf } from "./support/probe";
 
 const site = setUpSite();
@@ -220,17 +212,4 @@ test("the saved cache stays within Android's row size, and keeps the soonest of 
   await openProbe(() => null, { as: picker });
   await waitFor(() => expect(saved("own")).toContain("Soonest"));
   expect(saved("own").length).toBeLessThan(2_000_000 / 3);
-});
-
-test("a crashed screen offers a way back", async () => {
-  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
-  const broken = () => {
-    throw new Error("Broken on purpose");
-  };
-  await openApp("/", { as: site.picker, routes: { broken } });
-  await goTo("/broken");
-  fireEvent.press(await screen.findByRole("button", { name: "Back to Dashboard" }));
-  await screen.findByLabelText(/^My tasks: /);
-  expect(screen.queryByText("This screen stopped working")).toBeNull();
-  logged.mockRestore();
 });

@@ -1,0 +1,56 @@
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const BANNER = "Offline – changes will sync";
+
+test("a task finished offline is done on a second device after reconnecting", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const task = await lead.post("/tasks", { title: "Count aisle 4", assigneeId: picker.id });
+  const [handheld, desk] = await Promise.all([device(picker), device(lead)]);
+  await desk.goto(`/app/task/${task.id}`);
+  await expect(desk.getByText("Open", { exact: true })).toBeVisible();
+  await handheld.getByLabel("My tasks: 1").click();
+  const finish = handheld.getByRole("button", { name: "Done: Count aisle 4" }).last();
+  await expect(finish).toBeVisible();
+
+  await handheld.context().setOffline(true);
+  await finish.click();
+  await handheld.getByRole("button", { name: "Mark done" }).click();
+  await expect(handheld.getByText(BANNER)).toBeVisible();
+  await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+  await expect(finish).toBeHidden();
+  await expectAccessible(handheld);
+  expect((await lead.get(`/tasks/${task.id}`)).status).toBe("open");
+
+  await handheld.context().setOffline(false);
+  await expect(desk.getByText("Done", { exact: true })).toBeVisible();
+  await expect(handheld.getByText(BANNER)).toBeHidden();
+});
+
+test("with only the API out of reach, a reload keeps the tasks and the queue, and a refusal is shown", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const task = await lead.post("/tasks", { title: "Wrap pallets", assigneeId: picker.id });
+  const handheld = await device(picker);
+  await handheld.waitForFunction(() => JSON.stringify(localStorage).includes("cursor"));
+  const isApi = url => !url.pathname.startsWith("/app");
+  await handheld.route(isApi, route => route.abort());
+  await handheld.routeWebSocket(/live/, socket => socket.close());
+
+  await handheld.goto(`/app/task/${task.id}`);
+  await handheld.getByRole("textbox", { name: /comment/i }).fill("Film has run out");
+  await handheld.getByRole("button", { name: "Send", exact: true }).click();
+  await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+  await handheld.reload();
+  await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+  await expect(handheld.getByText("Film has run out")).toBeVisible();
+
+  await lead.delete(`/tasks/${task.id}`);
+  await handheld.unroute(isApi);
+  await expect(handheld.getByText(/^Not saved: Comment on “Wrap pallets”/)).toBeVisible();
+  await handheld.getByRole("button", { name: "Review" }).click();
+  await expect(handheld.getByRole("dialog").getByText("Film has run out")).toBeVisible();
+  await expectAccessible(handheld);
+});
