@@ -59,7 +59,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     floatShadow: "0 6px 20px #5e574d4d",
     brandGradient: ["#5b6d8a", "#4a5c78"],
     headerGradient: ["#526582", "#3a4a63"],
-    fill: { notStarted: "#a3adbd", inProgress: "#4a5c78", blocked: "#c07f1c", done: "#239a57" },
+    fill: { notStarted: "#7f8ca1", inProgress: "#2c3e5c", blocked: "#bd7a12", done: "#239a57" },
   },
   dark: {
     canvas: "#1c1a17",

@@ -78,7 +78,7 @@ export function FilterChips({ opened, choices, onChange }: FilterChipsProps): Re
       {isFree("priority") && (
         <MenuChip
           label="Priority"
-          choices={choicesOf("Any priority", [...PRIORITIES].reverse(), PRIORITY_NAMES)}
+          choices={choicesOf("Any", [...PRIORITIES].reverse(), PRIORITY_NAMES)}
           value={choices.priority}
           onChange={priority => onChange({ priority })}
         />

@@ -1,0 +1,171 @@
+import { gzipSync } from "node:zlib";
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const inDays = days => new Date(Date.now() + days * 86_400_000).toISOString();
+const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
+const rows = page => button(page, / priority(, waiting to sync)?$/);
+
+/** Rows are recycled, so their order in the page says nothing about their order on screen. */
+const titlesOn = page =>
+  expect.poll(() =>
+    rows(page).evaluateAll(all =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(row => row.ariaLabel.split(",")[0])
+    )
+  );
+
+async function openTasks(device, person) {
+  const page = await device(person);
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  return page;
+}
+
+async function pick(page, chip, option) {
+  await button(page, new RegExp(`^${chip}: `)).click();
+  await page.getByRole("radio", { name: option }).click();
+}
+
+test("search and chips narrow the list, and finished tasks are one chip away", async ({
+  company,
+  device,
+}) => {
+  const { lead, picker, colleague } = company;
+  const add = async (title, person, fields, status = "open") => {
+    const { id } = await lead.post("/tasks", { title, assigneeId: person.id, ...fields });
+    await lead.patch(`/tasks/${id}`, { status });
+  };
+  await add("Undated", picker, {}, "blocked");
+  await add("Café pallets", colleague, { dueAt: inDays(3), priority: "urgent" });
+  await add("Late dock", picker, { dueAt: inDays(-2) });
+  await add("Done first", picker, { dueAt: inDays(-3) }, "done");
+  await add("Done second", picker, {}, "done");
+  const page = await openTasks(device, lead);
+  await titlesOn(page).toEqual(["Late dock", "Café pallets", "Undated"]);
+  await expectAccessible(page);
+
+  for (const [chip, option, reset, titles] of [
+    ["Status", "Blocked", "Unfinished", ["Undated"]],
+    ["Priority", "Urgent", "Any", ["Café pallets"]],
+    ["Assignee", "Pia Picker", "Anyone", ["Late dock", "Undated"]],
+    ["Due", "Past due", "Any time", ["Late dock"]],
+  ]) {
+    await pick(page, chip, option);
+    await titlesOn(page).toEqual(titles);
+    await pick(page, chip, reset);
+  }
+
+  await page.getByRole("checkbox", { name: "Finished" }).click();
+  await titlesOn(page).toEqual(["Done second", "Done first"]);
+  await page.getByRole("searchbox").fill(" CAFE ");
+  await expect(page.getByText("No tasks match")).toBeVisible();
+  await button(page, "Clear filters").click();
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await page.getByRole("searchbox").fill(" CAFE ");
+  await titlesOn(page).toEqual(["Café pallets"]);
+});
+
+test("an empty list offers a lead a way to create, and a failed one does not look empty", async ({
+  company,
+  device,
+}) => {
+  const page = await device(company.lead);
+  const listCall = url => url.pathname === "/tasks" && url.searchParams.has("sort");
+  await page.route(listCall, route =>
+    route.fulfill({ status: 500, json: { code: "internal", message: "Something went wrong" } })
+  );
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await expect(page.getByText("Could not load")).toBeVisible();
+  await expect(page.getByText("No tasks yet")).toBeHidden();
+
+  await page.unroute(listCall);
+  await button(page, "Try again").click();
+  await expect(page.getByText("No tasks yet")).toBeVisible();
+  await button(page, "Create a task").click();
+  await expect(page.getByLabel("Title")).toBeVisible();
+});
+
+test("a picker is asked before a task is finished for good, and has no lead's buttons", async ({
+  company,
+  device,
+}) => {
+  const { lead, picker } = company;
+  const { id } = await lead.post("/tasks", { title: "Clear dock 4", assigneeId: picker.id });
+  const page = await openTasks(device, picker);
+  await button(page, "Done: Clear dock 4").click();
+  await button(page, "Not yet").click();
+  await titlesOn(page).toEqual(["Clear dock 4"]);
+  await expect(button(page, /New task|Move tasks/)).toHaveCount(0);
+
+  await button(page, "Done: Clear dock 4").click();
+  await button(page, "Mark done").click();
+  await expect(page.getByText("No tasks yet")).toBeVisible();
+  await expect.poll(async () => (await lead.get(`/tasks/${id}`)).status).toBe("done");
+});
+
+test("a lead's slip can be taken back, and an edit made offline is marked until it is sent", async ({
+  company,
+  device,
+}) => {
+  const { lead } = company;
+  await lead.post("/tasks", { title: "Plan the shift", assigneeId: lead.id });
+  const page = await openTasks(device, lead);
+  await titlesOn(page).toEqual(["Plan the shift"]);
+
+  await page.context().setOffline(true);
+  await button(page, "Done: Plan the shift").click();
+  await titlesOn(page).toEqual([]);
+  await button(page, "Reopen").click();
+  await expect(rows(page)).toHaveText([/Plan the shift.*Waiting to sync/]);
+  await page.context().setOffline(false);
+  await expect(rows(page)).not.toContainText("Waiting to sync");
+  await titlesOn(page).toEqual(["Plan the shift"]);
+});
+
+test("a long list keeps few rows mounted, and Select all stops at the largest move", async ({
+  company,
+  device,
+}) => {
+  const { lead, picker, colleague } = company;
+  for (let batch = 0; batch < 26; batch++) {
+    const fields = n => ({ title: `Bay ${n}`, assigneeId: picker.id, dueAt: inDays(2 + n) });
+    await Promise.all(
+      Array.from({ length: 20 }, (_, n) => lead.post("/tasks", fields(batch * 20 + n)))
+    );
+  }
+  const page = await openTasks(device, lead);
+  await button(page, "Move tasks").click();
+  await button(page, "Select all").click();
+  await expect(page.getByText("One move takes at most 500 tasks")).toBeVisible();
+
+  const ticks = page.getByRole("checkbox", { name: /^Bay/ });
+  let mostMounted = 0;
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    mostMounted = Math.max(mostMounted, await ticks.count());
+    await expect(page.getByRole("checkbox", { name: "Bay 519," })).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+  expect(Math.max(mostMounted, await ticks.count())).toBeLessThan(60);
+
+  await button(page, "Move 500 tasks").click();
+  await button(page.getByRole("dialog"), /^Carl Colleague/).click();
+  await expect
+    .poll(async () => (await lead.all(`/tasks?limit=200&assigneeId=${colleague.id}`)).length)
+    .toBe(500);
+});
+
+test("the first screen needs at most 490 KB of gzipped script", async ({ server, page }) => {
+  const html = await (await page.request.get(`${server.url}/app/`)).text();
+  const scripts = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => server.url + path);
+  let size = 0;
+  for (const url of scripts) size += gzipSync(await (await page.request.get(url)).body()).length;
+  expect(size).toBeLessThanOrEqual(490_000);
+
+  await page.route(
+    url => url.pathname.endsWith(".js") && !scripts.includes(url.href),
+    route => route.abort()
+  );
+  await page.goto(`${server.url}/app`);
+  await expect(button(page, "Sign in")).toBeVisible();
+});
