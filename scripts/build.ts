@@ -45,7 +45,7 @@ buildIfStale("dist/server", ["server"], "", () =>
 const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN ?? "";
 const webInputs = ["app", "src", "assets", "public", "app.config.ts", "metro.config.js"];
 
-buildIfStale("dist/web", webInputs, dsn, () => {
+function exportWebApp(): void {
   execFileSync(
     process.execPath,
     ["node_modules/expo/bin/cli", "export", "--platform", "web", "--output-dir", "dist/web"],
@@ -65,4 +65,6 @@ buildIfStale("dist/web", webInputs, dsn, () => {
   for (const file of filesIn("dist/web").filter(name => /\.(js|css|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
-});
+}
+
+if (!process.argv.includes("--server-only")) buildIfStale("dist/web", webInputs, dsn, exportWebApp);

@@ -1,5 +1,4 @@
 import cors from "@fastify/cors";
-import rateLimit from "@fastify/rate-limit";
 import fastify from "fastify";
 import { z } from "zod";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
@@ -9,6 +8,7 @@ import { authRoutes } from "./auth/routes";
 import { broadcastRoutes } from "./broadcasts/routes";
 import { latestEntry } from "./db/change";
 import { LARGEST_BODY, answerError, validatorFor } from "./http/errors";
+import { limitRates } from "./http/rateLimits";
 import type { Api, Routes } from "./http/routes";
 import { webAppRoutes } from "./http/webApp";
 import { issueRoutes } from "./issues/routes";
@@ -21,8 +21,6 @@ import { Refusal } from "./refusal";
 import type { Site } from "./site";
 import { taskRoutes } from "./tasks/routes";
 import { teamRoutes } from "./team/routes";
-
-const REQUESTS_PER_MINUTE = 20_000;
 
 const healthRoutes: Routes = (app, { db }) => {
   const schema = {
@@ -56,6 +54,8 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
   const app = fastify({
     bodyLimit: LARGEST_BODY,
     requestTimeout: 180_000,
+    // While the server stops, a request on a connection that is still open is served.
+    return503OnClosing: false,
     trustProxy: "loopback",
     frameworkErrors: answerError,
     logger: {
@@ -70,7 +70,6 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
   app.setValidatorCompiler<z.ZodType>(({ schema }) => validatorFor(schema));
   // The compiler holds each answer to its schema, and a test does again; doing so here is slow.
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
-  app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal(404, "not_found", "There is no such call");
   });
@@ -86,13 +85,11 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
   // No cookies are used, so another origin gains nothing without a token.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 86_400 });
   await requireSignIn(app, site);
-  await app.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: 60_000,
-    // A whole warehouse shares one address, so those who are signed in are counted one by one.
-    keyGenerator: request => request.viewer?.id ?? request.ip,
-    errorResponseBuilder: (_request, { after }) =>
-      new Refusal(429, "too_often", `Too many requests. Try again in ${after}.`),
+  await limitRates(app);
+  // Node hands over the socket of any request that asks for an upgrade, and never closes it.
+  app.addHook("onResponse", ({ headers, socket }, _reply, done) => {
+    if (headers.upgrade) socket.destroySoon();
+    done();
   });
 
   await extend?.(app, site);

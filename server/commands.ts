@@ -1,28 +1,55 @@
 import { existsSync } from "node:fs";
+import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { program } from "commander";
-import { openSite } from "./db/open";
+import { once } from "es-toolkit/function";
+import { emailSchema } from "../domain/schemas/people";
+import { version } from "../package.json";
+import { replacePassword } from "./auth/lockedOut";
+import { backUp } from "./backups/backUp";
+import { restore } from "./backups/restore";
+import { openSite, storeName } from "./db/open";
+import { holdsCompany } from "./db/storeFile";
 import { ensureFirstSuperadmin } from "./people/firstSuperadmin";
-import { type Serving, serve } from "./serve";
-import { readSettings } from "./settings";
+import { type Serving, checkPortIsFree, serve } from "./serve";
+import { type Settings, readSettings } from "./settings";
 
 const builtWebApp = fileURLToPath(new URL("../web", import.meta.url));
 const webRoot = existsSync(builtWebApp) ? builtWebApp : undefined;
 
+function fail(message: string): never {
+  console.error(`team-tasks: ${message}`);
+  process.exit(1);
+}
+
 function serveUntilStopped({ url, close }: Serving): void {
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void close());
+  // Under npm one Ctrl-C arrives twice, so a second signal must not cut the first short.
+  const stop = once(() => void close());
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stop);
   console.log(`Team Tasks is ready at ${url}/app`);
 }
 
-program.name("team-tasks").description("Task and issue tracker for warehouse teams");
+function embeddedSettings(): Settings {
+  const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL) return settings;
+  return fail("DATABASE_URL is set. Back up PostgreSQL with pg_dump, and restore with pg_restore");
+}
+
+program
+  .name("team-tasks")
+  .description("Task and issue tracker for warehouse teams")
+  .version(version)
+  .addHelpText("after", "\nSettings are environment variables: see docs/running.md.");
 
 program
   .command("start", { isDefault: true })
-  .description("serve the company")
+  .description("serve the company (the default)")
   .action(async () => {
-    const site = await openSite({ ...readSettings(process.env), webRoot });
+    const settings = { ...readSettings(process.env), webRoot };
+    await checkPortIsFree(settings);
+    const site = await openSite(settings);
     const first = await ensureFirstSuperadmin(site);
-    if (first && !site.settings.ADMIN_PASSWORD) {
+    if (first && !settings.ADMIN_PASSWORD) {
       console.log(
         `First Superadmin: ${first.email}\nPassword (shown only once): ${first.password}`
       );
@@ -34,11 +61,48 @@ program
   .command("demo")
   .description("serve a sample company, apart from the real one")
   .action(async () => {
+    await checkPortIsFree(readSettings({ HOST: process.env.HOST, PORT: process.env.PORT }));
     const { serveDemo } = await import("./demo/serveDemo");
     serveUntilStopped(await serveDemo(process.env, webRoot));
   });
 
-program.parseAsync().catch((error: Error) => {
-  console.error(`team-tasks: ${error.message}`);
-  process.exit(1);
-});
+program
+  .command("backup")
+  .argument("<DIR>", "a folder that holds no backup yet", given => resolve(given))
+  .description("copy the embedded store, also while it is served")
+  .action(async (folder: string) => {
+    await backUp(embeddedSettings().DATA_DIR, folder).catch((error: Error) =>
+      fail(`Cannot back up to ${folder}: ${error.message}`)
+    );
+    console.log(`Backed up to ${folder}`);
+  });
+
+program
+  .command("restore")
+  .argument("<DIR>", "a folder made by backup", given => resolve(given))
+  .description("fill an empty embedded store from a backup")
+  .action(async (folder: string) => {
+    const settings = embeddedSettings();
+    await restore(settings, folder).catch((error: Error) =>
+      fail(`Cannot restore from ${folder}: ${error.message}`)
+    );
+    console.log(`Restored to ${settings.DATA_DIR}`);
+  });
+
+program
+  .command("reset-password")
+  .argument("<EMAIL>")
+  .description("give an account a new random password, and sign it out everywhere")
+  .action(async (typed: string) => {
+    const email = emailSchema.safeParse(typed).data ?? fail(`${typed} is not an email address`);
+    const settings = readSettings(process.env);
+    if (!settings.DATABASE_URL && !holdsCompany(settings.DATA_DIR)) {
+      fail(`There are no accounts in ${storeName(settings)}`);
+    }
+    const site = await openSite(settings);
+    const password = await replacePassword(site, email);
+    console.log(`Account: ${email}\nPassword (shown only once): ${password}`);
+    await site.store.close();
+  });
+
+program.parseAsync().catch((error: Error) => fail(error.message));

@@ -1,13 +1,36 @@
-import type { AddressInfo } from "node:net";
+import { once } from "node:events";
+import { type AddressInfo, createServer } from "node:net";
 import { buildApp } from "./app";
 import type { Api, Routes } from "./http/routes";
+import type { Settings } from "./settings";
 import type { Site } from "./site";
+
+const FINISH_WITHIN_MS = 20_000;
 
 export interface Serving {
   app: Api;
   url: string;
   /** Lets the requests in hand finish, then closes the store. */
   close(): Promise<void>;
+}
+
+/** Comes first, so that a start that cannot serve upgrades no store and makes no account. */
+export async function checkPortIsFree({ HOST: host, PORT: port }: Settings): Promise<void> {
+  const trial = createServer(caller => caller.destroy()).listen({ host, port });
+  await once(trial, "listening").catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.code === "EADDRINUSE" ? "it is already in use" : cause.message;
+    throw new Error(`Cannot listen on port ${port} of ${host} (PORT, HOST): ${reason}`, { cause });
+  });
+  await once(trial.close(), "close");
+}
+
+async function drain(app: Api): Promise<void> {
+  // A kept connection that is busy now would stay open for a minute after its answer.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const patience = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(patience);
 }
 
 export async function serve(site: Site, extend?: Routes): Promise<Serving> {
@@ -23,7 +46,7 @@ export async function serve(site: Site, extend?: Routes): Promise<Serving> {
     app,
     url: `http://${shownHost}:${(app.server.address() as AddressInfo).port}`,
     close: async () => {
-      await app.close();
+      await drain(app);
       await site.store.close();
     },
   };

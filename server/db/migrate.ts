@@ -19,6 +19,14 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
   ],
 };
 
+export function isKnownFormat(version: string): boolean {
+  return version in MIGRATIONS;
+}
+
+export function newerRelease(): Error {
+  return new Error("it was written by a newer release of Team Tasks. Upgrade to open it");
+}
+
 export async function migrate({ db, dialect }: Store): Promise<void> {
   const migrator = new Migrator({
     db,
@@ -33,7 +41,7 @@ export async function migrate({ db, dialect }: Store): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
-    throw new Error("This store was written by a newer release of Team Tasks. Upgrade to open it.");
+    throw newerRelease();
   }
   if (error) throw error;
 }

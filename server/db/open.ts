@@ -3,7 +3,8 @@ import type { Settings } from "../settings";
 import type { Site } from "../site";
 import { migrate } from "./migrate";
 import { openSqlite } from "./sqlite";
-import type { Db } from "./store";
+import { checkFormat } from "./storeFile";
+import type { Db, Store } from "./store";
 
 async function signingSecret(db: Db): Promise<string> {
   await db
@@ -15,16 +16,30 @@ async function signingSecret(db: Db): Promise<string> {
   return (await stored.executeTakeFirstOrThrow()).value;
 }
 
-export async function openSite(settings: Settings, clock: () => number = Date.now): Promise<Site> {
+async function openStore({ DATABASE_URL, DATA_DIR }: Settings): Promise<Store> {
   // Imported on demand, so that the embedded store does not pay for the driver in memory.
-  const store = settings.DATABASE_URL
-    ? (await import("./postgres")).openPostgres(settings.DATABASE_URL)
-    : openSqlite(settings.DATA_DIR);
+  if (DATABASE_URL) return (await import("./postgres")).openPostgres(DATABASE_URL);
+  checkFormat(DATA_DIR);
+  return openSqlite(DATA_DIR);
+}
+
+/** Where the store is, without the database's password. */
+export function storeName({ DATABASE_URL, DATA_DIR }: Settings): string {
+  if (!DATABASE_URL) return `the store in ${DATA_DIR} (DATA_DIR)`;
+  const { host, pathname } = new URL(DATABASE_URL);
+  return `the database at ${host}${pathname} (DATABASE_URL)`;
+}
+
+export async function openSite(settings: Settings, clock: () => number = Date.now): Promise<Site> {
+  let store: Store | undefined;
   try {
+    store = await openStore(settings);
     await migrate(store);
     return { settings, store, db: store.db, clock, secret: await signingSecret(store.db) };
-  } catch (error) {
-    await store.close();
-    throw error;
+  } catch (cause) {
+    await store?.close();
+    // A host with two addresses fails with one error for each, and no message of its own.
+    const { message } = (cause instanceof AggregateError ? cause.errors[0] : cause) as Error;
+    throw new Error(`Cannot open ${storeName(settings)}: ${message}`, { cause });
   }
 }

@@ -38,8 +38,13 @@ export function openPostgres(connectionString: string): Store {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   // Times and counts are 64-bit columns, and all fit a JavaScript number.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  // Compiling a query to machine code takes longer than any query here runs.
-  const pool = new pg.Pool({ ...config, options: "-c jit=off" });
+  const pool = new pg.Pool({
+    ...config,
+    // Compiling a query to machine code takes longer than any query here runs.
+    options: "-c jit=off",
+    // A process that is cut off while it holds the write lock would stop every other one's writes.
+    idle_in_transaction_session_timeout: 30_000,
+  });
   // A lost connection fails its own query. Unheard, the event would end the process too.
   pool.on("error", () => {}).on("connect", client => client.on("error", () => {}));
 

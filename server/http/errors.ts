@@ -32,7 +32,16 @@ export function validatorFor(
   };
 }
 
-const STORE_TROUBLE = /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ECONN|08|53|57P)/;
+const STORE_TROUBLE = [
+  /^SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)/,
+  // SQLite rolls back by itself on a full disk, and the failure of our rollback hides the first.
+  /^cannot rollback/,
+  // PostgreSQL's codes for a lost connection, a lack of resources and a shutdown.
+  /^(08|53|57P)/,
+  /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/,
+  // The driver gives these no code.
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/,
+];
 
 function asRefusal(error: FastifyError): Refusal | undefined {
   const { statusCode = 500, code } = error;
@@ -57,7 +66,7 @@ export function answerError(
     return;
   }
   request.log.error({ err: error, route: request.routeOptions.url }, "Request failed");
-  if (STORE_TROUBLE.test(error.code ?? "")) {
+  if (STORE_TROUBLE.some(sign => sign.test(error.code ?? "") || sign.test(error.message))) {
     const message = "The server's database is unavailable or full. Try again in a moment.";
     reply.code(503).send({ code: "store_unavailable", message });
   } else {

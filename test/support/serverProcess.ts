@@ -10,17 +10,25 @@ export const FROM_SOURCE = ["--import", "tsx", "server/cli.ts"];
 export const BUILT = ["dist/server/cli.mjs"];
 
 /** The real command in its own process, on a free loopback port, with its own data folder. */
-export async function spawnServer({ program = FROM_SOURCE, command = "start", env = {} } = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), "team-tasks-"));
+export async function spawnServer({
+  program = FROM_SOURCE,
+  command = "start",
+  env = {},
+  dataDir = mkdtempSync(join(tmpdir(), "team-tasks-")),
+  executable = process.execPath,
+  cwd = undefined,
+} = {}) {
   let child;
   const server = {
     url: "",
     output: "",
     dataDir,
     pid: () => child.pid,
+    exitCode: () => child.exitCode,
     /** Also starts a stopped server again, on the same port and data. */
     async start() {
-      child = spawn(process.execPath, [...program, command], {
+      child = spawn(executable, [...program, command], {
+        cwd,
         env: {
           PATH: process.env.PATH,
           TZ: "UTC",
