@@ -25,8 +25,11 @@ export async function limitRates(app: Api): Promise<void> {
   });
   const countOnce = app.rateLimit().bind(app);
   app.setErrorHandler<FastifyError>(async (error, request, reply) => {
-    const tooOften = await countOnce(request, reply).catch((refusal: FastifyError) => refusal);
-    answerError(tooOften ?? error, request, reply);
+    const answer = await countOnce(request, reply).then(
+      () => error,
+      (tooOften: FastifyError) => tooOften
+    );
+    answerError(answer, request, reply);
     return reply;
   });
 }
