@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
-import { UNPACED } from "../../server/demo/notion/connectDemo";
+import { UNPACED } from "../../server/demo/notion/connect";
 import { serveStandIn } from "../../server/demo/notion/standIn";
 import { demoRoutes } from "../../server/demo/routes";
 import { scratchFolder } from "./command";
