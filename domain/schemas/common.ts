@@ -37,7 +37,11 @@ export const instantSchema = z.iso
     offset: true,
     error: "Must be a real date and time with its zone, such as 2027-03-01T14:00:00Z",
   })
-  .regex(/^(19|2\d)/, "Must be between the years 1900 and 2999");
+  .refine(text => {
+    // In UTC, since that is how the time is sent back. What is no date has its message above.
+    const year = new Date(text).getUTCFullYear();
+    return !(year < 1900 || year > 2999);
+  }, "Must be between the years 1900 and 2999");
 
 export const searchSchema = line("Search", LIMITS.search);
 
