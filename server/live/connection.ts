@@ -14,13 +14,17 @@ export class Connection {
     private readonly site: Site,
     private readonly socket: WebSocket,
     readonly userId: string,
-    private readonly sessionId: string
+    readonly sessionId: string
   ) {
     socket.on("pong", () => (this.answeredLastBeat = true));
   }
 
   send(message: ServerMessage): void {
     this.socket.send(JSON.stringify(message));
+  }
+
+  close(code: number, reason: string): void {
+    this.socket.close(code, reason);
   }
 
   /** A ping finds a dead device. The message is for the app, which cannot see pings. */
@@ -34,7 +38,7 @@ export class Connection {
   /** Who is signed in on this socket. If nobody is any more, closes it. */
   async checkSession(): Promise<SignedIn | undefined> {
     const person = await whoHolds(this.site, this.sessionId);
-    if (!person) this.socket.close(CLOSED_SIGNED_OUT, "Signed out");
+    if (!person) this.close(CLOSED_SIGNED_OUT, "Signed out");
     return person;
   }
 

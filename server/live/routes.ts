@@ -9,8 +9,11 @@ import { Connection } from "./connection";
 import { Hub } from "./hub";
 
 const HELLO_WITHIN_MS = 10_000;
+export const MESSAGES_PER_MINUTE = 5000;
+export const SOCKETS_PER_SIGN_IN = 20;
 const CLOSED_BAD_MESSAGE = 1008;
 const CLOSED_SERVER_ERROR = 1011;
+const CLOSED_TOO_OFTEN = 4429;
 
 function parseMessage(text: string): ClientMessage | undefined {
   try {
@@ -46,6 +49,10 @@ export const liveRoutes: Routes = async (app, site) => {
         if (socket.readyState !== socket.OPEN) return;
         clearTimeout(patience);
         connection = new Connection(site, socket, person.id, person.sessionId);
+        // The oldest give way, as they are likely the remains of a bad link.
+        const siblings = [...hub.connections].filter(one => one.sessionId === person.sessionId);
+        for (const old of siblings.slice(0, 1 - SOCKETS_PER_SIGN_IN))
+          old.close(CLOSED_TOO_OFTEN, "Too many connections");
         hub.connections.add(connection);
         connection.send({ type: "ready" });
       }
@@ -56,7 +63,12 @@ export const liveRoutes: Routes = async (app, site) => {
     };
 
     let heard = Promise.resolve();
+    let tally = { minute: 0, messages: 0 };
     socket.on("message", data => {
+      const minute = Math.floor(site.clock() / 60_000);
+      tally = { minute, messages: minute === tally.minute ? tally.messages + 1 : 1 };
+      if (tally.messages > MESSAGES_PER_MINUTE)
+        return socket.close(CLOSED_TOO_OFTEN, "Too many messages");
       heard = heard
         .then(() => hear(parseMessage(data.toString())))
         .catch((error: unknown) => {
@@ -70,7 +82,9 @@ export const liveRoutes: Routes = async (app, site) => {
     });
   };
 
-  await app.register(websocket, { options: { maxPayload: 4096 } });
+  // A handheld out of range never answers a close, and would hold up a shutdown for 30 s.
+  const options = { maxPayload: 4096, closeTimeout: 2000 };
+  await app.register(websocket, { options });
   app.get(
     LIVE_PATH,
     { websocket: true, config: { access: "public" }, schema: { hide: true } },
