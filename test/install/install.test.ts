@@ -27,7 +27,8 @@ async function expectWebApp(url) {
 }
 
 const SOURCES = {
-  "a tarball": async folder => join(folder, await npm(".", "pack", "--silent", "--pack-destination", folder)),
+  "a tarball": async folder =>
+    join(folder, await npm(".", "pack", "--silent", "--pack-destination", folder)),
   "a git URL, at the last commit": async () => `git+${pathToFileURL(".")}`,
 };
 

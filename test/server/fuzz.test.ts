@@ -60,7 +60,8 @@ test("no input made from a route's schema gets a 5xx, and each route accepts som
     const query = Object.entries((schema.querystring && fill(schema.querystring, fields)) ?? {});
     const search = new URLSearchParams(query.map(([name, value]) => [name, asText(value)]));
     const email = url.startsWith("/auth") ? [otherPicker.email] : [];
-    const json = schema.body && Buffer.from(JSON.stringify(fill(schema.body, { ...fields, email })));
+    const json =
+      schema.body && Buffer.from(JSON.stringify(fill(schema.body, { ...fields, email })));
     const upload = () => (roll.chance(50) ? newPhoto() : photoForm(Buffer.from("\xff\xd8\xff")));
     const body = url.endsWith("/photos") ? await upload() : json;
     const headers = {
