@@ -70,7 +70,7 @@ test("calls that need no sign-in, new sockets among them, are limited by address
 test("a socket that says too much is closed, and so is the oldest of too many", async () => {
   const { server, admin } = await startStill();
   const chatty = await openLive(server.url, admin);
-  for (const _ of range(MESSAGES_PER_MINUTE)) chatty.say({ type: "unregister" });
+  range(MESSAGES_PER_MINUTE).forEach(() => chatty.say({ type: "unregister" }));
   const wordy = new WebSocket(`${server.url.replace("http", "ws")}/live`);
   await once(wordy, "open");
   wordy.send("x".repeat(4097));
