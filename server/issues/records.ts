@@ -1,17 +1,22 @@
 import { groupBy } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
-import type { Actor } from "../../domain/roles";
+import { type Actor, isSuperadmin } from "../../domain/roles";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Issue } from "../../domain/schemas/issues";
-import { type Sorting, readPage } from "../db/paging";
+import { type Sorting, onePage, readPage } from "../db/paging";
+import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { type Tables, isoTime } from "../db/tables";
 import { notFound } from "../refusal";
 import { inScopeOf } from "../tasks/conditions";
-import { MADE_FROM_ISSUE, issueListedFor, issueVisibleTo } from "./scope";
+import { MADE_FROM_ISSUE, issueNumbersFor, issueVisibleTo } from "./scope";
 import type { IssueRow } from "./tables";
 
 const NEWEST_FIRST: Sorting = { by: { "issues.number": "number" }, descending: true };
+
+/** A manager of more people than this usually finds a page among the company's latest issues. */
+const SMALL_SUBTREE = 150;
+const CHECKED_PER_ROW = 16;
 
 /** An issue with its reporter's name, and what the viewer may know of the task made from it. */
 export type SeenIssueRow = IssueRow & {
@@ -82,12 +87,31 @@ export async function readIssue(db: Db, viewer: Actor, id: string): Promise<Issu
   return issue as Issue;
 }
 
+async function readVisiblePage(
+  db: Db,
+  viewer: Actor & { reach: number },
+  paging: Paging
+): Promise<Paged<SeenIssueRow>> {
+  const pageWhere = (scope: Condition): Promise<Paged<SeenIssueRow>> =>
+    readPage(selectIssues(db, viewer).where(scope), NEWEST_FIRST, paging, row => row);
+  if (isSuperadmin(viewer)) return pageWhere(issueVisibleTo(viewer));
+
+  if (viewer.reach > SMALL_SUBTREE) {
+    const stretch = { ...paging, limit: paging.limit * CHECKED_PER_ROW };
+    const latest = onePage(db.selectFrom("issues").select("number"), NEWEST_FIRST, stretch);
+    const oldest = sql`(select min(number) from ${latest.as("latest")})`;
+    const page = await pageWhere(sql`issues.number >= ${oldest} and ${issueVisibleTo(viewer)}`);
+    if (page.next) return page;
+  }
+  const seen = db.selectFrom(issueNumbersFor(viewer).as("issues")).select("number").distinct();
+  return pageWhere(sql`issues.number in ${onePage(seen, NEWEST_FIRST, paging)}`);
+}
+
 export async function listIssues(
   db: Db,
   viewer: Actor & { reach: number },
   paging: Paging
 ): Promise<Paged<Issue>> {
-  const listed = selectIssues(db, viewer).where(issueListedFor(viewer));
-  const { items, next } = await readPage(listed, NEWEST_FIRST, paging, row => row);
+  const { items, next } = await readVisiblePage(db, viewer, paging);
   return { items: await toIssues(db, items), next };
 }

@@ -1,12 +1,9 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { type Actor, isSuperadmin } from "../../domain/roles";
 import type { Condition } from "../db/sqlParts";
 import { Stage } from "../db/tables";
 import { isBelow } from "../people/lines";
 import { inScopeOf } from "../tasks/conditions";
-
-/** Up to this many people, gathering their issues beats walking the whole company's. */
-const SMALL_SUBTREE = 150;
 
 /** Joins an issue to the task made from it. Worded as its unique index is, so that it is used. */
 export const MADE_FROM_ISSUE: Condition = sql`tasks."sourceIssueId" = issues.id
@@ -28,13 +25,12 @@ export function issueVisibleTo(viewer: Actor): Condition {
     or (select ${inScopeOf(viewer)} from tasks where ${MADE_FROM_ISSUE}))`;
 }
 
-/** The same rule for a list, where someone who sees little must not have to check every issue. */
-export function issueListedFor(viewer: Actor & { reach: number }): Condition {
-  if (isSuperadmin(viewer) || viewer.reach > SMALL_SUBTREE) return issueVisibleTo(viewer);
+/** The same rule from the viewer's end. It costs as much as they see, however many issues exist. */
+export function issueNumbersFor(viewer: Actor): RawBuilder<{ number: number }> {
   const subtree = sql`(select "personId" from lines where "managerId" = ${viewer.id})`;
-  const converted = sql`select issues.number from tasks cross join issues
-    where ${MADE_FROM_ISSUE} and tasks."sourceIssueId" is not null`;
-  return sql`issues.number in (
+  const converted = sql`select (select number from issues where id = "sourceIssueId") from tasks
+    where "sourceIssueId" is not null and stage < ${sql.lit(Stage.Deleted)}`;
+  return sql`(
     select number from issues where "reporterId" in ${subtree}
     union all select "issueNumber" from "issueTeams" where "teamId" in ${teamsOf(viewer)}
     union all ${converted} and tasks."assigneeId" in ${subtree}

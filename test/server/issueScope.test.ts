@@ -87,11 +87,14 @@ test.each([1, 2, 3, 4])(
       expect([...opened.keys()].sort()).toEqual(expected.toSorted());
 
       // A list is fetched one way for a small subtree, and another for a large one.
-      for (const reach of [0, Infinity]) {
+      for (const [reach, limit] of [
+        [0, 7],
+        [Infinity, 1],
+      ]) {
         const listed = [];
         let after;
         do {
-          const page = await listIssues(db, { ...viewer, reach }, { limit: 7, after });
+          const page = await listIssues(db, { ...viewer, reach }, { limit, after });
           listed.push(...page.items);
           after = page.next;
         } while (after);

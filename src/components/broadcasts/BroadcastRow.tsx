@@ -39,6 +39,9 @@ export const BroadcastRow = memo(function BroadcastRow({
       style={[useSurfaces().card, styles.card]}
       onPress={() => router.push(`/broadcast/${id}`)}
     >
+      <AppText kind="caption" tone="quiet">
+        {sent}
+      </AppText>
       <AppText kind={read ? "body" : "heading"} numberOfLines={3}>
         {title}
       </AppText>
@@ -49,9 +52,6 @@ export const BroadcastRow = memo(function BroadcastRow({
         {state === "unread" && <Pill label="Unread" tone="info" />}
         {unsent && <WaitingPill />}
         <AudiencePill broadcast={broadcast} />
-        <AppText kind="caption" tone="quiet" style={styles.sent}>
-          {sent}
-        </AppText>
       </Row>
     </Tappable>
   );
@@ -60,5 +60,4 @@ export const BroadcastRow = memo(function BroadcastRow({
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   facts: { marginTop: SPACE.hair },
-  sent: { marginLeft: SPACE.xs },
 });

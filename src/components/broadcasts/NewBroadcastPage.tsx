@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Redirect, router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { type Control, useController, useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { AUDIENCES, AUDIENCE_NAMES, mayBroadcast } from "../../../domain/broadcasts";
 import { type BroadcastForm, broadcastFormSchema } from "../../../domain/schemas/broadcasts";
 import { useFormDraft } from "../../hooks/useDraft";
@@ -29,7 +30,10 @@ function AudienceTeam({ control }: { control: Control<BroadcastForm> }): ReactEl
         placeholder="Choose a team"
         value={field.value?.name}
         error={fieldState.error?.message}
-        onPress={() => setChoosing(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setChoosing(true);
+        }}
       />
       {choosing && (
         <TeamSheet

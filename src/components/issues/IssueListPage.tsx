@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { useIssueList } from "../../hooks/useIssues";
 import { TabPage } from "../shell/pages";
 import { ActionButton, IconButton } from "../ui/buttons";
@@ -8,19 +9,24 @@ import { BlankState } from "../ui/states";
 import { useLargeText } from "../ui/useLargeText";
 import { IssueRow } from "./IssueRow";
 
+/** On a narrower screen, the button's icon would squeeze the title onto two lines. */
+const ROOM_FOR_ICON = 350;
+
+const openReport = (): void => router.push("/issue/new");
+
 export function IssueListPage(): ReactElement {
   const list = useIssueList();
-  const ReportButton = useLargeText() ? IconButton : ActionButton;
+  const cramped = useWindowDimensions().width < ROOM_FOR_ICON;
+  const button = { kind: "primary", label: "Report issue", onPress: openReport } as const;
   return (
     <TabPage
       title="Issues"
       actions={
-        <ReportButton
-          kind="primary"
-          icon="plus"
-          label="Report issue"
-          onPress={() => router.push("/issue/new")}
-        />
+        useLargeText() ? (
+          <IconButton {...button} icon="plus" />
+        ) : (
+          <ActionButton {...button} icon={cramped ? undefined : "plus"} />
+        )
       }
     >
       <PagedList

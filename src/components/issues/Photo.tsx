@@ -74,7 +74,7 @@ export function PhotoGrid({ children }: { children: ReactNode }): ReactElement {
 
 export const useTileStyles = themedStyles(palette => ({
   tile: {
-    width: "31.3%",
+    width: "31%",
     maxWidth: 132,
     aspectRatio: 1,
     overflow: "hidden",
