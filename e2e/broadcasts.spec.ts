@@ -24,11 +24,11 @@ test("acceptance check 8: a Supervisor cannot broadcast; an Area Manager's is un
     expect(await person.all("/broadcasts")).toMatchObject([{ title: "Fire drill", read: false }]);
   }
   await expectAccessible(supervisor);
-  await supervisor.getByRole("link", { name: /^Fire drill, unread/ }).click();
+  await supervisor.getByRole("button", { name: /^Fire drill, unread/ }).click();
   await expect(supervisor.getByRole("heading", { name: "Fire drill" })).toBeVisible();
   await expect(supervisor.getByText("Leave by <i>door 2</i>").last()).toBeVisible();
   await expectAccessible(supervisor);
   await supervisor.getByRole("button", { name: "Back" }).click();
-  await expect(supervisor.getByRole("link", { name: /^Fire drill, read/ })).toBeVisible();
+  await expect(supervisor.getByRole("button", { name: /^Fire drill, read/ })).toBeVisible();
   await expect(tab(supervisor, "Broadcasts")).toBeVisible();
 });

@@ -71,7 +71,7 @@ test("acceptance check 6: three photos show as thumbnails, to the reporter and t
   const addresses = [];
   above.on("request", request => addresses.push(request.url()));
   await openIssues(above);
-  const row = above.getByRole("link", { name: /^Torn <b>wrap<\/b>,.*Dock 3.*3 photos/ });
+  const row = button(above, /^Torn <b>wrap<\/b>,.*Dock 3.*3 photos/);
   await expect(row).toBeVisible();
   await expectAccessible(above);
   await row.click();
@@ -118,7 +118,7 @@ test("a report made offline survives a reload and a failed upload, and adds no p
   await expect.poll(async () => (await lead.get(`/tasks/${task.id}`)).status).toBe("done");
 
   await openIssues(page);
-  await page.getByRole("link", { name: /^Bent upright.*upload failed/ }).click();
+  await button(page, /^Bent upright.*upload failed/).click();
   // Retry is tapped with the link still bad, or a retry of the outbox's own could come first.
   await Promise.all([page.waitForRequest("**/photos?*"), button(page, "Retry upload").click()]);
   upload = route => route.continue();
@@ -139,7 +139,7 @@ test("a lead brings in a team, converts the issue and resolves it", async ({ com
   await button(page, /^Bring in a team/).click();
   await page.getByRole("radio", { name: /^Packing/ }).click();
   await button(page, "Bring them in").click();
-  await packer.getByRole("link", { name: /^Oil spill, Open/ }).click();
+  await button(packer, /^Oil spill, Open/).click();
   await field(packer, "Add a comment").fill("We have a spill kit");
   await button(packer, "Send").click();
   await expect(button(packer, "Acknowledge")).toBeHidden();
@@ -150,8 +150,8 @@ test("a lead brings in a team, converts the issue and resolves it", async ({ com
   await button(page, "Resolve").click();
   await button(page, "Resolve issue").click();
   await expect.poll(async () => (await picker.get(`/issues/${issue.id}`)).status).toBe("resolved");
-  await page.getByRole("link", { name: /^Open the task/ }).click();
-  await expect(page.getByRole("link", { name: /^Made from an issue/ })).toBeVisible();
+  await button(page, /^Open the task/).click();
+  await expect(button(page, /^Made from an issue/)).toBeVisible();
   expect(await lead.all("/tasks")).toMatchObject([
     {
       title: "Oil spill",

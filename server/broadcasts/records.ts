@@ -70,7 +70,8 @@ export async function summariseUnread(db: Db, viewer: Actor): Promise<UnreadSumm
     .clearSelect()
     .select(eb => eb.fn.countAll<number>().as("count"))
     .executeTakeFirstOrThrow();
-  if (count === 0) return { count, latest: [] };
-  const newest = unread.orderBy("number", "desc").limit(sql.lit(UNREAD_ON_DASHBOARD));
+  // No more than there are, so that the search stops at the last one.
+  const wanted = Math.min(count, UNREAD_ON_DASHBOARD);
+  const newest = unread.orderBy("number", "desc").limit(sql.lit(wanted));
   return { count, latest: (await newest.execute()).map(toBroadcast) };
 }

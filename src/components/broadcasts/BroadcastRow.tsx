@@ -34,7 +34,6 @@ export const BroadcastRow = memo(function BroadcastRow({
   const state = unsent ? "waiting to sync" : read ? "read" : "unread";
   return (
     <Tappable
-      role="link"
       aria-label={[title, state, sent, audienceWords(broadcast)].join(", ")}
       style={[useSurfaces().card, styles.card]}
       onPress={() => router.push(`/broadcast/${id}`)}

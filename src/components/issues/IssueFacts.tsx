@@ -75,7 +75,6 @@ export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
       <Rule />
       {taskId !== null && (
         <LinkRow
-          role="link"
           icon="check-square"
           label="Open the task"
           detail="Made from this issue"

@@ -40,7 +40,6 @@ export const IssueRow = memo(function IssueRow({ issue, editsSent }: IssueRowPro
   ];
   return (
     <Tappable
-      role="link"
       aria-label={spoken.filter(Boolean).join(", ")}
       style={[useSurfaces().card, styles.card]}
       onPress={() => router.push(`/issue/${id}`)}

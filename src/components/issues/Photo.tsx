@@ -53,7 +53,8 @@ export function Photo({ photo, label, size }: PhotoProps): ReactElement {
         source && (
           <Image
             source={source}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             // Handhelds are shared, so nothing is kept for whoever signs in next.
             cachePolicy="none"
             contentFit={size === "thumb" ? "cover" : "contain"}
