@@ -30,6 +30,8 @@ export interface ReadCache {
   queries: QueryClient;
   /** Fetches again what is on screen, and marks the rest as old. Bursts are coalesced. */
   refresh: (...topics: Topic[]) => void;
+  /** While held, refreshes are saved up, since each edit of a replay would otherwise cause one. */
+  hold: (held: boolean) => void;
   /** For a change of scope: drops all that no screen is showing, and fetches the rest again. */
   startAfresh: () => void;
   close: () => void;
@@ -61,6 +63,7 @@ export function createReadCache(): ReadCache {
   const cache = queries.getQueryCache();
   const changed = new Set<Topic>();
   const owed = new WeakSet<Query>();
+  let holding = false;
   const closedReads = (): Query[] => cache.getAll().filter(read => !read.getObserversCount());
   for (const topic of ALL_TOPICS) {
     queries.setQueryDefaults([topic], { refetchInterval: POLL_EVERY_MS });
@@ -77,6 +80,7 @@ export function createReadCache(): ReadCache {
   }
 
   const flush = coalesce(() => {
+    if (holding) return;
     const reads = cache.getAll().filter(read => changed.has(read.queryKey[0] as Topic));
     changed.clear();
     reads.forEach(invalidate);
@@ -103,6 +107,10 @@ export function createReadCache(): ReadCache {
   return {
     queries,
     refresh,
+    hold(held) {
+      holding = held;
+      if (!held && changed.size > 0) flush.run();
+    },
     startAfresh() {
       closedReads().forEach(read => cache.remove(read));
       refresh(...ALL_TOPICS);

@@ -1,21 +1,12 @@
-import { type StoreApi, createStore } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
 import { ErrorCode } from "../../domain/errors";
 import { isRejection } from "../api/serverError";
 import { type Edit, type OutboxEntry, isWaiting, touches } from "./edits";
 import { createLane } from "./lane";
+import { type OutboxState, openLedger } from "./outboxLedger";
 import type { Shelf } from "./shelf";
 
 const SENT_EDITS_KEPT = 300;
-const NOTICEABLE_WAIT_MS = 1000;
-
-export interface OutboxState {
-  /** In the order in which they were made. */
-  entries: OutboxEntry[];
-  /** Edits have been waiting for long enough to be worth pointing out. */
-  delayed: boolean;
-  /** The edit at the head of the queue did not get through the last time that it was tried. */
-  failing: boolean;
-}
 
 export interface Outbox {
   store: StoreApi<OutboxState>;
@@ -45,47 +36,30 @@ export interface OutboxOptions {
 /** One person's unsent edits. It exists only once they have been read, so none can be overtaken. */
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const { shelf, newKey, restMs, send, onAnswered, onReleased } = options;
-  const saved = Object.values(await shelf.readAll()).sort((a, b) => a.position - b.position);
-  const store = createStore<OutboxState>(() => ({
-    entries: saved,
-    delayed: false,
-    failing: false,
-  }));
-  const entries = (): OutboxEntry[] => store.getState().entries;
+  const ledger = await openLedger(shelf);
+  const { store, entries, remove } = ledger;
   const failedUploads = new Map<string, number>();
-  let editsSent = saved.reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
-  let noticing: ReturnType<typeof setTimeout> | undefined;
+  let editsSent = entries().reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
   let closed = false;
 
-  function show(next: OutboxEntry[]): void {
-    const anyWaiting = next.some(isWaiting);
-    store.setState(({ delayed }) => ({ entries: next, delayed: delayed && anyWaiting }));
-    if (anyWaiting) {
-      noticing ??= setTimeout(() => store.setState({ delayed: true }), NOTICEABLE_WAIT_MS);
-    } else {
-      clearTimeout(noticing);
-      noticing = undefined;
-    }
-  }
-
-  function replace(...changed: OutboxEntry[]): Promise<void> {
-    const byKey = Object.fromEntries(changed.map(entry => [entry.key, entry]));
-    show(entries().map(entry => byKey[entry.key] ?? entry));
-    return shelf.put(byKey);
-  }
-
-  function remove(gone: OutboxEntry[]): Promise<void> {
-    if (gone.length > 0) show(entries().filter(entry => !gone.includes(entry)));
-    return shelf.remove(gone.map(entry => entry.key));
-  }
-
+  const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
   const sentEntries = (): OutboxEntry[] => entries().filter(entry => entry.state === "sent");
+
+  /** Records the server's answer to the first of these, and what follows from it for the rest. */
+  function settle(answered: OutboxEntry, ...others: OutboxEntry[]): Promise<void> {
+    const settled = [answered, ...others];
+    const more = entries().some(
+      entry => isInLine(entry) && !settled.some(({ key }) => key === entry.key)
+    );
+    const flow = more ? "replaying" : "idle";
+    const saving = ledger.replace(settled, answered.photoId ? undefined : flow);
+    onAnswered(answered);
+    return saving;
+  }
 
   async function accept(entry: OutboxEntry): Promise<void> {
     const sent: OutboxEntry = { ...entry, state: "sent", sentAs: ++editsSent, problem: undefined };
-    const saving = replace(sent);
-    onAnswered(sent);
-    await saving;
+    await settle(sent);
     onReleased(sent);
     if (entries().some(isWaiting)) return;
     await remove(sentEntries().filter(old => (old.sentAs ?? 0) <= editsSent - SENT_EDITS_KEPT));
@@ -101,15 +75,13 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
         state: "rejected",
         problem: `It depended on this, which was not saved: ${entry.summary}`,
       }));
-    const saving = replace(rejected, ...orphans);
-    onAnswered(rejected);
-    await saving;
+    await settle(rejected, ...orphans);
   }
 
   async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
-    if (!entry.photoId) return store.setState({ failing: true });
+    if (!entry.photoId) return store.setState({ entries: entries(), flow: "failing" });
     failedUploads.set(entry.key, (failedUploads.get(entry.key) ?? 0) + 1);
-    await replace({ ...entry, problem });
+    await ledger.replace([{ ...entry, problem }]);
   }
 
   async function attempt(entry: OutboxEntry): Promise<boolean> {
@@ -128,7 +100,6 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       await noteFailure(entry, failure.message);
       return false;
     }
-    if (!entry.photoId && store.getState().failing) store.setState({ failing: false });
     if (refusal && refusal.code !== ErrorCode.AlreadyApplied) await reject(entry, refusal.message);
     else await accept(entry);
     if (entry.creates) uploadLane.run();
@@ -148,7 +119,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   // Photos have a lane of their own, so that a slow or failing upload holds up no other edit.
   const uploadLane = createLane({ next: nextUpload, attempt, restMs });
   const editLane = createLane({
-    next: () => entries().find(entry => isWaiting(entry) && !entry.photoId),
+    next: () => entries().find(isInLine),
     attempt,
     restMs,
   });
@@ -158,7 +129,6 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     uploadLane.run();
   }
 
-  show(saved);
   retry();
 
   return {
@@ -177,8 +147,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
         queuedAt: new Date().toISOString(),
         state: "waiting",
       };
-      if (!closed) show([...entries(), entry]);
-      const saving = shelf.put({ [entry.key]: entry });
+      const saving = ledger.append(entry);
       (edit.photoId ? uploadLane : editLane).run();
       return saving;
     },
@@ -191,7 +160,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       closed = true;
       editLane.stop();
       uploadLane.stop();
-      clearTimeout(noticing);
+      ledger.stop();
       return shelf.written();
     },
   };

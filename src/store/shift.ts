@@ -102,6 +102,7 @@ export async function startShift(session: Session, events: SignInEvents): Promis
       if (message.type === "ready") resume.run();
       if (message.type === "changed") cache.refresh(...message.topics);
     }),
+    outbox.store.subscribe(({ flow }) => cache.hold(flow === "replaying")),
     useConnection.subscribe(({ offline }) => offline || resume.run()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];

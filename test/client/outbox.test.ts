@@ -169,6 +169,19 @@ test("an upload waits for its record, and neither hanging nor failing holds up o
   expect(await commentsOn(task)).toEqual(["during", "after", "photo"]);
 });
 
+test("a long replay redraws the screens a few times, not once for each edit", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  for (let n = 0; n < 200; n++) handheld.create(`Backlog ${n}`);
+  const flows = [];
+  handheld.outbox.store.subscribe(({ flow }) => flows.push(flow));
+  site.wifi.mend();
+  await handheld.drained();
+  expect(await titled("Backlog")).toHaveLength(200);
+  expect(flows.filter(flow => flow === "replaying").length).toBeLessThan(100);
+  expect(flows.at(-1)).toBe("idle");
+});
+
 test("retries back off from about a second to half a minute at most", () => {
   expect(backoffMs(1)).toBeGreaterThanOrEqual(750);
   expect(backoffMs(1)).toBeLessThanOrEqual(1000);

@@ -32,7 +32,7 @@ test("a deactivated person is signed out once, and their unsent edit is kept", a
   const handheld = await site.handheldOf(leaver);
   await site.admin.patch(`/admin/users/${leaver.id}`, { active: false });
   handheld.create("Last job");
-  await vi.waitUntil(() => handheld.outbox.store.getState().failing, 30_000);
+  await vi.waitUntil(() => handheld.outbox.store.getState().flow === "failing", 30_000);
   expect(handheld.refusals).toMatchObject([{ status: 403, code: "account_disabled" }]);
   expect(handheld.entries()).toMatchObject([{ state: "waiting" }]);
 });

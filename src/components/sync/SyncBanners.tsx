@@ -42,7 +42,7 @@ function WaitingStrip(): ReactElement | null {
   const { outbox } = useShift();
   const offline = useOffline();
   const waiting = useWaitingCount();
-  const failing = useStore(outbox.store, state => state.failing);
+  const failing = useStore(outbox.store, state => state.flow === "failing");
   if (!offline && !failing) return null;
   return (
     <Strip

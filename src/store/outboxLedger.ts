@@ -1,0 +1,76 @@
+import { type StoreApi, createStore } from "zustand/vanilla";
+import { coalesce } from "../lib/coalesce";
+import { type OutboxEntry, isWaiting } from "./edits";
+import type { Shelf } from "./shelf";
+
+const NOTICEABLE_WAIT_MS = 1000;
+const REPLAY_SHOWN_EVERY_MS = 1000;
+
+export interface OutboxState {
+  /** In the order in which they were made. */
+  entries: OutboxEntry[];
+  /** Edits have been waiting for long enough to be worth pointing out. */
+  delayed: boolean;
+  /** "failing" if the last attempt did not get through; "replaying" if it did, and more follow. */
+  flow: "idle" | "replaying" | "failing";
+}
+
+/** The outbox's entries: in memory, on disk and on screen. Each write resolves once it is on disk. */
+export interface OutboxLedger {
+  /** For screens. It trails a long replay, which drawing after every edit would slow many times over. */
+  store: StoreApi<OutboxState>;
+  entries: () => OutboxEntry[];
+  append: (entry: OutboxEntry) => Promise<void>;
+  replace: (changed: OutboxEntry[], flow?: OutboxState["flow"]) => Promise<void>;
+  remove: (gone: OutboxEntry[]) => Promise<void>;
+  stop: () => void;
+}
+
+export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedger> {
+  let entries = Object.values(await shelf.readAll()).sort((a, b) => a.position - b.position);
+  const store = createStore<OutboxState>(() => ({ entries, delayed: false, flow: "idle" }));
+  let noticing: ReturnType<typeof setTimeout> | undefined;
+
+  function show(flow = store.getState().flow): void {
+    const anyWaiting = entries.some(isWaiting);
+    store.setState(({ delayed }) => ({ entries, flow, delayed: delayed && anyWaiting }));
+    if (anyWaiting) {
+      noticing ??= setTimeout(() => store.setState({ delayed: true }), NOTICEABLE_WAIT_MS);
+    } else {
+      clearTimeout(noticing);
+      noticing = undefined;
+    }
+  }
+
+  const showProgress = coalesce(show, REPLAY_SHOWN_EVERY_MS);
+  show();
+
+  return {
+    store,
+    entries: () => entries,
+    append(entry) {
+      entries = [...entries, entry];
+      show();
+      return shelf.put({ [entry.key]: entry });
+    },
+    replace(changed, flow) {
+      const byKey = Object.fromEntries(changed.map(entry => [entry.key, entry]));
+      entries = entries.map(entry => byKey[entry.key] ?? entry);
+      const isRoutine = flow === "replaying" && changed.every(entry => entry.state === "sent");
+      if (isRoutine && store.getState().flow === flow) showProgress.run();
+      else show(flow);
+      return shelf.put(byKey);
+    },
+    remove(gone) {
+      if (gone.length > 0) {
+        entries = entries.filter(entry => !gone.includes(entry));
+        show();
+      }
+      return shelf.remove(gone.map(entry => entry.key));
+    },
+    stop() {
+      showProgress.stop();
+      clearTimeout(noticing);
+    },
+  };
+}
