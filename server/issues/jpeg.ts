@@ -57,7 +57,8 @@ export function photoTooLarge(): Refusal {
 async function encodeWithinLimit(photo: Sharp): Promise<Buffer> {
   for (const quality of QUALITIES) {
     const image = await photo
-      .jpeg({ quality })
+      // Optimised coding holds the whole picture in memory, to save a few per cent.
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer()
       .catch(() => {
         throw invalid("photo", "This photo is damaged or incomplete. Take or choose it again");

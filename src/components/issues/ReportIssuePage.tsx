@@ -93,7 +93,7 @@ export function ReportIssuePage(): ReactElement {
         control={control}
         name="description"
         label="Description"
-        placeholder="What happened, and what you have done so far"
+        placeholder="What happened?"
       />
     </FormPage>
   );
