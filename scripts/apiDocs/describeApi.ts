@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import swagger from "@fastify/swagger";
+import swagger, { type FastifyDynamicSwaggerOptions } from "@fastify/swagger";
 import type { RouteOptions } from "fastify";
 import { jsonSchemaTransform, jsonSchemaTransformObject } from "fastify-type-provider-zod";
 import { z } from "zod";
@@ -67,7 +67,7 @@ function whoMayCall({ config: { access } = {} }: RouteOptions): string {
   return roles.length === 1 ? `Role ${roles.join()}` : `Roles ${roles[0]} to ${roles.at(-1)}`;
 }
 
-function swaggerOptions(): swagger.FastifyDynamicSwaggerOptions {
+function swaggerOptions(): FastifyDynamicSwaggerOptions {
   for (const [id, schema] of Object.entries(RECORDS)) z.globalRegistry.add(schema, { id });
   return {
     openapi: {
