@@ -113,13 +113,10 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
   return wanted.map((edit, index) => (stamped[index] ?? edit).after);
 }
 
-export function nudgeViewers(
-  { nudge }: Change,
-  tasks: Pick<TaskRow, "creatorId" | "assigneeId">[]
-): void {
-  nudge({
-    topic: "tasks",
-    to: uniq(tasks.map(task => task.creatorId)),
-    lineOf: uniq(compact(tasks.map(task => task.assigneeId))),
-  });
+export function nudgeViewers({ nudge }: Change, tasks: TaskRow[]): void {
+  const to = uniq(tasks.map(task => task.creatorId));
+  const lineOf = uniq(compact(tasks.map(task => task.assigneeId)));
+  nudge({ topic: "tasks", to, lineOf });
+  // Whoever sees a task sees the issue that it was made from.
+  if (tasks.some(task => task.sourceIssueId)) nudge({ topic: "issues", to, lineOf });
 }

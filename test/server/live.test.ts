@@ -100,3 +100,12 @@ test("what was missed is delivered on return, once, unless its task is finished 
   await eventually(() => expect(bodies(later)).toEqual(["New"]));
   expect(await picker.all("/notifications")).toHaveLength(2);
 });
+
+test("whoever is handed a task made from an issue is told of the issue too", async () => {
+  const { server, lead, picker } = await startCompany();
+  const issue = await lead.post("/issues", { title: "Leak", category: "other", severity: "low" });
+  const { id } = await lead.post(`/issues/${issue.id}/convert`, {});
+  const live = await openLive(server.url, picker);
+  await lead.patch(`/tasks/${id}`, { assigneeId: picker.id });
+  await eventually(() => expect(live.topics().sort()).toEqual(["issues", "tasks"]));
+});

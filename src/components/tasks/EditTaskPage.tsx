@@ -13,7 +13,7 @@ export function EditTaskPage({ id }: { id: string }): ReactElement {
   const [before, setBefore] = useState<Task>();
   if (!before && read.data) setBefore(read.data);
 
-  if (!before) return <NoTaskPage title="Edit task" read={read} />;
+  if (!before) return <NoTaskPage read={read} />;
   return (
     <TaskForm
       title="Edit task"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { personRefSchema } from "../../../domain/schemas/common";
 import { descriptionSchema, taskSchema, titleSchema } from "../../../domain/schemas/tasks";
@@ -8,8 +8,8 @@ import { useFormDraft } from "../../hooks/useDraft";
 import type { TaskFields } from "../../store/taskEdits";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
+import { DraftNotice } from "../ui/DraftNotice";
 import { FormChoiceGroup, FormTextField } from "../ui/formFields";
-import { Notice } from "../ui/states";
 import { AssigneeField } from "./AssigneeField";
 import { DueField } from "./DueField";
 
@@ -49,7 +49,6 @@ export function TaskForm({
   });
   const { control } = form;
   const draft = useFormDraft(draftName, form);
-  const [showsDraft, setShowsDraft] = useState(draft.restored);
   const submitted = useRef(false);
 
   async function save(fields: TaskFields): Promise<void> {
@@ -63,7 +62,6 @@ export function TaskForm({
   function startOver(): void {
     form.reset();
     draft.discard();
-    setShowsDraft(false);
   }
 
   return (
@@ -71,11 +69,7 @@ export function TaskForm({
       {...heading}
       footer={<ActionButton label={submitLabel} onPress={() => void form.handleSubmit(save)()} />}
     >
-      {showsDraft && (
-        <Notice icon="edit-3" message="Your unsaved draft is back.">
-          <ActionButton kind="plain" label="Discard" onPress={startOver} />
-        </Notice>
-      )}
+      <DraftNotice restored={draft.restored} onDiscard={startOver} />
       <FormTextField
         control={control}
         name="title"
