@@ -42,6 +42,7 @@ test("acceptance check 9 and acceptance check 10: a title edited and a page dele
   await expect(office.getByText("1 record linked", { exact: true })).toBeVisible({
     timeout: 60_000,
   });
+  await expect(button(office, "Sync now")).toBeInViewport();
   await expectAccessible(office);
 
   const task = await lead.get(`/tasks/${id}`);

@@ -1,14 +1,14 @@
+import { chunk } from "es-toolkit/array";
 import { sql } from "kysely";
 import { latestEntry } from "../db/change";
 import type { Synced } from "./kinds";
-import { agreedIn, linksOf, newLink } from "./links";
+import { LINKS_PER_STEP, agreedIn, linksOf, newLink } from "./links";
 import { valuesOf } from "./merge";
 import type { Pairing } from "./pairing";
 import { updateSource } from "./sources";
 import { type LinkRow, Turn } from "./tables";
 
-/** Few enough that one step holds up nobody's request. */
-const STEP = 250;
+const REVISIONS_PER_STEP = 250;
 
 function turnFor(record: Synced, link?: LinkRow): Turn | undefined {
   if (link ? link.state !== "live" : record.deleted) return undefined;
@@ -33,25 +33,27 @@ async function queueStep(pairing: Pairing, after: number, upTo: number): Promise
     const turn = turnFor(record, link);
     return turn === undefined ? [] : newLink(pairing, { recordId: record.id, turn });
   });
-  if (queued.length === 0) return;
-  await site.db
-    .insertInto("notionLinks")
-    .values(queued)
-    .onConflict(clash =>
-      clash.columns(["sourceId", "recordId"]).doUpdateSet(eb => ({
-        turn: eb.ref("excluded.turn"),
-        queuedAt: eb.ref("excluded.queuedAt"),
-      }))
-    )
-    .execute();
+  for (const some of chunk(queued, LINKS_PER_STEP)) {
+    await pairing.breathe();
+    await site.db
+      .insertInto("notionLinks")
+      .values(some)
+      .onConflict(clash =>
+        clash.columns(["sourceId", "recordId"]).doUpdateSet(eb => ({
+          turn: eb.ref("excluded.turn"),
+          queuedAt: eb.ref("excluded.queuedAt"),
+        }))
+      )
+      .execute();
+  }
 }
 
 /** Queues the records that have changed in the app, or have no page yet. */
 export async function queueAppChanges(pairing: Pairing): Promise<void> {
   const { site, source } = pairing;
   const { seq: revision } = await latestEntry(site.db);
-  for (let after = source.revision; after < revision; after += STEP) {
-    await queueStep(pairing, after, Math.min(after + STEP, revision));
+  for (let after = source.revision; after < revision; after += REVISIONS_PER_STEP) {
+    await queueStep(pairing, after, Math.min(after + REVISIONS_PER_STEP, revision));
     await pairing.breathe();
   }
   await updateSource(site.db, source, { revision });

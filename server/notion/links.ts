@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { type SelectQueryBuilder, sql } from "kysely";
+import { v7 as timeOrderedId } from "uuid";
 import type { Db } from "../db/store";
 import type { Tables } from "../db/tables";
 import type { Agreed } from "./merge";
@@ -10,8 +10,11 @@ import type { LinkRow } from "./tables";
 export type LinkUpdate = Partial<LinkRow>;
 
 // Written out, since SQLite uses a partial index only for a condition that has no bound values.
-export const HAS_PAGE = sql<boolean>`state = 'live' and "pageId" is not null`;
+export const HAS_PAGE = sql<boolean>`state = 'live' and "pageCreatedAt" is not null`;
 export const MISSED = sql<boolean>`misses > 0`;
+
+/** Few enough that writing them holds up nobody's request. */
+export const LINKS_PER_STEP = 50;
 
 /** Nothing to do and nothing to report. */
 export const AT_REST = { turn: null, hiddenAt: null, misses: 0, name: null, problem: null };
@@ -26,7 +29,7 @@ export function linksOf(
 export function newLink({ source, site }: Pairing, fields: LinkUpdate): LinkRow {
   return {
     ...AT_REST,
-    id: randomUUID(),
+    id: timeOrderedId(),
     sourceId: source.id,
     recordId: null,
     pageId: null,

@@ -5,7 +5,16 @@ import { idSchema } from "../../domain/schemas/common";
 import { insertAll } from "../db/change";
 import { isoTime } from "../db/tables";
 import { type Synced, findRecords } from "./kinds";
-import { HAS_PAGE, agreedIn, linksOf, newLink, pageKeys, reporting, updateLinks } from "./links";
+import {
+  HAS_PAGE,
+  LINKS_PER_STEP,
+  agreedIn,
+  linksOf,
+  newLink,
+  pageKeys,
+  reporting,
+  updateLinks,
+} from "./links";
 import { planMerge } from "./merge";
 import type { Pairing } from "./pairing";
 import { type Page, readProperty } from "./properties";
@@ -137,7 +146,7 @@ async function sweep(pairing: Pairing): Promise<number> {
     ({ pageId, turn, hiddenAt }) =>
       !listed.has(pageId) && turn === null && (hiddenAt ?? 0) < site.clock() - RECHECK_HIDDEN_MS
   );
-  for (const some of chunk(missing, BATCH)) {
+  for (const some of chunk(missing, LINKS_PER_STEP)) {
     await updateLinks(site.db, some, { turn: Turn.Missing });
     await pairing.breathe();
   }

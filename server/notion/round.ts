@@ -8,7 +8,7 @@ import { type Notion, NotionTrouble } from "./connection";
 import { checkReach, currentMapping } from "./databases";
 import { noteMiss, settleDeletions } from "./deletions";
 import { KINDS, findRecords } from "./kinds";
-import { linksOf, reporting, updateLinks } from "./links";
+import { LINKS_PER_STEP, linksOf, reporting, updateLinks } from "./links";
 import { queueNotionChanges } from "./notionChanges";
 import type { Pairing } from "./pairing";
 import { matchPeople } from "./people";
@@ -20,7 +20,6 @@ import { type LinkRow, Turn } from "./tables";
 const ROWS_PER_ROUND = 250;
 /** With this many, the fault is not the rows'. */
 const MOST_FAILURES = 20;
-const LINKS_PER_STEP = 250;
 
 /** What a run's rounds share. */
 export interface Run {

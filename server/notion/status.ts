@@ -11,6 +11,8 @@ import { currentSources, fieldNames } from "./sources";
 
 const MOST_LISTED = 20;
 const MOST_NAMED = 5;
+const NOT_IMPORTED: Condition = sql`"sourceId" in (select id from "notionSources")
+  and "recordId" is null and state = 'live'`;
 
 function attentionWords(count: number, listed: NotionConfig["problems"]): string | null {
   if (count === 0) return null;
@@ -49,7 +51,7 @@ export async function readStatus(site: Site): Promise<NotionConfig> {
     lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
     lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
     failing: Boolean(sync?.lastError),
-    linked: await count(HAS_PAGE),
+    linked: (await count(HAS_PAGE)) - (await count(NOT_IMPORTED)),
     waiting: await count(sql`turn is not null`),
     held: await countHeld(db),
     problems,

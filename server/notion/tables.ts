@@ -101,8 +101,8 @@ export function createNotionTables({ run, keyed }: Ddl): Promise<void> {
     )`,
     `create unique index links_by_record on "notionLinks" ("sourceId", "recordId")`,
     `create unique index links_by_page on "notionLinks" ("pageId", "sourceId")`,
-    `create index links_by_age on "notionLinks" ("sourceId", "pageCreatedAt")
-      where state = 'live' and "pageId" is not null`,
+    `create index links_by_age on "notionLinks" ("sourceId", "pageCreatedAt", state)
+      where state = 'live' and "pageCreatedAt" is not null`,
     `create index links_waiting on "notionLinks" (turn, "queuedAt" desc) where turn is not null`,
     `create index links_missed on "notionLinks" ("sourceId", misses) where misses > 0`,
     `create index links_with_problems on "notionLinks" (name) where problem is not null`

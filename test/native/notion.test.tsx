@@ -40,6 +40,15 @@ test("a Superadmin connects two databases, changes the mapping and reads what we
   expect((await site.admin.get("/notion/config")).fieldMap.task.priority).toBeNull();
 
   await screen.findByText("Connected");
+  for (const row of standIn.workspace.rows.values()) row.shared = false;
+  await site.admin.post("/notion/sync");
+  await press("Sync now");
+  await press("Treat 1 missing page as deleted");
+  await press("Treat as deleted");
+  await screen.findByText("0 records linked");
+  expect(await site.admin.all("/tasks")).toMatchObject([{ status: "cancelled" }]);
+
+  await screen.findByText("Connected");
   notion.tasks.shared = false;
   await press("Sync now");
   await screen.findByText("Not syncing");

@@ -177,7 +177,7 @@ test("bad rows are reported by name, left as they are in Notion, and stop no oth
   ];
   c.addPage({ Name: "Nul\u0000" });
   c.addPage({ Name: "Sound" });
-  const { problems, lastError, failing } = await c.sync();
+  const { problems, lastError, failing, linked } = await c.sync();
 
   expect(Object.fromEntries(problems.map(({ name, message }) => [name.trim(), message]))).toEqual({
     Untitled: expect.stringContaining("Title is required"),
@@ -187,7 +187,7 @@ test("bad rows are reported by name, left as they are in Notion, and stop no oth
     Nul: expect.stringContaining("control character"),
   });
   expect([failing, lastError]).toEqual([false, expect.stringContaining("“Odd option”")]);
-  expect(await c.app.all("/tasks")).toHaveLength(4);
+  expect([(await c.app.all("/tasks")).length, linked]).toEqual([4, 4]);
   expect(rows.map(c.page)).toMatchObject([
     { Name: long },
     { Priority: "P0" },

@@ -3,9 +3,10 @@ import { SYNCED_KINDS } from "../../../domain/notion";
 import type { NotionConfig } from "../../../domain/schemas/notion";
 import { useNotionConfig, useSyncNow } from "../../hooks/useNotion";
 import { NeedsConnection } from "../admin/NeedsConnection";
-import { FormPage } from "../shell/pages";
+import { PushedPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { Loaded } from "../ui/Loaded";
+import { ScrollBody } from "../ui/pageParts";
 import { BlankState, Notice } from "../ui/states";
 import { DatabasesForm } from "./DatabasesForm";
 import { SavedMapping } from "./mappingCards";
@@ -14,39 +15,36 @@ import { RowProblems, SyncCard } from "./SyncCard";
 const WHO_SEES =
   "Everyone with access to these Notion databases sees every synced task and issue, whatever their role here.";
 
-function NotionSettings({ config }: { config: NotionConfig }): ReactElement {
-  const [changing, setChanging] = useState(false);
+const SWITCHED_OFF = (
+  <BlankState
+    icon="slash"
+    title="Notion sync is off"
+    message="To turn it on, create a connection in Notion and restart the server with its token in NOTION_TOKEN."
+  />
+);
+
+export function NotionPage(): ReactElement {
+  const query = useNotionConfig();
   const syncing = useSyncNow();
-  const connected = config.taskDatabaseId !== null;
+  const [changing, setChanging] = useState(false);
+  const connected = Boolean(query.data?.taskDatabaseId);
+  const showsForm = changing || !connected;
   const warning = <Notice icon="eye" message={WHO_SEES} />;
 
-  if (!config.enabled) {
-    return (
-      <BlankState
-        icon="slash"
-        title="Notion sync is off"
-        message="To turn it on, create a connection in Notion and restart the server with its token in NOTION_TOKEN."
+  const form = (config: NotionConfig): ReactElement => (
+    <>
+      {warning}
+      <DatabasesForm
+        config={config}
+        onSaved={() => {
+          setChanging(false);
+          syncing.mutate("sync");
+        }}
       />
-    );
-  }
-  if (changing || !connected) {
-    return (
-      <>
-        {warning}
-        <DatabasesForm
-          config={config}
-          onSaved={() => {
-            setChanging(false);
-            syncing.mutate("sync");
-          }}
-        />
-        {connected && (
-          <ActionButton kind="plain" label="Cancel" onPress={() => setChanging(false)} />
-        )}
-      </>
-    );
-  }
-  return (
+      {connected && <ActionButton kind="plain" label="Cancel" onPress={() => setChanging(false)} />}
+    </>
+  );
+  const overview = (config: NotionConfig): ReactElement => (
     <>
       <NeedsConnection />
       <SyncCard config={config} syncing={syncing} />
@@ -58,17 +56,20 @@ function NotionSettings({ config }: { config: NotionConfig }): ReactElement {
       <ActionButton
         kind="secondary"
         icon="edit-2"
-        label="Change databases or mapping"
+        label="Change the settings"
         onPress={() => setChanging(true)}
       />
     </>
   );
-}
 
-export function NotionPage(): ReactElement {
   return (
-    <FormPage title="Notion settings">
-      <Loaded query={useNotionConfig()}>{config => <NotionSettings config={config} />}</Loaded>
-    </FormPage>
+    <PushedPage title="Notion settings">
+      {/* Keyed, so that each view opens at its top. */}
+      <ScrollBody key={String(showsForm)}>
+        <Loaded query={query}>
+          {config => (config.enabled ? (showsForm ? form : overview)(config) : SWITCHED_OFF)}
+        </Loaded>
+      </ScrollBody>
+    </PushedPage>
   );
 }
