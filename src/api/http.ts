@@ -27,6 +27,17 @@ function isOurs({ status, data }: AxiosResponse): boolean {
   return status < 300 || (typeof data.code === "string" && typeof data.message === "string");
 }
 
+const zonesByClock = new Map<string, string>();
+
+/** Asking Intl costs more than the rest of a call, so it is asked again only when the zone changes. */
+function deviceZone(): string {
+  const offsetAndName = new Date().toTimeString().slice("00:00:00".length);
+  const zone =
+    zonesByClock.get(offsetAndName) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  zonesByClock.set(offsetAndName, zone);
+  return zone;
+}
+
 export function createCaller(
   serverUrl: () => string,
   noteReach: (reached: boolean) => void
@@ -44,7 +55,7 @@ export function createCaller(
         data: body,
         timeout: timeoutMs ?? (isUpload ? UPLOAD_PATIENCE_MS : CALL_PATIENCE_MS),
         headers: {
-          "Time-Zone": new Intl.DateTimeFormat().resolvedOptions().timeZone,
+          "Time-Zone": deviceZone(),
           // Left alone, axios labels an empty body as a web form, and on a phone an upload too.
           ...(body === undefined && { "Content-Type": false }),
           ...(isUpload && { "Content-Type": "multipart/form-data" }),

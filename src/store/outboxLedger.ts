@@ -1,10 +1,9 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
-import { coalesce } from "../lib/coalesce";
 import { type OutboxEntry, isWaiting } from "./edits";
 import type { Shelf } from "./shelf";
 
 const NOTICEABLE_WAIT_MS = 1000;
-const REPLAY_SHOWN_EVERY_MS = 1000;
+const REPLAY_SHOWN_EVERY_MS = 3000;
 
 export interface OutboxState {
   /** In the order in which they were made. */
@@ -29,9 +28,12 @@ export interface OutboxLedger {
 export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedger> {
   let entries = Object.values(await shelf.readAll()).sort((a, b) => a.position - b.position);
   const store = createStore<OutboxState>(() => ({ entries, delayed: false, flow: "idle" }));
+  let progress: ReturnType<typeof setTimeout> | undefined;
   let noticing: ReturnType<typeof setTimeout> | undefined;
 
   function show(flow = store.getState().flow): void {
+    clearTimeout(progress);
+    progress = undefined;
     const anyWaiting = entries.some(isWaiting);
     store.setState(({ delayed }) => ({ entries, flow, delayed: delayed && anyWaiting }));
     if (anyWaiting) {
@@ -42,7 +44,6 @@ export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedge
     }
   }
 
-  const showProgress = coalesce(show, REPLAY_SHOWN_EVERY_MS);
   show();
 
   return {
@@ -57,7 +58,8 @@ export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedge
       const byKey = Object.fromEntries(changed.map(entry => [entry.key, entry]));
       entries = entries.map(entry => byKey[entry.key] ?? entry);
       const isRoutine = flow === "replaying" && changed.every(entry => entry.state === "sent");
-      if (isRoutine && store.getState().flow === flow) showProgress.run();
+      if (isRoutine && store.getState().flow === flow)
+        progress ??= setTimeout(() => show(), REPLAY_SHOWN_EVERY_MS);
       else show(flow);
       return shelf.put(byKey);
     },
@@ -69,7 +71,7 @@ export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedge
       return shelf.remove(gone.map(entry => entry.key));
     },
     stop() {
-      showProgress.stop();
+      clearTimeout(progress);
       clearTimeout(noticing);
     },
   };

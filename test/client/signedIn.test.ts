@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { hire } from "../support/client";
 import { gate, setUpSite } from "./site";
 
@@ -50,16 +50,23 @@ test("a refresh that is answered after sign-out stores nothing and sends nothing
   expect(site.wifi.sent(/^GET \/me/)).toHaveLength(1);
 });
 
-test("a call names the device's zone, and a refusal carries its message and fields", async () => {
+test("a refusal carries its message and fields", async () => {
   const handheld = await site.handheldOf(site.lead);
   const creating = handheld.server.call({ method: "POST", path: "/tasks", body: { title: " " } });
   await expect(creating).rejects.toMatchObject({
     status: 400,
     fields: { title: "Title is required" },
   });
-  expect(site.wifi.requests[0].headers["time-zone"]).toBe(
-    Intl.DateTimeFormat().resolvedOptions().timeZone
-  );
+});
+
+test("calls name the device's zone, and follow it when it changes", async () => {
+  const handheld = await site.handheldOf(site.lead);
+  onTestFinished(() => vi.unstubAllEnvs());
+  for (const zone of ["Asia/Karachi", "America/Lima"]) {
+    vi.stubEnv("TZ", zone);
+    await handheld.server.call({ path: "/me" });
+    expect(site.wifi.requests.at(-1).headers["time-zone"]).toBe(zone);
+  }
 });
 
 test("a call that is never answered times out and counts as offline", async () => {
