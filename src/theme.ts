@@ -1,7 +1,8 @@
 /** Every colour, size and font. LOOK.md says where each is used. */
 
 /** What a colour means. Each is readable as text on the canvas, on a card and on its own tint. */
-export type Tone = "brand" | "good" | "warning" | "danger" | "info" | "quiet";
+export const TONES = ["brand", "good", "warning", "danger", "info", "quiet"] as const;
+export type Tone = (typeof TONES)[number];
 
 export interface Palette extends Record<Tone, string> {
   canvas: string;

@@ -1,7 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { PALETTES, tintOf } from "../../src/theme";
-
-const TONES = ["brand", "good", "warning", "danger", "info", "quiet"];
+import { PALETTES, TONES, tintOf } from "../../src/theme";
 
 const channels = colour => colour.match(/\w\w/g).map(pair => parseInt(pair, 16) / 255);
 

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
 import type { Report } from "../../../domain/schemas/team";
 import { SPACE, WIDTH } from "../../theme";
 import { Gutters, useBottomClearance } from "../ui/pageParts";
@@ -21,7 +20,10 @@ interface ReportGridProps {
   onEndReached?: () => void;
 }
 
-/** The cards, in as many columns as fit. Only the rows in view are mounted. */
+/**
+ * The cards, in as many columns as fit. Unlike FlashList, FlatList paints its first rows in one pass
+ * and never recycles a card, so a screen reader meets them in order.
+ */
 export function ReportGrid({
   reports,
   namesManagers,
@@ -37,7 +39,10 @@ export function ReportGrid({
     Array.from({ length: columns }, (_, column) => reports[row * columns + column])
   );
   return (
-    <FlashList
+    <FlatList
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={7}
       data={rows}
       renderItem={({ item: row }) => (
         <Gutters width="board" style={styles.row}>

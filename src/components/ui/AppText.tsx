@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
-import { TYPE, type TextKind, type Tone } from "../../theme";
-import { usePalette } from "./themed";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { TYPE, type TextKind } from "../../theme";
+import { type Ink, stylesFor, useInks } from "./themed";
 import { typefaceOf } from "./typeface";
-
-export type Ink = Tone | "text" | "onBrand" | "onHeader" | "onHeaderQuiet";
 
 interface AppTextProps extends TextProps {
   kind?: TextKind;
@@ -19,11 +17,11 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const color = usePalette()[tone];
+  const ink = useInks()[tone];
   return (
     <Text
       maxFontSizeMultiplier={TYPE[kind].maxScale}
-      style={[styles.base, typefaces[kind], { color }, centered && styles.centered, style]}
+      style={[styles.base, typefaces[kind], ink, centered && styles.centered, style]}
       {...rest}
     />
   );

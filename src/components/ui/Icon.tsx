@@ -2,8 +2,7 @@ import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 import { ICON_FONT } from "../../theme";
-import type { Ink } from "./AppText";
-import { usePalette } from "./themed";
+import { type Ink, useInks } from "./themed";
 
 export type Glyph = keyof typeof glyphs;
 
@@ -15,13 +14,13 @@ interface IconProps {
 
 /** A Feather icon in a fixed box. Decorative: the control around it carries the label. */
 export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactElement {
-  const color = usePalette()[tone];
+  const ink = useInks()[tone];
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       selectable={false}
-      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, height: size }]}
+      style={[styles.glyph, ink, { fontSize: size, lineHeight: size, width: size, height: size }]}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>

@@ -2,10 +2,10 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, SPACE, TARGET, tintOf } from "../../theme";
-import { AppText, type Ink } from "./AppText";
+import { AppText } from "./AppText";
 import { type Glyph, Icon } from "./Icon";
 import { Tappable, type TappableProps } from "./Tappable";
-import { themedStyles, usePalette } from "./themed";
+import { type Ink, themedStyles, usePalette } from "./themed";
 
 const INKS = {
   primary: "onBrand",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "../../theme";
-import { themedStyles } from "./themed";
+import { stylesFor, themedStyles } from "./themed";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -10,7 +10,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap = "md", grow, style, ...rest }: ColumnProps): ReactElement {
-  return <View style={[{ gap: SPACE[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({
@@ -42,6 +42,8 @@ export const useSurfaces = themedStyles(palette => ({
   },
   rule: { height: 1, backgroundColor: palette.line },
 }));
+
+const gaps = stylesFor(Object.keys(SPACE) as (keyof typeof SPACE)[], gap => ({ gap: SPACE[gap] }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
-import { StyleSheet } from "react-native";
-import { PALETTES, type Palette, type Scheme } from "../../theme";
+import { StyleSheet, type TextStyle } from "react-native";
+import { PALETTES, type Palette, type Scheme, TONES } from "../../theme";
 
 /** One subscription to the system's setting serves the whole tree. */
 export const SchemeContext = createContext<Scheme>("light");
@@ -21,3 +21,17 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
     return sheets[useContext(SchemeContext)];
   };
 }
+
+/** One style for each token. On the web these are CSS classes, far cheaper than inline styles. */
+export function stylesFor<Name extends string, Style extends TextStyle>(
+  names: readonly Name[],
+  describe: (name: Name) => Style
+): Record<Name, Style> {
+  const entries = names.map(name => [name, describe(name)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, Style>);
+}
+
+const INKS = ["text", "onBrand", "onHeader", "onHeaderQuiet", ...TONES] as const;
+export type Ink = (typeof INKS)[number];
+
+export const useInks = themedStyles(palette => stylesFor(INKS, ink => ({ color: palette[ink] })));
