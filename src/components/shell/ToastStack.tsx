@@ -2,12 +2,15 @@ import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ShownToast, type Toast, dismissToast, useToasts } from "../../store/toasts";
-import { RADIUS, SPACE, WIDTH } from "../../theme";
+import { RADIUS, SPACE, TARGET, WIDTH } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Row } from "../ui/layout";
 import { themedStyles, usePalette } from "../ui/themed";
+
+/** Keeps the back button and the page's actions within reach. */
+const BELOW_HEADING = TARGET + SPACE.lg;
 
 const TOAST_GLYPHS: Record<Toast["tone"], Glyph> = {
   good: "check-circle",
@@ -52,7 +55,7 @@ function ToastCard({ toast }: { toast: ShownToast }): ReactElement {
 export function ToastStack(): ReactElement {
   const toasts = useToasts(state => state.toasts);
   return (
-    <View style={[useStyles().stack, { top: useSafeAreaInsets().top + SPACE.sm }]}>
+    <View style={[useStyles().stack, { top: useSafeAreaInsets().top + BELOW_HEADING }]}>
       {toasts.map(toast => (
         <ToastCard key={toast.id} toast={toast} />
       ))}

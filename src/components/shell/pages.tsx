@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, useContext, useRef, useState } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../theme";
@@ -18,12 +18,30 @@ interface PushedPageProps extends PageProps {
   onBack?: () => void;
 }
 
+function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const frame = useRef<View>(null);
+  // The offline banner moves the page down, which KeyboardAvoidingView has to be told.
+  const [top, setTop] = useState(0);
+  return (
+    <View
+      ref={frame}
+      style={styles.page}
+      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.body}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
 /** With no `onBack`, the frame of a tab: its title, and the avatar that opens Profile. */
 export function TabPage({ children, footer, ...heading }: PushedPageProps): ReactElement {
   const styles = useStyles();
   const covered = useContext(CoveredBottom);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard>
       <Gutters style={{ paddingTop: useSafeAreaInsets().top }}>
         <PageHeading {...heading} />
       </Gutters>
@@ -37,7 +55,7 @@ export function TabPage({ children, footer, ...heading }: PushedPageProps): Reac
           </Gutters>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -39,7 +39,7 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
 
   return (
     <Row wrap>
-      <ActionButton kind="secondary" label="Cancel" onPress={onDone} />
+      <ActionButton kind="secondary" label="Cancel" style={styles.cancel} onPress={onDone} />
       <ActionButton
         label={ids.size > 0 ? `Move ${tasks}` : "Tick tasks to move"}
         disabled={ids.size === 0}
@@ -60,4 +60,4 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ move: { flexGrow: 1 } });
+const styles = StyleSheet.create({ cancel: { flexGrow: 1 }, move: { flexGrow: 6 } });

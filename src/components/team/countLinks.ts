@@ -42,7 +42,7 @@ export function ownerlessLinks(
     inactive: {
       count: inactive,
       filter: { view: "unfinished", assigneeId: "inactive", under: manager.id },
-      title: "Left by deactivated people",
+      title: "Needs an owner",
     },
     unassigned: {
       count: unassigned,

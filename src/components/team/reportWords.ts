@@ -39,7 +39,7 @@ export function loadTone(part: keyof Load, count: number): Tone | undefined {
   return ({ open: undefined, overdue: "danger", dueToday: "warning" } as const)[part];
 }
 
-export interface Standing {
+interface Standing {
   label: string;
   tone: Tone;
   icon: Glyph;

@@ -39,12 +39,7 @@ export function SectionLabel({
   );
 }
 
-const typefaces = StyleSheet.create(
-  Object.fromEntries(Object.keys(TYPE).map(kind => [kind, typefaceOf(kind as TextKind)])) as Record<
-    TextKind,
-    TextStyle
-  >
-);
+const typefaces = stylesFor(Object.keys(TYPE) as TextKind[], typefaceOf);
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0 },

@@ -10,7 +10,7 @@ interface DiscProps {
   size?: number;
 }
 
-export function initialsOf(name: string): string {
+function initialsOf(name: string): string {
   const letters = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? ["?"];
   return (letters[0] + (letters.slice(1).at(-1) ?? "")).toUpperCase();
 }

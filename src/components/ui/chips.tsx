@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "./AppText";
 import { FieldFrame } from "./FieldFrame";
@@ -45,27 +45,8 @@ export function Chip({
   );
 }
 
-/** Chips wrap. With `scroll` they stay on one line that runs out to a padded page's edges. */
-export function ChipRow({
-  scroll,
-  children,
-}: {
-  scroll?: boolean;
-  children: ReactNode;
-}): ReactElement {
-  const styles = useStyles();
-  if (!scroll) return <View style={styles.wrapping}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolled}
-    >
-      {children}
-    </ScrollView>
-  );
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().wrapping}>{children}</View>;
 }
 
 export interface Choice<Value> {
@@ -124,9 +105,7 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  opens: { paddingRight: SPACE.sm },
+  opens: { gap: SPACE.hair, paddingRight: SPACE.sm },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },
   wrapping: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
-  scrolled: { gap: 6, paddingHorizontal: SPACE.lg },
 }));
