@@ -60,10 +60,13 @@ test("a crash is reported with the person's id and role, and nothing that anyone
   }
 });
 
-test("with Sentry out of reach, a crashed screen still offers a way back", async () => {
+test.each([
+  ["broken", "/broken"],
+  ["(tabs)/team", "/team"],
+])("with Sentry out of reach, a crash in %s still offers a way back", async (route, path) => {
   await new Promise(resolve => receiver.close(resolve));
-  await openApp("/", { as: site.picker, routes: { broken: Broken } });
-  await goTo("/broken");
+  await openApp("/", { as: site.lead, routes: { [route]: Broken } });
+  await goTo(path);
   fireEvent.press(await screen.findByRole("button", { name: "Back to Dashboard" }));
   await screen.findByLabelText(/^My tasks: /);
   expect(screen.queryByText("This screen stopped working")).toBeNull();
