@@ -6,6 +6,8 @@ const SUITES = {
   test: { include: ["test/{domain,server,client}/**/*.test.ts"], globalSetup: [BUILD] },
   postgres: {
     include: ["test/{server,postgres}/**/*.test.ts"],
+    // These do not depend on the kind of store, or are about the embedded one.
+    exclude: ["test/server/{backup,formats,limits,package}.test.ts"],
     globalSetup: [BUILD, "test/support/providePostgres.ts"],
   },
   install: { include: ["test/install/**/*.test.ts"] },

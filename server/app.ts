@@ -54,6 +54,8 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
   const app = fastify({
     bodyLimit: LARGEST_BODY,
     requestTimeout: 180_000,
+    // Longer than a proxy keeps an idle connection, so that it never reuses one as we close it.
+    keepAliveTimeout: 130_000,
     // While the server stops, a request on a connection that is still open is served.
     return503OnClosing: false,
     trustProxy: "loopback",

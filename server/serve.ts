@@ -25,7 +25,7 @@ export async function checkPortIsFree({ HOST: host, PORT: port }: Settings): Pro
 }
 
 async function drain(app: Api): Promise<void> {
-  // A kept connection that is busy now would stay open for a minute after its answer.
+  // A kept connection that is busy now would stay open for minutes after its answer.
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
   const patience = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
   await app.close();
