@@ -4,7 +4,7 @@ import { Agent, request } from "node:http";
 import { join, resolve } from "node:path";
 import { text } from "node:stream/consumers";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { openSite } from "../../server/db/open";
 import { readSettings } from "../../server/settings";
 import { ADMIN, connect, hire, signIn } from "../support/client";
@@ -75,6 +75,8 @@ test.for([
   ["npm start", throughNpm],
 ])("SIGTERM to %s lets a request finish, then exits", async ([, options]) => {
   const server = await serving(await scratchStore(), options());
+  // npm cannot pass on a SIGKILL, which would leave the server running.
+  onTestFinished(() => server.stop());
   const admin = await signIn(server.url, ADMIN);
   const live = await openLive(server.url, admin);
   const headers = {
