@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit/function";
 import { sql } from "kysely";
 import { countOf } from "../../domain/text";
 import type { Db } from "../db/store";
@@ -7,11 +8,8 @@ import type { Site } from "../site";
 const MOST_ATTEMPTS = 10;
 const WINDOW_MS = 15 * 60_000;
 
-/**
- * Counts an attempt before it is checked, so that guesses sent together are all counted. The count
- * is kept by subject, not by address, since a whole warehouse shares one address.
- */
-export async function countAttempt({ db, clock }: Site, subject: string): Promise<void> {
+/** Before it is checked, so that guesses sent together to several processes are all counted. */
+async function countAttempt({ db, clock }: Site, subject: string): Promise<void> {
   const now = clock();
   const fresh = { count: 1, expiresAt: now + WINDOW_MS };
   const lapsed = sql`attempts."expiresAt" <= ${now}`;
@@ -34,4 +32,27 @@ export async function countAttempt({ db, clock }: Site, subject: string): Promis
 
 export async function forgetAttempts(db: Db, subject: string): Promise<void> {
   await db.deleteFrom("attempts").where("subject", "=", subject).execute();
+}
+
+const lastInLine = new Map<string, Promise<void>>();
+
+/**
+ * Runs a check of a password, unless too many have failed. The count is kept by subject, not by
+ * address, since a whole warehouse shares one address. One subject's checks take turns, so that
+ * right passwords sent together do not add up to too many.
+ */
+export function limitGuesses(
+  site: Site,
+  subject: string,
+  isRight: () => Promise<boolean>
+): Promise<boolean> {
+  const outcome = Promise.resolve(lastInLine.get(subject)).then(async () => {
+    await countAttempt(site, subject);
+    const right = await isRight();
+    if (right) await forgetAttempts(site.db, subject);
+    return right;
+  });
+  const turn = outcome.then(noop, noop);
+  lastInLine.set(subject, turn);
+  return outcome.finally(() => lastInLine.get(subject) === turn && lastInLine.delete(subject));
 }

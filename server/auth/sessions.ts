@@ -5,7 +5,7 @@ import { type Change, write } from "../db/change";
 import { prepared } from "../db/prepared";
 import { Refusal, accountDisabled, notSignedIn } from "../refusal";
 import type { Site } from "../site";
-import { countAttempt, forgetAttempts } from "./attempts";
+import { limitGuesses } from "./attempts";
 import { isPassword } from "./passwordHash";
 
 const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
@@ -57,11 +57,10 @@ function wrongCredentials(): Refusal {
 }
 
 export async function signIn(site: Site, { email, password }: Credentials): Promise<Grant> {
-  await countAttempt(site, email);
   const account = site.db.selectFrom("users").selectAll().where("email", "=", email);
   const user = await account.executeTakeFirst();
-  if (!(await isPassword(user?.passwordHash, password)) || !user) throw wrongCredentials();
-  await forgetAttempts(site.db, email);
+  const known = await limitGuesses(site, email, () => isPassword(user?.passwordHash, password));
+  if (!known || !user) throw wrongCredentials();
 
   return write(site, user, async ({ tx, now, audit }) => {
     // The account may have changed while the password was being checked.

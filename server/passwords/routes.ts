@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import { z } from "zod";
 import { forgotSchema, passwordChangeSchema, resetSchema } from "../../domain/schemas/auth";
-import { countAttempt, forgetAttempts } from "../auth/attempts";
+import { limitGuesses } from "../auth/attempts";
 import { hashPassword, isPassword } from "../auth/passwordHash";
 import { write } from "../db/change";
 import type { Routes } from "../http/routes";
@@ -61,12 +61,12 @@ export const passwordRoutes: Routes = (app, site) => {
     { schema: { summary: "Change the caller's password", body: passwordChangeSchema, response } },
     async (request, reply) => {
       const { viewer, body } = request;
-      // Counted apart from sign-ins, so that a stranger's guesses there cannot block a change.
-      const guesses = `password of ${viewer.id}`;
-      await countAttempt(site, guesses);
       const account = db.selectFrom("users").selectAll().where("id", "=", viewer.id);
       const user = await account.executeTakeFirstOrThrow();
-      const known = await isPassword(user.passwordHash, body.currentPassword);
+      // Counted apart from sign-ins, so that a stranger's guesses there cannot block a change.
+      const known = await limitGuesses(site, `password of ${viewer.id}`, () =>
+        isPassword(user.passwordHash, body.currentPassword)
+      );
       const passwordHash = known && (await hashPassword(body.password));
 
       // Refused only inside, because to a repeat the current password is no longer current.
@@ -79,7 +79,6 @@ export const passwordRoutes: Routes = (app, site) => {
             // A 401 would tell the app that its sign-in has ended.
             throw invalid("currentPassword", "That is not your current password");
           }
-          await forgetAttempts(change.tx, guesses);
           await setPassword(change, current, passwordHash, viewer.sessionId);
         },
         async () => {}

@@ -157,3 +157,15 @@ test("the real server has no sign-up and nothing of the demo", async () => {
   expect((await stranger.send("GET", "/demo/accounts")).status).toBe(404);
   expect(await stranger.get("/auth/options")).toEqual({ resetByEmail: false, demo: false });
 });
+
+test("right passwords sent together are never taken for guesses, and wrong ones all count", async () => {
+  const server = await startServer();
+  const statuses = async password => {
+    const answers = await Promise.all(
+      Array.from({ length: 25 }, () => attempt(server, ADMIN.email, password))
+    );
+    return answers.map(answer => answer.status).sort();
+  };
+  expect(await statuses(ADMIN.password)).toEqual(Array(25).fill(200));
+  expect(await statuses("a guess")).toEqual([...Array(10).fill(401), ...Array(15).fill(429)]);
+});
