@@ -70,7 +70,7 @@ export async function createUser(
       createdAt: change.now,
     })
     .execute();
-  await redrawLines(change, isSuperadmin(person) ? "everyone" : id);
+  await redrawLines(change, person);
 
   const user = await readUser(tx, id);
   change.audit({
@@ -141,9 +141,9 @@ export async function updateUser(
 
   let rescoped: string[] = [];
   if (isSuperadmin(user) !== isSuperadmin(before)) {
-    rescoped = [id, ...(await redrawLines(change, "everyone"))];
+    rescoped = [id, ...(await redrawLines(change, user))];
   } else if (user.managerId !== before.managerId) {
-    rescoped = await redrawLines(change, id);
+    rescoped = await redrawLines(change, user);
   }
   await resetScopes(tx, rescoped);
   for (const topic of TOPICS) change.nudge({ topic, to: rescoped, lineOf: [id] });

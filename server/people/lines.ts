@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { chunk, differenceBy, groupBy, uniq } from "es-toolkit/array";
+import { chunk, xor } from "es-toolkit/array";
 import { sql } from "kysely";
 import { Role, isSuperadmin } from "../../domain/roles";
-import { type Change, insertAll } from "../db/change";
+import type { Change } from "../db/change";
 import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { Tables, UserRow } from "../db/tables";
@@ -45,40 +45,52 @@ export async function recountReach(tx: Db, managerIds: string[]): Promise<void> 
 }
 
 /**
- * Redraws the reporting line for a person and their subtree, or for everyone when the set of
- * Superadmins has changed. Returns the people whose subtree gained or lost somebody.
+ * Redraws the reporting line for a person who is new, has another manager, or has become or stopped
+ * being a Superadmin. Returns the people whose subtree gained or lost them. The store does the work
+ * by itself, since reading half a company's lines would hold up everyone's calls.
  */
-export async function redrawLines({ tx }: Change, root: string | "everyone"): Promise<string[]> {
-  const subtree = tx.selectFrom("lines").select("personId").where("managerId", "=", root);
-  const redrawn = (column: string): Condition =>
-    root === "everyone" ? sql`true` : sql`${sql.ref(column)} in ${subtree}`;
-  const places = tx.selectFrom("users").select(["id", "role", "managerId"]);
-  const people = await places.where(eb => eb.or([redrawn("id"), eb("id", "=", root)])).execute();
-  const managers = await places.where("role", "<", Role.SeniorPicker).execute();
+export async function redrawLines({ tx }: Change, person: Placed): Promise<string[]> {
+  const { id } = person;
+  const superadmins = sql`(select id from users where role = ${sql.lit(Role.Superadmin)})`;
+  // Found through their reports' lines, which no change to the person alters.
+  const branch = sql`(select id as "personId", 0 as depth from users where id = ${id}
+    union all select "personId", depth + 1 from lines
+    where "managerId" in (select id from users where "managerId" = ${id}))`;
+  const inBranch = sql`"personId" in (select "personId" from ${branch} as branch)`;
+  const insert = sql`insert into lines ("managerId", "personId", depth)`;
 
-  const before = await tx.selectFrom("lines").selectAll().where(redrawn("personId")).execute();
-  const after = linesFor(people, managers);
-  const pair = (line: Line): string => line.managerId + line.personId;
-  const whole = (line: Line): string => pair(line) + line.depth;
+  const managers = await tx
+    .selectFrom("users")
+    .select(["id", "role", "managerId"])
+    .where("role", "<", Role.SeniorPicker)
+    .execute();
+  const before = await tx.selectFrom("lines").selectAll().where("personId", "=", id).execute();
+  const after = linesFor([person], managers);
+  const wereAbove = before.map(line => line.managerId);
+  const areAbove = after.map(line => line.managerId);
 
-  const stale = groupBy(differenceBy(before, after, whole), line => line.managerId);
-  for (const [managerId, lines] of Object.entries(stale)) {
-    for (const some of chunk(
-      lines.map(line => line.personId),
-      500
-    )) {
-      await tx
-        .deleteFrom("lines")
-        .where("managerId", "=", managerId)
-        .where("personId", "in", some)
-        .execute();
+  const outside = [id, ...wereAbove, ...managers.filter(isSuperadmin).map(one => one.id)];
+  await sql`delete from lines where "managerId" = ${id}`.execute(tx);
+  await sql`delete from lines where "managerId" in (${sql.join(outside)}) and ${inBranch}`.execute(
+    tx
+  );
+
+  if (isSuperadmin(person)) {
+    await tx.insertInto("lines").values(after).execute();
+    await sql`${insert} select superadmin.id, "personId", depth + 1
+      from ${superadmins} as superadmin, lines
+      where "managerId" in (select id from users where role > ${sql.lit(Role.Superadmin)}
+        and ("managerId" is null or "managerId" in ${superadmins}))
+      and (superadmin.id = ${id} or ${inBranch})`.execute(tx);
+  } else {
+    for (const { managerId, depth } of after) {
+      await sql`${insert} select cast(${managerId} as text), "personId", depth + ${sql.lit(depth)}
+        from ${branch} as branch`.execute(tx);
     }
   }
-  await insertAll(tx, "lines", differenceBy(after, before, whole));
 
-  const moved = [...differenceBy(before, after, pair), ...differenceBy(after, before, pair)];
-  const affected = uniq(moved.map(line => line.managerId));
-  await recountReach(tx, affected);
+  const affected = xor(wereAbove, areAbove);
+  await recountReach(tx, [id, ...affected]);
   return affected;
 }
 
