@@ -32,11 +32,14 @@ export function line(label: string, longest: number): z.ZodString {
 
 export const idSchema = z.guid("Must be a UUID").toLowerCase();
 
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    error: "Must be a real date and time with its zone, such as 2027-03-01T14:00:00Z",
-  })
+const NOT_A_TIME = "Must be a real date and time with its zone, such as 2027-03-01T14:00:00Z";
+
+export const instantSchema = z
+  .string(NOT_A_TIME)
+  .trim()
+  // ISO 8601 lets the seconds be left out, and some libraries do so when they are zero.
+  .overwrite(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00"))
+  .check(z.iso.datetime({ offset: true, error: NOT_A_TIME }))
   .refine(text => {
     // In UTC, since that is how the time is sent back. What is no date has its message above.
     const year = new Date(text).getUTCFullYear();

@@ -15,7 +15,7 @@ import type { Commentable } from "../comments/comments";
 import type { Change } from "../db/change";
 import { prepared } from "../db/prepared";
 import { Stage } from "../db/tables";
-import { Refusal, conflict, notAllowed } from "../refusal";
+import { Refusal, conflict, invalid, notAllowed } from "../refusal";
 import { type NamedTaskRow, findTaskRows, readTaskRow, toTask } from "./records";
 import { type TaskEdit, nudgeViewers, saveTasks } from "./save";
 
@@ -44,6 +44,7 @@ async function holderFor({ tx, actor }: Change, id: string | null): Promise<Hold
     return NOBODY;
   }
   const [person] = await findPerson(tx, { id, actorId: actor.id });
+  if (!person && isSuperadmin(actor)) throw invalid("assigneeId", "That assignee does not exist");
   if (!person || (person.depth === null && !isSuperadmin(actor))) {
     throw notAllowed("You can assign tasks only to yourself and the people under you");
   }

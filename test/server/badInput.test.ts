@@ -74,3 +74,22 @@ test("a request labelled as JSON may have no body", async () => {
   const { id } = await lead.post("/tasks", { title: "Sweep" });
   expect((await lead.send("DELETE", `/tasks/${id}`, Buffer.alloc(0), JSON_TYPE)).status).toBe(204);
 });
+
+test("a time may leave out its seconds, as ISO 8601 allows", async () => {
+  const { lead } = await startCompany();
+  for (const dueAt of ["2027-03-11T14:00Z", " 2027-03-11T19:30+05:30 "]) {
+    expect((await lead.post("/tasks", { title: "Sweep", dueAt })).dueAt).toBe(
+      "2027-03-11T14:00:00.000Z"
+    );
+  }
+});
+
+test("only a Superadmin is told that an assignee does not exist", async () => {
+  const { admin, lead } = await startCompany();
+  const task = { title: "Sweep", assigneeId: crypto.randomUUID() };
+  expect((await lead.send("POST", "/tasks", task)).status).toBe(403);
+  expect(await admin.send("POST", "/tasks", task)).toMatchObject({
+    status: 400,
+    body: { fields: { assigneeId: "That assignee does not exist" } },
+  });
+});
