@@ -54,7 +54,7 @@ export class Connection {
   async deliver(): Promise<void> {
     const person = this.pushed && (await this.checkSession());
     if (!person) return;
-    for (const notification of await undelivered(this.site, person)) {
+    for await (const notification of undelivered(this.site, person)) {
       if (!this.pushed || this.pushed.has(notification.id)) continue;
       this.pushed.add(notification.id);
       this.send({ type: "notification", notification });

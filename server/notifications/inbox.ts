@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { chunk, compact, difference, uniq } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { UNDATED } from "../../domain/calendar";
@@ -11,7 +12,11 @@ import { visibleIssueTitles } from "../issues/titles";
 import type { Site } from "../site";
 import { assignmentWording, issueWording, reminderWording } from "./wording";
 
-const NEWEST_FIRST: Sorting = { by: { createdAt: "number", id: "text" }, descending: true };
+const OLDEST_FIRST: Sorting = { by: { createdAt: "number", id: "text" } };
+const NEWEST_FIRST: Sorting = { ...OLDEST_FIRST, descending: true };
+
+/** Thousands can be waiting for someone who was away, and other calls get a turn between batches. */
+const PER_BATCH = 100;
 
 type InboxRow = NotificationRow & { senderName: string | null };
 
@@ -91,25 +96,26 @@ export async function listNotifications(
 }
 
 export async function confirmReceipt(db: Db, userId: string, ids: string[]): Promise<void> {
-  for (const some of chunk(ids, 1000)) {
-    await db
-      .updateTable("notifications")
-      .set({ delivered: 1 })
-      .where("userId", "=", userId)
-      .where("delivered", "=", sql.lit(0))
-      .where("id", "in", some)
-      .execute();
-  }
+  if (ids.length === 0) return;
+  await db
+    .updateTable("notifications")
+    .set({ delivered: 1 })
+    .where("userId", "=", userId)
+    .where("delivered", "=", sql.lit(0))
+    .where("id", "in", ids)
+    .execute();
 }
 
 /** What no device has confirmed yet, oldest first. What has lost its point is dropped for good. */
-export async function undelivered(site: Site, person: SignedIn): Promise<Notification[]> {
-  const rows = await inboxOf(site.db, person.id)
-    .where("delivered", "=", sql.lit(0))
-    .orderBy("createdAt")
-    .execute();
-  const current = await stillCurrent(site, person, rows);
+export async function* undelivered(site: Site, person: SignedIn): AsyncGenerator<Notification> {
+  const waiting = inboxOf(site.db, person.id).where("delivered", "=", sql.lit(0));
   const ids = (list: { id: string }[]): string[] => list.map(one => one.id);
-  await confirmReceipt(site.db, person.id, difference(ids(rows), ids(current)));
-  return current;
+  for (let after: string | undefined; ; await setImmediate()) {
+    const page = await readPage(waiting, OLDEST_FIRST, { limit: PER_BATCH, after }, row => row);
+    const current = await stillCurrent(site, person, page.items);
+    await confirmReceipt(site.db, person.id, difference(ids(page.items), ids(current)));
+    yield* current;
+    if (!page.next) return;
+    after = page.next;
+  }
 }

@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { memoize } from "es-toolkit/function";
 import { sql } from "kysely";
 import { v5 as uuidFromName } from "uuid";
 import { UNDATED } from "../../domain/calendar";
@@ -6,7 +7,7 @@ import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Reminder } from "../../domain/schemas/notifications";
 import type { SignedIn } from "../auth/sessions";
 import type { Change } from "../db/change";
-import { readPage } from "../db/paging";
+import { type Sorting, readPage } from "../db/paging";
 import { prepared } from "../db/prepared";
 import { Stage, type Tables, type TaskRow, isoTime } from "../db/tables";
 import type { Nudge } from "../live/nudge";
@@ -15,8 +16,10 @@ import { reminderTimes } from "./reminderTimes";
 import { type Notice, sendNotices } from "./send";
 import { reminderWording } from "./wording";
 
-/** Small enough that the 08:00 rush never holds up anyone's call for long. */
-const SENT_PER_BATCH = 200;
+/** Small enough that neither the 08:00 rush nor a change of zone holds up anyone's call for long. */
+const PER_BATCH = 200;
+
+const SOONEST_DUE: Sorting = { by: { dueAt: "number", number: "number" } };
 
 type Remindable = Pick<TaskRow, "number" | "id" | "stage" | "dueAt" | "assigneeId">;
 
@@ -45,11 +48,13 @@ export async function scheduleReminders(
   tasks: Remindable[],
   keepUntil: number = -UNDATED
 ): Promise<void> {
+  const zoneOf = memoize(
+    async (id: string) => (await findZone(tx, { id }))[0]?.timeZone ?? site.settings.SITE_TIME_ZONE
+  );
   for (const { number: taskNumber, id: taskId, stage, dueAt, assigneeId } of tasks) {
     await dropWaiting(tx, { taskNumber, after: keepUntil });
     if (!assigneeId || stage !== Stage.Unfinished || dueAt === UNDATED || dueAt <= now) continue;
-    const [assignee] = await findZone(tx, { id: assigneeId });
-    const times = reminderTimes(dueAt, assignee?.timeZone ?? site.settings.SITE_TIME_ZONE);
+    const times = reminderTimes(dueAt, await zoneOf(assigneeId));
     for (const { kind, fireAt } of times.filter(time => time.fireAt > now)) {
       // The same reminder always has the same id, so one that was sent is never added again.
       const id = uuidFromName(`${taskId} ${assigneeId} ${dueAt} ${kind}`, uuidFromName.URL);
@@ -58,26 +63,47 @@ export async function scheduleReminders(
   }
 }
 
+/** A reminder that no device has received yet would tell of a due time that no longer holds. */
+export async function withdrawMissedReminders({ tx }: Change, task: Remindable): Promise<void> {
+  await tx
+    .updateTable("notifications")
+    .set({ delivered: 1 })
+    .where("userId", "=", task.assigneeId)
+    .where("delivered", "=", sql.lit(0))
+    .where(
+      "id",
+      "in",
+      tx.selectFrom("reminders").select("id").where("taskNumber", "=", task.number)
+    )
+    .execute();
+}
+
 /** 08:00 is in the zone that the assignee's device last reported. */
-export function followZone(site: Site, userId: string, timeZone: string): Promise<void> {
-  return site.store.transact(async tx => {
-    const now = site.clock();
-    await tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute();
-    const tasks = await tx
-      .selectFrom("tasks")
-      .select(["number", "id", "stage", "dueAt", "assigneeId"])
-      .where("stage", "=", sql.lit(Stage.Unfinished))
-      .where("assigneeId", "=", userId)
-      .where("dueAt", ">", now)
-      .where("dueAt", "<", UNDATED)
-      .execute();
-    await scheduleReminders({ site, tx, now }, tasks, now);
-  });
+export async function followZone(site: Site, userId: string, timeZone: string): Promise<void> {
+  for (let after: string | undefined; ; await setImmediate()) {
+    const rest = await site.store.transact(async tx => {
+      const now = site.clock();
+      if (!after)
+        await tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute();
+      const coming = tx
+        .selectFrom("tasks")
+        .select(["number", "id", "stage", "dueAt", "assigneeId"])
+        .where("stage", "=", sql.lit(Stage.Unfinished))
+        .where("assigneeId", "=", userId)
+        .where("dueAt", ">", now)
+        .where("dueAt", "<", UNDATED);
+      const page = await readPage(coming, SOONEST_DUE, { limit: PER_BATCH, after }, row => row);
+      await scheduleReminders({ site, tx, now }, page.items, now);
+      return page.next;
+    });
+    if (!rest) return;
+    after = rest;
+  }
 }
 
 /** Marking a reminder sent and storing its notification commit together, so each goes once. */
 export async function sendDueReminders(site: Site): Promise<void> {
-  for (let sent = SENT_PER_BATCH; sent === SENT_PER_BATCH; await setImmediate()) {
+  for (let sent = PER_BATCH; sent === PER_BATCH; await setImmediate()) {
     const nudges: Nudge[] = [];
     sent = await site.store.transact(async tx => {
       const now = site.clock();
@@ -89,7 +115,7 @@ export async function sendDueReminders(site: Site): Promise<void> {
         .where("sent", "=", sql.lit(0))
         .where("fireAt", "<=", now)
         .orderBy("fireAt")
-        .limit(sql.lit(SENT_PER_BATCH))
+        .limit(sql.lit(PER_BATCH))
         .execute();
       for (const reminder of due) await markSent(tx, reminder);
       const notices = due.map(({ id, taskId, assigneeId }): Notice => ({

@@ -9,7 +9,7 @@ import { type Change, insertAll } from "../db/change";
 import { prepared } from "../db/prepared";
 import { Stage, type TaskRow, isoTime } from "../db/tables";
 import { notifyAssignees } from "../notifications/send";
-import { scheduleReminders } from "../notifications/reminders";
+import { scheduleReminders, withdrawMissedReminders } from "../notifications/reminders";
 import { personRef } from "../people/users";
 import type { NamedTaskRow } from "./records";
 
@@ -100,6 +100,9 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
       before.dueAt !== after.dueAt ||
       before.stage !== after.stage
   );
+  for (const { before, after } of retimed) {
+    if (before && before.dueAt !== after.dueAt) await withdrawMissedReminders(change, before);
+  }
   await scheduleReminders(
     change,
     retimed.map(edit => edit.after)

@@ -1,5 +1,8 @@
 import { expect, test } from "vitest";
-import { sendDueReminders } from "../../server/notifications/reminders";
+import { write } from "../../server/db/change";
+import { followZone, sendDueReminders } from "../../server/notifications/reminders";
+import { createTask } from "../../server/tasks/operations";
+import { eventually, openLive } from "../support/liveSocket";
 import { DAY, HOUR, startCompany } from "../support/testServer";
 
 const upcoming = async (person, headers?) =>
@@ -95,4 +98,54 @@ test.each([
   server.advance(1);
   await sendDueReminders(server.site);
   expect((await picker.all("/notifications")).map(one => one.kind)).toEqual(kinds);
+});
+
+test("a reminder that was missed is not pushed once its task has been postponed", async () => {
+  const { server, lead, picker } = await startCompany();
+  await picker.patch("/me", { pushAssignments: false });
+  const assign = (title, after) =>
+    lead.post("/tasks", { title, dueAt: server.in(2 * HOUR + after), assigneeId: picker.id });
+  const postponed = await assign("Postponed", 1);
+  await assign("Still due", 2);
+  for (let sweep = 0; sweep < 2; sweep++) {
+    server.advance(1);
+    await sendDueReminders(server.site);
+  }
+  await lead.patch(`/tasks/${postponed.id}`, { dueAt: server.in(7 * DAY) });
+
+  const live = await openLive(server.url, picker, { register: true });
+  await eventually(() => expect(live.notifications().map(one => one.body)).toEqual(["Still due"]));
+});
+
+test("with hundreds of tasks, a change of zone lets other calls in, and nothing is left out", async () => {
+  const { server, lead, picker } = await startCompany();
+  const task = { title: "Sweep", dueAt: "2027-03-12T15:00:00Z", assigneeId: picker.id };
+  await write(server.site, lead, async change => {
+    for (let n = 0; n < 450; n++) await createTask(change, task);
+  });
+  let othersHadATurn = false;
+  setImmediate(() => (othersHadATurn = true));
+  await followZone(server.site, picker.id, "Asia/Tashkent");
+
+  expect(othersHadATurn).toBe(true);
+  expect(await upcoming(picker)).toEqual([
+    ...Array(450).fill("2027-03-12T03:00"),
+    ...Array(450).fill("2027-03-12T13:00"),
+  ]);
+  const live = await openLive(server.url, picker, { register: true });
+  await eventually(() => expect(live.notifications()).toHaveLength(450));
+});
+
+test("08:00 is found on both sides of a change of the clocks", async () => {
+  const { lead, picker } = await startCompany({ env: { SITE_TIME_ZONE: "Europe/London" } });
+  for (const dueAt of ["2027-03-27T23:30:00Z", "2027-03-28T22:30:00Z", "2027-03-28T23:30:00Z"]) {
+    await lead.post("/tasks", { title: "Sweep", dueAt, assigneeId: picker.id });
+  }
+  expect(await upcoming(picker)).toEqual([
+    "2027-03-27T08:00",
+    "2027-03-27T21:30",
+    "2027-03-28T07:00",
+    "2027-03-28T20:30",
+    "2027-03-28T21:30",
+  ]);
 });
