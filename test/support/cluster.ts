@@ -5,6 +5,7 @@ import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { endProcess } from "./serverProcess";
 
 const VERSIONS = "/usr/lib/postgresql";
 
@@ -54,11 +55,7 @@ export async function startCluster(parent = tmpdir()) {
         });
       }),
     /** SIGINT is PostgreSQL's fast shutdown, and SIGQUIT its crash. */
-    async stop(signal = "SIGINT") {
-      if (child.exitCode !== null || child.signalCode !== null) return;
-      child.kill(signal);
-      await once(child, "exit");
-    },
+    stop: (signal = "SIGINT") => endProcess(child, signal),
     async discard() {
       await cluster.stop("SIGQUIT");
       rmSync(folder, { recursive: true, force: true });

@@ -9,6 +9,12 @@ export const FROM_SOURCE = ["--import", "tsx", "server/cli.ts"];
 /** The built command, which serves the web app too. */
 export const BUILT = ["dist/server/cli.mjs"];
 
+export async function endProcess(child, signal) {
+  if (child.exitCode !== null || child.signalCode !== null) return;
+  child.kill(signal);
+  await once(child, "exit");
+}
+
 /** The real command in its own process, on a free loopback port, with its own data folder. */
 export async function spawnServer({
   program = FROM_SOURCE,
@@ -52,11 +58,7 @@ export async function spawnServer({
         child.once("close", () => reject(new Error(server.output)));
       });
     },
-    async stop(signal = "SIGTERM") {
-      if (child.exitCode !== null || child.signalCode !== null) return;
-      child.kill(signal);
-      await once(child, "exit");
-    },
+    stop: (signal = "SIGTERM") => endProcess(child, signal),
     async discard() {
       await server.stop("SIGKILL");
       rmSync(dataDir, { recursive: true, force: true });
