@@ -3,6 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// These are written into the code, and Metro's cache would otherwise keep their old values.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_SENTRY_DSN} ${process.env.EXPO_PUBLIC_API_URL}`;
+
 const ROUTES = join(__dirname, "app") + sep;
 const SHELL = join(__dirname, "src/components/shell");
 const ZOD = join("node_modules", "zod") + sep;

@@ -130,7 +130,7 @@ test("a deactivated picker's work is flagged until it has been rehomed", async (
   await expect(button(page, "Needs an owner: 1 task, unassigned")).toBeVisible();
 });
 
-test("a refused move moves nothing, and says why", async ({ company, device }) => {
+test("a refused move moves nothing, and names the task", async ({ company, device }) => {
   const { admin, lead, picker } = company;
   await give(lead, picker, "Clear dock 4");
   const doomed = await give(lead, picker, "Count bay 2");
@@ -146,7 +146,9 @@ test("a refused move moves nothing, and says why", async ({ company, device }) =
   await button(page, "Move 2 tasks").click();
   await button(page.getByRole("dialog"), /^Carl Colleague/).click();
 
-  await expect(page.getByText(/Nothing was moved: task .* you can no longer see it/)).toBeVisible();
+  await expect(
+    page.getByText(/Nothing was moved: task “Count bay 2” .* you can no longer see it/)
+  ).toBeVisible();
   await expect(button(page, / priority$/)).toHaveText([/Clear dock 4.*Pia Picker/]);
 });
 

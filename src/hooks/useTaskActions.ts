@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import type { PersonRef } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskStatus } from "../../domain/tasks";
+import { knownTasks } from "../store/knownTasks";
 import { useShift, useViewer } from "../store/session";
 import {
   type TaskFields,
@@ -26,7 +27,7 @@ export interface TaskActions {
 
 /** Every write to a task, online or not. Comments are added through `useComments`. */
 export function useTaskActions(): TaskActions {
-  const { outbox } = useShift();
+  const { outbox, cache } = useShift();
   const viewer = useViewer();
   return useMemo(
     () => ({
@@ -36,9 +37,13 @@ export function useTaskActions(): TaskActions {
         if (edit) await outbox.add(edit);
       },
       setStatus: (task, status) => outbox.add(statusChange(task, status)),
-      move: (taskIds, assignee) => outbox.add(reassignment(taskIds, assignee)),
+      move: (taskIds, assignee) => {
+        const known = knownTasks(cache.queries);
+        const titles = Object.fromEntries(taskIds.map(id => [id, known.get(id)?.task.title ?? ""]));
+        return outbox.add({ ...reassignment(taskIds, assignee), titles });
+      },
       remove: task => outbox.add(deletion(task)),
     }),
-    [outbox, viewer]
+    [outbox, cache, viewer]
   );
 }

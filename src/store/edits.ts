@@ -20,6 +20,8 @@ export interface Edit<Shown = unknown> {
   summary: string;
   /** What the person typed, kept for them to copy if it is rejected. */
   typed?: string;
+  /** By id. A refusal names a record by id alone once it is out of the person's sight. */
+  titles?: Record<string, string>;
 }
 
 export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {

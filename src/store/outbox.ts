@@ -65,7 +65,10 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     await remove(sentEntries().filter(old => (old.sentAs ?? 0) <= editsSent - SENT_EDITS_KEPT));
   }
 
-  async function reject(entry: OutboxEntry, problem: string): Promise<void> {
+  async function reject(entry: OutboxEntry, refusal: string): Promise<void> {
+    const problem = refusal.replace(/[\da-f-]{36}/g, id =>
+      entry.titles?.[id] ? `“${entry.titles[id]}”` : id
+    );
     const rejected: OutboxEntry = { ...entry, state: "rejected", problem };
     const orphans = entries()
       .filter(other => other.key !== entry.key && isWaiting(other))
