@@ -1,34 +1,23 @@
 import { afterAll, afterEach, beforeAll } from "vitest";
-import { buildCompany, signIn } from "../support/client";
-import { spawnServer } from "../support/serverProcess";
+import { signIn } from "../support/client";
 import { startHandheld } from "./handheld";
-import { startWifi } from "./wifi";
+import { serveOverWifi } from "./serverOverWifi";
 
 /** The real server and the small company, with handhelds that reach it over a faulty Wi-Fi. */
 export function setUpSite() {
   const handhelds = [];
-  const site = {
-    async handheldOf(person, { wifi = site.wifi, session: changes = {}, ...options } = {}) {
-      const { session } = await signIn(site.server.url, person);
-      const handheld = await startHandheld(wifi.url, { ...session, ...changes }, options);
-      handhelds.push(handheld);
-      return handheld;
-    },
-  };
-  beforeAll(async () => {
-    site.server = await spawnServer();
-    site.wifi = await startWifi(site.server.url);
-    Object.assign(site, await buildCompany(site.server.url));
-  });
-  afterEach(() => {
+  const site = serveOverWifi({ beforeAll, afterEach, afterAll }, () => {
     for (const handheld of handhelds.splice(0)) handheld.stop();
-    site.wifi.mend();
-    site.wifi.requests.length = 0;
   });
-  afterAll(async () => {
-    await site.wifi?.close();
-    await site.server?.discard();
-  });
+  site.handheldOf = async (
+    person,
+    { wifi = site.wifi, session: changes = {}, ...options } = {}
+  ) => {
+    const { session } = await signIn(site.server.url, person);
+    const handheld = await startHandheld(wifi.url, { ...session, ...changes }, options);
+    handhelds.push(handheld);
+    return handheld;
+  };
   return site;
 }
 

@@ -3,9 +3,6 @@ import { PASSWORD, signIn } from "../support/client";
 import { openMailbox } from "../support/mailbox";
 import { currentPath, currentShift, goTo, openApp, setUpSite } from "./support/app";
 
-// Android's picker needs its native module as soon as it is imported.
-jest.mock("@react-native-community/datetimepicker", () => ({}));
-
 const env = { PUBLIC_URL: "https://tasks.example.test" };
 let mailbox;
 beforeAll(async () => {

@@ -4,9 +4,6 @@ import { Platform } from "react-native";
 import { PASSWORD } from "../support/client";
 import { currentPath, killApp, openApp, outboxDrained, phone, setUpSite } from "./support/app";
 
-// Android's picker component needs its native module as soon as it is imported.
-jest.mock("@react-native-community/datetimepicker/src/datetimepicker.android", () => ({}));
-
 const site = setUpSite();
 
 const tap = async label => fireEvent.press(await screen.findByLabelText(label));

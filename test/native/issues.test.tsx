@@ -4,9 +4,6 @@ import { Linking } from "react-native";
 import { cameraPortrait, cleanJpeg, describeJpeg, download, flagImage } from "../support/photos";
 import { goTo, killApp, openApp, outboxDrained, phone, setUpSite } from "./support/app";
 
-// The task form imports the date picker, whose Android view needs a native module.
-jest.mock("@react-native-community/datetimepicker/src/datetimepicker.android", () => ({}));
-
 const site = setUpSite();
 const UPLOAD = /^POST .*\/photos/;
 const SPILL = { category: "safety", severity: "high" };

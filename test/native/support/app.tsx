@@ -6,36 +6,16 @@ import { useConnection } from "../../../src/store/connection";
 import { isWaiting } from "../../../src/store/edits";
 import { useSignIn } from "../../../src/store/session";
 import { clearToasts } from "../../../src/store/toasts";
-import { startWifi } from "../../client/wifi";
-import { buildCompany, signIn } from "../../support/client";
-import { spawnServer } from "../../support/serverProcess";
+import { serveOverWifi } from "../../client/serverOverWifi";
+import { signIn } from "../../support/client";
 import { phone } from "./phone";
 
 export { phone };
 
-/**
- * Call once at the top of a test file. Starts the real server, which the app reaches through `wifi`
- * (see test/client/wifi.ts), and gives each test a wiped phone. Its fields are set once tests run:
- * `server`, `wifi`, and each person and team of `buildCompany` (unless the command is "demo").
- */
-export function setUpSite(serverOptions = {}) {
-  const site = {};
-  beforeAll(async () => {
-    site.server = await spawnServer(serverOptions);
-    site.wifi = await startWifi(site.server.url);
-    process.env.EXPO_PUBLIC_API_URL = site.wifi.url;
-    if (serverOptions.command !== "demo") Object.assign(site, await buildCompany(site.server.url));
-  });
-  afterEach(async () => {
-    await killApp();
-    phone.wipe();
-    site.wifi.mend();
-    site.wifi.requests.length = 0;
-  });
-  afterAll(async () => {
-    await site.wifi?.close();
-    await site.server?.discard();
-  });
+/** Call once at the top of a test file. Each test gets a wiped phone, and the site of `serveOverWifi`. */
+export function setUpSite(serverOptions) {
+  const site = serveOverWifi(globalThis, () => killApp().then(phone.wipe), serverOptions);
+  beforeAll(() => void (process.env.EXPO_PUBLIC_API_URL = site.wifi.url));
   return site;
 }
 

@@ -44,6 +44,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 jest.mock("@react-native-community/datetimepicker/src/DateTimePickerAndroid", () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// Its component, which only iOS draws, needs the native module as soon as it is imported.
+jest.mock("@react-native-community/datetimepicker/src/datetimepicker.android", () => ({}));
 
 jest.mock("@react-native-community/netinfo", () => ({
   configure() {},
