@@ -1,9 +1,9 @@
 export const SYNCED_KINDS = ["task", "issue"] as const;
 export type SyncedKind = (typeof SYNCED_KINDS)[number];
 
-export type PropertyType = "title" | "rich_text" | "select" | "status" | "date" | "people";
+type PropertyType = "title" | "rich_text" | "select" | "status" | "date" | "people";
 
-export const PROPERTY_TYPE_NAMES: Record<PropertyType, string> = {
+const PROPERTY_TYPE_NAMES: Record<PropertyType, string> = {
   title: "title",
   rich_text: "text",
   select: "select",
@@ -49,6 +49,11 @@ export const SYNCED_FIELDS: Record<SyncedKind, Record<string, SyncedField>> = {
 
 export function canHold(property: { type: string }, field: SyncedField): boolean {
   return field.types.some(type => type === property.type);
+}
+
+/** Such as "status or select". */
+export function typeWords({ types }: SyncedField): string {
+  return types.map(type => PROPERTY_TYPE_NAMES[type]).join(" or ");
 }
 
 /** The id in a pasted link, or a bare id. A link's query names a view or an open page instead. */

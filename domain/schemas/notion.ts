@@ -31,8 +31,8 @@ const fieldMapSchema = z
   .partial();
 
 export const notionSetupSchema = notionDatabasesSchema.extend({
-  /** A field that is not named keeps its property, or gets the proposed one. */
-  fieldMap: fieldMapSchema.optional(),
+  /** A field that it does not name keeps its property. Without it, all get the proposed ones. */
+  fieldMap: fieldMapSchema.nullish(),
 });
 export type NotionSetup = z.infer<typeof notionSetupSchema>;
 

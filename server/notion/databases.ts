@@ -1,11 +1,11 @@
 import type { DataSourceObjectResponse, DatabaseObjectResponse } from "@notionhq/client";
 import { mapValues } from "es-toolkit/object";
 import {
-  PROPERTY_TYPE_NAMES,
   SYNCED_FIELDS,
   type SyncedField,
   type SyncedKind,
   canHold,
+  typeWords,
 } from "../../domain/notion";
 import type { FieldChoices } from "../../domain/schemas/notion";
 import { foldText } from "../../domain/text";
@@ -146,8 +146,7 @@ export function mappingFor(
       : (fitting.find(one => one.id === inUse?.[key]?.id) ?? propose(field, fitting));
     if (property) mapping[key] = property;
     else if (choice) {
-      const types = field.types.map(type => PROPERTY_TYPE_NAMES[type]).join(" or ");
-      throw invalid("fieldMap", `“${name}” has no ${types} property called “${choice}”`);
+      throw invalid("fieldMap", `“${name}” has no ${typeWords(field)} property called “${choice}”`);
     }
   }
   return mapping;

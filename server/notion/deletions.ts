@@ -1,7 +1,7 @@
 import { partition, uniqBy } from "es-toolkit/array";
 import { type Change, write } from "../db/change";
 import type { Db } from "../db/store";
-import { checkReach } from "./databases";
+import { currentMapping } from "./databases";
 import { findRecords } from "./kinds";
 import { AT_REST, HAS_PAGE, MISSED, linksOf, reporting, updateLinks } from "./links";
 import type { Pairing } from "./pairing";
@@ -112,8 +112,8 @@ export async function settleDeletions(pairing: Pairing, trashed: LinkRow[]): Pro
     await hold(pairing, link);
     await pairing.breathe();
   }
-  // Trashing a database trashes its pages, and that may have happened since the round began.
-  if (gone.length > 0) await checkReach(notion, source);
+  // A trashed database or data source takes its pages along, perhaps since the round began.
+  if (gone.length > 0) await currentMapping(notion, source);
   for (const link of gone) {
     await unlink(pairing, link);
     await pairing.breathe();

@@ -42,18 +42,24 @@ export function valuesOf(record: Synced): Values {
   return { ...record.values, appId: record.id };
 }
 
-/** Notion's times are whole minutes, and a tie goes to the app. Imports are not app edits. */
+/**
+ * Notion's times are whole minutes, and a tie goes to the app. Imports are not app edits, except
+ * for a page that has `rejoined`: they came from some other page.
+ */
 async function notionIsNewer(
   { site, source }: Pairing,
   record: Synced,
-  page: Page
+  page: Page,
+  rejoined: boolean
 ): Promise<boolean> {
+  // Its time is that of its deletion, not of its last edit.
+  if (page.in_trash) return false;
   const edit = await site.db
     .selectFrom("audit")
     .select("at")
     .where("entityId", "=", record.id)
     .where("action", "in", [`${source.kind}.create`, `${source.kind}.update`])
-    .where("source", "<>", "notion")
+    .$if(!rejoined, edits => edits.where("source", "<>", "notion"))
     .orderBy("at", "desc")
     .limit(1)
     .executeTakeFirst();
@@ -68,7 +74,9 @@ export async function planMerge(
   last: Agreed
 ): Promise<MergePlan> {
   const plan: MergePlan = { pull: {}, push: {}, lost: {}, won: {}, problems: [], agreed: {} };
-  const notionWins = once(() => notionIsNewer(pairing, record, page));
+  // A page known by its App ID alone may be stale in any field, even one that the app has cleared.
+  const rejoined = Object.keys(last).length === 0;
+  const notionWins = once(() => notionIsNewer(pairing, record, page, rejoined));
   const values = valuesOf(record);
 
   for (const [field, { id: property }] of Object.entries(pairing.mapping)) {
@@ -80,7 +88,7 @@ export async function planMerge(
     const seen = fingerprint(reading);
     // The app has no blank status or priority, and its id is not Notion's to change.
     const fixed = field === "appId" || (field in pairing.kind.choices && theirs === null);
-    const appChanged = ours !== was.app || was.sending !== undefined;
+    const appChanged = rejoined || ours !== was.app || was.sending !== undefined;
     const notionChanged = seen !== was.notion && seen !== was.sending && !fixed;
     const settle = (app: Value): AgreedField => ({ property, app, notion: flaw ? FLAWED : seen });
 

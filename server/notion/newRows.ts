@@ -6,7 +6,6 @@ import { NotionTrouble } from "./connection";
 import { type Synced, type Values, findRecords } from "./kinds";
 import { AT_REST, pageKeys, reporting, updateLinks } from "./links";
 import { type Agreed, afterSending, valuesOf } from "./merge";
-import { welcome } from "./notionChanges";
 import type { Pairing } from "./pairing";
 import { type Page, type PageProperties, readProperty, writeProperty } from "./properties";
 import { type LinkRow, Turn } from "./tables";
@@ -14,26 +13,12 @@ import { type LinkRow, Turn } from "./tables";
 /** How long a page may take to show in queries. Until then, not finding it proves nothing. */
 const SHOWS_WITHIN_MS = 5 * 60_000;
 
-async function findUnheardPage(
-  { notion, source, mapping }: Pairing,
-  recordId: string
-): Promise<Page | undefined> {
-  const filter = { property: mapping.appId?.id ?? "", rich_text: { equals: recordId } };
-  const { results } = await notion.send(client =>
-    client.dataSources.query({ data_source_id: source.dataSourceId, filter, page_size: 1 })
-  );
-  return results[0] as Page | undefined;
-}
-
 /** Notion has no idempotency key, so the attempt is recorded first, and never repeated blindly. */
 export async function createPage(pairing: Pairing, link: LinkRow, record: Synced): Promise<void> {
   const { site, notion, source, kind, mapping } = pairing;
-  if (link.attemptedAt !== null) {
-    if (site.clock() < link.attemptedAt + SHOWS_WITHIN_MS) {
-      return updateLinks(site.db, [link], { turn: Turn.NextRun });
-    }
-    const page = await findUnheardPage(pairing, record.id);
-    if (page) return welcome(pairing, page);
+  // Once the page shows in a listing, it is linked by its App ID.
+  if (link.attemptedAt !== null && pairing.startedAt < link.attemptedAt + SHOWS_WITHIN_MS) {
+    return updateLinks(site.db, [link], { turn: Turn.NextRun });
   }
   if (record.deleted) return updateLinks(site.db, [link], { ...AT_REST, state: "ended" });
 
@@ -86,7 +71,11 @@ export async function importPage(
   if (!title.value) {
     const name = title.flaw?.shown.trim().slice(0, LIMITS.title) || "Untitled";
     const problem = `${title.flaw?.problem} The page is ${page.url}`;
-    await updateLinks(site.db, [link], { ...AT_REST, ...reporting(name, [problem]) });
+    await updateLinks(site.db, [link], {
+      ...AT_REST,
+      state: "live",
+      ...reporting(name, [problem]),
+    });
     return undefined;
   }
   const values: Values = {};

@@ -41,7 +41,7 @@ async function* listPages({ notion, source }: Pairing, filter?: Filter): AsyncGe
 }
 
 /** Links a page that carries the id of a record with no page. Any other is one to import. */
-export async function welcome(pairing: Pairing, page: Page): Promise<void> {
+async function welcome(pairing: Pairing, page: Page): Promise<void> {
   const { site, source, kind } = pairing;
   const claimed = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
   const [record] = await findRecords(site.db, kind, claimed ? [claimed] : []);
@@ -155,8 +155,7 @@ async function sweep(pairing: Pairing): Promise<number> {
 
 /** Queues the pages that were added or edited in Notion and, when sweeping, those that have gone. */
 export async function queueNotionChanges(pairing: Pairing, sweeping: boolean): Promise<void> {
-  const { site, source } = pairing;
-  const listedAt = site.clock();
+  const { site, source, startedAt: listedAt } = pairing;
   const sweptTo = sweeping ? await sweep(pairing) : source.sweptTo;
   const sawEverything = sweeping && source.sweptTo === 0 && sweptTo === 0;
   if (!sawEverything) {

@@ -15,6 +15,8 @@ export interface Pairing {
   source: SourceRow;
   kind: Kind;
   mapping: Mapping;
+  /** When the round began. It lists Notion's new and edited pages before it deals with any row. */
+  startedAt: number;
   /** Lets other requests in, keeps the lease, and throws if the run must end. */
   breathe(): Promise<void>;
 }

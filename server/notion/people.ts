@@ -12,6 +12,9 @@ export interface People {
   named(userId: string | null): PersonRef | null;
 }
 
+/** A connection that may not read people matches nobody. */
+const unlessRefused = unless(400, 403, 404);
+
 function emailOf(person: Partial<UserObjectResponse>): string | undefined {
   return person.type === "person" ? person.person?.email?.toLowerCase() : undefined;
 }
@@ -25,31 +28,42 @@ export async function matchPeople(db: Db, notion: Notion): Promise<People> {
   const byId = new Map(users.map(user => [user.id, user]));
   const appIds = new Map<string | undefined, string>();
   const notionIds = new Map<string, string | undefined>();
+  const met = new Set<string | undefined>();
   let listed = false;
 
   function meet(person: Partial<UserObjectResponse>): void {
+    met.add(person.id);
     const userId = byEmail.get(emailOf(person) ?? "");
     if (!userId) return;
     appIds.set(person.id, userId);
     notionIds.set(userId, person.id);
   }
 
-  /** Pages name their people in full, so the members are listed only when one is needed. */
+  /** Pages usually name their people in full, so the members are listed only when one is needed. */
   async function listMembers(): Promise<void> {
     for (let cursor: string | undefined; !listed; listed = !cursor) {
-      // A connection that may not read people matches nobody.
       const page = await notion
         .send(client => client.users.list({ start_cursor: cursor, page_size: 100 }))
-        .catch(unless(403));
+        .catch(unlessRefused);
       page?.results.forEach(meet);
       cursor = page?.next_cursor ?? undefined;
     }
   }
 
+  /** For someone whom a page names by id alone. The list omits guests. */
+  async function lookUp(user_id: string): Promise<void> {
+    if (!met.has(user_id)) await listMembers();
+    if (met.has(user_id)) return;
+    const guest = await notion
+      .send(client => client.users.retrieve({ user_id }))
+      .catch(unlessRefused);
+    meet(guest ?? { id: user_id });
+  }
+
   return {
     async inApp(person) {
-      meet(person);
-      if (!person.type) await listMembers();
+      if (person.type) meet(person);
+      else await lookUp(person.id ?? "");
       return appIds.get(person.id);
     },
     async inNotion(userId) {

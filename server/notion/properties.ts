@@ -4,6 +4,7 @@ import { chunk } from "es-toolkit/array";
 import type { ZodType } from "zod";
 import { LONGEST_LOCATION } from "../../domain/issues";
 import { LIMITS } from "../../domain/limits";
+import { instantSchema } from "../../domain/schemas/common";
 import { newIssueSchema } from "../../domain/schemas/issues";
 import { descriptionSchema, titleSchema } from "../../domain/schemas/tasks";
 import { isoTime } from "../db/tables";
@@ -16,7 +17,7 @@ export type PageProperties = NonNullable<UpdatePageParameters["properties"]>;
 
 /** A property in the app's terms. */
 export interface Reading {
-  /** Undefined if the app cannot hold it. */
+  /** Undefined if the app cannot hold it, or the page does not show it. */
   value: Value | undefined;
   /** Set if the app cannot hold all of it: what is wrong, and what Notion shows. */
   flaw?: { problem: string; shown: string };
@@ -61,10 +62,14 @@ function readText(field: string, text: string): Reading {
 }
 
 /** A day with no time is due at its end, in the warehouse's zone. */
-function readDate(date: string, zone: string): Value {
-  if (date.includes("T")) return isoTime(toMinute(Date.parse(date)));
+function readDate(name: string, date: string, zone: string): Reading {
+  const instant = date.includes("T") ? date : `${date}T00:00:00Z`;
+  if (!instantSchema.safeParse(new Date(instant).toJSON()).success) {
+    return flawed(`${name} must be between the years 1900 and 2999.`, date);
+  }
+  if (date.includes("T")) return { value: isoTime(toMinute(Date.parse(date))) };
   const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  return isoTime(new TZDate(year, month - 1, day, 23, 59, zone).getTime());
+  return { value: isoTime(new TZDate(year, month - 1, day, 23, 59, zone).getTime()) };
 }
 
 export async function readProperty(pairing: Pairing, page: Page, field: string): Promise<Reading> {
@@ -77,7 +82,7 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       return readText(field, plainText(held.rich_text));
     case "date": {
       const date = held.date?.end ?? held.date?.start;
-      return { value: date ? readDate(date, pairing.site.settings.SITE_TIME_ZONE) : null };
+      return date ? readDate(name, date, pairing.site.settings.SITE_TIME_ZONE) : { value: null };
     }
     case "select":
     case "status": {
@@ -99,7 +104,8 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       return others.length > 0 ? flawed(several, shown, value) : { value };
     }
     default:
-      return flawed(`The page has no usable ${name}.`, "");
+      // Absent is not empty. If the property has left the database, the next round says so.
+      return field === "title" ? readText(field, "") : { value: undefined };
   }
 }
 

@@ -95,6 +95,7 @@ async function mergeBothWays(
     "notion"
   );
   if (planAgainFrom) return mergeBothWays(pairing, link, page, planAgainFrom);
+  if (page.in_trash) return;
 
   let { agreed } = plan;
   if (Object.keys(plan.push).length > 0) {
@@ -122,13 +123,18 @@ export async function reconcile(
   const page = (await notion
     .send(client => client.pages.retrieve({ page_id }))
     .catch(unless(404))) as Page | undefined;
+  const parent = page?.parent ?? {};
+  const inPlace = "data_source_id" in parent && parent.data_source_id === source.dataSourceId;
   if (!page || page.in_trash) {
     if (!record) return rest({ state: "lost" });
     if (record.deleted) return rest({ state: "ended" });
     if (link.state === "lost") return rest();
-    return page ? "trashed" : "unseen";
+    if (!page) return "unseen";
+    // Its last edits count: a task that was marked done and then tidied away is not cancelled.
+    if (inPlace) await mergeBothWays(pairing, link, page, agreedIn(link));
+    return "trashed";
   }
-  if (!("data_source_id" in page.parent) || page.parent.data_source_id !== source.dataSourceId) {
+  if (!inPlace) {
     const moved = `Its page was moved out of “${source.name}”, and is not synced until it is back.`;
     return rest({ hiddenAt: site.clock(), ...(record && reporting(record.title, [moved])) });
   }

@@ -70,6 +70,7 @@ async function pairUp(run: Run): Promise<Pairing[]> {
     site,
     notion,
     breathe,
+    startedAt: site.clock(),
     actor: await actorFor(run),
     people: await matchPeople(site.db, notion),
   };
@@ -108,14 +109,15 @@ async function setAside(pairing: Pairing, link: LinkRow, error: unknown): Promis
   if (error.status !== 400) await checkReach(notion, source);
   const [record] = await findRecords(site.db, kind, [(await reread(site.db, link)).recordId]);
   const report = reporting(record?.title ?? "A new page", [error.message]);
-  await updateLinks(site.db, [link], { turn: Turn.NextRun, ...report });
+  // To the back of the line, so that rows which always fail cannot keep the others out.
+  await updateLinks(site.db, [link], { turn: Turn.NextRun, queuedAt: -site.clock(), ...report });
 }
 
 async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
   const { site, notion } = run;
   const trashed: LinkRow[] = [];
-  let failures = 0;
-  for (let done = 0; done < ROWS_PER_ROUND; done++) {
+  const failures: unknown[] = [];
+  for (let done = 0; done < ROWS_PER_ROUND && failures.length < MOST_FAILURES; done++) {
     await run.breathe();
     const link = await nextInLine(site.db);
     const pairing = pairings.find(({ source }) => source.id === link?.sourceId);
@@ -127,11 +129,12 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
       if (outcome === "unseen") await noteMiss(pairing, link, run.missed);
       if (outcome === "trashed") {
         trashed.push(link);
-        await updateLinks(site.db, [link], { turn: Turn.NextRun });
+        // Should the round end early, the next listing misses the page again.
+        await updateLinks(site.db, [link], { turn: null, hiddenAt: null });
       }
     } catch (error) {
       await setAside(pairing, link, error);
-      if ((error as NotionTrouble).status !== 400 && ++failures === MOST_FAILURES) throw error;
+      if ((error as NotionTrouble).status !== 400) failures.push(error);
     }
   }
   for (const pairing of pairings) {
@@ -140,6 +143,7 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
       trashed.filter(link => link.sourceId === pairing.source.id)
     );
   }
+  if (failures.length === MOST_FAILURES) throw failures.at(-1);
 }
 
 async function requeueSetAside({ site, breathe }: Run): Promise<void> {

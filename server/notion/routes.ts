@@ -119,7 +119,7 @@ export const notionRoutes: Routes = (app, site) => {
       },
     },
     async ({ body }) => {
-      const { task, issue } = await inspectNow(body);
+      const { task, issue } = await inspectNow({ ...body, fieldMap: {} });
       return { task: toProposal("task", task), issue: toProposal("issue", issue) };
     }
   );

@@ -80,7 +80,8 @@ export async function inspect(
     const givenId = setup[`${kind}DatabaseId`];
     const database = await lookUpDatabase(notion, kind, givenId);
     const source = sources[kind];
-    const inUse = source?.dataSourceId === database.dataSourceId ? savedMapping(source) : undefined;
+    const keeps = setup.fieldMap && source?.dataSourceId === database.dataSourceId;
+    const inUse = keeps ? savedMapping(source) : undefined;
     return {
       givenId,
       database,

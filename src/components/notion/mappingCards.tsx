@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import {
-  PROPERTY_TYPE_NAMES,
   SYNCED_FIELDS,
   type SyncedField,
   type SyncedKind,
   canHold,
+  typeWords,
 } from "../../../domain/notion";
 import type { NotionConfig, Proposal } from "../../../domain/schemas/notion";
 import { AppText, SectionLabel } from "../ui/AppText";
@@ -79,8 +79,7 @@ function PropertyPicker({
   const [open, setOpen] = useState(false);
   const fitting = properties.filter(property => canHold(property, field));
   const options = field.required ? fitting : [...fitting, { id: null, name: LEFT_OUT }];
-  const types = field.types.map(type => PROPERTY_TYPE_NAMES[type]).join(" or ");
-  const advice = `Choose a ${types} property, or add one in Notion`;
+  const advice = `Choose a ${typeWords(field)} property, or add one in Notion`;
   return (
     <>
       <SelectField

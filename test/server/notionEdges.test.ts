@@ -1,0 +1,166 @@
+import { range } from "es-toolkit";
+import { expect, test } from "vitest";
+import { startWithNotion } from "../support/notion";
+import { MINUTE } from "../support/testServer";
+
+/** Notion refuses every new page, as a free workspace does once it is full. */
+async function fillWorkspace(c) {
+  for (const n of range(22)) await c.app.post("/tasks", { title: `Refused ${n}` });
+  c.fail(/^POST \/v1\/pages/, { status: 403 }, Infinity);
+}
+
+test("a task that is finished in Notion and then tidied away is done, not cancelled", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  c.editPage(task, { Status: "Done", Description: "Two short" });
+  c.movePage(task, { inTrash: true });
+  c.heard.length = 0;
+  await c.sync();
+
+  const kept = { status: "done", description: "Two short", notionPageId: null };
+  expect(await c.task(task)).toMatchObject(kept);
+  expect(c.writes()).toEqual([]);
+});
+
+test("deleting a page does not make its older edit the newer one", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  c.editPage(task, { Name: "Theirs" });
+  c.server.advance(MINUTE);
+  await c.app.patch(`/tasks/${task.id}`, { title: "Ours" });
+  c.server.advance(MINUTE);
+  c.movePage(task, { inTrash: true });
+  await c.sync();
+
+  expect(await c.task(task)).toMatchObject({ title: "Ours", status: "cancelled" });
+  expect(await c.entries("sync.conflict")).toMatchObject([{ before: { title: "Theirs" } }]);
+});
+
+test("a deleted page cancels its task while Notion refuses every new page", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  await fillWorkspace(c);
+  c.movePage(task, { inTrash: true });
+  expect((await c.sync()).failing).toBe(true);
+  expect((await c.task(task)).status).toBe("cancelled");
+});
+
+test("an edit that failed once gets its turn among rows that always fail", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  await c.app.patch(`/tasks/${task.id}`, { title: "Edited" });
+  c.fail(/^PATCH/, { status: 500 }, Infinity);
+  await c.sync();
+  await fillWorkspace(c);
+  for (let run = 0; run < 2; run++) await c.sync();
+  expect(c.page(task).Name).toBe("Edited");
+});
+
+test("a data source trashed in the middle of a run cancels nothing", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  c.movePage(task, { inTrash: true });
+  let pageRead = false;
+  c.fault = ({ call }) => {
+    pageRead ||= call.startsWith("GET /v1/pages");
+    return pageRead && call.startsWith("GET /v1/data_sources") ? { status: 400 } : undefined;
+  };
+  await c.sync();
+  expect((await c.task(task)).status).toBe("open");
+
+  c.fault = undefined;
+  await c.sync();
+  expect((await c.task(task)).status).toBe("cancelled");
+});
+
+test.each(["0027-03-01", "3027-03-01T09:00:00.000+00:00", "20270-03-01T09:00:00.000+00:00"])(
+  "the mistyped due date %s is reported, and stops no other row",
+  async start => {
+    const c = await startWithNotion();
+    c.addPage({ Name: "Mistyped", Due: { start } });
+    c.addPage({ Name: "Sound" });
+    expect(await c.sync()).toMatchObject({
+      failing: false,
+      problems: [{ name: "Mistyped", message: expect.stringContaining("1900 and 2999") }],
+    });
+    expect(await c.app.all("/tasks")).toMatchObject([{ dueAt: null }, { dueAt: null }]);
+  }
+);
+
+test("a property that a page does not show clears nothing, and blames no row", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask({ description: "Top shelf" });
+  c.editPage(task, { Name: "Edited" });
+  c.fault = ({ call }) => {
+    if (call.endsWith("/query"))
+      c.tasks.columns = c.tasks.columns.filter(({ name }) => name !== "Description");
+  };
+  expect((await c.sync()).problems).toEqual([]);
+  expect(await c.task(task)).toMatchObject({ title: "Edited", description: "Top shelf" });
+});
+
+test("a guest, whom the user list omits, is matched by email", async () => {
+  const c = await startWithNotion();
+  const gus = await c.colleague("Gus Guest");
+  c.notion.workspace.members[0].guest = true;
+  c.addPage({ Name: "For Gus", Assignee: [gus.notionId] });
+  expect((await c.sync()).problems).toEqual([]);
+  expect(await c.app.all("/tasks")).toMatchObject([{ assigneeId: gus.id }]);
+});
+
+test.each([400, 403])("a user list refused with %i holds up no task", async status => {
+  const c = await startWithNotion();
+  const pia = await c.colleague("Pia Picker");
+  c.fail(/users/, { status }, Infinity);
+  const task = await c.syncedTask({ assigneeId: pia.id });
+  expect(await c.sync()).toMatchObject({ linked: 1, lastError: null });
+  expect([(await c.task(task)).assigneeId, c.page(task).Assignee]).toEqual([pia.id, []]);
+});
+
+test("a page that never arrived is not mistaken for another", async () => {
+  const c = await startWithNotion();
+  await c.syncedTask();
+  c.fail(/^POST \/v1\/pages/, { status: 503 });
+  await c.syncedTask();
+  c.server.advance(8 * MINUTE);
+  expect(await c.sync()).toMatchObject({ linked: 2, lastError: null });
+  expect(c.pages()).toHaveLength(2);
+});
+
+test("an untitled page that is back from the trash is read once, not in every run", async () => {
+  const c = await startWithNotion();
+  const page = c.addPage({});
+  for (const inTrash of [false, true, false]) {
+    c.movePage(page, { inTrash });
+    await c.sync();
+  }
+  c.heard.length = 0;
+  expect((await c.sync()).problems).toMatchObject([{ name: "Untitled" }]);
+  expect(c.heard.filter(({ call }) => call.includes("/pages"))).toEqual([]);
+});
+
+test("a stale page in a database that is chosen again does not undo later edits", async () => {
+  const c = await startWithNotion();
+  const pia = await c.colleague("Pia Picker");
+  const task = await c.syncedTask({ assigneeId: pia.id });
+  c.server.advance(2 * MINUTE);
+  c.editPage(task, { Name: "Stale" });
+  await c.sync();
+  await c.connect({ taskDatabaseId: c.notion.workspace.addTable("task", "Next").id });
+  await c.sync();
+  c.server.advance(2 * MINUTE);
+  c.editPage(await c.task(task), { Name: "Fresh", Assignee: [] });
+  await c.sync();
+  await c.connect();
+  await c.sync();
+
+  expect(await c.task(task)).toMatchObject({ title: "Fresh", assigneeId: null });
+  expect(c.page(task)).toMatchObject({ Name: "Fresh", Assignee: [] });
+});
+
+test.each([undefined, null])("a fieldMap of %s means the default names", async fieldMap => {
+  const c = await startWithNotion();
+  await c.connect({ fieldMap: { task: { priority: null } } });
+  expect((await c.app.post("/notion/proposal", c.databases)).task.fields.priority).toBeNull();
+  expect((await c.connect({ fieldMap })).fieldMap.task.priority).toBe("Priority");
+});
