@@ -2,7 +2,7 @@ import type { AuditEntry, AuditFields, AuditQuery } from "../../domain/schemas/a
 import type { Paged } from "../../domain/schemas/common";
 import { type Sorting, readPage } from "../db/paging";
 import type { Db } from "../db/store";
-import { isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
 
 const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 

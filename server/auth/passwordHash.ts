@@ -9,8 +9,9 @@ async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return work().finally(() => turns.release());
 }
 
-export function hashPassword(password: string): Promise<string> {
-  return inTurn(() => hash(password));
+/** Without a `salt`, a random one is used. */
+export function hashPassword(password: string, salt?: Buffer): Promise<string> {
+  return inTurn(() => hash(password, { salt }));
 }
 
 /** With no account it does the same work, so that timing does not reveal which addresses exist. */

@@ -6,7 +6,8 @@ import type { Paged, Paging } from "../../domain/schemas/common";
 import { type Sorting, readPage } from "../db/paging";
 import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { type Tables, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import type { Tables } from "../db/tables";
 import { notFound } from "../refusal";
 import type { BroadcastRow } from "./tables";
 

@@ -6,7 +6,8 @@ import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Change } from "../db/change";
 import { readPage } from "../db/paging";
 import type { Db } from "../db/store";
-import { type Tables, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import type { Tables } from "../db/tables";
 import { conflict } from "../refusal";
 
 /** A kind of record that can be commented on. */

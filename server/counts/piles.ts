@@ -13,10 +13,17 @@ export interface Slip extends Countable {
 class Pile {
   readonly slips = new Set<Slip>();
   private counted?: { tally: Tally; calendar: Calendar };
+  private titles?: string;
 
   set(slip: Slip, present: boolean): void {
     this.slips[present ? "add" : "delete"](slip);
-    this.counted = undefined;
+    this.counted = this.titles = undefined;
+  }
+
+  /** One long string is searched many times faster than its parts, which lie all over memory. */
+  mentions(text: string): boolean {
+    this.titles ??= Array.from(this.slips, slip => slip.titleKey).join("\n");
+    return this.titles.includes(text);
   }
 
   tally(calendar: Calendar): Tally {
@@ -59,11 +66,17 @@ export class Piles {
     return this.pile(this.byAssignee, assigneeId).tally(calendar);
   }
 
-  /** The numbers of the tasks whose titles hold this folded text, up to `most` of them. */
-  titled(text: string, most: number): number[] {
+  sizeOf(assigneeId: string): number {
+    return this.byAssignee.get(assigneeId)?.slips.size ?? 0;
+  }
+
+  /** The numbers of the tasks whose titles hold this folded text. Stops once it has `enough`. */
+  titled(text: string, enough: number): number[] {
     const numbers: number[] = [];
-    for (const slip of this.byNumber.values()) {
-      if (slip.titleKey.includes(text) && numbers.push(slip.number) === most) break;
+    for (const pile of this.byAssignee.values()) {
+      if (!pile.mentions(text)) continue;
+      for (const slip of pile.slips) if (slip.titleKey.includes(text)) numbers.push(slip.number);
+      if (numbers.length >= enough) break;
     }
     return numbers;
   }

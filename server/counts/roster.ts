@@ -1,6 +1,7 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy, sortBy } from "es-toolkit/array";
 import { sql } from "kysely";
 import type { Colleague } from "../../domain/schemas/people";
+import { foldText } from "../../domain/text";
 import type { Db } from "../db/store";
 import { toColleague } from "../people/users";
 
@@ -15,6 +16,7 @@ export class Roster {
   private readonly subtrees = new Map<string, Set<Member>>();
 
   private constructor(
+    /** In order of name. */
     readonly members: Map<string, Member>,
     private readonly reports: Record<string, { personId: string }[]>
   ) {}
@@ -28,11 +30,12 @@ export class Roster {
     const rows = await db
       .selectFrom("users")
       .select(["id", "displayName", "nameKey", "role", "managerId", "teamId", "active"])
-      // Lists of people come by name, and sorting what is nearly sorted is quick.
-      .orderBy("nameKey")
       .execute();
     const members = rows.map(row => ({ id: row.id, nameKey: row.nameKey, user: toColleague(row) }));
-    return new Roster(new Map(members.map(member => [member.id, member])), reports);
+    return new Roster(
+      new Map(sortBy(members, ["nameKey", "id"]).map(member => [member.id, member])),
+      reports
+    );
   }
 
   directReports(managerId: string): Member[] {
@@ -49,6 +52,12 @@ export class Roster {
     const subtree = new Set(below);
     this.subtrees.set(managerId, subtree);
     return subtree;
+  }
+
+  /** Those whose names hold the typed text, in order of name. */
+  named(typed: string = ""): Member[] {
+    const text = foldText(typed);
+    return [...this.members.values()].filter(member => !text || member.nameKey.includes(text));
   }
 
   isUnderOrSelf(personId: string | null, managerId: string): boolean {

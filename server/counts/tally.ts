@@ -8,7 +8,7 @@ import {
   viewConditions,
 } from "../../domain/taskFilter";
 import { UNDER_WAY } from "../../domain/tasks";
-import { isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
 
 export interface Tally extends Load {
   highPriority: number;

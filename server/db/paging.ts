@@ -1,4 +1,4 @@
-import { zipObject } from "es-toolkit/array";
+import { dropWhile } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { z } from "zod";
 import type { Paged, Paging } from "../../domain/schemas/common";
@@ -88,19 +88,14 @@ export async function readPage<Db, Table extends keyof Db, Row, Item>(
   return { items: items.map(toItem), next };
 }
 
-/** The same paging for rows that are in memory. */
+/** The same paging for rows that are in memory, and already in ascending order. */
 export function pageInMemory<Row>(rows: Row[], sorting: Sorting, paging: Paging): Paged<Row> {
-  type Sortable = Record<string, SortValue>;
-  const names = Object.keys(sorting.by);
-  const compare = (a: Sortable, b: Sortable): number => {
-    for (const name of names) {
-      const [first = 0, second = 0] = [a[name], b[name]];
-      if (first !== second) return first < second ? -1 : 1;
-    }
-    return 0;
-  };
   const { after, limit } = paging;
-  const last = after && zipObject(names, decodeCursor("after", after, Object.values(sorting.by)));
-  const rest = (rows as Sortable[]).filter(row => !last || compare(row, last) > 0);
-  return toPage(rest.sort(compare) as Row[], sorting, limit);
+  const last = after ? decodeCursor("after", after, Object.values(sorting.by)) : undefined;
+  const isBeyond = (row: Row): boolean => {
+    const values = Object.keys(sorting.by).map(name => row[name as keyof Row] as SortValue);
+    const deciding = values.findIndex((value, index) => value !== last?.[index]);
+    return (values[deciding] ?? 0) > (last?.[deciding] ?? 0);
+  };
+  return toPage(last ? dropWhile(rows, row => !isBeyond(row)) : rows, sorting, limit);
 }

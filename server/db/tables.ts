@@ -17,12 +17,6 @@ export function flag(value: boolean): Flag {
   return value ? 1 : 0;
 }
 
-export function isoTime(time: number): string;
-export function isoTime(time: number | null): string | null;
-export function isoTime(time: number | null): string | null {
-  return time === null ? null : new Date(time).toISOString();
-}
-
 export interface UserRow {
   id: string;
   email: string;

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import type { FastifyRequest } from "fastify";
 import { ErrorCode } from "../../domain/errors";
+import { hashPassword } from "../auth/passwordHash";
 import { type Change, insertAll, write } from "../db/change";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
@@ -17,11 +18,10 @@ const findReceipt = prepared((db, { userId, key }: { userId: string; key: string
     .where("key", "=", key)
 );
 
-function fingerprintOf({ method, url, body }: FastifyRequest): string {
-  // A fast hash of a password could be guessed from, so passwords are left out.
-  const text = JSON.stringify([method, url, body], (name, value: unknown) =>
-    /password/i.test(name) ? undefined : value
-  );
+async function fingerprintOf({ method, url, body, viewer }: FastifyRequest): Promise<string> {
+  const text = JSON.stringify([method, url, body]);
+  // A password could be guessed from a fast hash.
+  if (text.includes('"password":')) return hashPassword(text, Buffer.from(viewer.id));
   return createHash("sha256").update(text).digest("base64url").slice(0, 22);
 }
 
@@ -41,7 +41,7 @@ export async function writeOnce<Answer extends object | void>(
     throw invalid("Idempotency-Key", `Idempotency-Key can have at most ${LONGEST_KEY} characters`);
   }
   const userId = request.viewer.id;
-  const fingerprint = fingerprintOf(request);
+  const fingerprint = await fingerprintOf(request);
 
   return write(site, request.viewer, async change => {
     const [receipt] = await findReceipt(change.tx, { userId, key });

@@ -13,7 +13,8 @@ import { PRIORITY_NAMES, TASK_STATUS_NAMES, type TaskStatus } from "../../domain
 import type { Change } from "../db/change";
 import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { Stage, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import { Stage } from "../db/tables";
 import { createIssue, updateIssue } from "../issues/operations";
 import { createTask, updateTask } from "../tasks/operations";
 

@@ -3,7 +3,7 @@ import { chunk } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { idSchema } from "../../domain/schemas/common";
 import { insertAll } from "../db/change";
-import { isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
 import { type Synced, findRecords } from "./kinds";
 import {
   HAS_PAGE,

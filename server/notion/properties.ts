@@ -7,7 +7,7 @@ import { LIMITS } from "../../domain/limits";
 import { instantSchema } from "../../domain/schemas/common";
 import { newIssueSchema } from "../../domain/schemas/issues";
 import { descriptionSchema, titleSchema } from "../../domain/schemas/tasks";
-import { isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
 import { type Property, nameKey, plainText } from "./databases";
 import { type Value, toMinute } from "./kinds";
 import type { Pairing } from "./pairing";

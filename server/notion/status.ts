@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { NotionConfig } from "../../domain/schemas/notion";
 import { countOf } from "../../domain/text";
 import type { Condition } from "../db/sqlParts";
-import { isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
 import type { Site } from "../site";
 import { countHeld } from "./deletions";
 import { HAS_PAGE } from "./links";

@@ -4,7 +4,8 @@ import type { Account, Colleague, User, UserSearch } from "../../domain/schemas/
 import { type Sorting, readPage } from "../db/paging";
 import { contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { Stage, type Tables, type UserRow, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import { Stage, type Tables, type UserRow } from "../db/tables";
 import { notFound } from "../refusal";
 
 export const BY_NAME: Sorting = { by: { "users.nameKey": "text", "users.id": "text" } };
@@ -39,8 +40,7 @@ export function toColleague(row: Pick<UserRow, keyof Colleague>): Colleague {
 }
 
 export function toUser(row: NamedUserRow): User {
-  return {
-    ...toColleague(row),
+  return Object.assign(toColleague(row), {
     email: row.email,
     manager: personRef(row.managerId, row.managerName),
     team: row.teamId === null ? null : { id: row.teamId, name: row.teamName ?? "" },
@@ -48,7 +48,7 @@ export function toUser(row: NamedUserRow): User {
     pushAssignments: row.pushAssignments === 1,
     pushReminders: row.pushReminders === 1,
     createdAt: isoTime(row.createdAt),
-  };
+  });
 }
 
 export async function findUser(db: Db, id: string): Promise<User | undefined> {

@@ -3,7 +3,8 @@ import { UNDATED } from "../../domain/calendar";
 import type { Actor } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";
 import type { Db } from "../db/store";
-import { type Flag, Stage, type Tables, type TaskRow, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import { type Flag, Stage, type Tables, type TaskRow } from "../db/tables";
 import { notFound } from "../refusal";
 import { visibleTo } from "./conditions";
 

@@ -1,8 +1,8 @@
 import { keyBy } from "es-toolkit/array";
 import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
+import type { User } from "../../domain/schemas/people";
 import type { AssigneeSearch, Candidate } from "../../domain/schemas/team";
-import { foldText } from "../../domain/text";
 import { sumLoads } from "../../domain/workload";
 import { currentBoard } from "../counts/board";
 import { type Sorting, pageInMemory } from "../db/paging";
@@ -21,16 +21,14 @@ export async function listCandidates(
   search: AssigneeSearch
 ): Promise<Paged<Candidate>> {
   const { roster, piles } = await currentBoard(site);
-  const { q = "", managerId, sort } = search;
-  const typed = foldText(q);
-  const choices = [...roster.members.values()]
-    .filter(({ user, nameKey }) => user.active && nameKey.includes(typed))
-    .filter(({ user }) => !managerId || user.managerId === managerId)
-    .filter(({ id }) => isSuperadmin(viewer) || roster.isUnderOrSelf(id, viewer.id))
-    .map(({ id, nameKey }) => {
-      const tally = piles.heldBy(id, viewer.calendar);
-      return { id, nameKey, open: tally.open, tally };
-    });
+  const { q, managerId, sort } = search;
+  const subtree = roster.subtree(viewer.id);
+  const choices = roster
+    .named(q)
+    .filter(member => isSuperadmin(viewer) || subtree.has(member) || member.id === viewer.id)
+    .filter(({ user }) => user.active && (!managerId || user.managerId === managerId))
+    .map(({ id, nameKey }) => ({ id, nameKey, open: sort === "load" ? piles.sizeOf(id) : 0 }))
+    .sort((a, b) => a.open - b.open);
   const { items, next } = pageInMemory(choices, SORTINGS[sort], search);
   if (items.length === 0) return { items: [], next };
 
@@ -42,10 +40,7 @@ export async function listCandidates(
     )
     .execute();
   const users = keyBy(rows.map(toUser), user => user.id);
-  return {
-    items: items.flatMap(({ id, tally }) =>
-      users[id] ? { ...users[id], load: sumLoads([tally]) } : []
-    ),
-    next,
-  };
+  const withLoad = (user: User): Candidate =>
+    Object.assign(user, { load: sumLoads([piles.heldBy(user.id, viewer.calendar)]) });
+  return { items: items.flatMap(({ id }) => users[id] ?? []).map(withLoad), next };
 }

@@ -4,7 +4,6 @@ import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
 import type { Colleague } from "../../domain/schemas/people";
 import type { Overview, Report, TeamSearch } from "../../domain/schemas/team";
-import { foldText } from "../../domain/text";
 import { REPORT_ORDERS, sumLoads } from "../../domain/workload";
 import { type Board, currentBoard } from "../counts/board";
 import type { Member, Roster } from "../counts/roster";
@@ -12,7 +11,8 @@ import { type Tally, freshnessOf } from "../counts/tally";
 import { pageInMemory } from "../db/paging";
 import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { Stage, isoTime } from "../db/tables";
+import { isoTime } from "../db/isoTime";
+import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import { personRef } from "../people/users";
 import { notFound } from "../refusal";
@@ -129,13 +129,13 @@ export async function searchSubtree(
   search: TeamSearch
 ): Promise<Paged<Report>> {
   const { calendar } = viewer;
-  const { managerId = viewer.id, q = "" } = search;
+  const { managerId = viewer.id, q } = search;
   const board = await currentBoard(site);
   if (!board.roster.isUnderOrSelf(managerId, viewer.id)) throw notFound("person");
-  const typed = foldText(q);
-  const matches = [...board.roster.subtree(managerId)].filter(
-    member => member.nameKey.includes(typed) && isListed(board, member, calendar)
-  );
+  const subtree = board.roster.subtree(managerId);
+  const matches = board.roster
+    .named(q)
+    .filter(member => subtree.has(member) && isListed(board, member, calendar));
   const { items, next } = pageInMemory(matches, { by: { nameKey: "text", id: "text" } }, search);
   const done = await doneTodayBy(site.db, items, calendar);
   return {

@@ -59,3 +59,14 @@ test("a client's own id is kept, and cannot take over another task", async () =>
   expect((await otherLead.send("POST", "/tasks", { id, title: "Mine" })).status).toBe(409);
   expect((await lead.get(`/tasks/${id}`)).title).toBe("Sweep");
 });
+
+test("the same key with another password is refused, not taken for a repeat", async () => {
+  const { admin, picker } = await startCompany();
+  const set = async password =>
+    (await admin.send("PATCH", `/admin/users/${picker.id}`, { password }, keyed("k"))).status;
+  expect([
+    await set("first password"),
+    await set("first password"),
+    await set("second password"),
+  ]).toEqual([200, 200, 409]);
+});
