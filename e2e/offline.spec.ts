@@ -2,7 +2,7 @@ import { expect, expectAccessible, test } from "./support/fixtures";
 
 const BANNER = "Offline – changes will sync";
 
-test("a task finished offline is done on a second device after reconnecting", async ({
+test("acceptance check 7: a task finished offline is done on a second device after reconnecting", async ({
   company: { lead, picker },
   device,
 }) => {

@@ -1,6 +1,6 @@
 import { expect, signInOn, test } from "./support/fixtures";
 
-test("a lead's new high-priority task is pushed to the picker, whose counts rise by one", async ({
+test("acceptance check 3: a lead's new high-priority task is pushed to the picker, whose counts rise by one", async ({
   company: { lead, picker },
   device,
 }) => {

@@ -23,7 +23,7 @@ function namesTopDown(page) {
   );
 }
 
-test("a manager sees which of two reports is overdue, and the number opens that task", async ({
+test("acceptance check 11: a manager sees which of two reports is overdue, and the number opens that task", async ({
   company,
   device,
 }) => {
