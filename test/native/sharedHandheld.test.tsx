@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { signIn, signOut } from "../../src/store/session";
 import { statusChange } from "../../src/store/taskEdits";
 import { PASSWORD, connect, hire } from "../support/client";
@@ -14,6 +14,7 @@ import {
 } from "./support/app";
 
 const site = setUpSite();
+const HIDDEN_TOO = { includeHiddenElements: true };
 const tomorrow = () => new Date(Date.now() + 86_400_000).toISOString();
 const signInAs = ({ email }) => act(() => signIn({ email, password: PASSWORD }));
 const arriveAt = path => waitFor(() => expect(currentPath()).toBe(path));
@@ -54,7 +55,7 @@ test("the next person gets none of the last one's rows, drafts, alerts or unsent
   await arriveAt("/");
   await goTo("/tasks");
   await screen.findByText("No tasks yet");
-  expect(screen.queryByText(/Pia's/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/Pia's/, HIDDEN_TOO)).toBeNull();
   expect(currentShift().outbox.store.getState().entries).toEqual([]);
   expect(currentShift().drafts.store.getState()).toEqual({});
   expect((await site.lead.get(`/tasks/${task.id}`)).status).toBe("open");
@@ -93,6 +94,20 @@ test("someone deactivated while the app is open is signed out at once, and told 
   await screen.findByLabelText("My tasks: 0");
   await site.admin.patch(`/admin/users/${leaver.id}`, { active: false });
   await screen.findByText("Account disabled, contact your administrator");
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
+});
+
+test("a question left open when a sign-in ends is not there for the next person to answer", async () => {
+  const leaver = await hire(site.server.url, site.admin, "Quinn Quitter", 6, site.lead);
+  const task = await site.lead.post("/tasks", { title: "Quinn's secret", assigneeId: leaver.id });
+  await openApp(`/task/${task.id}`, { as: leaver });
+  fireEvent.press(await screen.findByLabelText("More actions"));
+  fireEvent.press(await screen.findByLabelText("Cancel task"));
+  await screen.findByText("Cancel “Quinn's secret”?");
+
+  await site.admin.patch(`/admin/users/${leaver.id}`, { active: false });
+  await screen.findByText("Account disabled, contact your administrator", HIDDEN_TOO);
+  expect(screen.queryByText(/Quinn's secret/, HIDDEN_TOO)).toBeNull();
   await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 

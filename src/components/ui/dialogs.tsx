@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Modal, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { create } from "zustand";
 import { SPACE, WIDTH } from "../../theme";
 import { AppText } from "./AppText";
 import { ActionButton } from "./buttons";
+import { DialogLayer } from "./DialogLayer";
 import { Column, RaisedCard } from "./layout";
 import { themedStyles } from "./themed";
 
@@ -18,9 +19,13 @@ interface Question {
 
 const useQuestion = create<{ asked?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
 
+export function declineQuestion(): void {
+  useQuestion.getState().asked?.answer(false);
+}
+
 /** Resolves to whether the person agreed. `Alert.alert` would do nothing on the web. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useQuestion.getState().asked?.answer(false);
+  declineQuestion();
   return new Promise(resolve => {
     const answer = (yes: boolean): void => {
       useQuestion.setState({ asked: undefined });
@@ -34,9 +39,8 @@ export function ConfirmDialog(): ReactElement | null {
   const styles = useStyles();
   const asked = useQuestion(state => state.asked);
   if (!asked) return null;
-  const decline = (): void => asked.answer(false);
   return (
-    <Modal transparent statusBarTranslucent aria-label={asked.title} onRequestClose={decline}>
+    <DialogLayer title={asked.title} onDismiss={declineQuestion}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <RaisedCard gap="xl" style={styles.dialog}>
           <Column gap="sm">
@@ -54,12 +58,12 @@ export function ConfirmDialog(): ReactElement | null {
             <ActionButton
               kind="secondary"
               label={asked.cancelLabel ?? "Cancel"}
-              onPress={decline}
+              onPress={declineQuestion}
             />
           </Column>
         </RaisedCard>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 
