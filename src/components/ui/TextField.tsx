@@ -36,6 +36,8 @@ export function TextField({
           placeholderTextColor={palette.quiet}
           secureTextEntry={password && !revealed}
           {...(password && { autoCapitalize: "none", autoCorrect: false })}
+          // iOS lifts a box of several lines above the keyboard only if it grows instead of scrolling.
+          {...(input.multiline && !input.numberOfLines && { scrollEnabled: false })}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={event => {
             setFocused(true);
