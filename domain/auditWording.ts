@@ -80,7 +80,8 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
   const parts = Object.entries(value).map(
     ([key, part]) => `${key}: ${valueWords(key, part, voice)}`
   );
-  return String(value.displayName ?? value.name ?? value.title ?? parts.join(", "));
+  const recordName = value.id ? (value.displayName ?? value.name ?? value.title) : undefined;
+  return String(recordName ?? parts.join(", "));
 }
 
 function changesIn({ before, after }: AuditEntry, voice: Voice): FieldChange[] {

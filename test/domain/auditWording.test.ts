@@ -56,3 +56,10 @@ test("a creation lists only what was given", () => {
     { label: "Title", after: "in_progress" },
   ]);
 });
+
+test("a group of settings is spelt out, though one of them is called title", () => {
+  const after = { fieldMap: { title: "Name", status: "Stage" } };
+  expect(words("notion.config", { after }).changes).toMatchObject([
+    { after: "title: Name, status: Stage" },
+  ]);
+});
