@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { serveStandIn } from "../../server/demo/notion/standIn";
 import { peopleAt } from "../support/notionPeople";
-import { openApp, setUpSite } from "./support/app";
+import { currentPath, goTo, openApp, setUpSite } from "./support/app";
 
 const env = {};
 let standIn;
@@ -53,4 +54,25 @@ test("a Superadmin connects two databases, changes the mapping and reads what we
   await press("Sync now");
   await screen.findByText("Not syncing");
   expect(screen.getByText(/“Tasks” is in Notion's trash, or no longer shared/)).toBeOnTheScreen();
+});
+
+test("typed links are not dropped without a question", async () => {
+  notion.tasks.shared = true;
+  await site.admin.put("/notion/config", notion.databases);
+  await openApp("/admin", { as: site.admin });
+  await goTo("/admin/notion");
+  await press("Change the settings");
+  await press("Cancel");
+
+  await press("Change the settings");
+  await paste("Task database", "half a link");
+  await press("Cancel");
+  await press("Keep editing");
+  await act(async () => router.back());
+  await press("Keep editing");
+  expect(screen.getByLabelText("Task database")).toHaveDisplayValue("half a link");
+
+  await act(async () => router.back());
+  await press("Discard");
+  await waitFor(() => expect(currentPath()).toBe("/admin"));
 });

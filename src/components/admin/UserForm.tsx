@@ -1,19 +1,16 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { ROLES, ROLE_NAMES, Role } from "../../../domain/roles";
 import { type User, newPasswordSchema, newUserSchema } from "../../../domain/schemas/people";
 import { useAdminWrite } from "../../hooks/useAdmin";
+import { useLeaving } from "../../hooks/useLeaving";
 import { useServerForm } from "../../hooks/useServerForm";
 import { replaceViewer } from "../../store/session";
 import { showToast } from "../../store/toasts";
 import { EmailField } from "../passwords/EmailField";
 import { NewPasswordField } from "../passwords/NewPasswordField";
-import { goBack } from "../shell/PageHeading";
 import { FormPage } from "../shell/pages";
-import { askToConfirm } from "../ui/dialogs";
 import { FormChoiceGroup, FormTextField } from "../ui/formFields";
 import { changedFields } from "./changedFields";
 import { PersonField, TeamField } from "./pickerFields";
@@ -27,22 +24,6 @@ const editedUserSchema = newUserSchema.extend({
     .transform(typed => typed || undefined)
     .pipe(newPasswordSchema.optional()),
 });
-
-/** Asks before what was typed is lost. It is not kept as a draft, since it may hold a password. */
-function useLeaving(unsaved: boolean): () => void {
-  const navigation = useNavigation();
-  const saved = useRef(false);
-  usePreventRemove(unsaved, async ({ data }) => {
-    const question = { title: "Discard your changes?", confirmLabel: "Discard", danger: true };
-    if (saved.current || (await askToConfirm({ ...question, cancelLabel: "Keep editing" }))) {
-      navigation.dispatch(data.action);
-    }
-  });
-  return () => {
-    saved.current = true;
-    goBack();
-  };
-}
 
 interface UserFormProps {
   /** Absent for a new one. Read once, so that a refetch never resets the form. */
@@ -79,6 +60,7 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
     },
   });
   const { control } = form;
+  // Not kept as a draft, since it may hold a password.
   const leave = useLeaving(form.formState.isDirty);
   const chosenRole = useWatch({ control, name: "role" });
   // Unlike a text field, these do not take the focus, so their error may be scrolled out of view.

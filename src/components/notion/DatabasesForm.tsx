@@ -6,6 +6,7 @@ import {
   type Proposals,
   notionDatabasesSchema,
 } from "../../../domain/schemas/notion";
+import { askToDiscard, useLeaving } from "../../hooks/useLeaving";
 import { useProposeMapping, useSaveNotion } from "../../hooks/useNotion";
 import { useServerForm } from "../../hooks/useServerForm";
 import { SaveButton } from "../admin/SaveButton";
@@ -18,13 +19,16 @@ import { DATABASE_LABELS, MappingPicker } from "./mappingCards";
 interface DatabasesFormProps {
   config: NotionConfig;
   onSaved: () => void;
+  /** Absent while there are no saved settings to go back to. */
+  onCancel?: () => void;
 }
 
 /** First the two links, then the mapping that the server proposes for them. */
-export function DatabasesForm({ config, onSaved }: DatabasesFormProps): ReactElement {
+export function DatabasesForm({ config, onSaved, onCancel }: DatabasesFormProps): ReactElement {
   const propose = useProposeMapping();
   const saving = useSaveNotion();
   const [found, setFound] = useState<NotionDatabases & Proposals>();
+  const [remapped, setRemapped] = useState(false);
   const { form, ...lookingUp } = useServerForm({
     schema: notionDatabasesSchema,
     defaultValues: {
@@ -33,6 +37,15 @@ export function DatabasesForm({ config, onSaved }: DatabasesFormProps): ReactEle
     },
     send: async databases => setFound({ ...databases, ...(await propose(databases)) }),
   });
+  const unsaved = form.formState.isDirty || remapped;
+  useLeaving(unsaved);
+  const cancel = onCancel && (
+    <ActionButton
+      kind="plain"
+      label="Cancel"
+      onPress={async () => (!unsaved || (await askToDiscard())) && onCancel()}
+    />
+  );
 
   if (!found) {
     return (
@@ -54,6 +67,7 @@ export function DatabasesForm({ config, onSaved }: DatabasesFormProps): ReactEle
           />
         ))}
         <SaveButton label="Continue to the mapping" {...lookingUp} />
+        {cancel}
       </>
     );
   }
@@ -70,7 +84,10 @@ export function DatabasesForm({ config, onSaved }: DatabasesFormProps): ReactEle
           key={kind}
           kind={kind}
           proposal={found[kind]}
-          onChange={proposal => setFound({ ...found, [kind]: proposal })}
+          onChange={proposal => {
+            setFound({ ...found, [kind]: proposal });
+            setRemapped(true);
+          }}
         />
       ))}
       {replaces && (
@@ -92,8 +109,10 @@ export function DatabasesForm({ config, onSaved }: DatabasesFormProps): ReactEle
         onPress={() => {
           saving.reset();
           setFound(undefined);
+          setRemapped(false);
         }}
       />
+      {cancel}
     </>
   );
 }

@@ -40,8 +40,8 @@ export function NotionPage(): ReactElement {
           setChanging(false);
           syncing.mutate("sync");
         }}
+        onCancel={connected ? () => setChanging(false) : undefined}
       />
-      {connected && <ActionButton kind="plain" label="Cancel" onPress={() => setChanging(false)} />}
     </>
   );
   const overview = (config: NotionConfig): ReactElement => (

@@ -1,0 +1,27 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { goBack } from "../components/shell/PageHeading";
+import { askToConfirm } from "../components/ui/dialogs";
+
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({
+    title: "Discard your changes?",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    danger: true,
+  });
+}
+
+/** Asks before what was typed is lost. Returns the way out for after a save, which does not ask. */
+export function useLeaving(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    saved.current = true;
+    goBack();
+  };
+}
