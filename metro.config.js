@@ -26,4 +26,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, wanted, platform);
 };
 
+// A module runs when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

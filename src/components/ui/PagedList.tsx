@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme";
 import { Column } from "./layout";
@@ -31,8 +31,12 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   gap = "md",
-}: PagedListProps<Item>): ReactElement {
+}: PagedListProps<Item>): ReactElement | null {
   const palette = usePalette();
+  const clearance = useBottomClearance();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  // FlashList measures in several passes. The page's frame is drawn first, so that a tap shows at once.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <FlashList
       data={query.data}
@@ -50,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
       }
       ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
       ListFooterComponent={
-        <View style={{ paddingBottom: useBottomClearance() }}>
+        <View style={{ paddingBottom: clearance }}>
           {query.isFetchingNextPage && (
             <ActivityIndicator aria-label="Loading more" color={palette.brand} />
           )}
@@ -61,7 +65,7 @@ export function PagedList<Item extends { id: string }>({
       // Otherwise a new first row would be added out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      {...usePullToRefresh(query.refetch)}
+      {...pullToRefresh}
     />
   );
 }
