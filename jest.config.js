@@ -16,4 +16,6 @@ module.exports = {
   projects: ["ios", "android"].map(project),
   testTimeout: 120_000,
   maxWorkers: 2,
+  // The app polls for as long as it is mounted, and a test that fails may leave it so.
+  forceExit: true,
 };

@@ -35,7 +35,7 @@ function editable(issue: NewIssue & { status: IssueStatus }, patch: IssuePatch =
 export async function createIssue(
   change: Change,
   { id = randomUUID(), ...given }: NewIssue,
-  origin: Partial<Pick<IssueRow, "notionPageId" | "status">> = {}
+  origin: Partial<Pick<IssueRow, "status">> = {}
 ): Promise<Issue> {
   const { tx, actor, now } = change;
   const fields = editable({ ...given, status: origin.status ?? "open" });
@@ -54,7 +54,7 @@ export async function createIssue(
       id,
       reporterId: actor.id,
       photoKeys: "[]",
-      notionPageId: origin.notionPageId ?? null,
+      notionPageId: null,
       createdAt: now,
       updatedAt: now,
     })

@@ -81,7 +81,7 @@ async function saveOne(change: Change, edit: TaskEdit): Promise<Task> {
 export async function createTask(
   change: Change,
   fields: NewTask,
-  origin: Partial<Pick<NamedTaskRow, "sourceIssueId" | "notionPageId" | "status">> = {}
+  origin: Partial<Pick<NamedTaskRow, "sourceIssueId" | "status">> = {}
 ): Promise<Task> {
   const { tx, actor, now } = change;
   if (fields.id && (await findTaskId(tx, { id: fields.id })).length > 0) {
