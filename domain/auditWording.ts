@@ -67,6 +67,10 @@ function isEmpty(value: unknown): boolean {
   return value === null || value === undefined || value === "";
 }
 
+function labelOf(field: string): string {
+  return LABELS[field] ?? upperFirst(lowerCase(field));
+}
+
 function valueWords(field: string, value: unknown, voice: Voice): string {
   if (isEmpty(value)) return PEOPLE.includes(field) ? "Nobody" : "None";
   if (field === "role") return ROLE_NAMES[value as Role];
@@ -77,8 +81,9 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
   if (CHOICES.includes(field)) return upperFirst(lowerCase(String(value)));
   if (Array.isArray(value)) return value.map(one => valueWords(field, one, voice)).join(", ");
   if (!isPlainObject(value)) return String(value);
+  // Inside a group, such as a Notion mapping, a key does not say what kind of value it holds.
   const parts = Object.entries(value).map(
-    ([key, part]) => `${key}: ${valueWords(key, part, voice)}`
+    ([key, part]) => `${labelOf(key)}: ${valueWords("", part, voice)}`
   );
   const recordName = value.id ? (value.displayName ?? value.name ?? value.title) : undefined;
   return String(recordName ?? parts.join(", "));
@@ -91,7 +96,7 @@ function changesIn({ before, after }: AuditEntry, voice: Voice): FieldChange[] {
     .filter(isShown)
     .filter(field => before || !(isEmpty(after?.[field]) || typeof after?.[field] === "boolean"))
     .map(field => ({
-      label: LABELS[field] ?? upperFirst(lowerCase(field)),
+      label: labelOf(field),
       ...(before && { before: words(before, field) }),
       after: words(after, field),
     }));

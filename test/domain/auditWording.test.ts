@@ -57,9 +57,9 @@ test("a creation lists only what was given", () => {
   ]);
 });
 
-test("a group of settings is spelt out, though one of them is called title", () => {
-  const after = { fieldMap: { title: "Name", status: "Stage" } };
+test("a group of settings is spelt out, as typed, whatever its keys are called", () => {
+  const after = { fieldMap: { title: "Name", dueAt: "Deadline", status: "QA stage" } };
   expect(words("notion.config", { after }).changes).toMatchObject([
-    { after: "title: Name, status: Stage" },
+    { after: "Title: Name, Due: Deadline, Status: QA stage" },
   ]);
 });
