@@ -6,7 +6,7 @@ import { defineConfig } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const SOURCE = ["{app,src,domain,server,bench,scripts}/**/*.{ts,tsx}"];
+const SOURCE = ["{app,src,domain,server,bench,scripts}/**/*.{ts,tsx}", "index*.{ts,tsx}"];
 
 export default defineConfig(
   { ignores: ["dist", ".expo", "test-results", "ios", "android"] },

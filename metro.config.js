@@ -15,7 +15,6 @@ const UNUSED_ZOD = /\/(locales\/index|compile|from-json-schema|serialize|deseria
 
 /** Splits the web build in two; webRoutes.tsx says why. */
 function onTheWeb(context, name) {
-  if (name === "expo-router/_ctx") return join(SHELL, "webRoutes.tsx");
   const isLazyRoute = name.startsWith(ROUTES) && context.dependency?.data.asyncType === "async";
   return isLazyRoute ? join(SHELL, "laterRoutes.ts") : name;
 }

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { AppFrame } from "../src/components/shell/AppFrame";
+import { PageStack } from "../src/components/shell/navigators";
 import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { ShiftWatch } from "../src/components/sync/ShiftWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
@@ -39,7 +39,7 @@ export default function AppRoot(): ReactElement {
     <QueryClientProvider client={queries}>
       <AppFrame>
         <SyncBanners>
-          <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+          <PageStack screenLayout={guarded} />
         </SyncBanners>
         <SignInRouting />
         <SignedInOnly>

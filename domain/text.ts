@@ -31,7 +31,12 @@ export function containsText(text: string, typed: string): boolean {
   return foldText(text).includes(foldText(typed));
 }
 
+/** "1,200". Asking Intl for it takes a slow handheld longer than drawing the tile. */
+export function inThousands(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** "1 task", "1,200 tasks". */
 export function countOf(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString("en")} ${count === 1 ? one : many}`;
+  return `${inThousands(count)} ${count === 1 ? one : many}`;
 }

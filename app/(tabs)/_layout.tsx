@@ -1,7 +1,6 @@
-import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { leadsPeople } from "../../domain/roles";
-import { TabBar } from "../../src/components/shell/TabBar";
+import { TabbedPages } from "../../src/components/shell/navigators";
 import { TeamTabReady } from "../../src/components/team/TeamTabReady";
 import { CoveredBottom } from "../../src/components/ui/pageParts";
 import { useViewer } from "../../src/store/session";
@@ -11,7 +10,7 @@ export default function SignedInTabs(): ReactElement {
   return (
     <CoveredBottom value={TAB_BAR_OVERLAP}>
       {leadsPeople(useViewer()) && <TeamTabReady />}
-      <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />} />
+      <TabbedPages />
     </CoveredBottom>
   );
 }

@@ -1,13 +1,13 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { isSuperadmin } from "../../domain/roles";
+import { PageStack } from "../../src/components/shell/navigators";
 import { FormPage } from "../../src/components/shell/pages";
 import { BlankState } from "../../src/components/ui/states";
 import { useViewer } from "../../src/store/session";
 
 /** For anyone else no admin screen is mounted, so none makes a call that the server would refuse. */
 export default function AdminLayout(): ReactElement {
-  if (isSuperadmin(useViewer())) return <Stack screenOptions={{ headerShown: false }} />;
+  if (isSuperadmin(useViewer())) return <PageStack />;
   return (
     <FormPage title="Admin">
       <BlankState

@@ -42,7 +42,8 @@ export function createCaller(
   serverUrl: () => string,
   noteReach: (reached: boolean) => void
 ): Caller {
-  const http = axios.create({ validateStatus: null });
+  // No cookies are used, and looking for one would delay each call.
+  const http = axios.create({ validateStatus: null, withXSRFToken: false });
 
   return async <Answer>({ method, path, params, body, headers, timeoutMs }: ServerCall) => {
     const isUpload = body instanceof FormData;

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Dashboard } from "../../../domain/schemas/tasks";
+import { inThousands } from "../../../domain/text";
 import { useViewer } from "../../store/session";
 import { SPACE, TARGET } from "../../theme";
 import { taskListHref } from "../taskList/taskListHref";
@@ -28,7 +29,7 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
       >
         <Row style={styles.apart}>
           <AppText kind="display" tone={tone}>
-            {count.toLocaleString("en")}
+            {inThousands(count)}
           </AppText>
           <IconDisc icon={icon} tone={tone} size={36} />
         </Row>
@@ -51,7 +52,7 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
           }
         >
           <AppText kind="smallStrong" tone="quiet">
-            {`+${underWay.toLocaleString("en")} under way`}
+            {`+${inThousands(underWay)} under way`}
           </AppText>
           <Icon name="chevron-right" size={16} tone="quiet" />
         </Tappable>

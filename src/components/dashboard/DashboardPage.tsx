@@ -10,9 +10,10 @@ import { TabPage } from "../shell/pages";
 import { Loaded } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { LoadingCards, Notice } from "../ui/states";
+import { longDateWords } from "../ui/timeWords";
 import { useLargeText } from "../ui/useLargeText";
 import { CountTiles } from "./CountTiles";
-import { greetingFor, longDateWords } from "./greeting";
+import { greetingFor } from "./greeting";
 import { NewTaskButton } from "./NewTaskButton";
 import { NextUp } from "./NextUp";
 

@@ -4,12 +4,3 @@ export function greetingFor(displayName: string, now: number): string {
   const part = hour < 5 || hour >= 18 ? "evening" : hour < 12 ? "morning" : "afternoon";
   return `Good ${part}, ${displayName.split(" ")[0]}`;
 }
-
-/** "Wednesday 6 January" */
-export function longDateWords(now: number): string {
-  return new Date(now).toLocaleDateString("en-GB", {
-    weekday: "long",
-    day: "numeric",
-    month: "long",
-  });
-}

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import type { NotionConfig } from "../../../domain/schemas/notion";
-import { countOf } from "../../../domain/text";
+import { countOf, inThousands } from "../../../domain/text";
 import type { Syncing } from "../../hooks/useNotion";
 import { useNow } from "../../hooks/useNow";
 import { AppText, SectionLabel } from "../ui/AppText";
@@ -32,7 +32,7 @@ export function SyncCard({
   const now = useNow();
   const { lastSyncAt, lastError, failing, linked, waiting, held } = config;
   const running = config.running || syncing.isPending;
-  const progress = `${countOf(linked, "record")} linked${waiting > 0 ? `, ${waiting.toLocaleString("en")} waiting` : ""}`;
+  const progress = `${countOf(linked, "record")} linked${waiting > 0 ? `, ${inThousands(waiting)} waiting` : ""}`;
   return (
     <RaisedCard>
       {running ? (

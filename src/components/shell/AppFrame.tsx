@@ -1,24 +1,14 @@
-import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
-import { DMSans_600SemiBold } from "@expo-google-fonts/dm-sans/600SemiBold";
-import { DMSans_700Bold } from "@expo-google-fonts/dm-sans/700Bold";
-import featherFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
-import { FontDisplay, useFonts } from "expo-font";
+import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSchemeInForce } from "../../store/appearance";
-import { FONT, ICON_FONT, PALETTES } from "../../theme";
+import { PALETTES } from "../../theme";
 import { ConfirmDialog } from "../ui/dialogs";
 import { SchemeContext } from "../ui/themed";
+import { FONT_FILES } from "./fontFiles";
 import { ToastStack } from "./ToastStack";
-
-const FONT_FILES = {
-  [FONT.regular]: { uri: DMSans_400Regular, display: FontDisplay.SWAP },
-  [FONT.semibold]: { uri: DMSans_600SemiBold, display: FontDisplay.SWAP },
-  [FONT.bold]: { uri: DMSans_700Bold, display: FontDisplay.SWAP },
-  [ICON_FONT]: { uri: featherFont, display: FontDisplay.BLOCK },
-};
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.canvas } },

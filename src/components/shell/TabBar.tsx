@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type Actor, leadsPeople } from "../../../domain/roles";
 import { useUnreadBroadcastCount } from "../../hooks/useUnreadBroadcastCount";
 import { useViewer } from "../../store/session";
@@ -30,10 +30,15 @@ interface TabButtonProps {
   tab: Tab;
   selected: boolean;
   unread: number;
-  onPress: () => void;
+  onOpen: (route: string) => void;
 }
 
-function TabButton({ tab, selected, unread, onPress }: TabButtonProps): ReactElement {
+const TabButton = memo(function TabButton({
+  tab,
+  selected,
+  unread,
+  onOpen,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const tone = selected ? "brand" : "quiet";
   return (
@@ -42,7 +47,7 @@ function TabButton({ tab, selected, unread, onPress }: TabButtonProps): ReactEle
       aria-selected={selected}
       aria-label={unread ? `${tab.label}, ${unread} unread` : tab.label}
       style={[styles.tab, selected && styles.selected]}
-      onPress={onPress}
+      onPress={() => onOpen(tab.route)}
     >
       <View>
         <Icon name={tab.icon} tone={tone} />
@@ -59,16 +64,19 @@ function TabButton({ tab, selected, unread, onPress }: TabButtonProps): ReactEle
       </AppText>
     </Tappable>
   );
+});
+
+interface TabBarProps extends Pick<TabButtonProps, "onOpen"> {
+  current: string | undefined;
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export const TabBar = memo(function TabBar({ current, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { canvas } = usePalette();
   const viewer = useViewer();
   const unreadBroadcasts = useUnreadBroadcastCount();
-  const tabs = TABS.filter(
-    tab => state.routeNames.includes(tab.route) && (tab.isFor?.(viewer) ?? true)
-  );
+  const tabs = TABS.filter(tab => tab.isFor?.(viewer) ?? true);
   return (
     <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
       <LinearGradient colors={[`${canvas}00`, canvas]} style={styles.fade} />
@@ -77,15 +85,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <TabButton
             key={tab.route}
             tab={tab}
-            selected={state.routes[state.index]?.name === tab.route}
+            selected={tab.route === current}
             unread={tab.route === "broadcasts" ? unreadBroadcasts : 0}
-            onPress={() => navigation.navigate(tab.route)}
+            onOpen={onOpen}
           />
         ))}
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   dock: {

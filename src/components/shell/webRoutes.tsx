@@ -1,9 +1,16 @@
 /**
- * Stands in for expo-router's list of routes in the web build (see metro.config.js). The router's own
+ * The routes of the web build, which metro.config.js splits in two. The router's own
  * async routes load whatever two screens share, such as zod, up front, and open no new screen offline.
  * Here the screens that start a shift are in the first script, and all the rest follow in a second.
  */
-import { type ComponentType, type ReactElement, createElement, useEffect } from "react";
+import type { ExpoRoot } from "expo-router";
+import {
+  type ComponentProps,
+  type ComponentType,
+  type ReactElement,
+  createElement,
+  useEffect,
+} from "react";
 import { create } from "zustand";
 import { NotLoaded } from "../ui/Loaded";
 import { FormPage } from "./pages";
@@ -59,10 +66,10 @@ function LaterRoute({ name }: { name: string }): ReactElement {
 
 setTimeout(fetchLaterRoutes, FETCH_REST_AFTER_MS);
 
-export const ctx = Object.assign(
+export const webRoutes = Object.assign(
   (name: string): RouteFile =>
     firstRoutes.keys().includes(name)
       ? firstRoutes(name)
       : { default: () => <LaterRoute name={name} /> },
   { keys: () => routeNames }
-);
+) as ComponentProps<typeof ExpoRoot>["context"];

@@ -87,13 +87,17 @@ function Strips(): ReactElement {
 
 /** Puts the offline and not-saved banners above the screens, which move down instead of being covered. */
 export function SyncBanners({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const [showing, setShowing] = useState(false);
-  const screenInsets = useMemo(() => (showing ? { ...insets, top: 0 } : insets), [insets, showing]);
+  const screenTop = showing ? 0 : top;
+  const screenInsets = useMemo(
+    () => ({ top: screenTop, right, bottom, left }),
+    [screenTop, right, bottom, left]
+  );
   return (
     <>
       <View
-        style={{ marginTop: insets.top - screenInsets.top }}
+        style={{ marginTop: top - screenTop }}
         onLayout={event => setShowing(event.nativeEvent.layout.height > 0)}
       >
         <SignedInOnly>

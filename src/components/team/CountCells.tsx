@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { inThousands } from "../../../domain/text";
 import { RADIUS, SPACE, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { type Glyph, Icon } from "../ui/Icon";
@@ -59,7 +60,7 @@ export function CountCells({
             onPress={() => openCounted(links[part])}
           >
             <AppText kind={figureKind} tone={tone}>
-              {count.toLocaleString("en")}
+              {inThousands(count)}
             </AppText>
             <AppText kind="caption" tone={tone ?? "quiet"}>
               {LOAD_WORDS[part]}

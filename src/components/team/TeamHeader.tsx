@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Overview } from "../../../domain/schemas/team";
@@ -27,7 +27,10 @@ interface TeamHeaderProps {
   pushed: boolean;
 }
 
-export function TeamHeader({ overview, pushed }: TeamHeaderProps): ReactElement {
+export const TeamHeader = memo(function TeamHeader({
+  overview,
+  pushed,
+}: TeamHeaderProps): ReactElement {
   const manager = overview?.trail.at(-1);
   const hasTotals = overview && manager && overview.reports.length > 0;
   const subtitle = [pushed && manager && ROLE_NAMES[manager.role], overview && sizeWords(overview)];
@@ -51,7 +54,7 @@ export function TeamHeader({ overview, pushed }: TeamHeaderProps): ReactElement 
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   band: {

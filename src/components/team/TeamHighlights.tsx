@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import type { Overview } from "../../../domain/schemas/team";
 import { SPACE, WIDTH } from "../../theme";
@@ -8,7 +8,11 @@ import { withMostRoom } from "./mostRoomRule";
 import { NeedsOwner } from "./NeedsOwner";
 
 /** Work with no owner, and the person with room for it. Side by side on a tablet or desktop. */
-export function TeamHighlights({ team }: { team: Overview }): ReactElement | null {
+export const TeamHighlights = memo(function TeamHighlights({
+  team,
+}: {
+  team: Overview;
+}): ReactElement | null {
   const wide = useWindowDimensions().width > WIDTH.page;
   const manager = team.trail.at(-1);
   const ownerless = manager && team.needsOwner.inactive + team.needsOwner.unassigned > 0;
@@ -25,7 +29,7 @@ export function TeamHighlights({ team }: { team: Overview }): ReactElement | nul
       {freest && <MostRoom person={freest.user} style={wide && styles.oneThird} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panels: { gap: SPACE.sm },

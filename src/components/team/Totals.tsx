@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { inThousands } from "../../../domain/text";
 import { SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { useSurfaces } from "../ui/layout";
@@ -29,7 +30,7 @@ export function Totals({ links }: { links: LoadLinks }): ReactElement {
               tone={tone}
               style={styles.figure}
             >
-              {count.toLocaleString("en")}
+              {inThousands(count)}
             </AppText>
             <AppText kind="label" tone={tone ?? "quiet"} style={styles.words}>
               {LOAD_WORDS[part]}

@@ -1,5 +1,5 @@
-import { useIsFocused } from "expo-router";
-import { useMemo, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { startTransition, useCallback, useMemo, useState } from "react";
 import type { Report } from "../../../domain/schemas/team";
 import { REPORT_ORDERS, type ReportSort } from "../../../domain/workload";
 
@@ -16,6 +16,18 @@ interface HeldOrder {
   release: () => void;
 }
 
+/** Follows a change of screen once that has been drawn, so that the tap does not wait for the cards. */
+function useSettledInView(): boolean {
+  const [inView, setInView] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      startTransition(() => setInView(true));
+      return () => startTransition(() => setInView(false));
+    }, [])
+  );
+  return inView;
+}
+
 /**
  * Keeps cards where they are while the screen is in view, so that none moves under a finger.
  * The order is taken once the figures are fresh, or at the first touch if that comes sooner.
@@ -25,7 +37,7 @@ export function useHeldOrder(
   { sort, q }: Asked,
   fetching: boolean
 ): HeldOrder {
-  const inView = useIsFocused();
+  const inView = useSettledInView();
   const [held, setHeld] = useState<Asked & { places: Map<string, number> }>();
   const sorted = useMemo(() => [...(reports ?? [])].sort(REPORT_ORDERS[sort]), [reports, sort]);
 

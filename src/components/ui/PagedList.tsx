@@ -62,6 +62,8 @@ export function PagedList<Item extends { id: string }>({
       }
       onEndReached={() => void query.fetchNextPage()}
       onEndReachedThreshold={2}
+      // A screenful in one pass, instead of two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 10 }}
       // Otherwise a new first row would be added out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

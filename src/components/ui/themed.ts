@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function";
 import { createContext, useContext } from "react";
 import { StyleSheet, type TextStyle } from "react-native";
 import { PALETTES, type Palette, type Scheme, TONES } from "../../theme";
@@ -9,16 +10,13 @@ export function usePalette(): Palette {
   return PALETTES[useContext(SchemeContext)];
 }
 
-/** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
+/** Builds a style sheet when a theme first needs it, and returns the hook that picks the current one. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   describe: (palette: Palette) => Sheet
 ): () => Sheet {
-  const sheets = {
-    light: StyleSheet.create(describe(PALETTES.light)),
-    dark: StyleSheet.create(describe(PALETTES.dark)),
-  };
+  const sheetFor = memoize((scheme: Scheme) => StyleSheet.create(describe(PALETTES[scheme])));
   return function useStyles() {
-    return sheets[useContext(SchemeContext)];
+    return sheetFor(useContext(SchemeContext));
   };
 }
 

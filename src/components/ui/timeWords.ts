@@ -1,7 +1,11 @@
 import { calendarAt } from "../../../domain/calendar";
 
-const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
-const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+// Spelt out, because Intl's first use holds up the first screen.
+const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+const MONTHS =
+  "January February March April May June July August September October November December".split(
+    " "
+  );
 const MINUTE = 60_000;
 
 type Moment = string | number;
@@ -9,6 +13,12 @@ type Moment = string | number;
 /** "14:02" */
 export function clockWords(moment: Moment): string {
   return new Date(moment).toTimeString().slice(0, 5);
+}
+
+/** "Wednesday 6 January" */
+export function longDateWords(moment: Moment): string {
+  const date = new Date(moment);
+  return `${WEEKDAYS[date.getDay()]} ${date.getDate()} ${MONTHS[date.getMonth()]}`;
 }
 
 /** "today", "tomorrow", "yesterday", "Fri 8 Jan", or "8 Jan 2028" in another year. */
@@ -19,9 +29,9 @@ export function dayWords(moment: Moment, now: number): string {
   if (day.today === today) return "today";
   if (day.today === tomorrow) return "tomorrow";
   if (day.tomorrow === today) return "yesterday";
-  const dayAndMonth = `${date.getDate()} ${MONTHS[date.getMonth()]}`;
+  const dayAndMonth = `${date.getDate()} ${MONTHS[date.getMonth()]?.slice(0, 3)}`;
   return date.getFullYear() === new Date(now).getFullYear()
-    ? `${WEEKDAYS[date.getDay()]} ${dayAndMonth}`
+    ? `${WEEKDAYS[date.getDay()]?.slice(0, 3)} ${dayAndMonth}`
     : `${dayAndMonth} ${date.getFullYear()}`;
 }
 

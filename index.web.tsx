@@ -1,0 +1,19 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { loadAsync } from "expo-font";
+import { ExpoRoot } from "expo-router";
+import type { ReactElement } from "react";
+import { FONT_FILES } from "./src/components/shell/fontFiles";
+import { webRoutes } from "./src/components/shell/webRoutes";
+import { restoreSignIn } from "./src/store/session";
+
+function WebApp(): ReactElement {
+  return <ExpoRoot context={webRoutes} />;
+}
+
+// The saved sign-in is read first, so that the first screen is drawn only once.
+void restoreSignIn().then(() => {
+  // `AppFrame` goes on without them if they fail.
+  loadAsync(FONT_FILES).catch(() => {});
+  registerRootComponent(WebApp);
+});
