@@ -54,3 +54,30 @@ test("with only the API out of reach, a reload keeps the tasks and the queue, an
   await expect(handheld.getByRole("dialog").getByText("Film has run out")).toBeVisible();
   await expectAccessible(handheld);
 });
+
+test("an edit that the server keeps failing on can be skipped, and those behind it then go", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const task = await lead.post("/tasks", { title: "Label bay 2", assigneeId: picker.id });
+  const handheld = await device(picker);
+  await handheld.route(/comments$/, route =>
+    route.request().method() === "POST"
+      ? route.fulfill({ status: 500, json: { code: "fault", message: "Something broke" } })
+      : route.fallback()
+  );
+  await handheld.goto(`/app/task/${task.id}`);
+  await handheld.getByRole("textbox", { name: /comment/i }).fill("Printer is jammed");
+  await handheld.getByRole("button", { name: "Send", exact: true }).click();
+  await handheld.getByRole("button", { name: "Start" }).click();
+  await expect(handheld.getByText("2 edits waiting")).toBeVisible();
+  expect((await lead.get(`/tasks/${task.id}`)).status).toBe("open");
+
+  await handheld.getByRole("button", { name: "Skip edit" }).click();
+  await expect(handheld.getByText(/^Comment on “Label bay 2”/)).toBeVisible();
+  await handheld.getByRole("button", { name: "Skip it" }).click();
+  await expect.poll(async () => (await lead.get(`/tasks/${task.id}`)).status).toBe("in_progress");
+  await expect(handheld.getByText("Server trouble")).toBeHidden();
+  await handheld.getByRole("button", { name: "Review" }).click();
+  await expect(handheld.getByRole("dialog").getByText("Printer is jammed")).toBeVisible();
+});

@@ -14,6 +14,10 @@ export interface Outbox {
   add: (edit: Edit) => Promise<void>;
   /** Tries whatever waits now, without sitting out the backoff. */
   retry: () => void;
+  /** The edit that is sent next, and that all the others wait for. */
+  firstInLine: () => OutboxEntry | undefined;
+  /** Treats a waiting edit as rejected, so that one the server keeps failing on stops no others. */
+  skip: (key: string) => Promise<void>;
   /** Forgets a rejected edit, or gives up on an upload. */
   dismiss: (key: string) => Promise<void>;
   editsSent: () => number;
@@ -43,6 +47,9 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   let closed = false;
 
   const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
+  const firstInLine = (): OutboxEntry | undefined => entries().find(isInLine);
+  const entryAt = (key: string): OutboxEntry | undefined =>
+    entries().find(entry => entry.key === key);
   const sentEntries = (): OutboxEntry[] => entries().filter(entry => entry.state === "sent");
 
   /** Records the server's answer to the first of these, and what follows from it for the rest. */
@@ -96,7 +103,9 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     );
     // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
     if (closed) return false;
-    if (!entries().some(({ key }) => key === entry.key)) return true;
+    // Dismissed or skipped meanwhile. One that was skipped but got through after all counts as sent.
+    const state = entryAt(entry.key)?.state;
+    if (!state || (failure && state === "rejected")) return true;
 
     const refusal = isRejection(failure) ? failure : undefined;
     if (failure && !refusal) {
@@ -121,11 +130,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
 
   // Photos have a lane of their own, so that a slow or failing upload holds up no other edit.
   const uploadLane = createLane({ next: nextUpload, attempt, restMs });
-  const editLane = createLane({
-    next: () => entries().find(isInLine),
-    attempt,
-    restMs,
-  });
+  const editLane = createLane({ next: firstInLine, attempt, restMs });
 
   function retry(): void {
     editLane.run();
@@ -137,6 +142,13 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   return {
     store,
     retry,
+    firstInLine,
+    async skip(key) {
+      const entry = entryAt(key);
+      if (entry?.state === "waiting")
+        await reject(entry, "You skipped it, as the server kept failing on it.");
+      retry();
+    },
     editsSent: () => editsSent,
     forgetSent: () => remove(sentEntries()),
     add(edit) {

@@ -67,6 +67,26 @@ test.each(["lose", "drop", "portal", "502", "500", "429", "408"])(
   }
 );
 
+test.each([
+  ["500", "rejected"],
+  [undefined, "sent"],
+])("an edit skipped on its way to the answer %s ends as %s", async (fault, state) => {
+  const handheld = await site.handheldOf(site.lead);
+  const held = gate();
+  site.wifi.spoil(
+    WRITES,
+    held.passed.then(() => fault)
+  );
+  handheld.create(`Skipped, ${state}`);
+  await until(() => site.wifi.sent(WRITES).length > 0);
+  await handheld.outbox.skip(handheld.outbox.firstInLine().key);
+  handheld.create(`Behind, ${state}`);
+  held.open();
+  await handheld.drained();
+  expect(handheld.entries()).toMatchObject([{ state }, { state: "sent" }]);
+  expect(await titled(`Skipped, ${state}`)).toHaveLength(state === "sent" ? 1 : 0);
+});
+
 test("a double tap on a form leaves one task", async () => {
   const handheld = await site.handheldOf(site.lead);
   handheld.create("Tapped twice");

@@ -6,10 +6,12 @@ import { countOf } from "../../../domain/text";
 import { useOutboxEntries, useWaitingCount } from "../../hooks/useOutbox";
 import { useOffline } from "../../store/connection";
 import type { OutboxEntry } from "../../store/edits";
+import type { Outbox } from "../../store/outbox";
 import { useShift } from "../../store/session";
 import { SPACE, type Tone, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
+import { askToConfirm } from "../ui/dialogs";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Row } from "../ui/layout";
 import { usePalette } from "../ui/themed";
@@ -38,6 +40,19 @@ function Strip({ tone, icon, message, children }: StripProps): ReactElement {
   );
 }
 
+async function offerToSkip(outbox: Outbox): Promise<void> {
+  const stuck = outbox.firstInLine();
+  if (!stuck) return;
+  const agreed = await askToConfirm({
+    title: "Skip this edit?",
+    message: `${stuck.summary}. The server keeps failing on it, and later edits wait for it. What you typed is kept for you to copy.`,
+    confirmLabel: "Skip it",
+    cancelLabel: "Keep trying",
+    danger: true,
+  });
+  if (agreed) await outbox.skip(stuck.key);
+}
+
 function WaitingStrip(): ReactElement | null {
   const { outbox } = useShift();
   const offline = useOffline();
@@ -54,6 +69,9 @@ function WaitingStrip(): ReactElement | null {
         <AppText kind="small" tone="warning" style={styles.words}>
           {countOf(waiting, "edit")} waiting
         </AppText>
+      )}
+      {!offline && (
+        <ActionButton kind="plain" label="Skip edit" onPress={() => void offerToSkip(outbox)} />
       )}
     </Strip>
   );
