@@ -9,6 +9,7 @@ export type TaskStatus = (typeof TASK_STATUSES)[number];
 export const HIGH_PRIORITIES: readonly Priority[] = ["high", "urgent"];
 export const UNDER_WAY: readonly TaskStatus[] = ["in_progress", "blocked"];
 export const UNFINISHED: readonly TaskStatus[] = ["open", ...UNDER_WAY];
+export const FINISHED: readonly TaskStatus[] = ["done", "cancelled"];
 
 export const PRIORITY_NAMES: Record<Priority, string> = {
   low: "Low",

@@ -40,6 +40,7 @@ test("search and chips narrow the list, and finished tasks are one chip away", a
   await add("Late dock", picker, { dueAt: inDays(-2) });
   await add("Done first", picker, { dueAt: inDays(-3) }, "done");
   await add("Done second", picker, {}, "done");
+  await add("Called off", picker, {}, "cancelled");
   const page = await openTasks(device, lead);
   await titlesOn(page).toEqual(["Late dock", "Café pallets", "Undated"]);
   await expectAccessible(page);
@@ -56,7 +57,7 @@ test("search and chips narrow the list, and finished tasks are one chip away", a
   }
 
   await page.getByRole("checkbox", { name: "Finished" }).click();
-  await titlesOn(page).toEqual(["Done second", "Done first"]);
+  await titlesOn(page).toEqual(["Called off", "Done second", "Done first"]);
   await page.getByRole("searchbox").fill(" CAFE ");
   await expect(page.getByText("No tasks match")).toBeVisible();
   await button(page, "Clear filters").click();
@@ -135,6 +136,14 @@ test("a long list keeps few rows mounted, and Select all stops at the largest mo
   }
   const page = await openTasks(device, lead);
   await button(page, "Move tasks").click();
+  await page.context().setOffline(true);
+  await expect(page.getByText("Offline – changes will sync")).toBeVisible();
+  await button(page, "Select all").click();
+  await expect(page.getByText("only the tasks on this device are selected")).toBeVisible();
+  await expect(button(page, "Move 50 tasks")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText("Offline – changes will sync")).toBeHidden();
+  await button(page, "Select none").click();
   await button(page, "Select all").click();
   await expect(page.getByText("One move takes at most 500 tasks")).toBeVisible();
 

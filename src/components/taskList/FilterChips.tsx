@@ -24,6 +24,8 @@ const DUE_CHOICES: Choice<DuePeriod | undefined>[] = [
   { value: "none", label: "No due date" },
 ];
 
+const STATUS_NAMES = { ...TASK_STATUS_NAMES, finished: "Done or cancelled" };
+
 function choicesOf<Value extends string>(
   anyLabel: string,
   values: readonly Value[],
@@ -43,13 +45,13 @@ interface FilterChipsProps {
 
 export function FinishedChip({ opened, choices, onChange }: FilterChipsProps): ReactElement | null {
   if (!leavesStatusOpen(opened)) return null;
-  const selected = choices.status === "done";
+  const selected = choices.status === "finished";
   return (
     <Chip
       role="checkbox"
       label="Finished"
       selected={selected}
-      onPress={() => onChange({ status: selected ? undefined : "done" })}
+      onPress={() => onChange({ status: selected ? undefined : "finished" })}
     />
   );
 }
@@ -60,7 +62,7 @@ export function FilterChips({ opened, choices, onChange }: FilterChipsProps): Re
   const conditions = conditionsOf(opened, viewer.id);
   const isFree = (part: keyof TaskConditions): boolean => conditions.every(given => !given[part]);
   const statuses = leavesStatusOpen(opened)
-    ? TASK_STATUSES
+    ? [...TASK_STATUSES, "finished" as const]
     : UNFINISHED.filter(status =>
         conditions.every(given => given.status?.includes(status) ?? true)
       );
@@ -70,7 +72,7 @@ export function FilterChips({ opened, choices, onChange }: FilterChipsProps): Re
       {statuses.length > 1 && (
         <MenuChip
           label="Status"
-          choices={choicesOf("Unfinished", statuses, TASK_STATUS_NAMES)}
+          choices={choicesOf("Unfinished", statuses, STATUS_NAMES)}
           value={choices.status}
           onChange={status => onChange({ status })}
         />

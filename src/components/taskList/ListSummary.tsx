@@ -27,7 +27,7 @@ export function ListSummary({ list, selection, movable }: ListSummaryProps): Rea
     <Row wrap style={styles.summary}>
       <Column gap="hair">
         <SectionLabel>
-          {list.hasNextPage ? `Over ${countOf(length, "task")}` : countOf(length, "task")}
+          {list.hasNextPage ? `At least ${countOf(length, "task")}` : countOf(length, "task")}
         </SectionLabel>
         {selection.ids && (
           <AppText kind="caption" tone="quiet">

@@ -1,12 +1,12 @@
 import type { DuePeriod } from "../../../domain/calendar";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { TaskFilter, TaskSort } from "../../../domain/taskFilter";
-import { type Priority, type TaskStatus, UNFINISHED } from "../../../domain/tasks";
+import { FINISHED, type Priority, type TaskStatus } from "../../../domain/tasks";
 
 /** What the search box and the chips add to the list that was opened. */
 export interface ListChoices {
   q?: string;
-  status?: TaskStatus;
+  status?: TaskStatus | "finished";
   priority?: Priority;
   due?: DuePeriod;
   /** Its id may be `none` or `inactive`. */
@@ -22,12 +22,13 @@ export function narrow(
   opened: TaskFilter,
   { q, status, priority, due, assignee }: ListChoices
 ): { filter: TaskFilter; sort: TaskSort } {
-  const finished = status !== undefined && !UNFINISHED.includes(status);
+  const statuses = status === "finished" ? FINISHED : status && [status];
+  const finished = statuses?.every(one => FINISHED.includes(one));
   return {
     filter: {
       ...opened,
       ...(q && { q }),
-      ...(status && { status: [status] }),
+      ...(statuses && { status: statuses }),
       ...(finished && { view: undefined }),
       ...(priority && { priority: [priority] }),
       ...(due && { due }),

@@ -30,6 +30,7 @@ export function useSelection(
   const [chosen, setChosen] = useState(startsChoosing ? new Set<string>() : undefined);
   const matchingIds = useMatchingTaskIds();
   const { data: rows = [], hasNextPage } = list;
+  const offline = list.fetchStatus === "paused";
 
   // A ticked task that someone has finished or moved meanwhile must not be moved unseen.
   const ids = useMemo(() => {
@@ -39,11 +40,18 @@ export function useSelection(
 
   async function selectAll(): Promise<void> {
     try {
-      const all = hasNextPage
-        ? await matchingIds(filter, sort)
-        : { ids: rows.map(row => row.id), more: rows.length > LIMITS.tasksPerMove };
+      const all =
+        hasNextPage && !offline
+          ? await matchingIds(filter, sort)
+          : { ids: rows.map(row => row.id), more: rows.length > LIMITS.tasksPerMove };
       setChosen(current => current && new Set(all.ids.slice(0, LIMITS.tasksPerMove)));
       if (all.more) tellLargestMove();
+      else if (hasNextPage && offline) {
+        showToast({
+          tone: "info",
+          message: "Offline, only the tasks on this device are selected.",
+        });
+      }
     } catch (failure) {
       showToast({ tone: "danger", message: `Could not select all. ${(failure as Error).message}` });
     }
