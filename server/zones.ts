@@ -1,4 +1,4 @@
-import { tz } from "@date-fns/tz";
+import { tz, tzOffset } from "@date-fns/tz";
 import { LRUCache } from "lru-cache";
 import { type Calendar, calendarAt } from "../domain/calendar";
 
@@ -25,4 +25,9 @@ export function calendarIn(zone: string, now: number): Calendar {
   const calendar = calendarAt(now, { in: tz(zone) });
   calendars.set(zone, calendar);
   return calendar;
+}
+
+/** The moment at which a clock in UTC shows what this zone's clocks show at `time`. */
+export function wallClock(time: number, zone: string): number {
+  return time + Math.round(tzOffset(zone, new Date(time)) * 60_000);
 }

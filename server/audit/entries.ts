@@ -1,6 +1,8 @@
+import { sql } from "kysely";
 import type { AuditEntry, AuditFields, AuditQuery } from "../../domain/schemas/audit";
 import type { Paged } from "../../domain/schemas/common";
 import { type Sorting, readPage } from "../db/paging";
+import { through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 
@@ -10,17 +12,25 @@ function parseFields(json: string | null): AuditFields | null {
   return json === null ? null : (JSON.parse(json) as AuditFields);
 }
 
+/** That of the narrowest filter. */
+function indexFor({ entityId, actorId, entityType }: AuditQuery): string {
+  if (entityId) return "audit_by_entity";
+  if (actorId) return "audit_by_actor";
+  return entityType && entityType !== "task" ? "audit_by_type" : "audit_by_time";
+}
+
 export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntry>> {
+  const index = indexFor(filter);
   let query = db
-    .selectFrom("audit")
+    .selectFrom(through("audit", index))
     .leftJoin("users", "users.id", "audit.actorId")
     .selectAll("audit")
     .select("displayName");
-  // The narrowest filter picks the index; `|| ''` keeps the planner from choosing a wider one.
-  const given = (["entityId", "actorId", "entityType"] as const).filter(name => filter[name]);
-  given.forEach((name, rank) => {
-    query = query.where(eb => eb(rank ? eb(name, "||", "") : name, "=", filter[name] ?? ""));
-  });
+  for (const name of ["entityId", "actorId", "entityType"] as const) {
+    if (filter[name]) query = query.where(name, "=", filter[name]);
+  }
+  // Worded as the partial index is, so that it can be used.
+  if (index === "audit_by_type") query = query.where("entityType", "<>", sql.lit("task"));
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));
 

@@ -1,13 +1,8 @@
 import { hash, verify } from "@node-rs/argon2";
-import { Semaphore } from "es-toolkit/promise";
+import { takingTurns } from "../turns";
 
 // Each hash takes 19 MB and a core. Two at a time keeps a shift change from starving other calls.
-const turns = new Semaphore(2);
-
-async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  await turns.acquire();
-  return work().finally(() => turns.release());
-}
+const inTurn = takingTurns(2);
 
 /** Without a `salt`, a random one is used. */
 export function hashPassword(password: string, salt?: Buffer): Promise<string> {

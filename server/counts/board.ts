@@ -1,18 +1,19 @@
-import { memoize } from "es-toolkit/function";
-import { Mutex } from "es-toolkit/promise";
+import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
+import { type Actor, isSuperadmin } from "../../domain/roles";
 import { latestEntry } from "../db/change";
 import { prepared } from "../db/prepared";
 import { through } from "../db/sqlParts";
 import type { Db, Store } from "../db/store";
 import { Stage } from "../db/tables";
+import { type InTurn, takingTurns } from "../turns";
 import { Piles } from "./piles";
 import { Roster } from "./roster";
 
 /**
- * The people and the unfinished tasks, in memory, where half a company is counted in well under a
- * millisecond. It is only a copy: each read first catches up with the store, so it never lags, also
- * behind another server process.
+ * The people and the unfinished tasks, in memory, where half a company's are counted, searched or
+ * sorted in under a millisecond. It is only a copy: each read first catches up with the store, so it
+ * never lags, also behind another server process.
  */
 export interface Board {
   roster: Roster;
@@ -44,13 +45,13 @@ const changedPeople = prepared((db, { since }: { since: number }) =>
 );
 
 async function readTasks(db: Db, piles: Piles, stage: Stage, from: number): Promise<void> {
-  // Each row arrives with its own copy of these strings, which would triple the memory used.
-  const shared = memoize(<Text>(text: Text): Text => text) as <Text>(text: Text) => Text;
+  const { shared } = piles;
   for (let since = from, more = true; more;) {
     const rows = await changedTasks(db, { stage, since });
     for (const row of rows) {
       const slip = {
         number: row.number,
+        revision: row.revision,
         dueTime: row.dueAt,
         status: shared(row.status),
         priority: shared(row.priority),
@@ -62,6 +63,7 @@ async function readTasks(db: Db, piles: Piles, stage: Stage, from: number): Prom
       since = row.revision;
     }
     more = rows.length === ROWS_PER_READ;
+    if (more) await setImmediate();
   }
 }
 
@@ -80,15 +82,16 @@ async function catchUp(db: Db, board: Board | undefined): Promise<Board> {
   return { seq, piles: board.piles, roster: reshuffled ? await Roster.read(db) : board.roster };
 }
 
-const kept = new WeakMap<Store, { turn: Mutex; board?: Board }>();
+/** Those whose every task the viewer sees. Null stands for nobody, as an assignee. */
+export function holdersSeenBy({ roster }: Board, viewer: Actor): (string | null)[] {
+  if (isSuperadmin(viewer)) return [null, ...roster.members.keys()];
+  return [viewer.id, ...Array.from(roster.subtree(viewer.id), member => member.id)];
+}
 
-export async function currentBoard({ store, db }: { store: Store; db: Db }): Promise<Board> {
-  const keeper = kept.get(store) ?? { turn: new Mutex() };
+const kept = new WeakMap<Store, { inTurn: InTurn; board?: Board }>();
+
+export function currentBoard({ store, db }: { store: Store; db: Db }): Promise<Board> {
+  const keeper = kept.get(store) ?? { inTurn: takingTurns(1) };
   kept.set(store, keeper);
-  await keeper.turn.acquire();
-  try {
-    return (keeper.board = await catchUp(db, keeper.board));
-  } finally {
-    keeper.turn.release();
-  }
+  return keeper.inTurn(async () => (keeper.board = await catchUp(db, keeper.board)));
 }

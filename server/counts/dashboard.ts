@@ -3,17 +3,17 @@ import { isSuperadmin } from "../../domain/roles";
 import type { Dashboard } from "../../domain/schemas/tasks";
 import { sumLoads } from "../../domain/workload";
 import type { Viewer } from "../http/routes";
-import type { Board } from "./board";
+import { type Board, holdersSeenBy } from "./board";
 import { type Tally, freshnessOf, tallyOf } from "./tally";
 
 /** Everything that the viewer sees, with no task in two tallies. */
-function visibleTallies({ roster, piles }: Board, viewer: Viewer): Tally[] {
+function visibleTallies(board: Board, viewer: Viewer): Tally[] {
+  const { roster, piles } = board;
   const { id, calendar } = viewer;
-  if (isSuperadmin(viewer)) {
-    return [null, ...roster.members.keys()].map(holder => piles.heldBy(holder, calendar));
-  }
-  const handedOut = piles.createdBy(id).filter(slip => !roster.isUnderOrSelf(slip.assigneeId, id));
-  const held = [viewer, ...roster.subtree(id)].map(person => piles.heldBy(person.id, calendar));
+  const held = holdersSeenBy(board, viewer).map(holder => piles.heldBy(holder, calendar));
+  if (isSuperadmin(viewer)) return held;
+  const slips = [...piles.createdBy(id).slips];
+  const handedOut = slips.filter(slip => !roster.isUnderOrSelf(slip.assigneeId, id));
   return [...held, tallyOf(handedOut, calendar)];
 }
 

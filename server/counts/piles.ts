@@ -1,16 +1,11 @@
+import { memoize } from "es-toolkit/function";
+import BTree from "sorted-btree";
 import type { Calendar } from "../../domain/calendar";
-import type { Countable } from "../../domain/taskFilter";
+import { ASCENDING, type Slip, type SortedBy, type SortKey } from "./slips";
 import { type Tally, tallyOf } from "./tally";
 
-export interface Slip extends Countable {
-  number: number;
-  assigneeId: string | null;
-  creatorId: string;
-  titleKey: string;
-}
-
 /** Some unfinished tasks, counted again only when they change, one falls due or the day differs. */
-class Pile {
+export class Pile {
   readonly slips = new Set<Slip>();
   private counted?: { tally: Tally; calendar: Calendar };
   private titles?: string;
@@ -35,53 +30,60 @@ class Pile {
   }
 }
 
-/** Every unfinished task, sorted into piles by assignee and by creator. */
+const NO_TASKS = new Pile();
+
+/** Every unfinished task: in the orders that lists have, and in piles by assignee and by creator. */
 export class Piles {
+  private readonly inOrder = {
+    due: new BTree<SortKey, undefined>([], ASCENDING.due),
+    revision: new BTree<SortKey, undefined>([], ASCENDING.revision),
+  };
   private readonly byNumber = new Map<number, Slip>();
   private readonly byAssignee = new Map<string | null, Pile>();
   private readonly byCreator = new Map<string | null, Pile>();
-
-  private pile(piles: Map<string | null, Pile>, id: string | null): Pile {
-    let pile = piles.get(id);
-    if (!pile) piles.set(id, (pile = new Pile()));
-    return pile;
-  }
+  /** Each row arrives with its own copy of a few common strings, which would triple the memory. */
+  readonly shared = memoize(<Text>(text: Text): Text => text) as <Text>(text: Text) => Text;
 
   private set(slip: Slip, present: boolean): void {
-    this.pile(this.byAssignee, slip.assigneeId).set(slip, present);
-    this.pile(this.byCreator, slip.creatorId).set(slip, present);
+    const pileIn = (piles: Map<string | null, Pile>, id: string | null): Pile =>
+      piles.get(id) ?? (piles.set(id, new Pile()).get(id) as Pile);
+    pileIn(this.byAssignee, slip.assigneeId).set(slip, present);
+    pileIn(this.byCreator, slip.creatorId).set(slip, present);
+    for (const tree of Object.values(this.inOrder)) {
+      if (present) tree.set(slip, undefined);
+      else tree.delete(slip);
+    }
   }
 
   update(slip: Slip, unfinished: boolean): void {
     const earlier = this.byNumber.get(slip.number);
     if (earlier) this.set(earlier, false);
-    this.byNumber.delete(slip.number);
-    if (!unfinished) return;
+    if (!unfinished) return void this.byNumber.delete(slip.number);
     this.byNumber.set(slip.number, slip);
     this.set(slip, true);
   }
 
+  /** The whole company's, in order, from about this place. Nothing may change meanwhile. */
+  walk(by: SortedBy, descending: boolean, from?: SortKey): Iterable<[Slip, unknown]> {
+    const tree = this.inOrder[by];
+    const entries = descending ? tree.entriesReversed(from, []) : tree.entries(from, []);
+    return entries as Iterable<[Slip, unknown]>;
+  }
+
   /** With null, the unassigned tasks. */
+  assignedTo(assigneeId: string | null): Pile {
+    return this.byAssignee.get(assigneeId) ?? NO_TASKS;
+  }
+
+  createdBy(creatorId: string): Pile {
+    return this.byCreator.get(creatorId) ?? NO_TASKS;
+  }
+
   heldBy(assigneeId: string | null, calendar: Calendar): Tally {
-    return this.pile(this.byAssignee, assigneeId).tally(calendar);
+    return this.assignedTo(assigneeId).tally(calendar);
   }
 
   sizeOf(assigneeId: string): number {
-    return this.byAssignee.get(assigneeId)?.slips.size ?? 0;
-  }
-
-  /** The numbers of the tasks whose titles hold this folded text. Stops once it has `enough`. */
-  titled(text: string, enough: number): number[] {
-    const numbers: number[] = [];
-    for (const pile of this.byAssignee.values()) {
-      if (!pile.mentions(text)) continue;
-      for (const slip of pile.slips) if (slip.titleKey.includes(text)) numbers.push(slip.number);
-      if (numbers.length >= enough) break;
-    }
-    return numbers;
-  }
-
-  createdBy(creatorId: string): Slip[] {
-    return [...this.pile(this.byCreator, creatorId).slips];
+    return this.assignedTo(assigneeId).slips.size;
   }
 }

@@ -50,7 +50,7 @@ export class Roster {
       ...this.subtree(report.id),
     ]);
     const subtree = new Set(below);
-    this.subtrees.set(managerId, subtree);
+    if (this.members.has(managerId)) this.subtrees.set(managerId, subtree);
     return subtree;
   }
 

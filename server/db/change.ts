@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { chunk } from "es-toolkit/array";
-import { memoize } from "es-toolkit/function";
-import type { Insertable } from "kysely";
 import type { Actor } from "../../domain/roles";
 import type { AuditEntry, AuditFields } from "../../domain/schemas/audit";
 import type { Nudge } from "../live/nudge";
 import type { Site } from "../site";
+import { insertAll } from "./insertAll";
 import { prepared } from "./prepared";
 import type { Db } from "./store";
-import type { AuditRow, Tables } from "./tables";
+import type { AuditRow } from "./tables";
 
 export interface Happening {
   /** `entity.verb`, such as `task.update`. */
@@ -43,32 +41,6 @@ const lastEntry = prepared((db, _: object) =>
 
 export async function latestEntry(db: Db): Promise<{ seq: number; id: string }> {
   return (await lastEntry(db, {}))[0] ?? { seq: 0, id: "" };
-}
-
-/** Few enough rows that a statement stays within both stores' limits on bound values. */
-const ROWS_PER_INSERT = 500;
-
-const insertOne = memoize((tableAndColumns: string) => {
-  const [table = "", ...columns] = tableAndColumns.split(" ");
-  return prepared((db, row: Record<string, unknown>) =>
-    db
-      .insertInto(table as keyof Tables)
-      .values(Object.fromEntries(columns.map(name => [name, row[name]])))
-  );
-});
-
-export async function insertAll<Table extends keyof Tables>(
-  tx: Db,
-  table: Table,
-  rows: Insertable<Tables[Table]>[]
-): Promise<void> {
-  const [only] = rows;
-  if (only && rows.length === 1) {
-    await insertOne([table, ...Object.keys(only)].join(" "))(tx, only);
-    return;
-  }
-  for (const some of chunk(rows, ROWS_PER_INSERT))
-    await tx.insertInto(table).values(some).execute();
 }
 
 /** The one way to change the company's records: the change and its audit entries commit together. */

@@ -46,20 +46,20 @@ function createTasks({ run, keyed }: Ddl): Promise<void> {
       "sourceIssueId" text, "notionPageId" text, "notionSyncedAt" bigint,
       "createdAt" bigint not null, "updatedAt" bigint not null
     )`,
-    `create index tasks_by_assignee on tasks
-      (stage, "assigneeId", "dueAt", number, status, priority, "creatorId", "titleKey")`,
-    `create index tasks_by_creator on tasks
-      (stage, "creatorId", "dueAt", number, status, priority, "titleKey")`,
-    `create index tasks_by_due on tasks
-      (stage, "dueAt", number, "titleKey", status, priority, "assigneeId", "creatorId")`,
-    `create index tasks_by_revision on tasks (stage, revision)`,
-    `create index finished_by_assignee on tasks (stage, "assigneeId", revision) where stage = 1`,
-    `create index finished_by_creator on tasks (stage, "creatorId", revision) where stage = 1`,
+    `create index tasks_by_revision on tasks (stage, revision, "assigneeId", "creatorId")`,
+    // Lists find unfinished tasks on the board, so that making or moving one writes none of these.
+    ...Object.entries({
+      by_due: `"dueAt", number, "titleKey", status, priority, "assigneeId", "creatorId"`,
+      by_assignee_due: `"assigneeId", "dueAt", number, status, priority, "creatorId", "titleKey"`,
+      by_creator_due: `"creatorId", "dueAt", number, status, priority, "assigneeId", "titleKey"`,
+      by_assignee_revision: `"assigneeId", revision`,
+      by_creator_revision: `"creatorId", revision`,
+    }).map(([name, key]) => `create index finished_${name} on tasks (${key}) where stage = 1`),
     `create unique index tasks_by_issue on tasks ("sourceIssueId")
       where "sourceIssueId" is not null and stage < 2`,
     `create table handovers (
       "taskNumber" integer not null, revision integer not null, "fromId" text not null,
-      primary key ("taskNumber", revision)
+      primary key ("fromId", revision)
     ) ${keyed}`,
     `create table comments (
       seq integer primary key, id text not null unique,
@@ -73,17 +73,15 @@ function createTasks({ run, keyed }: Ddl): Promise<void> {
       primary key ("userId", key)
     ) ${keyed}`,
     `create table reminders (
-      "taskNumber" integer not null, id text not null, "fireAt" bigint not null,
-      sent smallint not null, primary key ("taskNumber", id)
+      "userId" text not null, "taskNumber" integer not null, kind text not null,
+      "fireAt" bigint not null, sent smallint not null, primary key ("userId", "taskNumber", kind)
     ) ${keyed}`,
     `create index reminders_waiting on reminders ("fireAt") where sent = 0`,
     `create table notifications (
-      "userId" text not null, "createdAt" bigint not null, id text not null, kind text not null,
-      "taskIds" text not null, "issueId" text, "senderId" text, delivered smallint not null,
-      primary key ("userId", "createdAt", id)
-    ) ${keyed}`,
-    `create index notifications_waiting on notifications ("userId", "createdAt", id)
-      where delivered = 0`
+      "userId" text not null, "createdAt" bigint not null, id text not null,
+      place smallint not null, subject integer not null, kind text not null, "senderId" text,
+      delivered smallint not null, primary key ("userId", "createdAt", id, place)
+    ) ${keyed}`
   );
 }
 
@@ -137,7 +135,8 @@ function createAudit({ run, dialect }: Ddl): Promise<void> {
     `create index audit_by_time on audit (at, seq)`,
     `create index audit_by_entity on audit ("entityId", at, seq)`,
     `create index audit_by_actor on audit ("actorId", at, seq, "entityType")`,
-    `create index audit_by_type on audit ("entityType", at, seq)`,
+    // Most entries are about tasks, and a walk by time finds those as quickly.
+    `create index audit_by_type on audit ("entityType", at, seq) where "entityType" <> 'task'`,
     ...guards
   );
 }

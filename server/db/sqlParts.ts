@@ -9,6 +9,11 @@ export function allOf(conditions: (Condition | false | undefined | "")[]): RawBu
   return given.length > 0 ? sql`(${sql.join(given, sql` and `)})` : sql`true`;
 }
 
+/** Binds the list as one value, so that one statement serves for any length. */
+export function isAmong(column: string, values: string[] | number[]): Condition {
+  return sql`${sql.ref(column)} = any(${values})`;
+}
+
 /** The typed text, taken literally, anywhere in a column of folded text. */
 export function contains(column: string, typed: string): Condition {
   const literal = foldText(typed).replace(/[\\%_]/g, "\\$&");

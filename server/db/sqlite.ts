@@ -4,6 +4,7 @@ import { join } from "node:path";
 import Database from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
+import { checkpointsFor } from "./checkpoints";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
 
@@ -21,25 +22,33 @@ class AtomicMigrations extends SqliteAdapter {
 function inSqliteWords(statement: string): string {
   // A deferred transaction fails, instead of waiting, when another process is writing.
   if (statement === "begin") return "begin immediate";
-  return statement.replace(/\/\* (indexed by \w+) \*\//g, "$1");
+  return statement
+    .replace(/\/\* (indexed by \w+) \*\//g, "$1")
+    .replaceAll("= any(?)", "in (select value from json_each(?))");
+}
+
+function withListsAsJson(parameters: readonly unknown[]): unknown[] {
+  return parameters.map(value => (Array.isArray(value) ? JSON.stringify(value) : value));
 }
 
 /** The driver builds row objects slowly, so rows are fetched as arrays and named here. */
-function withQuickRows(statement: Database.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(column => column.name);
+function forKysely(statement: Database.Statement): SqliteStatement {
+  const { reader } = statement;
+  const columns = reader ? statement.raw().columns() : [];
+  const names = columns.map(column => column.name);
   const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
   const named = (values: unknown): object => {
     const row = { ...blank };
     names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
     return row;
   };
-  statement.raw();
+  const all = (parameters: readonly unknown[]): object[] =>
+    statement.all(withListsAsJson(parameters)).map(named);
   return {
-    reader: true,
-    all: parameters => statement.all(parameters).map(named),
-    run: parameters => statement.run(parameters),
-    iterate: parameters => statement.all(parameters).map(named).values(),
+    reader,
+    all,
+    run: parameters => statement.run(withListsAsJson(parameters)),
+    iterate: parameters => all(parameters).values(),
   };
 }
 
@@ -53,24 +62,34 @@ export function openSqlite(dataDir: string): Store {
   database.pragma("synchronous = FULL");
   // In KB. The system caches the file too, so more would cost memory and gain little.
   database.pragma("cache_size = -4000");
+  // In pages. The largest move of tasks fits, and so is not written twice.
+  database.pragma("cache_spill = 3000");
+  // A statement that writes many rows keeps its own undo log, which would otherwise go to a file.
+  database.pragma("temp_store = memory");
+  // In pages. Only for when the checkpoints below do not get their turn.
+  database.pragma("wal_autocheckpoint = 3000");
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => withQuickRows(database.prepare(inSqliteWords(text))),
+    memoMethod: text => forKysely(database.prepare(inSqliteWords(text))),
   });
-  const dialect = new SqliteDialect({
-    database: { prepare: text => statements.memo(text), close: () => database.close() },
-  });
+  const prepare = (text: string): SqliteStatement => {
+    const statement = statements.memo(text);
+    if (!statement.reader) checkpoints.soon();
+    return statement;
+  };
+  const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
   dialect.createAdapter = () => new AtomicMigrations();
 
   const db = new Kysely<Tables>({ dialect });
   const bus = new EventEmitter();
+  const checkpoints = checkpointsFor(db);
   return {
     dialect: "sqlite",
     db,
     transact: work => db.transaction().execute(work),
     announce: nudges => nudges.forEach(nudge => bus.emit("nudge", nudge)),
     onNudge: listener => bus.on("nudge", listener),
-    close: () => db.destroy(),
+    close: () => db.destroy().finally(checkpoints.cancel),
   };
 }

@@ -34,12 +34,12 @@ export interface UserRow {
   timeZone: string | null;
   /** How many people are under them. */
   reach: number;
-  /** Changes whenever their subtree does, which makes their change feed start again. */
+  /** A new one makes their change feed start again. */
   scopeVersion: string;
   createdAt: number;
 }
 
-/** Every index on tasks starts with the stage, so that years of finished work slow nothing down. */
+/** Tasks are indexed by stage, so that years of finished work slow nothing down. */
 export const Stage = { Unfinished: 0, Finished: 1, Deleted: 2 } as const;
 export type Stage = (typeof Stage)[keyof typeof Stage];
 
@@ -81,17 +81,28 @@ export interface AuditRow {
   at: number;
 }
 
+/** A notification has one row for each of its subjects. A task's row goes when the task does. */
 export interface NotificationRow {
   userId: string;
   createdAt: number;
   id: string;
+  /** Keeps the subjects in order. */
+  place: number;
+  /** The `number` of a task or, for the kind `issue`, of an issue. */
+  subject: number;
   kind: Notification["kind"];
-  /** A JSON array. */
-  taskIds: string;
-  issueId: string | null;
   /** Who caused it; nobody for a reminder. */
   senderId: string | null;
   delivered: Flag;
+}
+
+/** Kept once it is sent, so that a change of zone does not send it again. */
+export interface ReminderRow {
+  userId: string;
+  taskNumber: number;
+  kind: "morning" | "soon";
+  fireAt: number;
+  sent: Flag;
 }
 
 export interface Tables extends IssueTables, BroadcastTables, PasswordTables, NotionTables {
@@ -119,6 +130,6 @@ export interface Tables extends IssueTables, BroadcastTables, PasswordTables, No
   };
   audit: AuditRow;
   receipts: { userId: string; key: string; fingerprint: string; resultId: string | null };
-  reminders: { taskNumber: number; id: string; fireAt: number; sent: Flag };
+  reminders: ReminderRow;
   notifications: NotificationRow;
 }

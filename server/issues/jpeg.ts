@@ -2,6 +2,7 @@ import { once } from "es-toolkit/function";
 import type { Sharp } from "sharp";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { Refusal, invalid } from "../refusal";
+import { takingTurns } from "../turns";
 
 /** Square, and sharp at a third of a phone's width. */
 const THUMB_SIDE = 320;
@@ -15,27 +16,25 @@ export interface JpegPair {
 
 /** Loaded by the first upload. One photo at a time and no cache keep the server's memory flat. */
 const imaging = once(async () => {
-  const [{ default: sharp }, { default: Queue }] = await Promise.all([
-    import("sharp"),
-    import("p-queue"),
-  ]);
+  const { default: sharp } = await import("sharp");
   sharp.cache(false);
   sharp.concurrency(1);
   sharp.block({ operation: ["VipsForeignLoad"] });
   sharp.unblock({ operation: PHOTO_DECODERS });
-  return { sharp, turns: new Queue({ concurrency: 1 }) };
+  return sharp;
 });
+const inTurn = takingTurns(1);
 
 /** For the sample company's own drawings. Uploads never reach the SVG decoder. */
 export async function drawScene(svg: string): Promise<Buffer> {
-  const { sharp, turns } = await imaging();
+  const sharp = await imaging();
   const operation = ["VipsForeignLoadSvgBuffer"];
   const draw = (): Promise<Buffer> => {
     sharp.unblock({ operation });
     const drawing = sharp(Buffer.from(svg)).png().toBuffer();
     return drawing.finally(() => sharp.block({ operation }));
   };
-  return turns.add(draw, { throwOnTimeout: true });
+  return inTurn(draw);
 }
 
 /** Reads only the header, so that nothing large is ever decoded. */
@@ -71,7 +70,7 @@ async function encodeWithinLimit(photo: Sharp): Promise<Buffer> {
 /** Only the pixels survive, upright and in sRGB, so no location or other metadata is ever stored. */
 export async function toJpegPair(upload: Buffer): Promise<JpegPair> {
   if (upload.length === 0) throw invalid("photo", "The photo is empty. Take or choose it again");
-  const { sharp, turns } = await imaging();
+  const sharp = await imaging();
   const convert = async (): Promise<JpegPair> => {
     // Cameras write many harmless oddities, which the default of failing on a warning would refuse.
     const photo = sharp(upload, { autoOrient: true, failOn: "error", limitInputPixels: false });
@@ -80,5 +79,5 @@ export async function toJpegPair(upload: Buffer): Promise<JpegPair> {
     const thumb = sharp(image).resize(THUMB_SIDE, THUMB_SIDE, { withoutEnlargement: true });
     return { image, thumb: await thumb.toBuffer() };
   };
-  return turns.add(convert, { throwOnTimeout: true });
+  return inTurn(convert);
 }

@@ -103,7 +103,8 @@ export async function bringInTeam(change: Change, id: string, teamId: string): P
     await reviseIssue(change, issue, { action: "issue.team_add", after });
     if (team.leadUserId) {
       const userId = team.leadUserId;
-      await sendNotices(change, [{ userId, kind: "issue", issueId: id, senderId: actor.id }]);
+      const subjects = [issue.number];
+      await sendNotices(change, [{ userId, kind: "issue", subjects, senderId: actor.id }]);
     }
   }
   return readIssue(tx, actor, id);

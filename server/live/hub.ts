@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
-import { chunk, groupBy, uniq } from "es-toolkit/array";
+import { groupBy, uniq } from "es-toolkit/array";
 import type { Topic } from "../../domain/live";
-import { Role } from "../../domain/roles";
+import { whoIsAbove } from "../people/lines";
 import type { Site } from "../site";
 import type { Connection } from "./connection";
 import type { Nudge } from "./nudge";
@@ -33,18 +33,10 @@ export class Hub {
 
   private async audienceOf(nudges: Nudge[] = []): Promise<Connection[]> {
     if (nudges.some(nudge => nudge.everyone)) return [...this.connections];
-    const { db } = this.site;
     const people = new Set(nudges.flatMap(nudge => nudge.to ?? []));
     if (nudges.some(nudge => nudge.lineOf)) {
-      const above = chunk(uniq(nudges.flatMap(nudge => nudge.lineOf ?? [])), 1000).map(ids =>
-        db.selectFrom("lines").select("managerId as id").distinct().where("personId", "in", ids)
-      );
-      for (const query of [
-        ...above,
-        db.selectFrom("users").select("id").where("role", "=", Role.Superadmin),
-      ]) {
-        for (const { id } of await query.execute()) people.add(id);
-      }
+      const above = await whoIsAbove(this.site.db, uniq(nudges.flatMap(one => one.lineOf ?? [])));
+      for (const id of above) people.add(id);
     }
     return people.size > 0 ? [...this.connections].filter(one => people.has(one.userId)) : [];
   }

@@ -58,8 +58,7 @@ export const liveRoutes: Routes = async (app, site) => {
       }
       if (message.type === "register") await connection.register();
       if (message.type === "unregister") connection.unregister();
-      if (message.type === "received")
-        await confirmReceipt(site.db, connection.userId, [message.id]);
+      if (message.type === "received") await confirmReceipt(site.db, connection.userId, message.id);
     };
 
     let heard = Promise.resolve();

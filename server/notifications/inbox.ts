@@ -1,15 +1,16 @@
 import { setImmediate } from "node:timers/promises";
-import { chunk, compact, difference, uniq } from "es-toolkit/array";
-import { type SelectQueryBuilder, sql } from "kysely";
-import { UNDATED } from "../../domain/calendar";
+import { groupBy } from "es-toolkit/array";
+import { sql } from "kysely";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Notification } from "../../domain/schemas/notifications";
 import type { SignedIn } from "../auth/sessions";
-import { type Sorting, readPage } from "../db/paging";
-import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
-import { type NotificationRow, Stage, type Tables, type TaskRow } from "../db/tables";
-import { visibleIssueTitles } from "../issues/titles";
+import { type Sorting, readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
+import { type Condition, isAmong } from "../db/sqlParts";
+import type { Db } from "../db/store";
+import type { NotificationRow } from "../db/tables";
+import { issueVisibleTo } from "../issues/scope";
 import type { Site } from "../site";
 import { assignmentWording, issueWording, reminderWording } from "./wording";
 
@@ -19,104 +20,110 @@ const NEWEST_FIRST: Sorting = { ...OLDEST_FIRST, descending: true };
 /** Thousands can be waiting for someone who was away, and other calls get a turn between batches. */
 const PER_BATCH = 100;
 
-type InboxRow = NotificationRow & { senderName: string | null };
+type Heading = Pick<NotificationRow, "id" | "createdAt" | "kind">;
 
-function inboxOf(db: Db, userId: string): SelectQueryBuilder<Tables, "notifications", InboxRow> {
-  return db
-    .selectFrom("notifications")
-    .selectAll()
-    .select(eb =>
-      eb
-        .selectFrom("users")
-        .select("displayName")
-        .whereRef("users.id", "=", "senderId")
-        .as("senderName")
-    )
-    .where("userId", "=", userId);
+interface Subject {
+  notificationId: string;
+  id: string;
+  title: string;
+  dueAt: number;
+  senderName: string | null;
 }
 
-/** Worded from today's records. One whose subject is finished, or no longer theirs, is left out. */
-async function stillCurrent(
+const findSubjects = prepared((db, given: { userId: string; times: number[]; ids: string[] }) =>
+  db
+    .selectFrom("notifications")
+    .leftJoin("tasks", join => join.onRef("tasks.number", "=", "subject").on("kind", "<>", "issue"))
+    .leftJoin("issues", join =>
+      join.onRef("issues.number", "=", "subject").on("kind", "=", "issue")
+    )
+    .leftJoin("users", "users.id", "senderId")
+    .select(["notifications.id as notificationId", "dueAt", "displayName as senderName"])
+    .select(eb => eb.fn.coalesce("tasks.id", "issues.id").as("id"))
+    .select(eb => eb.fn.coalesce("tasks.title", "issues.title").as("title"))
+    .where("userId", "=", given.userId)
+    .where(isAmong("notifications.createdAt", given.times))
+    // With `|| ''` the planner tests each row, instead of looking up every pair of time and id.
+    .where(sql<boolean>`notifications.id || '' = any(${given.ids})`)
+    .orderBy("place")
+    .$castTo<Subject>()
+);
+
+/** Worded from today's records. Empty if its last task has gone since the heading was read. */
+function worded(
+  { id, kind, createdAt }: Heading,
+  subjects: Subject[],
+  zone: string
+): Notification[] {
+  const [first] = subjects;
+  if (!first) return [];
+  const senderName = first.senderName ?? "";
+  const wording = {
+    issue: () => issueWording(first.title, senderName),
+    reminder: () => reminderWording(first, zone),
+    assignment: () => assignmentWording(first, subjects.length, senderName),
+  }[kind]();
+  const taskIds = kind === "issue" ? [] : subjects.map(task => task.id);
+  const issueId = kind === "issue" ? first.id : null;
+  return [{ id, kind, taskIds, issueId, ...wording, createdAt: isoTime(createdAt) }];
+}
+
+async function readInbox(
   { db, settings }: Site,
   person: SignedIn,
-  rows: InboxRow[]
-): Promise<Notification[]> {
-  const taskIdsOf = (row: InboxRow): string[] => JSON.parse(row.taskIds) as string[];
-  const tasks = new Map<string, Pick<TaskRow, "id" | "title" | "dueAt">>();
-  for (const ids of chunk(uniq(rows.flatMap(taskIdsOf)), 1000)) {
-    const found = await db
-      .selectFrom("tasks")
-      .select(["id", "title", "dueAt", "stage", "assigneeId"])
-      .where("id", "in", ids)
-      .execute();
-    for (const task of found) {
-      if (task.stage === Stage.Unfinished && task.assigneeId === person.id)
-        tasks.set(task.id, task);
-    }
-  }
-  const issueIds = compact(rows.map(row => row.issueId));
-  const issues = issueIds.length > 0 ? await visibleIssueTitles(db, person, issueIds) : undefined;
+  sorting: Sorting,
+  paging: Paging,
+  only: Condition = sql`true`
+): Promise<Paged<Notification>> {
+  const headings = db
+    .selectFrom("notifications")
+    .select(["createdAt", "id", sql<Heading["kind"]>`min(kind)`.as("kind")])
+    .where("userId", "=", person.id)
+    .where(only)
+    .where(
+      sql<boolean>`(kind <> 'issue'
+        or (select ${issueVisibleTo(person)} from issues where issues.number = subject))`
+    )
+    .groupBy(["createdAt", "id"]);
+  const { items, next } = await readPage(headings, sorting, paging, row => row);
+  if (items.length === 0) return { items: [], next };
 
-  return rows.flatMap(row => {
-    const { id, kind, issueId } = row;
-    const senderName = row.senderName ?? "";
-    const theirs = compact(taskIdsOf(row).map(taskId => tasks.get(taskId)));
-    const [first] = theirs;
-    const issueTitle = issues?.get(issueId ?? "");
-    const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
-    const wording =
-      kind === "issue"
-        ? issueTitle && issueWording(issueTitle, senderName)
-        : kind === "reminder"
-          ? first && first.dueAt !== UNDATED && reminderWording(first, zone)
-          : first && assignmentWording(first, theirs.length, senderName);
-    if (!wording) return [];
-    return {
-      id,
-      kind,
-      taskIds: theirs.map(task => task.id),
-      issueId,
-      ...wording,
-      createdAt: isoTime(row.createdAt),
-    };
-  });
+  const times = items.map(heading => heading.createdAt);
+  const ids = items.map(heading => heading.id);
+  const found = await findSubjects(db, { userId: person.id, times, ids });
+  const subjects = groupBy(found, subject => subject.notificationId);
+  const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
+  return { items: items.flatMap(one => worded(one, subjects[one.id] ?? [], zone)), next };
 }
 
-export async function listNotifications(
+export function listNotifications(
   site: Site,
   person: SignedIn,
   paging: Paging
 ): Promise<Paged<Notification>> {
-  const { items, next } = await readPage(
-    inboxOf(site.db, person.id),
-    NEWEST_FIRST,
-    paging,
-    row => row
-  );
-  return { items: await stillCurrent(site, person, items), next };
+  return readInbox(site, person, NEWEST_FIRST, paging);
 }
 
-export async function confirmReceipt(db: Db, userId: string, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await db
+const markDelivered = prepared((db, { userId, id }: { userId: string; id: string }) =>
+  db
     .updateTable("notifications")
     .set({ delivered: 1 })
     .where("userId", "=", userId)
     .where("delivered", "=", sql.lit(0))
-    .where("id", "in", ids)
-    .execute();
+    .where("id", "=", id)
+);
+
+export async function confirmReceipt(db: Db, userId: string, id: string): Promise<void> {
+  await markDelivered(db, { userId, id });
 }
 
-/** What no device has confirmed yet, oldest first. What has lost its point is dropped for good. */
+/** What no device has confirmed yet, oldest first. */
 export async function* undelivered(site: Site, person: SignedIn): AsyncGenerator<Notification> {
-  const waiting = inboxOf(site.db, person.id).where("delivered", "=", sql.lit(0));
-  const ids = (list: { id: string }[]): string[] => list.map(one => one.id);
   for (let after: string | undefined; ; await setImmediate()) {
-    const page = await readPage(waiting, OLDEST_FIRST, { limit: PER_BATCH, after }, row => row);
-    const current = await stillCurrent(site, person, page.items);
-    await confirmReceipt(site.db, person.id, difference(ids(page.items), ids(current)));
-    yield* current;
-    if (!page.next) return;
-    after = page.next;
+    const paging = { limit: PER_BATCH, after };
+    const { items, next } = await readInbox(site, person, OLDEST_FIRST, paging, sql`delivered = 0`);
+    yield* items;
+    if (!next) return;
+    after = next;
   }
 }

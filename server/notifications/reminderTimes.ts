@@ -1,19 +1,18 @@
-import { TZDate, tzOffset } from "@date-fns/tz";
+import { TZDate } from "@date-fns/tz";
 import { LRUCache } from "lru-cache";
+import type { ReminderRow } from "../db/tables";
+import { wallClock } from "../zones";
 
 const LEAD_TIME_MS = 2 * 3_600_000;
 const MORNING_HOUR = 8;
 
-export interface ReminderTime {
-  kind: "morning" | "soon";
-  fireAt: number;
-}
+export type ReminderTime = Pick<ReminderRow, "kind" | "fireAt">;
 
 // Setting the hour in a zone costs more than saving the task, and a move saves hundreds.
 const mornings = new LRUCache<string, number>({ max: 1000 });
 
 function morningOf(dueAt: number, zone: string): number {
-  const localDay = Math.floor((dueAt + tzOffset(zone, new Date(dueAt)) * 60_000) / 86_400_000);
+  const localDay = Math.floor(wallClock(dueAt, zone) / 86_400_000);
   const key = `${zone} ${localDay}`;
   const morning = mornings.get(key) ?? new TZDate(dueAt, zone).setHours(MORNING_HOUR, 0, 0, 0);
   mornings.set(key, morning);

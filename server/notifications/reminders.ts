@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { chunk } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
 import { sql } from "kysely";
 import { v5 as uuidFromName } from "uuid";
@@ -6,101 +7,143 @@ import { UNDATED } from "../../domain/calendar";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Reminder } from "../../domain/schemas/notifications";
 import type { SignedIn } from "../auth/sessions";
+import { currentBoard } from "../counts/board";
 import type { Change } from "../db/change";
-import { type Sorting, readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
+import { insertAll } from "../db/insertAll";
 import { isoTime } from "../db/isoTime";
-import { Stage, type Tables, type TaskRow } from "../db/tables";
+import { type Sorting, onePage, sorted, toPage } from "../db/paging";
+import { prepared } from "../db/prepared";
+import { isAmong } from "../db/sqlParts";
+import { type ReminderRow, Stage, type TaskRow } from "../db/tables";
 import type { Nudge } from "../live/nudge";
 import type { Site } from "../site";
 import { reminderTimes } from "./reminderTimes";
-import { type Notice, sendNotices } from "./send";
+import { type Notice, numbersByAssignee, sendNotices } from "./send";
 import { reminderWording } from "./wording";
 
 /** Small enough that neither the 08:00 rush nor a change of zone holds up anyone's call for long. */
 const PER_BATCH = 200;
 
-const SOONEST_DUE: Sorting = { by: { dueAt: "number", number: "number" } };
+const SOONEST_FIRST: Sorting = { by: { fireAt: "number", taskNumber: "number", kind: "text" } };
 
-type Remindable = Pick<TaskRow, "number" | "id" | "stage" | "dueAt" | "assigneeId">;
+type Remindable = Pick<TaskRow, "number" | "stage" | "dueAt" | "assigneeId">;
+type ReminderKey = Pick<ReminderRow, "userId" | "taskNumber" | "kind">;
+
+/** The same reminder always has the same id, so that a phone rings for it once. */
+function idOf(one: ReminderKey & { taskId: string; dueAt: number }): string {
+  return uuidFromName(`${one.taskId} ${one.userId} ${one.dueAt} ${one.kind}`, uuidFromName.URL);
+}
+
+/** Those whose time has not passed. */
+function remindersFor(task: Remindable, zone: string, now: number): ReminderRow[] {
+  const { number: taskNumber, assigneeId: userId, stage, dueAt } = task;
+  if (!userId || stage !== Stage.Unfinished || dueAt === UNDATED || dueAt <= now) return [];
+  return reminderTimes(dueAt, zone)
+    .filter(time => time.fireAt > now)
+    .map(({ kind, fireAt }) => ({ userId, taskNumber, kind, fireAt, sent: 0 }));
+}
 
 const findZone = prepared((db, { id }: { id: string }) =>
   db.selectFrom("users").select("timeZone").where("id", "=", id)
 );
 
-const dropWaiting = prepared((db, { taskNumber, after }: { taskNumber: number; after: number }) =>
-  db
-    .deleteFrom("reminders")
-    .where("taskNumber", "=", taskNumber)
-    .where("sent", "=", sql.lit(0))
-    .where("fireAt", ">", after)
-);
-
-const addReminder = prepared((db, { taskNumber, id, fireAt }: Omit<Tables["reminders"], "sent">) =>
-  db
-    .insertInto("reminders")
-    .values({ taskNumber, id, fireAt, sent: 0 })
-    .onConflict(clash => clash.doNothing())
-);
-
-/** Replaces these tasks' waiting reminders; with `keepUntil`, only those that fall after it. */
+/** For tasks that have no reminders. */
 export async function scheduleReminders(
-  { site, tx, now }: Pick<Change, "site" | "tx" | "now">,
-  tasks: Remindable[],
-  keepUntil: number = -UNDATED
+  { site, tx, now }: Change,
+  tasks: TaskRow[]
 ): Promise<void> {
   const zoneOf = memoize(
     async (id: string) => (await findZone(tx, { id }))[0]?.timeZone ?? site.settings.SITE_TIME_ZONE
   );
-  for (const { number: taskNumber, id: taskId, stage, dueAt, assigneeId } of tasks) {
-    await dropWaiting(tx, { taskNumber, after: keepUntil });
-    if (!assigneeId || stage !== Stage.Unfinished || dueAt === UNDATED || dueAt <= now) continue;
-    const times = reminderTimes(dueAt, await zoneOf(assigneeId));
-    for (const { kind, fireAt } of times.filter(time => time.fireAt > now)) {
-      // The same reminder always has the same id, so one that was sent is never added again.
-      const id = uuidFromName(`${taskId} ${assigneeId} ${dueAt} ${kind}`, uuidFromName.URL);
-      await addReminder(tx, { taskNumber, id, fireAt });
-    }
+  const rows: ReminderRow[] = [];
+  for (const task of tasks) {
+    if (task.assigneeId) rows.push(...remindersFor(task, await zoneOf(task.assigneeId), now));
   }
+  await insertAll(tx, "reminders", rows);
+}
+
+const dropOf = prepared((db, { userId, numbers }: { userId: string; numbers: number[] }) =>
+  db.deleteFrom("reminders").where("userId", "=", userId).where(isAmong("taskNumber", numbers))
+);
+
+export async function cancelReminders({ tx }: Change, tasks: TaskRow[]): Promise<void> {
+  for (const [userId, numbers] of numbersByAssignee(tasks)) await dropOf(tx, { userId, numbers });
 }
 
 /** A reminder that no device has received yet would tell of a due time that no longer holds. */
-export async function withdrawMissedReminders({ tx }: Change, task: Remindable): Promise<void> {
-  await tx
-    .updateTable("notifications")
-    .set({ delivered: 1 })
-    .where("userId", "=", task.assigneeId)
-    .where("delivered", "=", sql.lit(0))
-    .where(
-      "id",
-      "in",
-      tx.selectFrom("reminders").select("id").where("taskNumber", "=", task.number)
-    )
-    .execute();
+export async function withdrawMissedReminders({ tx }: Change, retimed: TaskRow): Promise<void> {
+  const sent = sql<boolean>`"userId" = ${retimed.assigneeId}
+    and subject = ${retimed.number} and kind = 'reminder'`;
+  // With no due time, it could not even be listed.
+  if (retimed.dueAt === UNDATED) await tx.deleteFrom("notifications").where(sent).execute();
+  else await tx.updateTable("notifications").set({ delivered: 1 }).where(sent).execute();
 }
+
+/** Reminders that are sent, or about to be, stay as they are. */
+function retime(site: Site, userId: string, zone: string, numbers: number[]): Promise<void> {
+  return site.store.transact(async tx => {
+    const now = site.clock();
+    const tasks = await tx
+      .selectFrom("tasks")
+      .select(["number", "stage", "dueAt", "assigneeId"])
+      .where(isAmong("number", numbers))
+      .where("assigneeId", "=", userId)
+      .execute();
+    await tx
+      .deleteFrom("reminders")
+      .where("userId", "=", userId)
+      .where(isAmong("taskNumber", numbers))
+      .where("sent", "=", 0)
+      .where("fireAt", ">", now)
+      .execute();
+    for (const row of tasks.flatMap(task => remindersFor(task, zone, now))) {
+      await addUnlessKept(tx, row);
+    }
+  });
+}
+
+const addUnlessKept = prepared((db, { userId, taskNumber, kind, fireAt }: ReminderRow) =>
+  db
+    .insertInto("reminders")
+    .values({ userId, taskNumber, kind, fireAt, sent: 0 })
+    .onConflict(clash => clash.doNothing())
+);
 
 /** 08:00 is in the zone that the assignee's device last reported. */
 export async function followZone(site: Site, userId: string, timeZone: string): Promise<void> {
-  for (let after: string | undefined; ; await setImmediate()) {
-    const rest = await site.store.transact(async tx => {
-      const now = site.clock();
-      if (!after)
-        await tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute();
-      const coming = tx
-        .selectFrom("tasks")
-        .select(["number", "id", "stage", "dueAt", "assigneeId"])
-        .where("stage", "=", sql.lit(Stage.Unfinished))
-        .where("assigneeId", "=", userId)
-        .where("dueAt", ">", now)
-        .where("dueAt", "<", UNDATED);
-      const page = await readPage(coming, SOONEST_DUE, { limit: PER_BATCH, after }, row => row);
-      await scheduleReminders({ site, tx, now }, page.items, now);
-      return page.next;
-    });
-    if (!rest) return;
-    after = rest;
+  // In a transaction, so that any task assigned under the old zone is on the board after it.
+  await site.store.transact(tx =>
+    tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute()
+  );
+  const { slips } = (await currentBoard(site)).piles.assignedTo(userId);
+  const coming = [...slips].filter(({ dueTime }) => dueTime > site.clock() && dueTime < UNDATED);
+  for (const numbers of chunk(
+    coming.map(slip => slip.number),
+    PER_BATCH
+  )) {
+    await retime(site, userId, timeZone, numbers);
+    await setImmediate();
   }
 }
+
+const findDue = prepared((db, { now }: { now: number }) =>
+  db
+    .selectFrom("reminders")
+    .crossJoin("tasks")
+    .select(["userId", "taskNumber", "kind", "tasks.id as taskId", "dueAt"])
+    .whereRef("tasks.number", "=", "taskNumber")
+    .where("sent", "=", sql.lit(0))
+    .where("fireAt", "<=", now)
+    .orderBy("fireAt")
+    .limit(sql.lit(PER_BATCH))
+);
+
+const markSent = prepared((db, { userId, taskNumber, kind }: ReminderKey) =>
+  db
+    .updateTable("reminders")
+    .set({ sent: 1 })
+    .where(eb => eb.and({ userId, taskNumber, kind }))
+);
 
 /** Marking a reminder sent and storing its notification commit together, so each goes once. */
 export async function sendDueReminders(site: Site): Promise<void> {
@@ -108,22 +151,13 @@ export async function sendDueReminders(site: Site): Promise<void> {
     const nudges: Nudge[] = [];
     sent = await site.store.transact(async tx => {
       const now = site.clock();
-      const due = await tx
-        .selectFrom("reminders")
-        .crossJoin("tasks")
-        .select(["reminders.id", "taskNumber", "tasks.id as taskId", "assigneeId"])
-        .whereRef("tasks.number", "=", "taskNumber")
-        .where("sent", "=", sql.lit(0))
-        .where("fireAt", "<=", now)
-        .orderBy("fireAt")
-        .limit(sql.lit(PER_BATCH))
-        .execute();
+      const due = await findDue(tx, { now });
       for (const reminder of due) await markSent(tx, reminder);
-      const notices = due.map(({ id, taskId, assigneeId }): Notice => ({
-        id,
-        userId: assigneeId ?? "",
+      const notices = due.map((reminder): Notice => ({
+        id: idOf(reminder),
+        userId: reminder.userId,
         kind: "reminder",
-        taskIds: [taskId],
+        subjects: [reminder.taskNumber],
       }));
       await sendNotices({ tx, now, nudge: one => nudges.push(one) }, notices);
       return due.length;
@@ -132,35 +166,34 @@ export async function sendDueReminders(site: Site): Promise<void> {
   }
 }
 
-const markSent = prepared((db, { taskNumber, id }: { taskNumber: number; id: string }) =>
-  db
-    .updateTable("reminders")
-    .set({ sent: 1 })
-    .where("taskNumber", "=", taskNumber)
-    .where("id", "=", id)
-);
-
 /** What a phone hands to its own scheduler, so that it rings while the app is closed. */
-export function listUpcoming(
+export async function listUpcoming(
   { db, settings }: Site,
   person: SignedIn,
   paging: Paging
 ): Promise<Paged<Reminder>> {
-  const upcoming = db
+  const waiting = db
     .selectFrom("users")
-    .crossJoin("tasks")
     .crossJoin("reminders")
-    .select(["reminders.id", "fireAt", "tasks.id as taskId", "title", "dueAt"])
-    .where(eb => eb.and({ "users.id": person.id, pushEnabled: 1, pushReminders: 1 }))
-    .where("stage", "=", sql.lit(Stage.Unfinished))
-    .whereRef("assigneeId", "=", "users.id")
-    .whereRef("taskNumber", "=", "tasks.number")
-    .where("sent", "=", sql.lit(0));
+    .select(["userId", "taskNumber", "kind", "fireAt"])
+    .where(eb => eb.and({ "users.id": person.id, pushEnabled: 1, pushReminders: 1, sent: 0 }))
+    .whereRef("userId", "=", "users.id");
+  const withTasks = db
+    .selectFrom(onePage(waiting, SOONEST_FIRST, paging).as("page"))
+    .crossJoin("tasks")
+    .selectAll("page")
+    .select(["tasks.id as taskId", "title", "dueAt"])
+    .whereRef("tasks.number", "=", "taskNumber");
+  const rows = await sorted(withTasks, SOONEST_FIRST).execute();
+  const { items, next } = toPage(rows, SOONEST_FIRST, paging.limit);
   const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
-  return readPage(upcoming, { by: { fireAt: "number", "reminders.id": "text" } }, paging, row => ({
-    id: row.id,
-    taskId: row.taskId,
-    fireAt: isoTime(row.fireAt),
-    ...reminderWording(row, zone),
-  }));
+  return {
+    items: items.map(row => ({
+      id: idOf(row),
+      taskId: row.taskId,
+      fireAt: isoTime(row.fireAt),
+      ...reminderWording(row, zone),
+    })),
+    next,
+  };
 }

@@ -1,16 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { groupBy, uniq } from "es-toolkit/array";
 import type { Notification } from "../../domain/schemas/notifications";
-import { type Change, insertAll } from "../db/change";
+import type { Change } from "../db/change";
+import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
+import { isAmong } from "../db/sqlParts";
 import { type NotificationRow, Stage, type TaskRow } from "../db/tables";
 
 export interface Notice {
   id?: string;
   userId: string;
   kind: Notification["kind"];
-  taskIds?: string[];
-  issueId?: string;
+  /** The numbers of the tasks, or of the issue. */
+  subjects: number[];
   senderId?: string;
 }
 
@@ -27,43 +29,45 @@ export async function sendNotices(
   notices: Notice[]
 ): Promise<void> {
   const rows: NotificationRow[] = [];
-  for (const {
-    id = randomUUID(),
-    userId,
-    kind,
-    taskIds = [],
-    issueId = null,
-    senderId = null,
-  } of notices) {
+  for (const { id = randomUUID(), userId, kind, subjects, senderId = null } of notices) {
     const [user] = await findToggles(tx, { id: userId });
     const wanted =
       user && { assignment: user.pushAssignments, reminder: user.pushReminders, issue: 1 }[kind];
     if (!wanted || !user.active || !user.pushEnabled || userId === senderId) continue;
-    rows.push({
-      id,
-      userId,
-      kind,
-      taskIds: JSON.stringify(taskIds),
-      issueId,
-      senderId,
-      createdAt: now,
-      delivered: 0,
-    });
+    subjects.forEach((subject, place) =>
+      rows.push({ userId, createdAt: now, id, place, subject, kind, senderId, delivered: 0 })
+    );
   }
   await insertAll(tx, "notifications", rows);
   if (rows.length > 0) nudge({ topic: "notifications", to: uniq(rows.map(row => row.userId)) });
 }
 
+/** Leaves out the tasks that nobody is working on. */
+export function numbersByAssignee(tasks: TaskRow[]): [userId: string, numbers: number[]][] {
+  const assigned = tasks.filter(task => task.assigneeId && task.stage === Stage.Unfinished);
+  return Object.entries(groupBy(assigned, task => task.assigneeId ?? "")).map(
+    ([userId, theirs]) => [userId, theirs.map(task => task.number)]
+  );
+}
+
 /** One notification for each new assignee, however many tasks they were given. */
 export function notifyAssignees(change: Change, tasks: TaskRow[]): Promise<void> {
-  const assigned = tasks.filter(task => task.assigneeId && task.stage === Stage.Unfinished);
-  const notices = Object.entries(groupBy(assigned, task => task.assigneeId ?? "")).map(
-    ([userId, theirs]): Notice => ({
-      userId,
-      kind: "assignment",
-      taskIds: theirs.map(task => task.id),
-      senderId: change.actor.id,
-    })
-  );
+  const senderId = change.actor.id;
+  const notices = numbersByAssignee(tasks).map(([userId, subjects]): Notice => ({
+    userId,
+    kind: "assignment",
+    subjects,
+    senderId,
+  }));
   return sendNotices(change, notices);
+}
+
+const dropAbout = prepared((db, { userId, numbers }: { userId: string; numbers: number[] }) =>
+  db.deleteFrom("notifications").where("userId", "=", userId).where(isAmong("subject", numbers))
+);
+
+/** For tasks that are finished, or no longer their assignee's. So an inbox holds no dead weight. */
+export async function withdrawNotices({ tx }: Change, tasks: TaskRow[]): Promise<void> {
+  for (const [userId, numbers] of numbersByAssignee(tasks))
+    await dropAbout(tx, { userId, numbers });
 }

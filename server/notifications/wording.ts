@@ -1,14 +1,15 @@
-import { tz } from "@date-fns/tz";
-import { format } from "date-fns/format";
 import type { Notification } from "../../domain/schemas/notifications";
 import { countOf } from "../../domain/text";
+import { isoTime } from "../db/isoTime";
 import type { TaskRow } from "../db/tables";
+import { wallClock } from "../zones";
 
 type Wording = Pick<Notification, "title" | "body">;
 type Subject = Pick<TaskRow, "title" | "dueAt">;
 
 export function reminderWording(task: Subject, zone: string): Wording {
-  return { title: `Due at ${format(task.dueAt, "HH:mm", { in: tz(zone) })}`, body: task.title };
+  const time = isoTime(wallClock(task.dueAt, zone)).slice(11, 16);
+  return { title: `Due at ${time}`, body: task.title };
 }
 
 export function assignmentWording(first: Subject, count: number, senderName: string): Wording {

@@ -2,7 +2,7 @@ import type { Client, QueryDataSourceParameters } from "@notionhq/client";
 import { chunk } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { idSchema } from "../../domain/schemas/common";
-import { insertAll } from "../db/change";
+import { insertAll } from "../db/insertAll";
 import { isoTime } from "../db/isoTime";
 import { type Synced, findRecords } from "./kinds";
 import {

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { chunk, xor } from "es-toolkit/array";
+import { xor } from "es-toolkit/array";
 import { sql } from "kysely";
 import { Role, isSuperadmin } from "../../domain/roles";
 import type { Change } from "../db/change";
-import type { Condition } from "../db/sqlParts";
+import { prepared } from "../db/prepared";
+import { type Condition, isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { Tables, UserRow } from "../db/tables";
 
@@ -16,6 +17,19 @@ export function isBelow(column: string, managerId: string, orSelf?: "orSelf"): C
   const depth = sql`(select depth from lines as above
     where above."managerId" = ${managerId} and above."personId" = ${sql.ref(column)})`;
   return orSelf ? sql`${depth} is not null` : sql`${depth} > 0`;
+}
+
+const findAbove = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom("lines")
+    .select("managerId as id")
+    .where(isAmong("personId", ids))
+    .union(db.selectFrom("users").select("id").where("role", "=", Role.Superadmin))
+);
+
+/** These people, everyone above them, and the Superadmins. */
+export async function whoIsAbove(db: Db, ids: string[]): Promise<string[]> {
+  return (await findAbove(db, { ids })).map(person => person.id);
 }
 
 /** The rows of `lines` for these people, given everyone's place. */
@@ -35,13 +49,11 @@ export function linesFor(people: Placed[], everyone: Placed[]): Line[] {
 }
 
 export async function recountReach(tx: Db, managerIds: string[]): Promise<void> {
-  for (const some of chunk(managerIds, 500)) {
-    await tx
-      .updateTable("users")
-      .set({ reach: sql`(select count(*) - 1 from lines where lines."managerId" = users.id)` })
-      .where("id", "in", some)
-      .execute();
-  }
+  await tx
+    .updateTable("users")
+    .set({ reach: sql`(select count(*) - 1 from lines where lines."managerId" = users.id)` })
+    .where(isAmong("id", managerIds))
+    .execute();
 }
 
 /**
@@ -96,11 +108,9 @@ export async function redrawLines({ tx }: Change, person: Placed): Promise<strin
 
 /** Makes these people's phones drop their copy of the tasks and fetch it again. */
 export async function resetScopes(tx: Db, userIds: string[]): Promise<void> {
-  for (const some of chunk(userIds, 500)) {
-    await tx
-      .updateTable("users")
-      .set({ scopeVersion: randomUUID() })
-      .where("id", "in", some)
-      .execute();
-  }
+  await tx
+    .updateTable("users")
+    .set({ scopeVersion: randomUUID() })
+    .where(isAmong("id", userIds))
+    .execute();
 }

@@ -13,11 +13,12 @@ import {
   userSearchSchema,
 } from "../../domain/schemas/people";
 import { hashPassword } from "../auth/passwordHash";
+import { currentBoard } from "../counts/board";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { createUser, updateUser } from "./accounts";
 import { createTeam, listTeams, readTeam, updateTeam } from "./teams";
-import { listUsers, readAccount, readUser } from "./users";
+import { listUsers, readUser } from "./users";
 
 export const peopleRoutes: Routes = (app, site) => {
   const { db } = site;
@@ -70,7 +71,10 @@ export const peopleRoutes: Routes = (app, site) => {
         response: { 200: accountSchema },
       },
     },
-    ({ params }) => readAccount(db, params.id)
+    async ({ params: { id } }) => ({
+      ...(await readUser(db, id)),
+      unfinishedTasks: (await currentBoard(site)).piles.sizeOf(id),
+    })
   );
 
   app.post(

@@ -1,11 +1,11 @@
 import { type SelectQueryBuilder, sql } from "kysely";
 import type { Paged, PersonRef } from "../../domain/schemas/common";
-import type { Account, Colleague, User, UserSearch } from "../../domain/schemas/people";
+import type { Colleague, User, UserSearch } from "../../domain/schemas/people";
 import { type Sorting, readPage } from "../db/paging";
 import { contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
-import { Stage, type Tables, type UserRow } from "../db/tables";
+import type { Tables, UserRow } from "../db/tables";
 import { notFound } from "../refusal";
 
 export const BY_NAME: Sorting = { by: { "users.nameKey": "text", "users.id": "text" } };
@@ -60,16 +60,6 @@ export async function readUser(db: Db, id: string): Promise<User> {
   const user = await findUser(db, id);
   if (!user) throw notFound("person");
   return user;
-}
-
-export async function readAccount(db: Db, id: string): Promise<Account> {
-  const { count } = await db
-    .selectFrom("tasks")
-    .select(eb => eb.fn.countAll().as("count"))
-    .where("stage", "=", Stage.Unfinished)
-    .where("assigneeId", "=", id)
-    .executeTakeFirstOrThrow();
-  return { ...(await readUser(db, id)), unfinishedTasks: Number(count) };
 }
 
 export function listUsers(db: Db, search: UserSearch): Promise<Paged<User>> {

@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from "kysely";
 import { type Calendar, boundsOf } from "../../domain/calendar";
 import { type Actor, isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
-import { TASK_STATUSES, UNFINISHED, isUnfinished } from "../../domain/tasks";
+import { TASK_STATUSES, isUnfinished } from "../../domain/tasks";
 import { type Condition, allOf, contains } from "../db/sqlParts";
 import { Stage } from "../db/tables";
 import { isBelow } from "../people/lines";
@@ -21,7 +21,7 @@ export function atStage(stage: Stage): Condition {
   return sql`tasks.stage = ${sql.lit(stage)}`;
 }
 
-/** The stages in which a task could meet all of these conditions; the smallest, if none could. */
+/** The stages in which a task could meet all of these conditions. */
 export function stagesFor(all: TaskConditions[]): Stage[] {
   const possible = TASK_STATUSES.filter(one =>
     all.every(({ status }) => status?.includes(one) ?? true)
@@ -29,7 +29,7 @@ export function stagesFor(all: TaskConditions[]): Stage[] {
   const stages = possible.map(status =>
     isUnfinished({ status }) ? Stage.Unfinished : Stage.Finished
   );
-  return stages.length > 0 ? [...new Set(stages)] : [Stage.Unfinished];
+  return [...new Set(stages)];
 }
 
 function oneOf(column: string, values: readonly string[]): Condition {
@@ -44,16 +44,14 @@ function assignedAs(assigneeId: string): Condition {
   return sql`tasks."assigneeId" = ${assigneeId}`;
 }
 
-/** The SQL twin of `matchesFilter`, for tasks that are known to be at this stage. */
+/** The SQL twin of `matchesFilter`. */
 export function meets(
   { status, priority, assigneeId, due, under, q }: TaskConditions,
-  calendar: Calendar,
-  stage: Stage
+  calendar: Calendar
 ): RawBuilder<boolean | 0 | 1> {
-  const stageDecides = stage === Stage.Unfinished && UNFINISHED.every(one => status?.includes(one));
   const [from, until] = due ? boundsOf(due, calendar) : [];
   return allOf([
-    status && !stageDecides && oneOf("tasks.status", status),
+    status && oneOf("tasks.status", status),
     priority && oneOf("tasks.priority", priority),
     due && sql`tasks."dueAt" < ${until} and tasks."dueAt" >= ${from}`,
     q && contains("tasks.titleKey", q),

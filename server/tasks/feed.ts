@@ -8,11 +8,11 @@ import { type Condition, allOf, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
-import { isBelow } from "../people/lines";
 import { invalid } from "../refusal";
 import type { Site } from "../site";
-import { atStage, inScopeOf, meets } from "./conditions";
-import { mergedPage, pageOfTasks } from "./list";
+import { atStage, inScopeOf, meets, visibleTo } from "./conditions";
+import { pageOfTasks } from "./list";
+import { mergedKeys, tasksNumbered } from "./merging";
 import { toTask, withPeople } from "./records";
 
 const OLDEST_CHANGE_FIRST: Sorting = { by: { "tasks.revision": "number" } };
@@ -34,13 +34,15 @@ async function copy(
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
-  const unsent: Condition = sql`tasks.revision > cast(${position} as bigint) and tasks.revision <= ${base.seq}`;
-  const { items, next } = await pageOfTasks(site, viewer, request, OLDEST_CHANGE_FIRST, unsent);
+  const after = { revision: position, number: 0, dueTime: 0 };
+  const stretch = { by: "revision", after, limit: request.limit } as const;
+  const { rows, last } = await pageOfTasks(site, viewer, request, stretch);
+  const reached = Math.min(last?.revision ?? base.seq, base.seq);
   return {
-    items: items.map(toTask),
+    items: rows.filter(row => row.revision <= base.seq).map(toTask),
     removed: [],
-    more: next !== null || (await latestEntry(site.db)).seq > base.seq,
-    position: (next && items.at(-1)?.revision) || base.seq,
+    more: reached < base.seq || (await latestEntry(site.db)).seq > base.seq,
+    position: reached,
     base,
   };
 }
@@ -54,22 +56,23 @@ async function changes(
 ): Promise<Batch> {
   const { db } = site;
   const head = await latestEntry(db);
-  const heldEarlier = (holder: Condition): Condition => sql`exists (select 1 from handovers
-    where "taskNumber" = tasks.number and handovers.revision > ${base.seq} and ${holder})`;
+  if (head.seq <= position) return { items: [], removed: [], more: false, position, base: head };
+  const heldEarlier = (holder: Condition): Condition => sql`tasks.number in (select "taskNumber"
+    from handovers where handovers.revision > ${base.seq} and ${holder})`;
+  const inSubtree: Condition = sql`"fromId" in
+    (select "personId" from lines where "managerId" = ${viewer.id})`;
   const seen: Condition = isSuperadmin(viewer)
     ? sql`true`
-    : sql`(${inScopeOf(viewer)} or ${heldEarlier(isBelow("fromId", viewer.id, "orSelf"))})`;
+    : sql`(${inScopeOf(viewer)} or ${heldEarlier(inSubtree)})`;
   const { assigneeId, limit } = request;
   const followed: Condition | undefined =
     assigneeId === undefined || assigneeId === "none"
       ? undefined
       : sql`(tasks."assigneeId" = ${assigneeId} or ${heldEarlier(sql`"fromId" = ${assigneeId}`)})`;
-  const matches = [Stage.Unfinished, Stage.Finished].map(stage =>
-    allOf([
-      atStage(stage),
-      ...conditionsOf(request, viewer.id).map(one => meets(one, viewer.calendar, stage)),
-    ])
-  );
+  const matches = allOf([
+    visibleTo(viewer),
+    ...conditionsOf(request, viewer.id).map(one => meets(one, viewer.calendar)),
+  ]);
 
   const changed = Object.values(Stage).map(stage =>
     db
@@ -78,8 +81,11 @@ async function changes(
         allOf([atStage(stage), sql`tasks.revision > cast(${position} as bigint)`, followed, seen])
       )
   );
-  const rows = await withPeople(mergedPage(db, changed, OLDEST_CHANGE_FIRST, { limit }))
-    .select(sql<unknown>`(${sql.join(matches, sql` or `)}) and ${inScopeOf(viewer)}`.as("kept"))
+  const rows = await withPeople(
+    tasksNumbered(db, mergedKeys(db, changed, OLDEST_CHANGE_FIRST, limit))
+  )
+    .select(sql<unknown>`${matches}`.as("kept"))
+    .orderBy("tasks.revision")
     .execute();
   const sent = rows.slice(0, limit);
   const more = rows.length > limit;

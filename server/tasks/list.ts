@@ -1,67 +1,84 @@
-import { mapKeys } from "es-toolkit/object";
-import { type Expression, sql } from "kysely";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import { type TaskFilter, type TaskSort, conditionsOf } from "../../domain/taskFilter";
-import { type Sorting, onePage, sorted, toPage } from "../db/paging";
-import { type Condition, allOf } from "../db/sqlParts";
-import type { Db } from "../db/store";
+import { currentBoard } from "../counts/board";
+import type { Roster } from "../counts/roster";
+import type { SortKey } from "../counts/slips";
+import { decodeCursor, encodeCursor } from "../db/paging";
+import { prepared } from "../db/prepared";
+import { isAmong } from "../db/sqlParts";
+import { Stage, type TaskRow, flag } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import type { Site } from "../site";
-import { atStage, meets, stagesFor } from "./conditions";
-import { type NamedTaskRow, toTask, withPeople } from "./records";
-import { type TaskSource, sourcesFor, tasksNumbered } from "./sources";
+import { stagesFor } from "./conditions";
+import { firstFinished } from "./finished";
+import { type NamedTaskRow, toTask } from "./records";
+import { Shortlist, type Stretch } from "./shortlist";
+import { offerUnfinished } from "./unfinished";
 
-const SORTINGS: Record<TaskSort, Sorting> = {
-  due: { by: { "tasks.dueAt": "number", "tasks.number": "number" } },
-  recent: { by: { "tasks.revision": "number" }, descending: true },
+const DIRECTIONS: Record<TaskSort, Pick<Stretch, "by" | "descending">> = {
+  due: { by: "due" },
+  recent: { by: "revision", descending: true },
 };
 
-/** Takes a page of keys from each source and merges them, so that only one page of rows is read. */
-export function mergedPage(
-  db: Db,
-  sources: TaskSource[],
-  sorting: Sorting,
-  paging: Paging
-): TaskSource {
-  const keys = [...new Set(["tasks.number", ...Object.keys(sorting.by)])].map(key => sql.ref(key));
-  const pages = sources.map(source => onePage(source.select(keys as never), sorting, paging));
-  const [first, ...others] = pages;
-  const union = sql.join(
-    pages.map(page => sql`select * from ${page} as page`),
-    sql` union `
-  );
-  const merged =
-    first && others.length === 0
-      ? first
-      : onePage(db.selectFrom(sql`(${union})`.as("tasks")).selectAll(), sorting, {
-          limit: paging.limit,
-        });
-  // Ordered by the merged keys, which SQLite knows to be in order already.
-  const by = mapKeys(sorting.by, (_kind, column) => column.replace("tasks.", "chosen."));
-  return sorted(tasksNumbered(db, merged as Expression<never>), { ...sorting, by });
+const MOST_TRIES = 5;
+
+const findNumbered = prepared((db, { numbers }: { numbers: number[] }) =>
+  db.selectFrom("tasks").selectAll().where(isAmong("number", numbers))
+);
+
+/** As `withPeople`, whose joins would double the time that a page takes to read. */
+function namedFrom({ members }: Roster, row: TaskRow): NamedTaskRow {
+  const assignee = members.get(row.assigneeId ?? "")?.user;
+  return Object.assign(row, {
+    assigneeName: assignee?.displayName ?? null,
+    assigneeActive: assignee ? flag(assignee.active) : null,
+    teamId: assignee?.teamId ?? null,
+    creatorName: members.get(row.creatorId)?.user.displayName ?? null,
+  });
 }
 
+async function chooseTasks(
+  site: Site,
+  viewer: Viewer,
+  filter: TaskFilter,
+  stretch: Stretch
+): Promise<{ chosen: SortKey[]; roster: Roster }> {
+  const all = conditionsOf(filter, viewer.id);
+  const stages = stagesFor(all);
+  const shortlist = new Shortlist(stretch);
+  if (stages.includes(Stage.Finished)) {
+    for (const key of await firstFinished(site, viewer, all, stretch)) shortlist.offer(key);
+  }
+  const board = await currentBoard(site);
+  if (stages.includes(Stage.Unfinished)) offerUnfinished(board, viewer, all, shortlist);
+  return { chosen: shortlist.keys, roster: board.roster };
+}
+
+/** `last` is where the next page starts, if there is one. */
 export async function pageOfTasks(
   site: Site,
   viewer: Viewer,
-  filter: TaskFilter & Paging,
-  sorting: Sorting,
-  also?: Condition
-): Promise<Paged<NamedTaskRow>> {
-  const all = conditionsOf(filter, viewer.id);
-  const sources: TaskSource[] = [];
-  for (const stage of stagesFor(all)) {
-    const wanted = allOf([
-      atStage(stage),
-      also,
-      ...all.map(one => meets(one, viewer.calendar, stage)),
-    ]);
-    const found = await sourcesFor(site, viewer, all, stage, "tasks.revision" in sorting.by);
-    sources.push(...found.map(source => source.where(wanted)));
+  filter: TaskFilter,
+  stretch: Stretch
+): Promise<{ rows: NamedTaskRow[]; last?: SortKey }> {
+  for (let tries = 1; ; tries++) {
+    const { chosen, roster } = await chooseTasks(site, viewer, filter, stretch);
+    const keys = chosen.slice(0, stretch.limit);
+    const found = await findNumbered(site.db, { numbers: keys.map(key => key.number) });
+    // A task that has changed since it was chosen may be out of the viewer's sight by now.
+    const byRevision = new Map(found.map(row => [row.revision, namedFrom(roster, row)]));
+    const rows = keys.map(key => byRevision.get(key.revision)).filter(row => row !== undefined);
+    if (rows.length === keys.length || tries === MOST_TRIES) {
+      return { rows, last: chosen.length > keys.length ? keys.at(-1) : undefined };
+    }
   }
-  const rows = await withPeople(mergedPage(site.db, sources, sorting, filter)).execute();
-  return toPage(rows, sorting, filter.limit);
+}
+
+function keyIn(cursor: string): SortKey {
+  const values = decodeCursor("after", cursor, ["number", "number", "number"]);
+  const [dueTime = 0, number = 0, revision = 0] = values as number[];
+  return { dueTime, number, revision };
 }
 
 export async function listTasks(
@@ -69,6 +86,9 @@ export async function listTasks(
   viewer: Viewer,
   query: TaskFilter & Paging & { sort?: TaskSort }
 ): Promise<Paged<Task>> {
-  const { items, next } = await pageOfTasks(site, viewer, query, SORTINGS[query.sort ?? "due"]);
-  return { items: items.map(toTask), next };
+  const { limit, after, sort = "due" } = query;
+  const stretch = { ...DIRECTIONS[sort], limit, after: after ? keyIn(after) : undefined };
+  const { rows, last } = await pageOfTasks(site, viewer, query, stretch);
+  const next = last ? encodeCursor([last.dueTime, last.number, last.revision]) : null;
+  return { items: rows.map(toTask), next };
 }

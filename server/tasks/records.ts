@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { UNDATED } from "../../domain/calendar";
 import type { Actor } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";
+import { isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import { type Flag, Stage, type Tables, type TaskRow } from "../db/tables";
@@ -60,7 +61,7 @@ export function toTask(row: NamedTaskRow): Task {
 
 /** Those of these tasks that the viewer can see. */
 export function findTaskRows(db: Db, viewer: Actor, ids: string[]): Promise<NamedTaskRow[]> {
-  const tasks = db.selectFrom("tasks").where("tasks.id", "in", ids).where(visibleTo(viewer));
+  const tasks = db.selectFrom("tasks").where(isAmong("tasks.id", ids)).where(visibleTo(viewer));
   return withPeople(tasks).execute();
 }
 

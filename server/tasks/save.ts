@@ -1,16 +1,20 @@
 import { compact, uniq } from "es-toolkit/array";
-import { omit } from "es-toolkit/object";
 import { UNDATED } from "../../domain/calendar";
 import type { AuditFields } from "../../domain/schemas/audit";
 import { isUnfinished } from "../../domain/tasks";
 import { foldText } from "../../domain/text";
 import { differences } from "../audit/differences";
-import { type Change, insertAll } from "../db/change";
+import type { Change } from "../db/change";
+import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import { isoTime } from "../db/isoTime";
 import { Stage, type TaskRow } from "../db/tables";
-import { notifyAssignees } from "../notifications/send";
-import { scheduleReminders, withdrawMissedReminders } from "../notifications/reminders";
+import { notifyAssignees, withdrawNotices } from "../notifications/send";
+import {
+  cancelReminders,
+  scheduleReminders,
+  withdrawMissedReminders,
+} from "../notifications/reminders";
 import { personRef } from "../people/users";
 import type { NamedTaskRow } from "./records";
 
@@ -71,6 +75,23 @@ const updateRow = prepared((db, row: TaskRow) => {
     .where("number", "=", row.number);
 });
 
+/** Notifications and reminders follow the assignee, and stop with the task. */
+async function keepAssigneesTold(change: Change, edits: TaskEdit[]): Promise<void> {
+  const changing = (...fields: (keyof TaskRow)[]): TaskEdit[] =>
+    edits.filter(({ before, after }) => fields.some(field => before?.[field] !== after[field]));
+  const were = (some: TaskEdit[]): TaskRow[] => compact(some.map(edit => edit.before));
+  const are = (some: TaskEdit[]): TaskRow[] => some.map(edit => edit.after);
+
+  await withdrawNotices(change, were(changing("assigneeId", "stage")));
+  await notifyAssignees(change, are(changing("assigneeId")));
+  for (const { before, after } of changing("dueAt")) {
+    if (before) await withdrawMissedReminders(change, after);
+  }
+  const retimed = changing("assigneeId", "stage", "dueAt");
+  await cancelReminders(change, were(retimed));
+  await scheduleReminders(change, are(retimed));
+}
+
 /**
  * The one place where tasks are written, whoever asks: the rows, their audit entries, handovers,
  * reminders and notifications. The caller has checked that the edits are allowed.
@@ -81,7 +102,7 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
   const edits = compact(stamped);
 
   for (const { before, after } of edits) {
-    const row = omit(after, ["assigneeName", "assigneeActive", "teamId", "creatorName"]);
+    const { assigneeName, assigneeActive, teamId, creatorName, ...row } = after;
     await (before ? updateRow(tx, row) : insertAll(tx, "tasks", [row]));
   }
 
@@ -90,24 +111,7 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
     before?.assigneeId ? { taskNumber: number, revision, fromId: before.assigneeId } : []
   );
   await insertAll(tx, "handovers", handovers);
-  await notifyAssignees(
-    change,
-    reassigned.map(edit => edit.after)
-  );
-
-  const retimed = edits.filter(
-    ({ before, after }) =>
-      before?.assigneeId !== after.assigneeId ||
-      before.dueAt !== after.dueAt ||
-      before.stage !== after.stage
-  );
-  for (const { before, after } of retimed) {
-    if (before && before.dueAt !== after.dueAt) await withdrawMissedReminders(change, before);
-  }
-  await scheduleReminders(
-    change,
-    retimed.map(edit => edit.after)
-  );
+  await keepAssigneesTold(change, edits);
 
   if (edits.length > 0)
     nudgeViewers(

@@ -9,7 +9,8 @@ import { type Board, currentBoard } from "../counts/board";
 import type { Member, Roster } from "../counts/roster";
 import { type Tally, freshnessOf } from "../counts/tally";
 import { pageInMemory } from "../db/paging";
-import { through } from "../db/sqlParts";
+import { prepared } from "../db/prepared";
+import { isAmong, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import { Stage } from "../db/tables";
@@ -32,24 +33,22 @@ function talliesBelow({ roster, piles }: Board, managerId: string, calendar: Cal
   return [...roster.subtree(managerId)].map(member => piles.heldBy(member.id, calendar));
 }
 
+const countDone = prepared((db, given: Calendar & { ids: string[] }) =>
+  db
+    .selectFrom(through("tasks", "finished_by_assignee_due"))
+    .select(["assigneeId", sql<number>`count(*)`.as("count")])
+    .where(atStage(Stage.Finished))
+    .where(isAmong("assigneeId", given.ids))
+    .where(meets({ status: ["done"], due: "today" }, given))
+    .groupBy("assigneeId")
+);
+
 async function doneTodayBy(
   db: Db,
   people: Member[],
   calendar: Calendar
 ): Promise<Map<string | null, number>> {
-  if (people.length === 0) return new Map();
-  const rows = await db
-    .selectFrom(through("tasks", "tasks_by_assignee"))
-    .select(["assigneeId", sql<number>`count(*)`.as("count")])
-    .where(atStage(Stage.Finished))
-    .where(
-      "assigneeId",
-      "in",
-      people.map(person => person.id)
-    )
-    .where(meets({ status: ["done"], due: "today" }, calendar, Stage.Finished))
-    .groupBy("assigneeId")
-    .execute();
+  const rows = await countDone(db, { ...calendar, ids: people.map(person => person.id) });
   return new Map(rows.map(row => [row.assigneeId, row.count]));
 }
 
@@ -95,7 +94,7 @@ function needsOwner(
   return {
     unassigned: isSuperadmin(viewer)
       ? piles.heldBy(null, viewer.calendar).open
-      : piles.createdBy(viewer.id).filter(slip => slip.assigneeId === null).length,
+      : [...piles.createdBy(viewer.id).slips].filter(slip => slip.assigneeId === null).length,
     inactive: sumLoads(leavers.map(member => piles.heldBy(member.id, viewer.calendar))).open,
   };
 }

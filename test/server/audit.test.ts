@@ -75,3 +75,10 @@ test("the log is filtered by actor, entity and date, newest first", async () => 
   expect(await names(`entityType=task&actorId=${lead.id}`)).toEqual(["Three", "One"]);
   expect(await names(`from=${times[0]}&to=${times[1]}`)).toEqual(["Two", "One"]);
 });
+
+test("the log is filtered by a type other than task", async () => {
+  const { admin, lead } = await startCompany();
+  await lead.post("/tasks", { title: "Sweep" });
+  await lead.post("/issues", { title: "Leak", category: "other", severity: "low" });
+  expect(await admin.all("/audit?entityType=issue")).toMatchObject([{ entityName: "Leak" }]);
+});

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { write } from "../../server/db/change";
 import { bringInTeam, convertIssue, createIssue } from "../../server/issues/operations";
 import { listIssues } from "../../server/issues/records";
-import { visibleIssueTitles } from "../../server/issues/titles";
+import { issueVisibleTo } from "../../server/issues/scope";
 import { createUser, updateUser } from "../../server/people/accounts";
 import { createTeam, updateTeam } from "../../server/people/teams";
 import { deleteTask, updateTask } from "../../server/tasks/operations";
@@ -83,8 +83,12 @@ test.each([1, 2, 3, 4])(
 
     for (const viewer of people) {
       const expected = ids(issues.filter(issue => sees(viewer, issue)));
-      const opened = await visibleIssueTitles(db, viewer, ids(issues));
-      expect([...opened.keys()].sort()).toEqual(expected.toSorted());
+      const opened = await db
+        .selectFrom("issues")
+        .select("id")
+        .where(issueVisibleTo(viewer))
+        .execute();
+      expect(ids(opened).sort()).toEqual(expected.toSorted());
 
       // A list is fetched one way for a small subtree, and another for a large one.
       for (const [reach, limit] of [

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { insertAll, write } from "../../server/db/change";
+import { write } from "../../server/db/change";
+import { insertAll } from "../../server/db/insertAll";
 import { openSite } from "../../server/db/open";
 import { serve } from "../../server/serve";
 import { createTask } from "../../server/tasks/operations";

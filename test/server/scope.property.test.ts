@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { DUE_PERIODS } from "../../domain/calendar";
 import { matchesFilter } from "../../domain/taskFilter";
 import { write } from "../../server/db/change";
 import { createUser } from "../../server/people/accounts";
@@ -139,6 +140,15 @@ async function checkView({ roll, server, naive }, viewer) {
       isUnder: naive.isUnder,
     };
     expect(everything.filter(task => matchesFilter(task, filter, context))).toEqual(listed);
+
+    const narrowed = { ...filter, due: roll.pick(DUE_PERIODS) };
+    const fetch = query => viewer.all(`/tasks?limit=7&${new URLSearchParams(query)}`, headers);
+    expect(await fetch(narrowed)).toEqual(
+      everything.filter(task => matchesFilter(task, narrowed, context))
+    );
+    expect(await fetch({ ...filter, sort: "recent" })).toEqual(
+      listed.toSorted((a, b) => b.revision - a.revision)
+    );
   }
 
   const underWay = ["in_progress", "blocked"];

@@ -1,0 +1,31 @@
+import { sql } from "kysely";
+import type { Db } from "./store";
+
+const PAGES_WORTH_IT = 500;
+/** Long enough for the calls that waited behind a commit to be answered first. */
+const DELAY_MS = 20;
+
+async function checkpointIfDue(db: Db): Promise<void> {
+  const { rows } = await sql<{ log: number; checkpointed: number }>`
+    pragma wal_checkpoint(noop)`.execute(db);
+  if (rows.some(({ log, checkpointed }) => log - checkpointed >= PAGES_WORTH_IT)) {
+    await sql`pragma wal_checkpoint(passive)`.execute(db);
+  }
+}
+
+/**
+ * SQLite would fold its log into the store within the commit that fills it, and so add half to the
+ * time for which a large write holds everyone up. This does it a moment later.
+ */
+export function checkpointsFor(db: Db): { soon(): void; cancel(): void } {
+  let timer: NodeJS.Timeout | undefined;
+  const run = (): void => {
+    timer = undefined;
+    // The log keeps every commit, so a failure only leaves the work for next time.
+    checkpointIfDue(db).catch(() => {});
+  };
+  return {
+    soon: () => void (timer ??= setTimeout(run, DELAY_MS)),
+    cancel: () => clearTimeout(timer),
+  };
+}

@@ -1,0 +1,89 @@
+import { sumBy } from "es-toolkit/math";
+import { boundsOf } from "../../domain/calendar";
+import { isSuperadmin } from "../../domain/roles";
+import { type TaskConditions, testFor } from "../../domain/taskFilter";
+import { foldText } from "../../domain/text";
+import { type Board, holdersSeenBy } from "../counts/board";
+import type { Pile } from "../counts/piles";
+import type { Roster } from "../counts/roster";
+import type { Slip } from "../counts/slips";
+import type { Viewer } from "../http/routes";
+import type { Shortlist } from "./shortlist";
+
+/** The more people someone sees, the longer a walk through everyone's tasks is worth trying. */
+const STEPS_PER_PERSON = 4;
+const MOST_STEPS = 2500;
+
+interface Search {
+  board: Board;
+  viewer: Viewer;
+  all: TaskConditions[];
+  shortlist: Shortlist;
+  /** Folded. */
+  text: string;
+  fitsHolder(holder: string | null): boolean;
+  matches(slip: Slip): boolean;
+}
+
+function isHeldAs(roster: Roster, wanted: TaskConditions, holder: string | null): boolean {
+  const { assigneeId, under } = wanted;
+  if (under && (holder === under || !roster.isUnderOrSelf(holder, under))) return false;
+  if (assigneeId === "inactive") return roster.members.get(holder ?? "")?.user.active === false;
+  return !assigneeId || assigneeId === (holder ?? "none");
+}
+
+/** Goes through the company's tasks in order. False if it gave up, as too few of them were wanted. */
+function walkInOrder({ board, viewer, all, shortlist, matches }: Search): boolean {
+  const { by, descending = false, after } = shortlist.stretch;
+  const period = by === "due" && all.find(conditions => conditions.due)?.due;
+  const [from, until] = period ? boundsOf(period, viewer.calendar) : [-Infinity, Infinity];
+  const start = after ?? (period ? { dueTime: from, number: 0, revision: 0 } : undefined);
+  const sees = ({ creatorId, assigneeId }: Slip): boolean =>
+    isSuperadmin(viewer) ||
+    creatorId === viewer.id ||
+    board.roster.isUnderOrSelf(assigneeId, viewer.id);
+
+  let steps = Math.min(viewer.reach * STEPS_PER_PERSON, MOST_STEPS);
+  for (const [slip] of board.piles.walk(by, descending, start)) {
+    if (slip.dueTime >= until || shortlist.endsBefore(slip)) break;
+    if (steps-- === 0) return false;
+    if (matches(slip) && sees(slip) && shortlist.hasRoomFor(slip)) shortlist.offer(slip);
+  }
+  return true;
+}
+
+/** Those of each person whom the viewer sees, and the viewer's own making, that could hold a match. */
+function likelyPiles({ board, viewer, text, fitsHolder }: Search): Pile[] {
+  const held = holdersSeenBy(board, viewer)
+    .filter(fitsHolder)
+    .map(holder => board.piles.assignedTo(holder));
+  return [...held, board.piles.createdBy(viewer.id)].filter(pile => !text || pile.mentions(text));
+}
+
+/** Offers the unfinished tasks that the viewer sees and that meet all of the conditions. */
+export function offerUnfinished(
+  board: Board,
+  viewer: Viewer,
+  all: TaskConditions[],
+  shortlist: Shortlist
+): void {
+  const text = foldText(all[0]?.q ?? "");
+  const tests = all.map(conditions => testFor(conditions, viewer.calendar));
+  const fitsHolder = (holder: string | null): boolean =>
+    all.every(conditions => isHeldAs(board.roster, conditions, holder));
+  const matches = (slip: Slip): boolean =>
+    (!text || slip.titleKey.includes(text)) &&
+    tests.every(test => test(slip)) &&
+    fitsHolder(slip.assigneeId);
+
+  const search = { board, viewer, all, shortlist, text, fitsHolder, matches };
+  const isNarrow = text !== "" || all.some(conditions => conditions.assigneeId);
+  const piles = isNarrow ? likelyPiles(search) : undefined;
+  const areFew = piles && sumBy(piles, pile => pile.slips.size) <= MOST_STEPS;
+  if (!areFew && walkInOrder(search)) return;
+  for (const pile of piles ?? likelyPiles(search)) {
+    for (const slip of pile.slips) {
+      if (shortlist.hasRoomFor(slip) && matches(slip)) shortlist.offer(slip);
+    }
+  }
+}
