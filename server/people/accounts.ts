@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { union } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isSuperadmin } from "../../domain/roles";
 import type { AuditFields } from "../../domain/schemas/audit";
@@ -13,6 +14,7 @@ import { flag } from "../db/tables";
 import { TOPICS } from "../live/nudge";
 import { voidLinksOf } from "../passwords/resetLinks";
 import { conflict, invalid } from "../refusal";
+import { type Part, viewersOfTasksWith } from "../tasks/viewers";
 import { redrawLines, resetScopes } from "./lines";
 import { checkPlace } from "./reportingRules";
 import { findTeam } from "./teams";
@@ -104,6 +106,12 @@ function actionsFor(changed: AuditFields): string[] {
   return actions.length > 0 ? actions : ["user.update"];
 }
 
+/** The parts in a task for which it shows one of these fields of the person. */
+function partsShowing(changed: AuditFields): Part[] {
+  if ("displayName" in changed) return ["assignee", "creator"];
+  return "active" in changed || "teamId" in changed ? ["assignee"] : [];
+}
+
 export async function updateUser(
   change: Change,
   id: string,
@@ -145,6 +153,9 @@ export async function updateUser(
   } else if (user.managerId !== before.managerId) {
     rescoped = await redrawLines(change, user);
   }
+  // A task shows something of its people, but gets no new revision when that changes.
+  const parts = partsShowing(changed.after);
+  rescoped = union(rescoped, await viewersOfTasksWith(tx, id, parts));
   await resetScopes(tx, rescoped);
   for (const topic of TOPICS) change.nudge({ topic, to: rescoped, lineOf: [id] });
   return user;

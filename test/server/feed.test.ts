@@ -1,6 +1,16 @@
 import { expect, test } from "vitest";
 import { startCompany } from "../support/testServer";
 
+/** For each of these people, whether the change makes their feed start again. */
+async function resetsAfter(people, change) {
+  const feeds = await Promise.all(people.map(person => person.get("/tasks?since=0")));
+  await change();
+  const after = await Promise.all(
+    people.map((person, n) => person.get(`/tasks?since=${feeds[n].cursor}`))
+  );
+  return after.map(feed => feed.reset);
+}
+
 test("the feed gives what changed, and the ids of what has left a picker's unfinished tasks", async () => {
   const { lead, picker, colleague } = await startCompany();
   const assign = (title, person = picker) => lead.post("/tasks", { title, assigneeId: person.id });
@@ -37,11 +47,39 @@ test("when someone moves to another manager, both managers' feeds start again, a
   const { admin, supervisor, lead, otherLead, picker } = await startCompany();
   await supervisor.post("/tasks", { title: "Sweep", assigneeId: picker.id });
   const people = [lead, otherLead, supervisor, picker];
-  const feeds = await Promise.all(people.map(person => person.get("/tasks?since=0")));
-  await admin.patch(`/admin/users/${picker.id}`, { managerId: otherLead.id });
-  const after = await Promise.all(
-    people.map((person, n) => person.get(`/tasks?since=${feeds[n].cursor}`))
-  );
-  expect(after.map(feed => feed.reset)).toEqual([true, true, false, false]);
+  const move = () => admin.patch(`/admin/users/${picker.id}`, { managerId: otherLead.id });
+  expect(await resetsAfter(people, move)).toEqual([true, true, false, false]);
   expect((await lead.get("/tasks?since=0")).items).toEqual([]);
+});
+
+test.each([
+  ["name", { displayName: "Pia Packer" }, { assignee: { displayName: "Pia Packer" } }],
+  ["deactivation", { active: false }, { assignee: { active: false } }],
+  ["team", { teamId: null }, { teamId: null }],
+])(
+  "an assignee's new %s reaches each copy of their tasks, and no other",
+  async (_, patch, shown) => {
+    const { admin, supervisor, lead, otherLead, picker, colleague } = await startCompany();
+    await lead.post("/tasks", { title: "Sweep", assigneeId: picker.id });
+    const people = [admin, supervisor, lead, otherLead, colleague];
+    expect(
+      await resetsAfter(people, () => admin.patch(`/admin/users/${picker.id}`, patch))
+    ).toEqual([true, true, true, false, false]);
+    expect((await lead.get("/tasks?since=0")).items).toMatchObject([shown]);
+  }
+);
+
+test("a new name reaches finished tasks, their creator's copy and their assignee's", async () => {
+  const { admin, lead, otherLead, picker, colleague } = await startCompany();
+  const { id } = await lead.post("/tasks", { title: "Sweep", assigneeId: picker.id });
+  await picker.patch(`/tasks/${id}`, { status: "done" });
+  await admin.patch(`/admin/users/${picker.id}`, { managerId: otherLead.id });
+  const people = [lead, otherLead, picker, colleague];
+  const after = (person, patch) =>
+    resetsAfter(people, () => admin.patch(`/admin/users/${person.id}`, patch));
+
+  expect(await after(lead, { displayName: "Lena Long" })).toEqual([true, true, true, false]);
+  expect(await after(picker, { displayName: "Pia Packer" })).toEqual([true, true, true, false]);
+  expect(await after(lead, { teamId: null })).toEqual([false, false, false, false]);
+  expect(await after(picker, { email: "pia@example.test" })).toEqual([false, false, false, false]);
 });
