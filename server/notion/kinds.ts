@@ -14,8 +14,9 @@ import type { Change } from "../db/change";
 import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
-import { Stage } from "../db/tables";
+import { Stage, type TaskRow } from "../db/tables";
 import { createIssue, updateIssue } from "../issues/operations";
+import type { IssueRow } from "../issues/tables";
 import { createTask, updateTask } from "../tasks/operations";
 
 // All that the sync needs to know about tasks and issues, and all that differs between them.
@@ -49,6 +50,22 @@ export function toMinute(time: number): number {
   return Math.floor(time / 60_000) * 60_000;
 }
 
+type SharedColumns = Pick<
+  TaskRow | IssueRow,
+  "id" | "revision" | "title" | "description" | "status"
+>;
+
+/** The fields that tasks and issues both have, and then the kind's own. */
+function withValues(row: SharedColumns, own: Values): Omit<Synced, "finished" | "deleted"> {
+  const { id, revision, title, description, status } = row;
+  return {
+    id,
+    revision,
+    title,
+    values: { title, description: description || null, status, ...own },
+  };
+}
+
 const TASKS: Kind = {
   choices: { status: TASK_STATUS_NAMES, priority: PRIORITY_NAMES },
   async find(db, where) {
@@ -59,18 +76,12 @@ const TASKS: Kind = {
       .where("stage", "in", Object.values(Stage))
       .where(where)
       .execute();
-    return rows.map(({ id, revision, title, status, priority, assigneeId, stage, ...row }) => ({
-      id,
-      revision,
-      title,
-      values: {
-        title,
-        description: row.description || null,
-        status,
+    return rows.map(({ priority, dueAt, assigneeId, stage, ...row }) => ({
+      ...withValues(row, {
         priority,
-        dueAt: row.dueAt === UNDATED ? null : isoTime(toMinute(row.dueAt)),
+        dueAt: dueAt === UNDATED ? null : isoTime(toMinute(dueAt)),
         assigneeId,
-      },
+      }),
       finished: stage === Stage.Finished,
       deleted: stage === Stage.Deleted,
     }));
@@ -96,19 +107,9 @@ const ISSUES: Kind = {
   choices: { status: ISSUE_STATUS_NAMES, category: CATEGORY_NAMES, severity: SEVERITY_NAMES },
   async find(db, where) {
     const rows = await db.selectFrom("issues").selectAll().where(where).execute();
-    return rows.map(({ id, revision, title, status, category, severity, ...row }) => ({
-      id,
-      revision,
-      title,
-      values: {
-        title,
-        description: row.description || null,
-        status,
-        category,
-        severity,
-        locationText: row.locationText,
-      },
-      finished: status === "resolved",
+    return rows.map(({ category, severity, locationText, ...row }) => ({
+      ...withValues(row, { category, severity, locationText }),
+      finished: row.status === "resolved",
       deleted: false,
     }));
   },
