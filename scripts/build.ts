@@ -37,7 +37,21 @@ buildIfStale("dist/server", ["server"], "", () =>
     format: "esm",
     platform: "node",
     target: "node20",
-    packages: "external",
+    // Bundled, the libraries take 10 MB less memory. These are native, or loaded on demand.
+    external: [
+      "better-sqlite3",
+      "@node-rs/argon2",
+      "sharp",
+      "pg",
+      "nodemailer",
+      "@notionhq/client",
+    ],
+    // Node keeps the source in memory. Names stay, so that a stack trace can be read.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 120,
+    // For the CommonJS libraries, which ask for Node's own modules.
+    banner: { js: 'const require = (await import("node:module")).createRequire(import.meta.url);' },
   })
 );
 
