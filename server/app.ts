@@ -58,6 +58,8 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
     keepAliveTimeout: 130_000,
     // While the server stops, a request on a connection that is still open is served.
     return503OnClosing: false,
+    // Filling the board from a cold disk can take longer than the ten seconds allowed by default.
+    pluginTimeout: 0,
     trustProxy: "loopback",
     frameworkErrors: answerError,
     logger: {
