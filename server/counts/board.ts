@@ -11,9 +11,9 @@ import { Piles } from "./piles";
 import { Roster } from "./roster";
 
 /**
- * The people and the unfinished tasks, in memory, where half a company's are counted, searched or
- * sorted in under a millisecond. It is only a copy: each read first catches up with the store, so it
- * never lags, also behind another server process.
+ * The people and the unfinished tasks, in memory, where they are quick to count, search and list.
+ * It is only a copy: each read first catches up with the store, so it never lags, also behind
+ * another server process.
  */
 export interface Board {
   roster: Roster;

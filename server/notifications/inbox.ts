@@ -104,7 +104,7 @@ export function listNotifications(
   return readInbox(site, person, NEWEST_FIRST, paging);
 }
 
-const markDelivered = prepared((db, { userId, id }: { userId: string; id: string }) =>
+const noteReceived = prepared((db, { userId, id }: { userId: string; id: string }) =>
   db
     .updateTable("notifications")
     .set({ delivered: 1 })
@@ -114,7 +114,7 @@ const markDelivered = prepared((db, { userId, id }: { userId: string; id: string
 );
 
 export async function confirmReceipt(db: Db, userId: string, id: string): Promise<void> {
-  await markDelivered(db, { userId, id });
+  await noteReceived(db, { userId, id });
 }
 
 /** What no device has confirmed yet, oldest first. */

@@ -5,6 +5,7 @@ import { prepared } from "../db/prepared";
 import type { Site } from "../site";
 import { type TaskSource, tasksNumbered } from "./merging";
 
+// With `+ 0`, SQLite does not plan again each time that the limit is bound.
 const findTitles = prepared((db, { terms, limit }: { terms: string; limit: number }) => ({
   compile: () =>
     sql<{ count: number; numbers: string }>`

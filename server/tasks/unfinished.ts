@@ -52,7 +52,7 @@ function walkInOrder({ board, viewer, all, shortlist, matches }: Search): boolea
   return true;
 }
 
-/** Those of each person whom the viewer sees, and the viewer's own making, that could hold a match. */
+/** The piles that could hold a match: what the viewer's people hold, and what the viewer made. */
 function likelyPiles({ board, viewer, text, fitsHolder }: Search): Pile[] {
   const held = holdersSeenBy(board, viewer)
     .filter(fitsHolder)
@@ -77,6 +77,7 @@ export function offerUnfinished(
     fitsHolder(slip.assigneeId);
 
   const search = { board, viewer, all, shortlist, text, fitsHolder, matches };
+  // A few piles are soon sifted. Among many, a walk in order usually fills the page sooner.
   const isNarrow = text !== "" || all.some(conditions => conditions.assigneeId);
   const piles = isNarrow ? likelyPiles(search) : undefined;
   const areFew = piles && sumBy(piles, pile => pile.slips.size) <= MOST_STEPS;
