@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useContext, useRef, useState } from 
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../theme";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Column } from "../ui/layout";
 import { CoveredBottom, Gutters, ScrollBody } from "../ui/pageParts";
 import { themedStyles } from "../ui/themed";
@@ -59,10 +60,12 @@ export function TabPage({ children, footer, ...heading }: PushedPageProps): Reac
   );
 }
 
-export function PushedPage({ onBack = goBack, ...page }: PushedPageProps): ReactElement {
+export function PushedPage({ onBack = goBack, children, ...page }: PushedPageProps): ReactElement {
   return (
     <CoveredBottom value={useSafeAreaInsets().bottom}>
-      <TabPage onBack={onBack} {...page} />
+      <TabPage onBack={onBack} {...page}>
+        <AfterFirstFrame>{children}</AfterFirstFrame>
+      </TabPage>
     </CoveredBottom>
   );
 }

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme";
+import { AfterFirstFrame } from "./AfterFirstFrame";
 import { Column } from "./layout";
 import { AsOf, type Loadable, NotLoaded } from "./Loaded";
 import { Gutters, useBottomClearance } from "./pageParts";
@@ -31,44 +32,44 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   gap = "md",
-}: PagedListProps<Item>): ReactElement | null {
+}: PagedListProps<Item>): ReactElement {
   const palette = usePalette();
   const clearance = useBottomClearance();
   const pullToRefresh = usePullToRefresh(query.refetch);
-  // FlashList measures in several passes. The page's frame is drawn first, so that a tap shows at once.
-  if (!useDeferredValue(true, false)) return null;
   return (
-    <FlashList
-      data={query.data}
-      keyExtractor={item => item.id}
-      renderItem={({ item }) => (
-        <Gutters style={{ paddingBottom: SPACE[gap] }}>{renderItem(item)}</Gutters>
-      )}
-      ListHeaderComponent={
-        <Gutters style={styles.header}>
-          <Column>
-            {header}
-            <AsOf query={query} />
-          </Column>
-        </Gutters>
-      }
-      ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
-      ListFooterComponent={
-        <View style={{ paddingBottom: clearance }}>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label="Loading more" color={palette.brand} />
-          )}
-        </View>
-      }
-      onEndReached={() => void query.fetchNextPage()}
-      onEndReachedThreshold={2}
-      // A screenful in one pass, instead of two rows at a time.
-      overrideProps={{ initialDrawBatchSize: 10 }}
-      // Otherwise a new first row would be added out of sight, above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      {...pullToRefresh}
-    />
+    <AfterFirstFrame>
+      <FlashList
+        data={query.data}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => (
+          <Gutters style={{ paddingBottom: SPACE[gap] }}>{renderItem(item)}</Gutters>
+        )}
+        ListHeaderComponent={
+          <Gutters style={styles.header}>
+            <Column>
+              {header}
+              <AsOf query={query} />
+            </Column>
+          </Gutters>
+        }
+        ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
+        ListFooterComponent={
+          <View style={{ paddingBottom: clearance }}>
+            {query.isFetchingNextPage && (
+              <ActivityIndicator aria-label="Loading more" color={palette.brand} />
+            )}
+          </View>
+        }
+        onEndReached={() => void query.fetchNextPage()}
+        onEndReachedThreshold={2}
+        // A screenful in one pass, instead of two rows at a time.
+        overrideProps={{ initialDrawBatchSize: 10 }}
+        // Otherwise a new first row would be added out of sight, above the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        {...pullToRefresh}
+      />
+    </AfterFirstFrame>
   );
 }
 
