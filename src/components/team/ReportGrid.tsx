@@ -20,10 +20,7 @@ interface ReportGridProps {
   onEndReached?: () => void;
 }
 
-/**
- * The cards, in as many columns as fit. Unlike FlashList, FlatList paints its first rows in one pass
- * and never recycles a card, so a screen reader meets them in order.
- */
+/** The cards, in as many columns as fit. */
 export function ReportGrid({
   reports,
   namesManagers,

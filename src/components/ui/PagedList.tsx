@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme";
 import { AfterFirstFrame } from "./AfterFirstFrame";
 import { Column } from "./layout";
@@ -17,7 +16,7 @@ export interface PagedLoadable<Item> extends Loadable<readonly Item[]> {
 
 interface PagedListProps<Item> {
   query: PagedLoadable<Item>;
-  /** Rows are recycled, so a row keeps no state of its own. */
+  /** A row out of view is unmounted, so it keeps no state of its own. */
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   /** Scrolls away with the rows. */
@@ -38,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   const pullToRefresh = usePullToRefresh(query.refetch);
   return (
     <AfterFirstFrame>
-      <FlashList
+      <FlatList
         data={query.data}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (
@@ -62,10 +61,9 @@ export function PagedList<Item extends { id: string }>({
         }
         onEndReached={() => void query.fetchNextPage()}
         onEndReachedThreshold={2}
-        // A screenful in one pass, instead of two rows at a time.
-        overrideProps={{ initialDrawBatchSize: 10 }}
-        // Otherwise a new first row would be added out of sight, above the top.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         {...pullToRefresh}
       />

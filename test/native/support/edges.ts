@@ -30,16 +30,6 @@ AppState.addEventListener = (type, listener) => ({
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const sized = height => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: sized(844),
-    measureFirstChildLayout: sized(844),
-    measureItemLayout: sized(80),
-  };
-});
-
 // Android's picker is a native dialog: a test answers through the options that `open` was given.
 jest.mock("@react-native-community/datetimepicker/src/DateTimePickerAndroid", () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
