@@ -43,3 +43,20 @@ test("a push missed while away arrives at sign-in, and not again after a reload"
   await expect(push("Brand new")).toBeVisible();
   expect(await push("Missed while away").count()).toBe(0);
 });
+
+test("the push for a bulk move opens the person's own unfinished tasks, started ones too", async ({
+  company: { supervisor, lead, picker },
+  device,
+}) => {
+  const add = title => supervisor.post("/tasks", { title, assigneeId: picker.id });
+  const [fresh, started] = [await add("Fresh"), await add("Started"), await add("Staying")];
+  await supervisor.patch(`/tasks/${started.id}`, { status: "in_progress" });
+  const page = await device(lead);
+  await supervisor.post("/tasks/reassign", {
+    taskIds: [fresh.id, started.id],
+    assigneeId: lead.id,
+  });
+  await page.getByRole("button", { name: "Open", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "Assigned to you" })).toBeVisible();
+  await expect(page.getByRole("button", { name: / priority$/ })).toHaveText([/^Fresh/, /^Started/]);
+});

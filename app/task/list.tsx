@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { TaskView } from "../../domain/taskFilter";
 import { type TaskListParams, filterInLink } from "../../src/components/taskList/taskListHref";
 import { TaskListPage } from "../../src/components/taskList/TaskListPage";
+import { useViewer } from "../../src/store/session";
 
 const VIEW_NAMES: Record<TaskView, string> = {
   unfinished: "Tasks",
@@ -14,11 +15,13 @@ const VIEW_NAMES: Record<TaskView, string> = {
 
 export default function CountedTasksRoute(): ReactElement {
   const params = useLocalSearchParams<TaskListParams & { choosing?: string }>();
-  const opened = filterInLink(params);
+  const opened = filterInLink(params, useViewer().id);
   const viewName = VIEW_NAMES[opened.view ?? "unfinished"];
   const title = params.title ?? viewName;
   return (
     <TaskListPage
+      // A push can point this same screen at other tasks, and the old search must not hide them.
+      key={JSON.stringify(opened)}
       title={title}
       subtitle={opened.view && title !== viewName ? viewName : undefined}
       opened={opened}

@@ -3,6 +3,7 @@ import type { AlertTray, PhoneAlert } from "../lib/alertTray.types";
 import type { Shelf } from "./shelf";
 
 const IDS_REMEMBERED = 500;
+const ASSIGNED_TO_ME = "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you";
 
 /** Shows each push and reminder once, whether the server or the phone's own clock brings it first. */
 export interface Notifier {
@@ -23,7 +24,7 @@ export interface NotifierOptions {
 
 function hrefOf({ issueId, taskIds }: Pick<Notification, "issueId" | "taskIds">): string {
   if (issueId) return `/issue/${issueId}`;
-  return taskIds.length === 1 ? `/task/${taskIds[0]}` : "/tasks?view=myTasks";
+  return taskIds.length === 1 ? `/task/${taskIds[0]}` : ASSIGNED_TO_ME;
 }
 
 function isSame(a: PhoneAlert | undefined, b: PhoneAlert): boolean {

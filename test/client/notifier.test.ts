@@ -72,7 +72,7 @@ test("the local gateway delivers only while registered, and a tap leads to the r
   await gateway.emit(push("late"));
   expect(device.shown.map(alert => alert.href)).toEqual([
     "/task/task-one",
-    "/tasks?view=myTasks",
+    "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you",
     "/issue/i",
   ]);
 });

@@ -22,13 +22,13 @@ function knownIn<Value extends string>(values: readonly Value[], text = ""): Val
 }
 
 /** The reverse of `taskListHref`. A link can be edited by hand, so unknown words are left out. */
-export function filterInLink(params: TaskListParams): TaskFilter {
+export function filterInLink(params: TaskListParams, viewerId: string): TaskFilter {
   return {
     view: knownIn(TASK_VIEWS, params.view)?.[0],
     status: knownIn(TASK_STATUSES, params.status),
     priority: knownIn(PRIORITIES, params.priority),
     due: knownIn(DUE_PERIODS, params.due)?.[0],
-    assigneeId: params.assigneeId,
+    assigneeId: params.assigneeId === "me" ? viewerId : params.assigneeId,
     under: params.under,
     q: params.q,
   };
