@@ -1,6 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { type ReactElement, useEffect } from "react";
+import { Fragment, type ReactElement, useEffect } from "react";
+import { SuperadminsOnly } from "../src/components/admin/SuperadminsOnly";
 import { AppFrame } from "../src/components/shell/AppFrame";
+import type { RoutedScreen } from "../src/components/shell/navigatorProps";
 import { PageStack } from "../src/components/shell/navigators";
 import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { ShiftWatch } from "../src/components/sync/ShiftWatch";
@@ -19,9 +21,15 @@ startCrashReports();
 
 const visitorQueries = createQueries();
 
-function guarded(screen: { route: { name: string }; children: ReactElement }): ReactElement {
-  const content = <CrashGuard>{screen.children}</CrashGuard>;
-  return isOpenToVisitors(screen.route.name) ? content : <SignedInOnly>{content}</SignedInOnly>;
+function guarded({ route, children }: RoutedScreen): ReactElement {
+  const content = <CrashGuard>{children}</CrashGuard>;
+  if (isOpenToVisitors(route.name)) return content;
+  const Guard = route.name.startsWith("admin/") ? SuperadminsOnly : Fragment;
+  return (
+    <SignedInOnly>
+      <Guard>{content}</Guard>
+    </SignedInOnly>
+  );
 }
 
 function SignInRouting(): null {

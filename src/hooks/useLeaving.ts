@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
+import { Platform } from "react-native";
 import { goBack } from "../components/shell/PageHeading";
 import { askToConfirm } from "../components/ui/dialogs";
 
@@ -19,6 +20,8 @@ export function useLeaving(unsaved: boolean): () => void {
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    // A browser's Back has changed the address before anyone could be asked.
+    else if (Platform.OS === "web" && data.action.type === "RESET") history.forward();
   });
   return () => {
     saved.current = true;

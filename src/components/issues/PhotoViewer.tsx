@@ -4,6 +4,7 @@ import type { IssuePhoto } from "../../hooks/useIssues";
 import { PushedPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { Row } from "../ui/layout";
+import { useOnPageChange } from "../ui/useOnPageChange";
 import { Photo } from "./Photo";
 
 interface PhotoViewerProps {
@@ -17,6 +18,7 @@ export function PhotoViewer({ photos, shown, onShow }: PhotoViewerProps): ReactE
   const place = photos.indexOf(shown);
   const title = `Photo ${place + 1} of ${photos.length}`;
   const close = (): void => onShow();
+  useOnPageChange(close);
   const step = (label: string, by: number): ReactElement => (
     <ActionButton
       kind="secondary"

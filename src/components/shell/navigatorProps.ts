@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 
+export interface RoutedScreen {
+  route: { name: string };
+  children: ReactElement;
+}
+
 export interface PageStackProps {
   /** Wraps each screen. */
-  screenLayout?: (screen: { route: { name: string }; children: ReactElement }) => ReactElement;
+  screenLayout: (screen: RoutedScreen) => ReactElement;
 }

@@ -1,28 +1,48 @@
 // The router's Stack and Tabs bring headers and animations that the web app never shows, and lay a
 // covered screen out afresh on the way back. These keep its routing, and only pile the screens up.
 import { Navigator, TabRouter } from "expo-router";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, type Ref, useEffect, useRef, useState } from "react";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import type { PageStackProps } from "./navigatorProps";
 import { TabBar } from "./TabBar";
 
-function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
+interface LayerProps extends ViewProps {
+  shown: boolean;
+  ref?: Ref<View>;
+}
+
+function Layer({ shown, ...view }: LayerProps): ReactElement {
+  return <View aria-hidden={!shown} style={[styles.layer, !shown && styles.covered]} {...view} />;
+}
+
+/** Takes the keyboard's focus when it comes on top, at the control that had it last. */
+function PageLayer(props: LayerProps): ReactElement {
+  const layer = useRef<View & HTMLElement>(null);
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!props.shown || layer.current?.contains(document.activeElement)) return;
+    const control = lastFocused.current?.isConnected ? lastFocused.current : layer.current;
+    control?.focus({ preventScroll: true });
+  }, [props.shown]);
   return (
-    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.covered]}>
-      {children}
-    </View>
+    <Layer
+      ref={layer}
+      tabIndex={-1}
+      onFocus={event => (lastFocused.current = event.target as unknown as HTMLElement)}
+      {...props}
+    />
   );
 }
 
-function StackLayers({ screenLayout = screen => screen.children }: PageStackProps): ReactElement {
+function StackLayers({ screenLayout }: PageStackProps): ReactElement {
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   return (
     <NavigationContent>
       <View style={styles.pile}>
         {state.routes.map((route, index) => (
-          <Layer key={route.key} shown={index === state.index}>
+          <PageLayer key={route.key} shown={index === state.index}>
             {screenLayout({ route, children: descriptors[route.key]!.render() })}
-          </Layer>
+          </PageLayer>
         ))}
       </View>
     </NavigationContent>
@@ -72,6 +92,7 @@ export function TabbedPages(): ReactElement {
 
 const styles = StyleSheet.create({
   pile: { flex: 1 },
+  layer: { position: "absolute", inset: 0, outlineWidth: 0, outlineStyle: "solid" },
   // The browser keeps what it had laid out, and where it was scrolled to.
   covered: { contentVisibility: "hidden", opacity: 0, zIndex: -1 } as ViewStyle,
 });

@@ -12,6 +12,7 @@ import {
   useEffect,
 } from "react";
 import { create } from "zustand";
+import { useOffline } from "../../store/connection";
 import { NotLoaded } from "../ui/Loaded";
 import { FormPage } from "./pages";
 
@@ -39,15 +40,18 @@ async function fetchLaterRoutes(): Promise<void> {
   try {
     useLaterRoutes.setState({ fileOf: (await import("./laterRoutes")).everyRoute, error: null });
   } catch {
-    useLaterRoutes.setState({ error: new Error("Check the connection, or reload the page.") });
+    useLaterRoutes.setState({
+      error: new Error("Check the connection. If it is working, reload the page."),
+    });
   }
 }
 
 function LaterRoute({ name }: { name: string }): ReactElement {
   const { fileOf, error } = useLaterRoutes();
+  const offline = useOffline();
   useEffect(() => {
     if (!fileOf) void fetchLaterRoutes();
-  }, [fileOf]);
+  }, [fileOf, offline]);
   if (fileOf) return createElement(fileOf(name).default);
   return (
     <FormPage title="Team Tasks">

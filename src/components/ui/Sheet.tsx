@@ -15,6 +15,7 @@ import { IconButton } from "./buttons";
 import { Row } from "./layout";
 import { CoveredBottom, ScrollBody } from "./pageParts";
 import { themedStyles } from "./themed";
+import { useOnPageChange } from "./useOnPageChange";
 
 interface SheetProps {
   title: string;
@@ -29,6 +30,7 @@ export function Sheet({ title, onClose, holdsList, children }: SheetProps): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > WIDTH.page;
+  useOnPageChange(onClose);
   return (
     <Modal
       transparent

@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import type { ReactElement } from "react";
+import type { KeyboardEvent, ReactElement } from "react";
 import {
   Platform,
   Pressable,
@@ -15,11 +15,28 @@ export interface TappableProps extends Omit<PressableProps, "style" | "onPress">
   style?: StyleProp<ViewStyle>;
 }
 
+/** In a browser, React Native lets Space press only a button, not a tab, a tick or a switch. */
+function pressedBySpace(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+}
+
 /** The base of every control: large enough for a glove, felt when tapped, and dimmed while held. */
-export function Tappable({ onPress, style, disabled, ...rest }: TappableProps): ReactElement {
+export function Tappable({
+  onPress,
+  style,
+  disabled,
+  role = "button",
+  ...rest
+}: TappableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
       onPress={() => {
         if (Platform.OS !== "web") void selectionAsync();
@@ -31,6 +48,7 @@ export function Tappable({ onPress, style, disabled, ...rest }: TappableProps): 
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(Platform.OS === "web" && role !== "button" && !disabled && pressedBySpace(onPress))}
       {...rest}
     />
   );

@@ -7,6 +7,7 @@ import { ActionButton } from "./buttons";
 import { DialogLayer } from "./DialogLayer";
 import { Column, RaisedCard } from "./layout";
 import { themedStyles } from "./themed";
+import { useOnPageChange } from "./useOnPageChange";
 
 interface Question {
   title: string;
@@ -38,6 +39,7 @@ export function askToConfirm(question: Question): Promise<boolean> {
 export function ConfirmDialog(): ReactElement | null {
   const styles = useStyles();
   const asked = useQuestion(state => state.asked);
+  useOnPageChange(declineQuestion);
   if (!asked) return null;
   return (
     <DialogLayer title={asked.title} onDismiss={declineQuestion}>
