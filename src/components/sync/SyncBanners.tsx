@@ -65,14 +65,16 @@ function WaitingStrip(): ReactElement | null {
       icon={offline ? "wifi-off" : "refresh-cw"}
       message={offline ? "Offline – changes will sync" : "Server trouble – changes will sync"}
     >
-      {waiting > 0 && (
-        <AppText kind="small" tone="warning" style={styles.words}>
-          {countOf(waiting, "edit")} waiting
-        </AppText>
-      )}
-      {!offline && (
-        <ActionButton kind="plain" label="Skip edit" onPress={() => void offerToSkip(outbox)} />
-      )}
+      <Row style={!offline && styles.ownLine}>
+        {waiting > 0 && (
+          <AppText kind="small" tone="warning" style={styles.words}>
+            {countOf(waiting, "edit")} waiting
+          </AppText>
+        )}
+        {!offline && (
+          <ActionButton kind="plain" label="Skip edit" onPress={() => void offerToSkip(outbox)} />
+        )}
+      </Row>
     </Strip>
   );
 }
@@ -130,5 +132,6 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactElement
 const styles = StyleSheet.create({
   strip: { justifyContent: "space-between", paddingHorizontal: SPACE.lg, rowGap: 0 },
   message: { flexShrink: 1 },
+  ownLine: { flexGrow: 1, justifyContent: "space-between" },
   words: { paddingVertical: SPACE.sm },
 });

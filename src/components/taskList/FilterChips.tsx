@@ -24,7 +24,7 @@ const DUE_CHOICES: Choice<DuePeriod | undefined>[] = [
   { value: "none", label: "No due date" },
 ];
 
-const STATUS_NAMES = { ...TASK_STATUS_NAMES, finished: "Done or cancelled" };
+const STATUS_NAMES = { ...TASK_STATUS_NAMES, finished: "Finished" };
 
 function choicesOf<Value extends string>(
   anyLabel: string,
