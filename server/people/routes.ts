@@ -127,6 +127,12 @@ export const peopleRoutes: Routes = (app, site) => {
     ({ query }) => listTeams(db, query)
   );
 
+  app.get(
+    "/teams/:id",
+    { schema: { summary: "One team", params: byIdSchema, response: { 200: teamSchema } } },
+    ({ params }) => readTeam(db, params.id)
+  );
+
   app.post(
     "/admin/teams",
     {

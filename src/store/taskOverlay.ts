@@ -24,7 +24,11 @@ export function withEdits(copy: TaskCopy | undefined, edits: TaskEntry[] = []): 
   for (const edit of edits) {
     if (!isMissingFrom(edit, copy?.editsSent ?? 0)) continue;
     if (edit.creates) task ??= edit.shown as Task;
-    else if (task) task = { ...task, ...edit.shown, updatedAt: edit.queuedAt };
+    else if (task) {
+      // The team follows the assignee, and only the server knows the new one's.
+      const teamId = "assigneeId" in edit.shown ? null : task.teamId;
+      task = { ...task, ...edit.shown, teamId, updatedAt: edit.queuedAt };
+    }
   }
   return task;
 }

@@ -2,10 +2,12 @@ import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";
+import type { Team } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isUnfinished } from "../../../domain/tasks";
 import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session";
 import { dueTimeWords, dueWords } from "../taskList/dueWords";
@@ -82,13 +84,24 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
   );
 }
 
+function TeamRow({ id }: { id: string }): ReactElement | null {
+  const { data, fetchStatus } = useServerData<Team>({ topic: "people", path: `/teams/${id}` });
+  if (!data && fetchStatus !== "fetching") return null;
+  return (
+    <DetailRow icon="users" label="Team">
+      {data?.name ?? "…"}
+    </DetailRow>
+  );
+}
+
 export function TaskFacts({ task }: TaskProps): ReactElement {
   const now = useNow();
-  const { creator, createdAt, notionSyncedAt, sourceIssueId } = task;
+  const { creator, createdAt, notionSyncedAt, sourceIssueId, teamId } = task;
   return (
     <RaisedCard>
       <DueRow task={task} />
       <AssigneeRow task={task} />
+      {teamId !== null && <TeamRow id={teamId} />}
       <DetailRow icon="edit-3" label="Created by">
         {`${creator.displayName}, ${dueTimeWords(createdAt, now)}`}
       </DetailRow>
