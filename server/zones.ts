@@ -5,6 +5,10 @@ import { type Calendar, calendarAt } from "../domain/calendar";
 // Zone lookups cost more than most queries, and every request needs one.
 const zoneNames = new LRUCache<string, string>({ max: 1000 });
 const calendars = new LRUCache<string, Calendar>({ max: 1000 });
+const offsets = new LRUCache<string, number>({ max: 3000 });
+
+/** Clocks change only on a quarter of an hour. */
+const QUARTER_HOUR_MS = 900_000;
 
 /** The zone's standard spelling, or undefined if there is no such zone. */
 export function canonicalZone(name: string): string | undefined {
@@ -29,5 +33,8 @@ export function calendarIn(zone: string, now: number): Calendar {
 
 /** The moment at which a clock in UTC shows what this zone's clocks show at `time`. */
 export function wallClock(time: number, zone: string): number {
-  return time + Math.round(tzOffset(zone, new Date(time)) * 60_000);
+  const key = `${zone} ${Math.floor(time / QUARTER_HOUR_MS)}`;
+  const offset = offsets.get(key) ?? Math.round(tzOffset(zone, new Date(time)) * 60_000);
+  offsets.set(key, offset);
+  return time + offset;
 }

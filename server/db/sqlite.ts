@@ -32,7 +32,7 @@ function withListsAsJson(parameters: readonly unknown[]): unknown[] {
 }
 
 /** The driver builds row objects slowly, so rows are fetched as arrays and named here. */
-function forKysely(statement: Database.Statement): SqliteStatement {
+function forKysely(statement: Database.Statement, afterWrite: () => void): SqliteStatement {
   const { reader } = statement;
   const columns = reader ? statement.raw().columns() : [];
   const names = columns.map(column => column.name);
@@ -47,7 +47,11 @@ function forKysely(statement: Database.Statement): SqliteStatement {
   return {
     reader,
     all,
-    run: parameters => statement.run(withListsAsJson(parameters)),
+    run(parameters) {
+      const outcome = statement.run(withListsAsJson(parameters));
+      afterWrite();
+      return outcome;
+    },
     iterate: parameters => all(parameters).values(),
   };
 }
@@ -69,15 +73,14 @@ export function openSqlite(dataDir: string): Store {
   // In pages. Only for when the checkpoints below do not get their turn.
   database.pragma("wal_autocheckpoint = 3000");
 
+  const afterWrite = (): void => {
+    if (!database.inTransaction) checkpoints.soon();
+  };
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => forKysely(database.prepare(inSqliteWords(text))),
+    memoMethod: text => forKysely(database.prepare(inSqliteWords(text)), afterWrite),
   });
-  const prepare = (text: string): SqliteStatement => {
-    const statement = statements.memo(text);
-    if (!statement.reader) checkpoints.soon();
-    return statement;
-  };
+  const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
   dialect.createAdapter = () => new AtomicMigrations();
 

@@ -36,10 +36,10 @@ async function copy(
 ): Promise<Batch> {
   const after = { revision: position, number: 0, dueTime: 0 };
   const stretch = { by: "revision", after, limit: request.limit } as const;
-  const { rows, last } = await pageOfTasks(site, viewer, request, stretch);
+  const { tasks, last } = await pageOfTasks(site, viewer, request, stretch);
   const reached = Math.min(last?.revision ?? base.seq, base.seq);
   return {
-    items: rows.filter(row => row.revision <= base.seq).map(toTask),
+    items: tasks.filter(task => task.revision <= base.seq),
     removed: [],
     more: reached < base.seq || (await latestEntry(site.db)).seq > base.seq,
     position: reached,

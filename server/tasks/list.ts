@@ -12,7 +12,7 @@ import type { Viewer } from "../http/routes";
 import type { Site } from "../site";
 import { stagesFor } from "./conditions";
 import { firstFinished } from "./finished";
-import { type NamedTaskRow, toTask } from "./records";
+import { type TaskPeople, taskWith } from "./records";
 import { Shortlist, type Stretch } from "./shortlist";
 import { offerUnfinished } from "./unfinished";
 
@@ -28,14 +28,14 @@ const findNumbered = prepared((db, { numbers }: { numbers: number[] }) =>
 );
 
 /** As `withPeople`, whose joins would double the time that a page takes to read. */
-function namedFrom({ members }: Roster, row: TaskRow): NamedTaskRow {
+function peopleOn(row: TaskRow, { members }: Roster): TaskPeople {
   const assignee = members.get(row.assigneeId ?? "")?.user;
-  return Object.assign(row, {
+  return {
     assigneeName: assignee?.displayName ?? null,
     assigneeActive: assignee ? flag(assignee.active) : null,
     teamId: assignee?.teamId ?? null,
     creatorName: members.get(row.creatorId)?.user.displayName ?? null,
-  });
+  };
 }
 
 async function chooseTasks(
@@ -61,16 +61,17 @@ export async function pageOfTasks(
   viewer: Viewer,
   filter: TaskFilter,
   stretch: Stretch
-): Promise<{ rows: NamedTaskRow[]; last?: SortKey }> {
+): Promise<{ tasks: Task[]; last?: SortKey }> {
   for (let tries = 1; ; tries++) {
     const { chosen, roster } = await chooseTasks(site, viewer, filter, stretch);
     const keys = chosen.slice(0, stretch.limit);
     const found = await findNumbered(site.db, { numbers: keys.map(key => key.number) });
     // A task that has changed since it was chosen may be out of the viewer's sight by now.
-    const byRevision = new Map(found.map(row => [row.revision, namedFrom(roster, row)]));
+    const byRevision = new Map(found.map(row => [row.revision, row]));
     const rows = keys.map(key => byRevision.get(key.revision)).filter(row => row !== undefined);
     if (rows.length === keys.length || tries === MOST_TRIES) {
-      return { rows, last: chosen.length > keys.length ? keys.at(-1) : undefined };
+      const tasks = rows.map(row => taskWith(peopleOn(row, roster), row));
+      return { tasks, last: chosen.length > keys.length ? keys.at(-1) : undefined };
     }
   }
 }
@@ -88,7 +89,7 @@ export async function listTasks(
 ): Promise<Paged<Task>> {
   const { limit, after, sort = "due" } = query;
   const stretch = { ...DIRECTIONS[sort], limit, after: after ? keyIn(after) : undefined };
-  const { rows, last } = await pageOfTasks(site, viewer, query, stretch);
+  const { tasks, last } = await pageOfTasks(site, viewer, query, stretch);
   const next = last ? encodeCursor([last.dueTime, last.number, last.revision]) : null;
-  return { items: rows.map(toTask), next };
+  return { items: tasks, next };
 }

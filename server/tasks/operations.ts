@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { uniq } from "es-toolkit/array";
+import { v7 as timeOrderedId } from "uuid";
 import { UNDATED } from "../../domain/calendar";
 import { type Actor, isSuperadmin } from "../../domain/roles";
 import type { NewTask, Reassignment, Task, TaskPatch } from "../../domain/schemas/tasks";
@@ -88,12 +88,12 @@ export async function createTask(
     throw conflict("A task with this id already exists");
   }
   const [creator] = await findPerson(tx, { id: actor.id, actorId: actor.id });
+  const holder = await holderFor(change, fields.assigneeId ?? null);
   return saveOne(change, {
     after: {
-      ...(await holderFor(change, fields.assigneeId ?? null)),
       number: 0,
       revision: 0,
-      id: fields.id ?? randomUUID(),
+      id: fields.id ?? timeOrderedId(),
       title: fields.title,
       titleKey: "",
       description: fields.description ?? "",
@@ -108,6 +108,7 @@ export async function createTask(
       notionSyncedAt: null,
       createdAt: now,
       updatedAt: now,
+      ...holder,
       ...origin,
     },
   });

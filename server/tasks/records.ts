@@ -9,13 +9,15 @@ import { type Flag, Stage, type Tables, type TaskRow } from "../db/tables";
 import { notFound } from "../refusal";
 import { visibleTo } from "./conditions";
 
-/** A task with what it shows of its people. */
-export type NamedTaskRow = TaskRow & {
+/** What a task shows of its people. */
+export interface TaskPeople {
   assigneeName: string | null;
   assigneeActive: Flag | null;
   teamId: string | null;
   creatorName: string | null;
-};
+}
+
+export type NamedTaskRow = TaskRow & TaskPeople;
 
 type TaskQuery<Row> = SelectQueryBuilder<Tables, "tasks", Row>;
 
@@ -32,8 +34,9 @@ export function withPeople(tasks: TaskQuery<object>): TaskQuery<NamedTaskRow> {
     ]) as unknown as TaskQuery<NamedTaskRow>;
 }
 
-export function toTask(row: NamedTaskRow): Task {
+export function taskWith(people: TaskPeople, row: TaskRow): Task {
   const { assigneeId, creatorId } = row;
+  const { assigneeName, assigneeActive, creatorName, teamId } = people;
   return {
     id: row.id,
     title: row.title,
@@ -45,10 +48,10 @@ export function toTask(row: NamedTaskRow): Task {
     assignee:
       assigneeId === null
         ? null
-        : { id: assigneeId, displayName: row.assigneeName ?? "", active: row.assigneeActive === 1 },
+        : { id: assigneeId, displayName: assigneeName ?? "", active: assigneeActive === 1 },
     creatorId,
-    creator: { id: creatorId, displayName: row.creatorName ?? "" },
-    teamId: row.teamId,
+    creator: { id: creatorId, displayName: creatorName ?? "" },
+    teamId,
     sourceIssueId: row.sourceIssueId,
     notionPageId: row.notionPageId,
     notionSyncedAt: isoTime(row.notionSyncedAt),
@@ -57,6 +60,10 @@ export function toTask(row: NamedTaskRow): Task {
     revision: row.revision,
     deleted: row.stage === Stage.Deleted,
   };
+}
+
+export function toTask(row: NamedTaskRow): Task {
+  return taskWith(row, row);
 }
 
 /** Those of these tasks that the viewer can see. */

@@ -1,7 +1,7 @@
 import { getRandomValues } from "expo-crypto";
-import { v4 } from "uuid";
+import { v7 } from "uuid";
 
-/** Not `randomUUID`, which browsers withhold from a site served over plain HTTP. */
+/** Ordered by time, so that the server's indexes of ids and keys grow at one end. */
 export function newId(): string {
-  return v4({ random: getRandomValues(new Uint8Array(16)) });
+  return v7({ random: getRandomValues(new Uint8Array(16)) });
 }
