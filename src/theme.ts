@@ -115,8 +115,6 @@ export const FONT = {
   bold: "DMSans_700Bold",
 } as const;
 
-export const ICON_FONT = "feather";
-
 interface TypeStyle {
   font: keyof typeof FONT;
   size: number;

@@ -27,7 +27,7 @@ export function useFormDraft<Values extends FieldValues, Context, Output>(
 ): FormDraft {
   const { drafts } = useShift();
   const [restored] = useState(() => drafts.store.getState()[name] !== undefined);
-  const { setValue, subscribe, control } = form;
+  const { setValue, subscribe } = form;
 
   useEffect(() => {
     for (const [field, value] of Object.entries(drafts.store.getState()[name] ?? {})) {
@@ -38,8 +38,8 @@ export function useFormDraft<Values extends FieldValues, Context, Output>(
     let seen: string | undefined;
     return subscribe({
       formState: { values: true },
-      callback({ values }) {
-        const defaults: FieldValues = control._defaultValues;
+      callback({ values, defaultValues }) {
+        const defaults: FieldValues = defaultValues ?? {};
         const typed = Object.entries(values).filter(
           ([field, value]) => JSON.stringify(value) !== JSON.stringify(defaults[field])
         );
@@ -50,7 +50,7 @@ export function useFormDraft<Values extends FieldValues, Context, Output>(
         drafts.set(name, typed.length > 0 ? Object.fromEntries(JSON.parse(text)) : undefined);
       },
     });
-  }, [drafts, name, setValue, subscribe, control]);
+  }, [drafts, name, setValue, subscribe]);
 
   return { restored, discard: useCallback(() => drafts.set(name, undefined), [drafts, name]) };
 }

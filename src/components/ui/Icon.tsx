@@ -1,10 +1,9 @@
-import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json";
+import Feather from "@expo/vector-icons/Feather";
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
-import { ICON_FONT } from "../../theme";
 import { type Ink, useInks } from "./themed";
 
-export type Glyph = keyof typeof glyphs;
+export type Glyph = keyof typeof Feather.glyphMap;
 
 interface IconProps {
   name: Glyph;
@@ -22,9 +21,9 @@ export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactElemen
       selectable={false}
       style={[styles.glyph, ink, { fontSize: size, lineHeight: size, width: size, height: size }]}
     >
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT, flexShrink: 0 } });
+const styles = StyleSheet.create({ glyph: { fontFamily: Feather.getFontFamily(), flexShrink: 0 } });
