@@ -6,6 +6,9 @@ const config = getDefaultConfig(__dirname);
 // These are written into the code, and Metro's cache would otherwise keep their old values.
 config.cacheVersion = `${process.env.EXPO_PUBLIC_SENTRY_DSN} ${process.env.EXPO_PUBLIC_API_URL}`;
 
+// The demo's web build takes `name.demo.ts` in place of `name.ts`, so no release holds its code.
+if (process.env.WEB_BUILD === "demo") config.resolver.sourceExts.unshift("demo.ts");
+
 const ROUTES = join(__dirname, "app") + sep;
 const SHELL = join(__dirname, "src/components/shell");
 const ZOD = join("node_modules", "zod") + sep;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { AccountLinks } from "../src/components/profile/AccountLinks";
 import { AppearanceChoices } from "../src/components/profile/AppearanceChoices";
-import { DemoFaults } from "../src/components/profile/DemoFaults";
 import { IdentityCard } from "../src/components/profile/IdentityCard";
 import { NotificationToggles } from "../src/components/profile/NotificationToggles";
 import { SignOutButton } from "../src/components/profile/SignOutButton";
+import { BelowSettings } from "../src/components/shell/extras";
 import { FormPage } from "../src/components/shell/pages";
 
 export default function ProfileRoute(): ReactElement {
@@ -15,7 +15,7 @@ export default function ProfileRoute(): ReactElement {
       <AccountLinks />
       <NotificationToggles />
       <AppearanceChoices />
-      <DemoFaults />
+      <BelowSettings />
     </FormPage>
   );
 }

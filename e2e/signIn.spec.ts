@@ -1,3 +1,4 @@
+import { readFileSync, readdirSync } from "node:fs";
 import { PASSWORD } from "../test/support/client";
 import { expect, signInOn, test } from "./support/fixtures";
 import { button, cutCalls, expectTiles, field, taskRow, tile, words } from "./support/taskSteps";
@@ -69,6 +70,14 @@ test("on a shared handheld the next person sees none of the last one's rows or d
   await expect(field(page, "Title")).toHaveValue("");
   await page.reload();
   await expect(field(page, "Title")).toHaveValue("");
+});
+
+test("the demo's code is in the demo's build alone", () => {
+  const callsDemo = folder =>
+    readdirSync(folder, { recursive: true })
+      .filter(name => name.endsWith(".js"))
+      .some(name => readFileSync(`${folder}/${name}`, "utf8").includes("/demo/"));
+  expect(["dist/web", "dist/demo"].map(callsDemo)).toEqual([false, true]);
 });
 
 test.describe("the demo", () => {

@@ -14,8 +14,10 @@ import { ensureFirstSuperadmin } from "./people/firstSuperadmin";
 import { type Serving, checkPortIsFree, serve } from "./serve";
 import { type Settings, readSettings } from "./settings";
 
-const builtWebApp = fileURLToPath(new URL("../web", import.meta.url));
-const webRoot = existsSync(builtWebApp) ? builtWebApp : undefined;
+function builtWebApp(name: "web" | "demo"): string | undefined {
+  const folder = fileURLToPath(new URL(`../${name}`, import.meta.url));
+  return existsSync(folder) ? folder : undefined;
+}
 
 function fail(message: string): never {
   console.error(`team-tasks: ${message}`);
@@ -45,7 +47,7 @@ program
   .command("start", { isDefault: true })
   .description("serve the company (the default)")
   .action(async () => {
-    const settings = { ...readSettings(process.env), webRoot };
+    const settings = { ...readSettings(process.env), webRoot: builtWebApp("web") };
     await checkPortIsFree(settings);
     const site = await openSite(settings);
     const first = await ensureFirstSuperadmin(site);
@@ -63,7 +65,7 @@ program
   .action(async () => {
     await checkPortIsFree(readSettings({ HOST: process.env.HOST, PORT: process.env.PORT }));
     const { serveDemo } = await import("./demo/serveDemo");
-    serveUntilStopped(await serveDemo(process.env, webRoot));
+    serveUntilStopped(await serveDemo(process.env, builtWebApp("demo")));
   });
 
 program

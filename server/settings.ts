@@ -49,8 +49,6 @@ const settingsSchema = z
 export type Settings = z.infer<typeof settingsSchema> & {
   /** The folder of the built web app. */
   webRoot?: string;
-  /** Set only by the demo, which writes its mail to a folder. */
-  demo?: { mailFolder: string };
 };
 
 /** A setting left blank counts as unset. */

@@ -1,4 +1,5 @@
 import type { Db, Store } from "./db/store";
+import type { SendMail } from "./mail";
 import type { Settings } from "./settings";
 
 /** One company's server: what every operation is given. */
@@ -10,4 +11,5 @@ export interface Site {
   clock: () => number;
   /** Signs tokens. Generated with the store and kept in it. */
   secret: string;
+  sendMail?: SendMail;
 }

@@ -17,7 +17,7 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 /** What the sign-in screen may offer on this server. */
-export const signInOptionsSchema = z.object({ resetByEmail: z.boolean(), demo: z.boolean() });
+export const signInOptionsSchema = z.object({ resetByEmail: z.boolean() });
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
 export const forgotSchema = credentialsSchema.pick({ email: true });

@@ -29,10 +29,7 @@ export const authRoutes: Routes = (app, site) => {
         response: { 200: signInOptionsSchema },
       },
     },
-    async () => {
-      const { SMTP_URL, demo } = site.settings;
-      return { resetByEmail: Boolean(SMTP_URL ?? demo), demo: Boolean(demo) };
-    }
+    async () => ({ resetByEmail: site.sendMail !== undefined })
   );
 
   app.post(

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { smtpSender } from "../mail";
 import type { Settings } from "../settings";
 import type { Site } from "../site";
 import { migrate } from "./migrate";
@@ -35,7 +36,8 @@ export async function openSite(settings: Settings, clock: () => number = Date.no
   try {
     store = await openStore(settings);
     await migrate(store);
-    return { settings, store, db: store.db, clock, secret: await signingSecret(store.db) };
+    const secret = await signingSecret(store.db);
+    return { settings, store, db: store.db, clock, secret, sendMail: smtpSender(settings) };
   } catch (cause) {
     await store?.close();
     // A host with two addresses fails with one error for each, and no message of its own.

@@ -25,18 +25,6 @@ const imaging = once(async () => {
 });
 const inTurn = takingTurns(1);
 
-/** For the sample company's own drawings. Uploads never reach the SVG decoder. */
-export async function drawScene(svg: string): Promise<Buffer> {
-  const sharp = await imaging();
-  const operation = ["VipsForeignLoadSvgBuffer"];
-  const draw = (): Promise<Buffer> => {
-    sharp.unblock({ operation });
-    const drawing = sharp(Buffer.from(svg)).png().toBuffer();
-    return drawing.finally(() => sharp.block({ operation }));
-  };
-  return inTurn(draw);
-}
-
 /** Reads only the header, so that nothing large is ever decoded. */
 async function checkSize(photo: Sharp): Promise<void> {
   const { width, height } = await photo.metadata().catch(() => {

@@ -15,7 +15,7 @@ import { mailResetLink } from "./resetMail";
 const LONGEST_WAIT_MS = 500;
 
 export const passwordRoutes: Routes = (app, site) => {
-  const { db, clock, settings } = site;
+  const { db, clock, sendMail } = site;
   const config = { access: "public" } as const;
   const response = { 204: z.void() };
 
@@ -26,11 +26,11 @@ export const passwordRoutes: Routes = (app, site) => {
     "/auth/forgot",
     { config, schema: { summary: "Mail a reset link", body: forgotSchema, response } },
     async ({ body }, reply) => {
-      if (settings.SMTP_URL ?? settings.demo) {
+      if (sendMail) {
         // The address is looked up a random while after the answer, so that the timing of
         // neither this call nor the next shows whether it has an account.
         const job: Promise<unknown> = setTimeout(randomInt(LONGEST_WAIT_MS))
-          .then(() => mailResetLink(site, body.email))
+          .then(() => mailResetLink(site, sendMail, body.email))
           .catch((err: unknown) => app.log.error({ err }, "A reset link could not be mailed"))
           .finally(() => mailing.delete(job));
         mailing.add(job);

@@ -155,7 +155,7 @@ test("the real server has no sign-up and nothing of the demo", async () => {
     expect((await stranger.send("POST", path, ADMIN)).status).toBe(404);
   }
   expect((await stranger.send("GET", "/demo/accounts")).status).toBe(404);
-  expect(await stranger.get("/auth/options")).toEqual({ resetByEmail: false, demo: false });
+  expect(await stranger.get("/auth/options")).toEqual({ resetByEmail: false });
 });
 
 test("right passwords sent together are never taken for guesses, and wrong ones all count", async () => {

@@ -2,6 +2,6 @@ import { execFileSync } from "node:child_process";
 
 /** Tests that start the command use its bundle, which loads several times faster than the source. */
 export function setup() {
-  const build = ["--import", "tsx", "scripts/build.ts", "--server-only"];
+  const build = ["--import", "tsx", "scripts/build.ts", "server"];
   execFileSync(process.execPath, build, { stdio: "inherit" });
 }

@@ -13,7 +13,7 @@ import { EmailField } from "./EmailField";
 
 const TITLE = "Forgot password";
 
-function LinkRequest({ demo }: { demo: boolean }): ReactElement {
+function LinkRequest(): ReactElement {
   const [sentTo, setSentTo] = useState<string>();
   const { form, submit, busy, problem } = useServerForm({
     schema: forgotSchema,
@@ -25,15 +25,15 @@ function LinkRequest({ demo }: { demo: boolean }): ReactElement {
   });
 
   if (sentTo) {
-    const help = demo
-      ? "The demo writes its mail to the folder that it named when it started."
-      : "Nothing after a few minutes? Look in spam, or ask your administrator.";
     return (
       <SignInFrame
         title="Check your email"
         subtitle={`If ${sentTo} has an account, a link is on its way. It works once, within an hour.`}
       >
-        <Notice icon="mail" message={help} />
+        <Notice
+          icon="mail"
+          message="Nothing after a few minutes? Look in spam, or ask your administrator."
+        />
         <BackToSignIn kind="primary" />
       </SignInFrame>
     );
@@ -58,7 +58,7 @@ function LinkRequest({ demo }: { demo: boolean }): ReactElement {
 
 export function ForgotPage(): ReactElement {
   const options = useSignInOptions();
-  if (options.data?.resetByEmail) return <LinkRequest demo={options.data.demo} />;
+  if (options.data?.resetByEmail) return <LinkRequest />;
   return (
     <SignInFrame title={TITLE} subtitle="Here is how to get back in.">
       {options.data ? (

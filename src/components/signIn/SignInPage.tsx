@@ -4,11 +4,11 @@ import type { ScrollView, TextInput } from "react-native";
 import type { Credentials } from "../../../domain/schemas/auth";
 import { ServerError } from "../../api/serverError";
 import { signIn, useSignIn } from "../../store/session";
+import { BelowSignIn } from "../shell/extras";
 import { ActionButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
 import { Notice } from "../ui/states";
 import { TextField } from "../ui/TextField";
-import { SampleSignIns } from "./SampleSignIns";
 import { SignInFrame } from "./SignInFrame";
 
 /** Signing in needs the server anyway, so it checks the fields, and zod stays off the first screen. */
@@ -42,7 +42,7 @@ export function SignInPage(): ReactElement {
       subtitle="Sign in with your work account."
       scroller={scroller}
       below={
-        <SampleSignIns
+        <BelowSignIn
           onChoose={credentials => {
             scroller.current?.scrollTo({ y: 0 });
             setTyped(credentials);
