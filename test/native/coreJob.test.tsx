@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PASSWORD } from "../support/client";
 import { currentPath, killApp, openApp, outboxDrained, phone, setUpSite } from "./support/app";
@@ -8,17 +8,6 @@ const site = setUpSite();
 
 const tap = async label => fireEvent.press(await screen.findByLabelText(label));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** Status buttons ignore a touch for a moment after they appear, so this taps until one counts. */
-function tapUntil(label, outcome) {
-  return waitFor(
-    () => {
-      if (!screen.queryByText(outcome)) fireEvent.press(screen.getByLabelText(label));
-      screen.getByText(outcome);
-    },
-    { interval: 200 }
-  );
-}
 
 async function onAnotherPhone(path, person) {
   await outboxDrained();
@@ -67,10 +56,10 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   await screen.findByLabelText("High priority: 1");
   await tap("My tasks: 1");
   await tap(/^Recount aisle 14, /);
-  await tapUntil("Start", "Mark blocked");
+  await tap("Start");
   await type("Add a comment", "Two short in bin C");
   await tap("Send");
-  await tapUntil("Mark done", "Finish “Recount aisle 14”?");
+  await tap("Mark done");
   fireEvent.press(screen.getAllByLabelText("Mark done").at(-1));
   await screen.findByText("Done: Recount aisle 14");
 

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, WIDTH } from "../../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./buttons";
+import { isSecondTap } from "./doubleTap";
 import { Row } from "./layout";
 import { CoveredBottom, ScrollBody } from "./pageParts";
 import { themedStyles } from "./themed";
@@ -46,7 +47,11 @@ export function Sheet({ title, onClose, holdsList, children }: SheetProps): Reac
         style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }, floats && styles.centred]}
       >
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Pressable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={event => isSecondTap(event) || onClose()}
+          />
         </View>
         <View style={[styles.sheet, holdsList && styles.tall, floats && styles.floating]}>
           <Row style={styles.heading}>

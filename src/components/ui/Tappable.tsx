@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TARGET } from "../../theme";
+import { isSecondTap } from "./doubleTap";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
@@ -38,7 +39,8 @@ export function Tappable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => {
+      onPress={event => {
+        if (event && isSecondTap(event)) return;
         if (Platform.OS !== "web") void selectionAsync();
         onPress();
       }}
