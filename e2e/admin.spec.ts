@@ -1,3 +1,4 @@
+import { ADMIN } from "../test/support/client";
 import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
 
 const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
@@ -179,4 +180,10 @@ test("a picker of people holds a screenful of a long list, and searches all of i
   await expect(options).toHaveText([/Lead 59/]);
   await options.click();
   await expect(button(page, "Manager: Lead 59")).toBeVisible();
+});
+
+test("a new site's Superadmin is led to adding people", async ({ device }) => {
+  const page = await device(ADMIN);
+  await button(page, "Add people").click();
+  await expect(button(page, "New user")).toBeVisible();
 });

@@ -230,3 +230,23 @@ test("a picker has neither the tab, the route nor the call", async ({ company, d
   await expect(page.getByRole("tab", { name: "Team" })).toBeHidden();
   expect(calls.filter(path => path.startsWith("/team"))).toEqual([]);
 });
+
+test("Back finds the cards in the order that they had, and another tab's return sorts them", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const page = await openTeam(device, lead);
+  await expect.poll(() => namesTopDown(page)).toEqual(["Carl Colleague", "Pia Picker"]);
+  await page.waitForLoadState("networkidle");
+  await button(page, "Pia Picker: 0 open").click();
+  await give(lead, picker, "Clear dock 4", { dueAt: hoursAgo(1) });
+  await expect(button(page, /^Clear dock 4/)).toBeVisible();
+  await button(page, "Back").click();
+  await expect(button(page, "Pia Picker: 1 overdue")).toBeVisible();
+  expect(await namesTopDown(page)).toEqual(["Carl Colleague", "Pia Picker"]);
+
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await expect(button(page, /^Clear dock 4/)).toBeVisible();
+  await page.getByRole("tab", { name: "Team" }).click();
+  await expect.poll(() => namesTopDown(page)).toEqual(["Pia Picker", "Carl Colleague"]);
+});

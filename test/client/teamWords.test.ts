@@ -52,6 +52,7 @@ test("most room goes to the least loaded person who is active, on time and leads
     report("Gone", {}, { user: { active: false } }),
   ];
   expect(withMostRoom([busy, ...others, calm])).toBe(calm);
+  expect(withMostRoom([report("Later", { open: 2, overdue: 2 }), others[0]])).toBe(others[0]);
   expect(withMostRoom([calm])).toBeUndefined();
 });
 

@@ -31,7 +31,8 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
           <AppText kind="display" tone={tone}>
             {inThousands(count)}
           </AppText>
-          <IconDisc icon={icon} tone={tone} size={36} />
+          {/* A narrow tile has room for a long figure or the icon. */}
+          {count < 1000 && <IconDisc icon={icon} tone={tone} size={36} />}
         </Row>
         <AppText kind="strong">{label}</AppText>
       </Tappable>

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import { isSuperadmin } from "../../../domain/roles";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { countOf } from "../../../domain/text";
 import { useDashboard } from "../../hooks/useCounts";
 import { useNow } from "../../hooks/useNow";
 import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useShift, useViewer } from "../../store/session";
+import { AddPeople } from "../admin/AddPeople";
 import { UnreadBroadcasts } from "../broadcasts/UnreadBroadcasts";
 import { TabPage } from "../shell/pages";
 import { Loaded } from "../ui/Loaded";
@@ -29,6 +31,7 @@ export function DashboardPage(): ReactElement {
       subtitle={longDateWords(now)}
     >
       <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
+        {isSuperadmin(viewer) && <AddPeople />}
         <Loaded query={dashboard} skeleton={<LoadingCards count={2} height={100} />}>
           {counts => (
             <>

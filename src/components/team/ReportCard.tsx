@@ -16,7 +16,14 @@ import { CellAction, CountCells } from "./CountCells";
 import { ownLinks, teamLinks } from "./countLinks";
 import { openCounted, openNewTaskFor, openTeamOf, openToMove } from "./destinations";
 import { LoadBar } from "./LoadBar";
-import { peopleWords, reportSentence, standingOf, todayTotal, todayWords } from "./reportWords";
+import {
+  figureWords,
+  peopleWords,
+  reportSentence,
+  standingOf,
+  todayTotal,
+  todayWords,
+} from "./reportWords";
 import { TodayRing } from "./TodayRing";
 
 const AVATAR_FROM_WIDTH = 360;
@@ -66,6 +73,13 @@ function Person({ report, barScale, namesManager }: ReportCardProps): ReactEleme
             </AppText>
           </Row>
           {flag && <Pill label={flag} tone="warning" icon="user-x" />}
+          {own.overdue === 0 && !!below?.overdue && (
+            <Pill
+              label={figureWords(below.overdue, "overdue in their team")}
+              tone="danger"
+              icon="alert-circle"
+            />
+          )}
         </Column>
         <TodayRing own={own} />
       </Row>

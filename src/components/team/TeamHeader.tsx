@@ -49,7 +49,7 @@ export const TeamHeader = memo(function TeamHeader({
       </GradientHeader>
       {hasTotals && (
         <Gutters width="board" style={styles.totals}>
-          <Totals links={teamLinks(manager, overview.totals)} />
+          <Totals links={teamLinks(manager, overview.totals, pushed ? undefined : "My team")} />
         </Gutters>
       )}
     </>

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { leadsPeople } from "../../../domain/roles";
+import { isSuperadmin, leadsPeople } from "../../../domain/roles";
 import { containsText, countOf } from "../../../domain/text";
 import type { ReportSort } from "../../../domain/workload";
 import { useTeamOverview } from "../../hooks/useCounts";
@@ -10,6 +10,7 @@ import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useTeamSearch } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session";
 import { SPACE } from "../../theme";
+import { AddPeople } from "../admin/AddPeople";
 import { Column } from "../ui/layout";
 import { AsOf, NotLoaded } from "../ui/Loaded";
 import { Gutters } from "../ui/pageParts";
@@ -20,6 +21,7 @@ import { TeamHeader } from "./TeamHeader";
 import { TeamHighlights } from "./TeamHighlights";
 import { TeamTools } from "./TeamTools";
 import { useHeldOrder } from "./useHeldOrder";
+import { useStillUnderFinger } from "./useStillUnderFinger";
 
 interface TeamPageProps {
   /** Someone under the viewer. Without it, the viewer's own team. */
@@ -28,12 +30,15 @@ interface TeamPageProps {
 
 function TeamOverview({ managerId }: TeamPageProps): ReactElement {
   const palette = usePalette();
+  const viewer = useViewer();
   const [sort, setSort] = useState<ReportSort>("worst");
   const [q, setQ] = useState("");
   const overview = useTeamOverview(managerId);
   const search = useTeamSearch(q, managerId);
   const uncounted = useUncountedEdits();
   const team = overview.data;
+  // A panel that comes or goes moves every card.
+  const [highlighted, holdHighlights] = useStillUnderFinger(team);
 
   // Offline, only the direct reports are here to be searched.
   const searchesLocally = !!q && !search.data && search.fetchStatus === "paused";
@@ -51,6 +56,7 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
       return (
         <BlankState icon="search" title="Nobody by that name" message="Try part of the name." />
       );
+    if (isSuperadmin(viewer) && !managerId) return <AddPeople />;
     return (
       <BlankState
         icon="users"
@@ -61,7 +67,13 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
   }
 
   return (
-    <View style={styles.page} onTouchStart={order.hold}>
+    <View
+      style={styles.page}
+      onTouchStart={() => {
+        order.hold();
+        if (team) holdHighlights();
+      }}
+    >
       <View
         style={{ height: useSafeAreaInsets().top, backgroundColor: palette.headerGradient[0] }}
       />
@@ -84,7 +96,7 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
                     message={`${countOf(uncounted, "waiting change")} not counted yet`}
                   />
                 )}
-                {team && <TeamHighlights team={team} />}
+                {highlighted && <TeamHighlights team={highlighted} />}
                 {!!team?.reports.length && (
                   <TeamTools
                     sort={sort}

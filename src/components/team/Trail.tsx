@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { SPACE } from "../../theme";
@@ -25,7 +25,6 @@ export function Trail({ trail }: { trail: readonly PersonRef[] }): ReactElement 
       {trail.slice(0, -1).map((manager, depth) => (
         <Tappable
           key={manager.id}
-
           style={styles.step}
           onPress={() => (depth === 0 ? router.dismissTo("/team") : climbTo(manager))}
         >

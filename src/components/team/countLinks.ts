@@ -30,8 +30,12 @@ export function ownLinks({ user, own }: Report): LoadLinks {
 }
 
 /** For everyone under a manager: the totals of their overview, or the lower half of their card. */
-export function teamLinks(manager: PersonRef, load: Load): LoadLinks {
-  return linksOf(load, { under: manager.id }, `${manager.displayName}’s team`);
+export function teamLinks(
+  manager: PersonRef,
+  load: Load,
+  title: string = `${manager.displayName}’s team`
+): LoadLinks {
+  return linksOf(load, { under: manager.id }, title);
 }
 
 export function ownerlessLinks(

@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { startTransition, useCallback, useMemo, useState } from "react";
 import type { Report } from "../../../domain/schemas/team";
 import { REPORT_ORDERS, type ReportSort } from "../../../domain/workload";
@@ -16,14 +16,22 @@ interface HeldOrder {
   release: () => void;
 }
 
-/** Follows a change of screen once that has been drawn, so that the tap does not wait for the cards. */
+/**
+ * A page pushed on top does not count as leaving, so that Back finds each card where it was. It
+ * follows a change of screen once that has been drawn, so that the tap does not wait for the cards.
+ */
 function useSettledInView(): boolean {
+  const navigation = useNavigation();
   const [inView, setInView] = useState(false);
   useFocusEffect(
     useCallback(() => {
       startTransition(() => setInView(true));
-      return () => startTransition(() => setInView(false));
-    }, [])
+      return () => {
+        const state = navigation.getState();
+        const onAnotherTab = state?.type === "tab" && state.routes[state.index]?.name !== "team";
+        if (onAnotherTab) startTransition(() => setInView(false));
+      };
+    }, [navigation])
   );
   return inView;
 }

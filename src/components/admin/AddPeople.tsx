@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTeamOverview } from "../../hooks/useCounts";
+import { ActionButton } from "../ui/buttons";
+import { BlankState } from "../ui/states";
+
+/** A new site's first step, for a Superadmin. It goes once anyone is under them. */
+export function AddPeople(): ReactElement | null {
+  if (useTeamOverview().data?.reports.length !== 0) return null;
+  return (
+    <BlankState
+      icon="users"
+      title="Nobody here yet"
+      message="Add the managers first, from the top down, then their people."
+    >
+      <ActionButton
+        icon="user-plus"
+        label="Add people"
+        onPress={() => router.push("/admin/users")}
+      />
+    </BlankState>
+  );
+}
