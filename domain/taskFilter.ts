@@ -45,6 +45,10 @@ export function conditionsOf(filter: TaskFilter, viewerId: string): TaskConditio
   return filter.view ? [filter, viewConditions(filter.view, viewerId)] : [filter];
 }
 
+export function holdsOnlyUnfinished({ view, status }: TaskFilter): boolean {
+  return view !== undefined || !!status?.every(one => UNFINISHED.includes(one));
+}
+
 export interface FilterContext {
   viewerId: string;
   calendar: Calendar;

@@ -171,3 +171,23 @@ test("the first screen needs at most 490 KB of gzipped script", async ({ server,
   await page.goto(`${server.url}/app`);
   await expect(button(page, "Sign in")).toBeVisible();
 });
+
+test("a long list gives its whole length, keeps ticks through a search, and drops a finished task's", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const tasks = [];
+  for (let n = 0; n < 60; n++)
+    tasks.push(await lead.post("/tasks", { title: `Bay ${n}`, assigneeId: picker.id }));
+  const page = await openTasks(device, lead);
+  await expect(page.getByRole("heading", { name: "60 tasks", exact: true })).toBeVisible();
+  await button(page, "Move tasks").click();
+  for (const name of ["Bay 0,", "Bay 1,"]) await page.getByRole("checkbox", { name }).click();
+  await expect(button(page, "Move 2 tasks")).toBeVisible();
+
+  await picker.patch(`/tasks/${tasks[0].id}`, { status: "done" });
+  await expect(button(page, "Move 1 task")).toBeVisible();
+  await page.getByRole("searchbox").fill("bay 1");
+  await expect(page.getByRole("heading", { name: "11 tasks" })).toBeVisible();
+  await expect(button(page, "Move 1 task")).toBeVisible();
+});

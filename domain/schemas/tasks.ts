@@ -64,6 +64,8 @@ export const reassignmentSchema = z.strictObject({
     .min(1, "Choose at least one task")
     .max(LIMITS.tasksPerMove, `At most ${LIMITS.tasksPerMove} tasks can be moved at once`),
   assigneeId: idSchema.nullable(),
+  /** Refuses the move if one of them has been finished since it was chosen. */
+  onlyUnfinished: z.boolean().optional(),
 });
 export type Reassignment = z.infer<typeof reassignmentSchema>;
 
@@ -71,7 +73,7 @@ const commaSeparated = z
   .string()
   .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))]);
 
-export const taskQuerySchema = pagingSchema.extend({
+export const taskFilterSchema = z.strictObject({
   view: z.enum(TASK_VIEWS).optional(),
   status: commaSeparated.pipe(z.array(statusSchema)).optional(),
   priority: commaSeparated.pipe(z.array(prioritySchema)).optional(),
@@ -81,10 +83,17 @@ export const taskQuerySchema = pagingSchema.extend({
   due: z.enum(DUE_PERIODS).optional(),
   under: idSchema.optional(),
   q: searchSchema.optional(),
+});
+
+export const taskQuerySchema = pagingSchema.extend({
+  ...taskFilterSchema.shape,
   sort: z.enum(TASK_SORTS).optional(),
   since: z.string().max(1000).optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;
+
+export const taskCountSchema = z.object({ unfinished: z.number() });
+export type TaskCount = z.infer<typeof taskCountSchema>;
 
 export const taskFeedSchema = z.object({
   items: z.array(taskSchema),

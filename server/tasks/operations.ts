@@ -7,6 +7,7 @@ import {
   TASK_STATUS_NAMES,
   type TaskStatus,
   isStatusMove,
+  isUnfinished,
   mayDelete,
   mayUnassign,
   nextStatuses,
@@ -153,6 +154,11 @@ export async function reassignTasks(change: Change, move: Reassignment): Promise
       [id]: reason,
     });
   });
+  const finished = move.onlyUnfinished && tasks.find(task => !isUnfinished(task));
+  if (finished) {
+    const reason = `is already ${TASK_STATUS_NAMES[finished.status].toLowerCase()}`;
+    throw conflict(`Nothing was moved: “${finished.title}” ${reason}`, { [finished.id]: reason });
+  }
   const staying = tasks.every(task => task.assigneeId === move.assigneeId);
   const holder = staying ? {} : await holderFor(change, move.assigneeId);
   const saved = await saveTasks(

@@ -6,11 +6,14 @@ import {
   dashboardSchema,
   newTaskSchema,
   reassignmentSchema,
+  taskCountSchema,
   taskFeedSchema,
+  taskFilterSchema,
   taskPatchSchema,
   taskQuerySchema,
   taskSchema,
 } from "../../domain/schemas/tasks";
+import { conditionsOf } from "../../domain/taskFilter";
 import { mayCreateTasks } from "../../domain/tasks";
 import { listEntries } from "../audit/entries";
 import { commentRoutes } from "../comments/routes";
@@ -22,6 +25,7 @@ import { readFeed } from "./feed";
 import { listTasks } from "./list";
 import { TASK_COMMENTS, createTask, deleteTask, reassignTasks, updateTask } from "./operations";
 import { findTaskRows, readTask, readTaskRow, toTask } from "./records";
+import { countUnfinished } from "./unfinished";
 
 export const taskRoutes: Routes = (app, site) => {
   const { db } = site;
@@ -47,6 +51,21 @@ export const taskRoutes: Routes = (app, site) => {
       query.since === undefined
         ? listTasks(site, viewer, query)
         : readFeed(site, viewer, query.since, query)
+  );
+
+  app.get(
+    "/tasks/count",
+    {
+      schema: {
+        summary: "How many unfinished tasks a list with these filters holds",
+        querystring: taskFilterSchema,
+        response: { 200: taskCountSchema },
+      },
+    },
+    async ({ viewer, query }) => {
+      const board = await currentBoard(site);
+      return { unfinished: countUnfinished(board, viewer, conditionsOf(query, viewer.id)) };
+    }
   );
 
   app.post(

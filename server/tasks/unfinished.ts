@@ -18,7 +18,6 @@ interface Search {
   board: Board;
   viewer: Viewer;
   all: TaskConditions[];
-  shortlist: Shortlist;
   /** Folded. */
   text: string;
   fitsHolder(holder: string | null): boolean;
@@ -33,7 +32,7 @@ function isHeldAs(roster: Roster, wanted: TaskConditions, holder: string | null)
 }
 
 /** Goes through the company's tasks in order. False if it gave up, as too few of them were wanted. */
-function walkInOrder({ board, viewer, all, shortlist, matches }: Search): boolean {
+function walkInOrder({ board, viewer, all, matches }: Search, shortlist: Shortlist): boolean {
   const { by, descending = false, after } = shortlist.stretch;
   const period = by === "due" && all.find(conditions => conditions.due)?.due;
   const [from, until] = period ? boundsOf(period, viewer.calendar) : [-Infinity, Infinity];
@@ -60,13 +59,7 @@ function likelyPiles({ board, viewer, text, fitsHolder }: Search): Pile[] {
   return [...held, board.piles.createdBy(viewer.id)].filter(pile => !text || pile.mentions(text));
 }
 
-/** Offers the unfinished tasks that the viewer sees and that meet all of the conditions. */
-export function offerUnfinished(
-  board: Board,
-  viewer: Viewer,
-  all: TaskConditions[],
-  shortlist: Shortlist
-): void {
+function searchFor(board: Board, viewer: Viewer, all: TaskConditions[]): Search {
   const text = foldText(all[0]?.q ?? "");
   const tests = all.map(conditions => testFor(conditions, viewer.calendar));
   const fitsHolder = (holder: string | null): boolean =>
@@ -75,13 +68,38 @@ export function offerUnfinished(
     (!text || slip.titleKey.includes(text)) &&
     tests.every(test => test(slip)) &&
     fitsHolder(slip.assigneeId);
+  return { board, viewer, all, text, fitsHolder, matches };
+}
 
-  const search = { board, viewer, all, shortlist, text, fitsHolder, matches };
+/** Counts the unfinished tasks that the viewer sees and that meet all of the conditions. */
+export function countUnfinished(board: Board, viewer: Viewer, all: TaskConditions[]): number {
+  const search = searchFor(board, viewer, all);
+  const made = board.piles.createdBy(viewer.id);
+  const isHandedOut = ({ assigneeId }: Slip): boolean =>
+    !isSuperadmin(viewer) && !board.roster.isUnderOrSelf(assigneeId, viewer.id);
+  let count = 0;
+  for (const pile of likelyPiles(search)) {
+    for (const slip of pile.slips) {
+      if ((pile !== made || isHandedOut(slip)) && search.matches(slip)) count++;
+    }
+  }
+  return count;
+}
+
+/** Offers those same tasks to a list's page. */
+export function offerUnfinished(
+  board: Board,
+  viewer: Viewer,
+  all: TaskConditions[],
+  shortlist: Shortlist
+): void {
+  const search = searchFor(board, viewer, all);
+  const { text, matches } = search;
   // A few piles are soon sifted. Among many, a walk in order usually fills the page sooner.
   const isNarrow = text !== "" || all.some(conditions => conditions.assigneeId);
   const piles = isNarrow ? likelyPiles(search) : undefined;
   const areFew = piles && sumBy(piles, pile => pile.slips.size) <= MOST_STEPS;
-  if (!areFew && walkInOrder(search)) return;
+  if (!areFew && walkInOrder(search, shortlist)) return;
   for (const pile of piles ?? likelyPiles(search)) {
     for (const slip of pile.slips) {
       if (shortlist.hasRoomFor(slip) && matches(slip)) shortlist.offer(slip);

@@ -1,10 +1,16 @@
 import { useCallback, useMemo } from "react";
 import { LIMITS } from "../../domain/limits";
+import { type Actor, leadsPeople } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
-import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
+import {
+  type TaskFilter,
+  type TaskSort,
+  conditionsOf,
+  holdsOnlyUnfinished,
+} from "../../domain/taskFilter";
 import { ownTasksIn } from "../store/knownTasks";
-import { useShift } from "../store/session";
+import { useShift, useViewer } from "../store/session";
 import { taskListView } from "../store/taskListView";
 import { useCalendar } from "./useNow";
 import { useEditsOver } from "./useOutbox";
@@ -17,6 +23,12 @@ export interface TaskListRead extends PagedRead<Task> {
 
 const EVERY_EDIT = { editsSent: 0 };
 
+/** The device keeps a copy of all that such a list can hold. */
+function isAllOwn(filter: TaskFilter, viewer: Actor): boolean {
+  const namesViewer = conditionsOf(filter, viewer.id).some(one => one.assigneeId === viewer.id);
+  return holdsOnlyUnfinished(filter) && (namesViewer || !leadsPeople(viewer));
+}
+
 /**
  * The tasks that match, page by page, with the viewer's edits already applied. Offline, any filter
  * or search works on the tasks that the device holds, which include all of the viewer's own.
@@ -28,9 +40,11 @@ export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskList
   const read = usePagedList<Task>({ topic: "tasks", path: "/tasks", params: { ...given, sort } });
   const edits = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
   const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore } = read;
-  const offline = read.fetchStatus === "paused";
-  const standIn = offline && !rows ? ownTasksIn(queries) : undefined;
-  const partial = standIn !== undefined;
+  const allOwn = isAllOwn(given, useViewer());
+  const paused = read.fetchStatus === "paused";
+  // Wi-Fi that hangs is taken for offline only after ten seconds, too long to wait for one's own work.
+  const standIn = !rows && (paused || (allOwn && !read.error)) ? ownTasksIn(queries) : undefined;
+  const standInAt = standIn?.fetchedAt;
   const { editsSent } = standIn ?? read;
   // As text, so that callers need not memoise it. An empty list of choices filters nothing.
   const filterText = JSON.stringify(given, (_, part) => (part?.length === 0 ? undefined : part));
@@ -39,23 +53,17 @@ export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskList
     () => ({ queries, viewerId, calendar, sort, filter: JSON.parse(filterText) as TaskFilter }),
     [queries, viewerId, calendar, sort, filterText]
   );
-  const data = useMemo(
-    () =>
-      rows || partial
-        ? taskListView({
-            ...asked,
-            rows: rows ?? [],
-            fetchedAt,
-            editsSent,
-            hasMore,
-            edits,
-            offline,
-          })
-        : undefined,
-    [asked, rows, partial, fetchedAt, editsSent, hasMore, edits, offline]
-  );
+  const data = useMemo(() => {
+    if (!rows && standInAt === undefined) return undefined;
+    const offline = paused || !rows;
+    const facts = { ...asked, rows: rows ?? [], fetchedAt, editsSent, hasMore, edits, offline };
+    const tasks = taskListView(facts);
+    // While the server may yet answer, an empty copy does not mean "No tasks yet".
+    return rows || paused || tasks.length > 0 ? tasks : undefined;
+  }, [asked, rows, standInAt, fetchedAt, editsSent, hasMore, edits, paused]);
 
-  return { ...read, data, partial, dataUpdatedAt: standIn?.fetchedAt ?? fetchedAt };
+  const partial = standIn !== undefined && !allOwn;
+  return { ...read, data, partial, dataUpdatedAt: standInAt ?? fetchedAt };
 }
 
 /**

@@ -4,7 +4,7 @@ import type { CachedPages, CachedRecord, Stamped } from "./cache";
 import { OWN_TASKS_KEY, type OwnTasks, isOwnTasksKey } from "./ownTasks";
 import type { TaskCopy } from "./taskOverlay";
 
-const ONE_TASK = /^\/tasks\/([^/]+)$/;
+const ONE_TASK = /^\/tasks\/([\da-f-]{36})$/;
 
 function isNewer(copy: TaskCopy, other: TaskCopy | undefined): boolean {
   if (!other) return true;

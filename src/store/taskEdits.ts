@@ -94,7 +94,7 @@ export function statusChange(task: Named, status: TaskStatus): TaskEdit {
 
 export function reassignment(taskIds: string[], assignee: PersonRef | null): TaskEdit {
   const shown = assignedTo(assignee);
-  const body = { taskIds, assigneeId: shown.assigneeId };
+  const body = { taskIds, assigneeId: shown.assigneeId, onlyUnfinished: true };
   return taskEdit({
     shown,
     call: { method: "POST", path: "/tasks/reassign", body },

@@ -57,6 +57,7 @@ function table({ server, lead, picker, colleague, team, otherTeam, databases }, 
     "GET /team/search": [LEADS],
 
     "GET /tasks": [STAFF],
+    "GET /tasks/count": [STAFF],
     "POST /tasks": [LEADS, { body: { title: "Count" } }],
     "POST /tasks/reassign": [IN_SCOPE, { body: { taskIds: [task.id], assigneeId: picker.id } }],
     "GET /tasks/:id": [IN_SCOPE, task],

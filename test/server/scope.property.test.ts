@@ -134,6 +134,9 @@ async function checkView({ roll, server, naive }, viewer) {
     const filter = Object.fromEntries(parts);
     const listed = await viewer.all(`/tasks?limit=7&${new URLSearchParams(filter)}`, headers);
     expect([filter, ids(listed)]).toEqual([filter, ids(expected(filter))]);
+    expect(await viewer.get(`/tasks/count?${new URLSearchParams(filter)}`, headers)).toEqual({
+      unfinished: listed.filter(task => !["done", "cancelled"].includes(task.status)).length,
+    });
     const context = {
       viewerId: viewer.id,
       calendar: calendarIn(moment.zone, moment.now),

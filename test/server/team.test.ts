@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { reassignment } from "../../src/store/taskEdits";
 import { readOverview } from "../../server/team/overview";
 import { calendarIn } from "../../server/zones";
 import { hire } from "../support/client";
@@ -135,4 +136,17 @@ test("the number of queries does not grow with the number of reports", async () 
   for (let n = 0; n < 8; n++) await hire(server.url, admin, `Lead ${n}`, 5, supervisor);
   await countQueries();
   expect(await countQueries()).toEqual([few + 8, queries]);
+});
+
+test("the app's move leaves a task that was finished meanwhile with whoever did it", async () => {
+  const { lead, picker, colleague } = await startCompany();
+  const tasks = [await give(lead, picker), await give(lead, picker, { title: "Bay 2" })];
+  await picker.patch(`/tasks/${tasks[1].id}`, { status: "done" });
+  const { call } = reassignment(
+    tasks.map(task => task.id),
+    colleague
+  );
+  const { status, body } = await lead.send(call.method, call.path, call.body);
+  expect([status, body.message]).toEqual([409, "Nothing was moved: “Bay 2” is already done"]);
+  expect(await picker.all("/tasks")).toHaveLength(2);
 });

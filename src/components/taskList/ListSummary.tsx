@@ -2,7 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { LIMITS } from "../../../domain/limits";
 import { leadsPeople } from "../../../domain/roles";
+import type { TaskCount } from "../../../domain/schemas/tasks";
+import { type TaskFilter, type TaskSort, holdsOnlyUnfinished } from "../../../domain/taskFilter";
 import { countOf } from "../../../domain/text";
+import { useServerData } from "../../hooks/useServerData";
 import type { TaskListRead } from "../../hooks/useTaskList";
 import { useViewer } from "../../store/session";
 import { SPACE } from "../../theme";
@@ -14,21 +17,37 @@ import type { Selection } from "./useSelection";
 interface ListSummaryProps {
   list: TaskListRead;
   selection: Selection;
-  movable: boolean;
+  filter: TaskFilter;
+  sort: TaskSort;
+}
+
+function lengthWords(loaded: number, hasMore: boolean, counted: TaskCount | undefined): string {
+  if (!hasMore) return countOf(loaded, "task");
+  return counted ? countOf(counted.unfinished, "task") : `Over ${countOf(loaded, "task")}`;
 }
 
 /** How long the list is, and the way into moving it. */
-export function ListSummary({ list, selection, movable }: ListSummaryProps): ReactElement | null {
-  const mayMove = leadsPeople(useViewer()) && movable;
+export function ListSummary({
+  list,
+  selection,
+  filter,
+  sort,
+}: ListSummaryProps): ReactElement | null {
+  const mayMove = leadsPeople(useViewer()) && sort === "due";
+  const { data: counted } = useServerData<TaskCount>({
+    topic: "tasks",
+    path: "/tasks/count",
+    params: { ...filter },
+    // Finished tasks are not counted, since years of them would have to be gone through.
+    enabled: list.hasNextPage && holdsOnlyUnfinished(filter),
+  });
   const length = list.data?.length;
   if (!length) return null;
   const button = { kind: "plain", style: styles.button } as const;
   return (
     <Row wrap style={styles.summary}>
       <Column gap="hair">
-        <SectionLabel>
-          {list.hasNextPage ? `At least ${countOf(length, "task")}` : countOf(length, "task")}
-        </SectionLabel>
+        <SectionLabel>{lengthWords(length, list.hasNextPage, counted)}</SectionLabel>
         {selection.ids && (
           <AppText kind="caption" tone="quiet">
             Up to {LIMITS.tasksPerMove} in one move

@@ -46,8 +46,8 @@ export function TaskListPage({
 
   function choose(next: ListChoices): void {
     setChoices(next);
-    // Ticks do not carry over to other rows, and finished work is not moved.
-    if (ids && narrow(opened, next).sort === "due") selection.start();
+    // Finished work is not moved.
+    if (narrow(opened, next).sort === "due") selection.narrow();
     else selection.stop();
   }
 
@@ -75,7 +75,7 @@ export function TaskListPage({
         <BlankState
           icon="inbox"
           title="No tasks yet"
-          message="Work assigned to you will show here."
+          message="New work will show here. What you have done is under Finished."
         />
       );
     }
@@ -113,7 +113,7 @@ export function TaskListPage({
             {list.partial && (
               <Notice icon="smartphone" message="Showing only the tasks that this device holds." />
             )}
-            <ListSummary list={list} selection={selection} movable={wanted.sort === "due"} />
+            <ListSummary list={list} selection={selection} {...wanted} />
           </Column>
         }
         empty={blank()}

@@ -11,9 +11,14 @@ export interface Selection {
   complete: boolean;
   start: () => void;
   stop: () => void;
+  /** For a change of filter: only the ticks on rows that it lists will count. */
+  narrow: () => void;
   toggle: (id: string) => void;
   selectAll: () => Promise<void>;
 }
+
+/** By id: whether the task's row was loaded when it was ticked. */
+type Ticks = Map<string, "listed" | "further on">;
 
 function tellLargestMove(): void {
   showToast({
@@ -27,24 +32,30 @@ export function useSelection(
   { filter, sort }: { filter: TaskFilter; sort: TaskSort },
   startsChoosing: boolean
 ): Selection {
-  const [chosen, setChosen] = useState(startsChoosing ? new Set<string>() : undefined);
+  const [ticks, setTicks] = useState<Ticks | undefined>(startsChoosing ? new Map() : undefined);
   const matchingIds = useMatchingTaskIds();
-  const { data: rows = [], hasNextPage } = list;
+  const { data: rows, hasNextPage } = list;
   const offline = list.fetchStatus === "paused";
+  const listed = useMemo(() => new Set(rows?.map(row => row.id)), [rows]);
 
   // A ticked task that someone has finished or moved meanwhile must not be moved unseen.
   const ids = useMemo(() => {
-    if (!chosen || hasNextPage) return chosen;
-    return new Set(rows.map(row => row.id).filter(id => chosen.has(id)));
-  }, [chosen, rows, hasNextPage]);
+    const counts = (id: string): boolean =>
+      listed.has(id) || (hasNextPage && ticks?.get(id) === "further on");
+    return ticks && new Set([...ticks.keys()].filter(counts).slice(0, LIMITS.tasksPerMove));
+  }, [ticks, listed, hasNextPage]);
 
   async function selectAll(): Promise<void> {
     try {
       const all =
         hasNextPage && !offline
           ? await matchingIds(filter, sort)
-          : { ids: rows.map(row => row.id), more: rows.length > LIMITS.tasksPerMove };
-      setChosen(current => current && new Set(all.ids.slice(0, LIMITS.tasksPerMove)));
+          : { ids: [...listed], more: listed.size > LIMITS.tasksPerMove };
+      const chosen = all.ids.slice(0, LIMITS.tasksPerMove);
+      setTicks(
+        current =>
+          current && new Map(chosen.map(id => [id, listed.has(id) ? "listed" : "further on"]))
+      );
       if (all.more) tellLargestMove();
       else if (hasNextPage && offline) {
         showToast({
@@ -57,22 +68,26 @@ export function useSelection(
     }
   }
 
+  const size = ids?.size ?? 0;
+  const full = size === LIMITS.tasksPerMove ? ids : undefined;
+  // The same function from tick to tick, so that a tap redraws only its own row.
   const toggle = useCallback(
     (id: string) => {
-      const next = new Set(ids);
-      if (!next.delete(id)) next.add(id);
-      if (next.size > LIMITS.tasksPerMove) tellLargestMove();
-      else setChosen(next);
+      if (full && !full.has(id)) return tellLargestMove();
+      setTicks(current => {
+        const next = new Map(current);
+        return next.delete(id) ? next : next.set(id, "listed");
+      });
     },
-    [ids]
+    [full]
   );
 
-  const size = ids?.size ?? 0;
   return {
     ids,
-    complete: size === LIMITS.tasksPerMove || (size > 0 && size >= rows.length),
-    start: () => setChosen(new Set()),
-    stop: () => setChosen(undefined),
+    complete: full !== undefined || (size > 0 && size >= listed.size),
+    start: () => setTicks(new Map()),
+    stop: () => setTicks(undefined),
+    narrow: () => setTicks(ticks && new Map([...ticks.keys()].map(id => [id, "listed"]))),
     toggle,
     selectAll,
   };
