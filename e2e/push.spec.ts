@@ -60,3 +60,15 @@ test("the push for a bulk move opens the person's own unfinished tasks, started 
   await expect(page.getByRole("heading", { name: "Assigned to you" })).toBeVisible();
   await expect(page.getByRole("button", { name: / priority$/ })).toHaveText([/^Fresh/, /^Started/]);
 });
+
+test("many missed pushes share one toast, which counts them and opens them all", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  for (const bay of "123456")
+    await lead.post("/tasks", { title: `Bay ${bay}`, assigneeId: picker.id });
+  const page = await device(picker);
+  await expect(page.getByRole("alert")).toHaveText([/Bay 6\s+\+ 5 more notifications/]);
+  await page.getByRole("button", { name: "Open", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "6 tasks" })).toBeVisible();
+});

@@ -3,7 +3,7 @@ import type { AlertTray, PhoneAlert } from "../lib/alertTray.types";
 import type { Shelf } from "./shelf";
 
 const IDS_REMEMBERED = 500;
-const ASSIGNED_TO_ME = "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you";
+export const ASSIGNED_TO_ME = "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you";
 
 /** Shows each push and reminder once, whether the server or the phone's own clock brings it first. */
 export interface Notifier {
@@ -34,6 +34,8 @@ function isSame(a: PhoneAlert | undefined, b: PhoneAlert): boolean {
 export function createNotifier({ tray, shelf, showInApp, onFailure }: NotifierOptions): Notifier {
   /** The ids that have been shown or given to the phone. One that is no longer pending has rung. */
   let handed = new Set<string>();
+  /** Android drops the alarms of an app that is force-stopped, yet still lists them as pending. */
+  const setSinceLaunch = new Map<string, PhoneAlert>();
   let cleared = false;
   let turns = shelf
     .readAll()
@@ -53,6 +55,7 @@ export function createNotifier({ tray, shelf, showInApp, onFailure }: NotifierOp
   async function withdraw(id: string): Promise<void> {
     await tray.cancel(id);
     handed.delete(id);
+    setSinceLaunch.delete(id);
   }
 
   return {
@@ -78,8 +81,9 @@ export function createNotifier({ tray, shelf, showInApp, onFailure }: NotifierOp
           const alert = { ...reminder, href: hrefOf({ issueId: null, taskIds: [taskId] }) };
           const hasRung = handed.has(alert.id) && !pending.has(alert.id);
           const isPast = Date.parse(alert.fireAt) <= Date.now();
-          if (hasRung || isPast || isSame(pending.get(alert.id), alert)) continue;
+          if (hasRung || isPast || isSame(setSinceLaunch.get(alert.id), alert)) continue;
           await tray.post(alert);
+          setSinceLaunch.set(alert.id, alert);
           handed.add(alert.id);
         }
       }),

@@ -4,6 +4,8 @@ export interface Toast {
   tone: "good" | "danger" | "info";
   message: string;
   action?: { label: string; onPress: () => void };
+  /** It replaces the toast in the same slot. By default that is one with the same message. */
+  slot?: string;
 }
 
 export interface ShownToast extends Toast {
@@ -15,14 +17,18 @@ let lastId = 0;
 
 export const useToasts = create<{ toasts: ShownToast[] }>(() => ({ toasts: [] }));
 
-/** A repeated message replaces the earlier one instead of stacking under it. */
 export function showToast(toast: Toast): void {
+  const { slot = toast.message } = toast;
   useToasts.setState(({ toasts }) => ({
     toasts: [
-      ...toasts.filter(shown => shown.message !== toast.message),
-      { ...toast, id: ++lastId },
+      ...toasts.filter(shown => shown.slot !== slot),
+      { ...toast, slot, id: ++lastId },
     ].slice(-MOST_AT_ONCE),
   }));
+}
+
+export function isShowing(slot: string): boolean {
+  return useToasts.getState().toasts.some(shown => shown.slot === slot);
 }
 
 export function dismissToast(id: number): void {

@@ -140,3 +140,12 @@ test("signing out clears the phone, and the reminder is scheduled again at the n
   await device.notifier.schedule([reminder("a")]);
   expect([...device.pending.keys()]).toEqual(["a"]);
 });
+
+test("each launch sets the alarms again, since a force-stop drops them unannounced", async () => {
+  const device = handset();
+  const upcoming = [reminder("a")];
+  await device.notifier.schedule(upcoming);
+  device.restart();
+  await device.notifier.schedule(upcoming);
+  expect([device.posts, device.pending.size]).toEqual([["a", "a"], 1]);
+});

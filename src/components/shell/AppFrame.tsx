@@ -8,14 +8,13 @@ import { PALETTES } from "../../theme";
 import { ConfirmDialog } from "../ui/dialogs";
 import { SchemeContext } from "../ui/themed";
 import { FONT_FILES } from "./fontFiles";
-import { ToastStack } from "./ToastStack";
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.canvas } },
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.canvas } },
 };
 
-/** Wraps the whole app: theme, fonts, status bar, toasts and the confirm dialog. */
+/** Wraps the whole app: theme, fonts, status bar and the confirm dialog. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const scheme = useSchemeInForce();
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
@@ -27,7 +26,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <View style={{ flex: 1, backgroundColor: PALETTES[scheme].canvas }}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
           {mayDraw && children}
-          <ToastStack />
           <ConfirmDialog />
         </View>
       </ThemeProvider>

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect } from "react";
+import { focusManager } from "@tanstack/react-query";
+import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ShownToast, type Toast, dismissToast, useToasts } from "../../store/toasts";
@@ -8,9 +9,12 @@ import { ActionButton, IconButton } from "../ui/buttons";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Row } from "../ui/layout";
 import { themedStyles, usePalette } from "../ui/themed";
+import { useOnPageChange } from "../ui/useOnPageChange";
 
 /** Keeps the back button and the page's actions within reach. */
 const BELOW_HEADING = TARGET + SPACE.lg;
+
+const GLANCE_MS = 2000;
 
 const TOAST_GLYPHS: Record<Toast["tone"], Glyph> = {
   good: "check-circle",
@@ -18,17 +22,28 @@ const TOAST_GLYPHS: Record<Toast["tone"], Glyph> = {
   info: "info",
 };
 
+/** Time counts only while the app is in view. Once seen, a toast does not follow to the next page. */
+function useExpiry({ id, tone, action }: ShownToast): void {
+  const inView = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const shownForMs = action || tone === "danger" ? 8000 : 4000;
+  const seen = useRef(false);
+  useEffect(() => {
+    if (!inView) return;
+    const timers = [
+      setTimeout(() => (seen.current = true), GLANCE_MS),
+      setTimeout(() => dismissToast(id), shownForMs),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [id, inView, shownForMs]);
+  useOnPageChange(() => seen.current && tone !== "danger" && dismissToast(id));
+}
+
 function ToastCard({ toast }: { toast: ShownToast }): ReactElement {
   const styles = useStyles();
   const { id, tone, message, action } = toast;
   const borderColor = usePalette()[tone];
-  const shownForMs = action || tone === "danger" ? 8000 : 4000;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => dismissToast(id), shownForMs);
-    return () => clearTimeout(timer);
-  }, [id, message, shownForMs]);
+  useExpiry(toast);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
     <Row role="alert" gap="xs" style={[styles.toast, { borderColor }]}>

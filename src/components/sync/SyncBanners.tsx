@@ -9,6 +9,7 @@ import type { OutboxEntry } from "../../store/edits";
 import type { Outbox } from "../../store/outbox";
 import { useShift } from "../../store/session";
 import { SPACE, type Tone, tintOf } from "../../theme";
+import { ToastStack } from "../shell/ToastStack";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
@@ -105,7 +106,7 @@ function Strips(): ReactElement {
   );
 }
 
-/** Puts the offline and not-saved banners above the screens, which move down instead of being covered. */
+/** Puts the offline and not-saved banners above the screens and toasts, which move down for them. */
 export function SyncBanners({ children }: { children: ReactNode }): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [showing, setShowing] = useState(false);
@@ -124,12 +125,18 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactElement
           <Strips />
         </SignedInOnly>
       </View>
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <View style={styles.screens}>
+          {children}
+          <ToastStack />
+        </View>
+      </SafeAreaInsetsContext>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   strip: { justifyContent: "space-between", paddingHorizontal: SPACE.lg, rowGap: 0 },
   message: { flexShrink: 1 },
   ownLine: { flexGrow: 1, justifyContent: "space-between" },
