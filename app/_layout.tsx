@@ -8,7 +8,7 @@ import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { ShiftWatch } from "../src/components/sync/ShiftWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
 import { SyncBanners } from "../src/components/sync/SyncBanners";
-import { runClock } from "../src/hooks/useNow";
+import { RunningClock } from "../src/hooks/useNow";
 import { isOpenToVisitors, useSignInRouting } from "../src/hooks/useSignInRouting";
 import { startCrashReports } from "../src/lib/crashReports";
 import { watchConnection } from "../src/lib/watchConnection";
@@ -41,19 +41,20 @@ export default function AppRoot(): ReactElement {
   const queries = useSignIn(state => state.current?.shift.cache.queries ?? visitorQueries);
   useEffect(() => void restoreSignIn(), []);
   useEffect(() => watchConnection(), []);
-  useEffect(() => runClock(), []);
 
   return (
     <QueryClientProvider client={queries}>
-      <AppFrame>
-        <SyncBanners>
-          <PageStack screenLayout={guarded} />
-        </SyncBanners>
-        <SignInRouting />
-        <SignedInOnly>
-          <ShiftWatch />
-        </SignedInOnly>
-      </AppFrame>
+      <RunningClock>
+        <AppFrame>
+          <SyncBanners>
+            <PageStack screenLayout={guarded} />
+          </SyncBanners>
+          <SignInRouting />
+          <SignedInOnly>
+            <ShiftWatch />
+          </SignedInOnly>
+        </AppFrame>
+      </RunningClock>
     </QueryClientProvider>
   );
 }

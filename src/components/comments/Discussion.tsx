@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import type { Comment } from "../../../domain/schemas/comments";
 import { useComments } from "../../hooks/useComments";
 import { useNow } from "../../hooks/useNow";
@@ -30,7 +30,7 @@ function CommentRow({ comment }: { comment: Comment }): ReactElement {
 }
 
 /** A task's or an issue's comments, oldest first, and the box that adds one. Goes in a `ScrollBody`. */
-export function Discussion({ parent }: { parent: CommentParent }): ReactElement {
+export const Discussion = memo(function Discussion(parent: CommentParent): ReactElement {
   const thread = useComments(parent);
   return (
     <Column gap="sm">
@@ -46,4 +46,4 @@ export function Discussion({ parent }: { parent: CommentParent }): ReactElement 
       </RaisedCard>
     </Column>
   );
-}
+});

@@ -19,14 +19,11 @@ import { IssuePhotos } from "./IssuePhotos";
 import { useIssueChoices } from "./useIssueChoices";
 
 function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): ReactElement {
-  const { id, title, description, status } = issue;
+  const { id, title, description } = issue;
   const { queries } = useShift().cache;
   const choices = useIssueChoices(issue);
   return (
-    <PushedPage
-      title="Issue"
-      footer={choices.length > 0 && <StatusButtons key={status} choices={choices} />}
-    >
+    <PushedPage title="Issue" footer={choices.length > 0 && <StatusButtons choices={choices} />}>
       <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
         <RaisedCard>
@@ -41,7 +38,7 @@ function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): Reac
           <IssuePhotos photos={useIssuePhotos(issue, read.editsSent)} />
         </RaisedCard>
         <IssueFacts issue={issue} />
-        <Discussion parent={{ type: "issue", id, title }} />
+        <Discussion type="issue" id={id} title={title} />
       </ScrollBody>
     </PushedPage>
   );

@@ -1,7 +1,7 @@
 // The router's Stack and Tabs bring headers and animations that the web app never shows, and lay a
 // covered screen out afresh on the way back. These keep its routing, and only pile the screens up.
 import { Navigator, TabRouter } from "expo-router";
-import { type ReactElement, type Ref, useEffect, useRef, useState } from "react";
+import { type ReactElement, type Ref, useDeferredValue, useEffect, useRef, useState } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import type { PageStackProps } from "./navigatorProps";
 import { TabBar } from "./TabBar";
@@ -19,11 +19,13 @@ function Layer({ shown, ...view }: LayerProps): ReactElement {
 function PageLayer(props: LayerProps): ReactElement {
   const layer = useRef<View & HTMLElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
+  // Moving the focus is slow, so it waits until the page has been drawn.
+  const drawn = useDeferredValue(props.shown, false);
   useEffect(() => {
-    if (!props.shown || layer.current?.contains(document.activeElement)) return;
+    if (!drawn || layer.current?.contains(document.activeElement)) return;
     const control = lastFocused.current?.isConnected ? lastFocused.current : layer.current;
     control?.focus({ preventScroll: true });
-  }, [props.shown]);
+  }, [drawn]);
   return (
     <Layer
       ref={layer}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { type FieldChange, auditWording } from "../../../domain/auditWording";
 import type { AuditEntry } from "../../../domain/schemas/audit";
@@ -16,7 +16,7 @@ function changeWords({ label, before, after }: FieldChange): string {
   return before === undefined ? `${label}: ${after}` : `${label}: from ${before} to ${after}`;
 }
 
-function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
+const HistoryRow = memo(function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const now = useNow();
   const time = (instant: string): string => dueTimeWords(instant, now);
   const { sentence, changes } = auditWording(entry, { time, onItsPage: true });
@@ -35,9 +35,9 @@ function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
       ))}
     </View>
   );
-}
+});
 
-export function TaskHistory({ id }: { id: string }): ReactElement {
+export const TaskHistory = memo(function TaskHistory({ id }: { id: string }): ReactElement {
   return (
     <Column gap="sm">
       <SectionLabel>History</SectionLabel>
@@ -51,7 +51,7 @@ export function TaskHistory({ id }: { id: string }): ReactElement {
       </RaisedCard>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   entry: {

@@ -32,13 +32,13 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
           {other.length > 0 && <MoreActions choices={other} />}
         </>
       }
-      footer={usual.length > 0 && <StatusButtons key={task.status} choices={usual} />}
+      footer={usual.length > 0 && <StatusButtons choices={usual} />}
     >
       <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
         <TaskSummary task={task} />
         <TaskFacts task={task} />
-        <Discussion parent={{ type: "task", id: task.id, title: task.title }} />
+        <Discussion type="task" id={task.id} title={task.title} />
         <TaskHistory id={task.id} />
       </ScrollBody>
     </PushedPage>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, startTransition, useOptimistic, useState } from "react";
 import { Chip, type Choice } from "./chips";
 import type { Glyph } from "./Icon";
 import { Column } from "./layout";
@@ -19,10 +19,12 @@ export function MenuChip<Value>({
   label,
   icon,
   choices,
-  value,
+  value: settled,
   onChange,
 }: MenuChipProps<Value>): ReactElement {
   const [open, setOpen] = useState(false);
+  // The chip shows a choice at once, however long the list behind it takes to follow.
+  const [value, showValue] = useOptimistic(settled);
   const current = choices.find(choice => choice.value === value)?.label ?? label;
   return (
     <>
@@ -44,7 +46,10 @@ export function MenuChip<Value>({
                 selected={choice.value === value}
                 onPress={() => {
                   setOpen(false);
-                  onChange(choice.value);
+                  startTransition(() => {
+                    showValue(choice.value);
+                    onChange(choice.value);
+                  });
                 }}
               />
             ))}

@@ -1,4 +1,12 @@
 import { focusManager } from "@tanstack/react-query";
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+} from "react";
 import { create } from "zustand";
 import { type Calendar, calendarAt } from "../../domain/calendar";
 
@@ -11,7 +19,7 @@ export function tickClock(): void {
 }
 
 /** Ticks just after each whole minute, which covers midnight, and on waking. Returns how to stop. */
-export function runClock(): () => void {
+function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tickAndWait(): void {
     tickClock();
@@ -26,12 +34,20 @@ export function runClock(): () => void {
   };
 }
 
+const ShownTime = createContext(useClock.getState());
+
+/** A tick redraws every row, so it is deferred, and gives way to a tap. */
+export function RunningClock({ children }: { children: ReactNode }): ReactElement {
+  useEffect(() => runClock(), []);
+  return <ShownTime value={useDeferredValue(useClock())}>{children}</ShownTime>;
+}
+
 /** This moment and the device's midnights around it. It moves each minute and when a task falls due. */
 export function useCalendar(): Calendar {
-  return useClock();
+  return useContext(ShownTime);
 }
 
 /** `useCalendar().now`, in epoch milliseconds. */
 export function useNow(): number {
-  return useClock(calendar => calendar.now);
+  return useCalendar().now;
 }
