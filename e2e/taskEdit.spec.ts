@@ -168,3 +168,17 @@ test("a new task joins the lists and counts that were already open", async ({
   await page.getByRole("tab", { name: "Dashboard" }).click();
   await expectTiles(page, { "Due today": 1, "High priority": 1, "My tasks": 1, Overdue: 0 });
 });
+
+test("a lead is asked before leaving another's task with nobody, which takes it out of their sight", async ({
+  company: { supervisor, lead, picker },
+  device,
+}) => {
+  const task = await supervisor.post("/tasks", { title: "Count bay 2", assigneeId: picker.id });
+  const page = await device(lead);
+  await openTask(page, task);
+  await button(page, "Reassign").click();
+  await page.getByRole("radio", { name: /^Nobody/ }).click();
+  await button(page, "Hand it back").click();
+  await expect(button(page, "Overdue: 0")).toBeVisible();
+  await expect.poll(() => supervisor.get(`/tasks/${task.id}`)).toMatchObject({ assigneeId: null });
+});

@@ -8,9 +8,9 @@ import { quickDues } from "./quickDues";
 
 export function DueField({
   value,
-  invalid,
+  error,
   onChange,
-}: Pick<DueInputProps, "value" | "onChange"> & { invalid: boolean }): ReactElement {
+}: Pick<DueInputProps, "value" | "error" | "onChange">): ReactElement {
   const now = useNow();
   return (
     <Column gap="sm">
@@ -19,7 +19,7 @@ export function DueField({
         label="Date and time"
         value={value}
         hint={value && Date.parse(value) < now ? "This time has already passed." : undefined}
-        error={invalid ? "Give both a date and a time, or choose None" : undefined}
+        error={error && !value ? "Give both a date and a time, or choose None" : error}
         onChange={onChange}
       />
     </Column>

@@ -3,10 +3,13 @@ import { type ReactElement, useState } from "react";
 import type { Task } from "../../../domain/schemas/tasks";
 import { useTask } from "../../hooks/useTask";
 import { useTaskActions } from "../../hooks/useTaskActions";
+import { useViewer } from "../../store/session";
+import { askToGiveUp, givesUp } from "./givingUp";
 import { NoTaskPage } from "./NoTaskPage";
 import { TaskForm } from "./TaskForm";
 
 export function EditTaskPage({ id }: { id: string }): ReactElement {
+  const viewer = useViewer();
   const read = useTask(id);
   const { edit } = useTaskActions();
   // Held as it was first shown, so that only this person's changes are sent.
@@ -20,9 +23,10 @@ export function EditTaskPage({ id }: { id: string }): ReactElement {
       draftName={`task/${id}`}
       initial={before}
       submitLabel="Save changes"
+      confirm={async ({ assignee }) => !givesUp(viewer, before, assignee) || askToGiveUp(before)}
       onSubmit={async fields => {
         await edit(before, fields);
-        router.dismissTo(`/task/${id}`);
+        router.dismissTo(givesUp(viewer, before, fields.assignee) ? "/tasks" : `/task/${id}`);
       }}
     />
   );

@@ -2,6 +2,7 @@ import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";
+import type { PersonRef } from "../../../domain/schemas/common";
 import type { Team } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isUnfinished } from "../../../domain/tasks";
@@ -10,14 +11,16 @@ import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session";
+import { goBack } from "../shell/PageHeading";
 import { dueTimeWords, dueWords } from "../taskList/dueWords";
 import { PriorityPill, StatusPill, WaitingPill } from "../taskList/taskPills";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { Column, RaisedCard, Row, Rule } from "../ui/layout";
 import { DetailRow, LinkRow } from "../ui/rows";
-import { useLargeText } from "../ui/useLargeText";
+import { useTextScale } from "../ui/typeface";
 import { AssigneeSheet } from "./AssigneeSheet";
+import { askToGiveUp, givesUp } from "./givingUp";
 
 interface TaskProps {
   task: Task;
@@ -61,11 +64,20 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const { assignee } = task;
   const name = assignee?.displayName ?? "Nobody";
-  const reassigns = leadsPeople(useViewer()) && isUnfinished(task);
-  const Line = useLargeText() ? Column : Row;
+  const viewer = useViewer();
+  const reassigns = leadsPeople(viewer) && isUnfinished(task);
+
+  async function reassign(chosen: PersonRef | null): Promise<void> {
+    if (givesUp(viewer, task, chosen)) {
+      if (!(await askToGiveUp(task))) return;
+      goBack();
+    }
+    await edit(task, { assignee: chosen });
+  }
+
   return (
-    <Line>
-      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+    <Row wrap>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 * useTextScale() }}>
         <DetailRow icon="user" label="Assignee">
           {assignee?.active === false ? `${name} (deactivated)` : name}
         </DetailRow>
@@ -76,11 +88,11 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
       {choosing && (
         <AssigneeSheet
           current={assignee}
-          onChoose={chosen => void edit(task, { assignee: chosen })}
+          onChoose={chosen => void reassign(chosen)}
           onClose={() => setChoosing(false)}
         />
       )}
-    </Line>
+    </Row>
   );
 }
 

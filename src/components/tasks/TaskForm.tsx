@@ -29,6 +29,8 @@ interface TaskFormProps {
   /** Read once, so that a refetch never resets the form. */
   initial: Partial<TaskFields>;
   submitLabel: string;
+  /** Asked first. If it says no, the form stays as it is. */
+  confirm?: (fields: TaskFields) => Promise<boolean>;
   /** Queues the edit and leaves the page. It is called once, however often the button is tapped. */
   onSubmit: (fields: TaskFields) => Promise<void>;
 }
@@ -38,6 +40,7 @@ export function TaskForm({
   draftName,
   initial,
   submitLabel,
+  confirm,
   onSubmit,
   ...heading
 }: TaskFormProps): ReactElement {
@@ -52,7 +55,7 @@ export function TaskForm({
   const submitted = useRef(false);
 
   async function save(fields: TaskFields): Promise<void> {
-    if (submitted.current) return;
+    if ((confirm && !(await confirm(fields))) || submitted.current) return;
     submitted.current = true;
     const saving = onSubmit(fields);
     draft.discard();
@@ -98,7 +101,11 @@ export function TaskForm({
         control={control}
         name="dueAt"
         render={({ field, fieldState }) => (
-          <DueField value={field.value} invalid={fieldState.invalid} onChange={field.onChange} />
+          <DueField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
         )}
       />
       <FormTextField
