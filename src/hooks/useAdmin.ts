@@ -1,8 +1,6 @@
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import type { AuditEntry, AuditQuery } from "../../domain/schemas/audit";
 import type { Account, Team, User, UserSearch } from "../../domain/schemas/people";
-import type { Caller, ServerCall } from "../api/http";
-import { newId } from "../lib/newId";
 import { useShift } from "../store/session";
 import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
 
@@ -31,20 +29,4 @@ export function useTeamList(q: string): PagedRead<Team> {
 
 export function useAuditLog(params: AuditFilter): PagedRead<AuditEntry> {
   return usePagedList({ topic: "people", path: "/audit", params, saved: false });
-}
-
-/** Writes at once, never through the outbox. Trying again after a lost answer applies it once. */
-export function useAdminWrite(): Caller {
-  const { server, cache } = useShift();
-  const unanswered = useRef<{ text: string; key: string }>(undefined);
-
-  return async <Answer>(call: ServerCall) => {
-    const text = JSON.stringify(call);
-    if (unanswered.current?.text !== text) unanswered.current = { text, key: newId() };
-    const headers = { "Idempotency-Key": unanswered.current.key };
-    const answer = await server.call<Answer>({ ...call, headers });
-    unanswered.current = undefined;
-    cache.refresh("people");
-    return answer;
-  };
 }

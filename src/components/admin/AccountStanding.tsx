@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Account } from "../../../domain/schemas/people";
 import { countOf } from "../../../domain/text";
-import { useAdminWrite } from "../../hooks/useAdmin";
+import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useViewer } from "../../store/session";
 import { taskListHref } from "../taskList/taskListHref";
 import { ActionButton } from "../ui/buttons";
@@ -17,7 +17,7 @@ import { Notice } from "../ui/states";
 /** Whether the person can sign in, and the work that they would leave behind. */
 export function AccountStanding({ account }: { account: Account }): ReactElement {
   const { id, displayName, active, unfinishedTasks } = account;
-  const write = useAdminWrite();
+  const write = useDirectWrite();
   const who = useViewer().id === id ? "You" : "They";
   const unfinished = countOf(unfinishedTasks, "unfinished task");
   const change = useMutation({

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { type Team, newTeamSchema } from "../../../domain/schemas/people";
-import { useAdminWrite } from "../../hooks/useAdmin";
+import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useServerForm } from "../../hooks/useServerForm";
 import { showToast } from "../../store/toasts";
 import { FormTextField } from "../ui/formFields";
@@ -17,7 +17,7 @@ interface TeamFormSheetProps {
 }
 
 export function TeamFormSheet({ team, onClose }: TeamFormSheetProps): ReactElement {
-  const write = useAdminWrite();
+  const write = useDirectWrite();
   const { form, ...saving } = useServerForm({
     schema: newTeamSchema,
     defaultValues: { name: team?.name ?? "", leadUserId: team?.leadUserId ?? null },

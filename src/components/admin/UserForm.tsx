@@ -3,7 +3,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { ROLES, ROLE_NAMES, Role } from "../../../domain/roles";
 import { type User, newPasswordSchema, newUserSchema } from "../../../domain/schemas/people";
-import { useAdminWrite } from "../../hooks/useAdmin";
+import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useLeaving } from "../../hooks/useLeaving";
 import { useServerForm } from "../../hooks/useServerForm";
 import { replaceViewer } from "../../store/session";
@@ -33,7 +33,7 @@ interface UserFormProps {
 }
 
 export function UserForm({ user, children }: UserFormProps): ReactElement {
-  const write = useAdminWrite();
+  const write = useDirectWrite();
   const [opened] = useState(user);
   const { displayName = "", email = "", role = Role.SeniorPicker } = opened ?? {};
   const { managerId = null, teamId = null } = opened ?? {};

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { passwordChangeSchema } from "../../../domain/schemas/auth";
+import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useServerForm } from "../../hooks/useServerForm";
-import { useShift } from "../../store/session";
 import { showToast } from "../../store/toasts";
 import { ActionButton } from "../ui/buttons";
 import { FormTextField } from "../ui/formFields";
@@ -10,12 +10,12 @@ import { Notice } from "../ui/states";
 import { NewPasswordField } from "./NewPasswordField";
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { server } = useShift();
+  const write = useDirectWrite();
   const { form, submit, busy, problem } = useServerForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: "", password: "" },
     async send(body) {
-      await server.call({ method: "POST", path: "/me/password", body });
+      await write({ method: "POST", path: "/me/password", body });
       onClose();
       showToast({ tone: "good", message: "Password changed. Your other devices are signed out." });
     },

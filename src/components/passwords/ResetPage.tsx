@@ -36,7 +36,10 @@ export function ResetPage({ token }: { token: string }): ReactElement {
   const fault = token ? form.formState.errors.token?.message : "Part of the link is missing";
   if (fault) {
     return (
-      <SignInFrame title="You need a new link" subtitle="Each one works once, within an hour.">
+      <SignInFrame
+        title="You need a new link"
+        subtitle="Each one works once, within an hour. If you have just set a password, try it first."
+      >
         <Notice tone="danger" message={fault} />
         <Column gap="xs">
           <ActionButton label="Ask for a new link" onPress={() => router.replace("/forgot")} />

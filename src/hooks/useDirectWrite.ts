@@ -1,0 +1,20 @@
+import { useRef } from "react";
+import type { Caller, ServerCall } from "../api/http";
+import { newId } from "../lib/newId";
+import { useShift } from "../store/session";
+
+/** Writes at once, never through the outbox. Trying again after a lost answer applies it once. */
+export function useDirectWrite(): Caller {
+  const { server, cache } = useShift();
+  const unanswered = useRef<{ text: string; key: string }>(undefined);
+
+  return async <Answer>(call: ServerCall) => {
+    const text = JSON.stringify(call);
+    if (unanswered.current?.text !== text) unanswered.current = { text, key: newId() };
+    const headers = { "Idempotency-Key": unanswered.current.key };
+    const answer = await server.call<Answer>({ ...call, headers });
+    unanswered.current = undefined;
+    cache.refresh("people");
+    return answer;
+  };
+}
