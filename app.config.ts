@@ -20,12 +20,17 @@ const config: ExpoConfig = {
     },
     // Without it, Android may ring a reminder many minutes late.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: ["android.permission.RECORD_AUDIO"],
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // Uploads a release build's source maps, without which a crash's stack cannot be read.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification.png", color: "#4a5c78" }],
     [
