@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import {
   cameraPortrait,
   cleanJpeg,
@@ -161,4 +162,19 @@ test("a lead brings in a team, converts the issue and resolves it", async ({ com
       sourceIssueId: issue.id,
     },
   ]);
+});
+
+test("what is transparent in a picture is stored as white", async ({ server, company, device }) => {
+  const create = { width: 40, height: 30, channels: 4, background: "#0000" };
+  const page = await device(company.picker);
+  await openIssues(page);
+  await startReport(page, "Wrong label");
+  await attach(page, "Choose photos", file("label.png", await sharp({ create }).png().toBuffer()));
+  await expect(button(page, "Remove photo 1")).toBeEnabled();
+  await button(page, "Submit report").click();
+
+  const keys = async () => (await company.lead.all("/issues")).flatMap(issue => issue.photoKeys);
+  await expect.poll(keys).toHaveLength(1);
+  const stored = await download(server.url, company.lead, `/media/${(await keys())[0]}`);
+  expect((await sharp(stored).stats()).channels[0].min).toBeGreaterThan(250);
 });

@@ -1,4 +1,5 @@
-import { expect, expectAccessible, test } from "./support/fixtures";
+import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
+import { button, cutCalls, field, openTask, taskRow } from "./support/taskSteps";
 
 const BANNER = "Offline – changes will sync";
 
@@ -80,4 +81,46 @@ test("an edit that the server keeps failing on can be skipped, and those behind 
   await expect(handheld.getByText("Server trouble")).toBeHidden();
   await handheld.getByRole("button", { name: "Review" }).click();
   await expect(handheld.getByRole("dialog").getByText("Printer is jammed")).toBeVisible();
+});
+
+test("an edit left in a closed tab is sent by the other tab, before that tab's own", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  const task = await lead.post("/tasks", { title: "Label bay 2", assigneeId: picker.id });
+  const first = await device(lead);
+  const second = await first.context().newPage();
+  await second.goto("/app");
+  await signInOn(second, lead);
+  const rename = async (page, title) => {
+    await button(page, "Edit").click();
+    await field(page, "Title").fill(title);
+    await button(page, "Save changes").click();
+  };
+  for (const page of [first, second]) await openTask(page, task);
+
+  const mend = await cutCalls(first.context());
+  await rename(first, "Older title");
+  await expect(second.getByText("1 edit waiting")).toBeVisible();
+  await first.close();
+  await rename(second, "Newer title");
+  await mend();
+
+  const titles = async () =>
+    (await lead.all(`/tasks/${task.id}/history`)).map(entry => entry.after.title);
+  await expect.poll(titles).toEqual(["Newer title", "Older title", "Label bay 2"]);
+});
+
+test("on Wi-Fi that hangs, a picker's own tasks show without waiting for the server", async ({
+  company: { lead, picker },
+  device,
+}) => {
+  await lead.post("/tasks", { title: "Wrap pallets", assigneeId: picker.id });
+  const handheld = await device(picker);
+  await handheld.waitForFunction(() => JSON.stringify(localStorage).includes("cursor"));
+  await handheld.route(/\/tasks\?/, () => {});
+  await button(handheld, "My tasks: 1").click();
+  await expect(handheld.getByRole("heading", { name: "1 task" })).toBeVisible();
+  await expect(taskRow(handheld, "Wrap pallets")).toBeVisible();
+  expect(await handheld.getByText(BANNER).count()).toBe(0);
 });

@@ -25,6 +25,11 @@ export function noAnswer(
   return new ServerError(0, { code: "unreachable", message });
 }
 
+/** Counts as a rejection, since no retry can bring the file back. */
+export function photoGone(): ServerError {
+  return new ServerError(410, { code: "gone", message: "The photo is no longer on this device." });
+}
+
 export function isUnanswered(error: unknown): error is ServerError {
   return error instanceof ServerError && error.status === 0;
 }

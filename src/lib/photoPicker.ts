@@ -1,9 +1,11 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { newId } from "./newId";
 import { keepPhoto } from "./queuedPhotos";
@@ -23,6 +25,12 @@ export async function pickPhotos(source: "camera" | "library", most: number): Pr
   return assets?.map(asset => asset.uri) ?? [];
 }
 
+/** What was picked while Android, short of memory, had closed the app behind the camera. */
+export async function strandedPhotos(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  return (result && "assets" in result && result.assets?.map(asset => asset.uri)) || [];
+}
+
 /** Measured after decoding, because a camera stores a portrait photo on its side. */
 async function uprightWithinLimit(uri: string): Promise<ImageRef> {
   const { longerSide } = PHOTO_LIMITS;
@@ -30,10 +38,13 @@ async function uprightWithinLimit(uri: string): Promise<ImageRef> {
   try {
     const whole = await editing.renderAsync();
     const { width, height } = whole;
-    if (Math.max(width, height) <= longerSide) return whole;
     whole.release();
-    const side = width > height ? { width: longerSide } : { height: longerSide };
-    return await editing.resize(side).renderAsync();
+    // A browser would turn what is transparent black.
+    if (Platform.OS === "web") editing.extent({ width, height, backgroundColor: "white" });
+    if (Math.max(width, height) > longerSide) {
+      editing.resize(width > height ? { width: longerSide } : { height: longerSide });
+    }
+    return await editing.renderAsync();
   } finally {
     editing.release();
   }

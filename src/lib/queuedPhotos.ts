@@ -1,4 +1,5 @@
 import { File, Paths } from "expo-file-system";
+import { photoGone } from "../api/serverError";
 
 function fileOf(photoId: string): File {
   return new File(Paths.document, `queued-${photoId}.jpg`);
@@ -15,6 +16,7 @@ export async function keptPhotoUri(photoId: string): Promise<string> {
 }
 
 export async function keptPhotoForm(photoId: string): Promise<FormData> {
+  if (!fileOf(photoId).exists) throw photoGone();
   const form = new FormData();
   // React Native's FormData streams a file from this description of it.
   const part = { uri: fileOf(photoId).uri, name: `${photoId}.jpg`, type: "image/jpeg" };

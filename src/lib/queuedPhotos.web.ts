@@ -1,3 +1,5 @@
+import { photoGone } from "../api/serverError";
+
 // A blob: address dies with its page and localStorage is too small, so photos wait in IndexedDB.
 const PHOTOS = "photos";
 
@@ -20,7 +22,7 @@ async function withPhotos<Result>(
 
 async function blobOf(photoId: string): Promise<Blob> {
   const blob = await withPhotos<Blob | undefined>(photos => photos.get(photoId));
-  if (!blob) throw new Error("The photo is no longer on this device.");
+  if (!blob) throw photoGone();
   return blob;
 }
 

@@ -1,12 +1,23 @@
 import type { StoreApi } from "zustand/vanilla";
 import { ErrorCode } from "../../domain/errors";
-import { isRejection } from "../api/serverError";
+import { ServerError, isRejection } from "../api/serverError";
 import { type Edit, type OutboxEntry, isWaiting, touches } from "./edits";
 import { createLane } from "./lane";
 import { type OutboxState, openLedger } from "./outboxLedger";
 import type { Shelf } from "./shelf";
 
 const SENT_EDITS_KEPT = 300;
+
+const MADE_ALREADY = new ServerError(409, {
+  code: "conflict",
+  message: "Someone else made it first, so yours was not used.",
+});
+
+/** Whoever converts an issue second is answered with the first person's task. */
+function isAnothersRecord({ creates }: OutboxEntry, answer: unknown): boolean {
+  const { id = creates } = (answer ?? {}) as { id?: string };
+  return creates !== undefined && id !== creates;
+}
 
 export interface Outbox {
   store: StoreApi<OutboxState>;
@@ -20,6 +31,8 @@ export interface Outbox {
   skip: (key: string) => Promise<void>;
   /** Forgets a rejected edit, or gives up on an upload. */
   dismiss: (key: string) => Promise<void>;
+  /** Follows what another browser tab has done with an edit: queued, settled or (with no entry) dropped it. */
+  follow: (key: string, theirs?: OutboxEntry) => Promise<void>;
   editsSent: () => number;
   /** Sent edits belong with the cache, and go when it does. */
   forgetSent: () => Promise<void>;
@@ -98,14 +111,14 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     await shelf.written();
     if (closed) return false;
     const failure = await send(entry).then(
-      () => undefined,
+      answer => (isAnothersRecord(entry, answer) ? MADE_ALREADY : undefined),
       (error: Error) => error
     );
     // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
     if (closed) return false;
-    // Dismissed or skipped meanwhile. One that was skipped but got through after all counts as sent.
+    // Dealt with meanwhile. One that was skipped but got through after all counts as sent.
     const state = entryAt(entry.key)?.state;
-    if (!state || (failure && state === "rejected")) return true;
+    if (!state || state === "sent" || (failure && state === "rejected")) return true;
 
     const refusal = isRejection(failure) ? failure : undefined;
     if (failure && !refusal) {
@@ -148,6 +161,18 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       if (entry?.state === "waiting")
         await reject(entry, "You skipped it, as the server kept failing on it.");
       retry();
+    },
+    async follow(key, theirs) {
+      const ours = entryAt(key);
+      if (!ours && theirs && isWaiting(theirs)) {
+        // Both tabs send it, since either may be closed. Its key applies it once.
+        ledger.adopt(theirs);
+        retry();
+      }
+      if (!ours || ours.state === "sent" || ours.state === theirs?.state) return;
+      if (!theirs) await remove([ours]);
+      else if (theirs.state === "sent") await accept(ours);
+      else if (theirs.state === "rejected") await settle(theirs);
     },
     editsSent: () => editsSent,
     forgetSent: () => remove(sentEntries()),

@@ -20,6 +20,8 @@ export interface OutboxLedger {
   store: StoreApi<OutboxState>;
   entries: () => OutboxEntry[];
   append: (entry: OutboxEntry) => Promise<void>;
+  /** Takes in an entry that is on disk already. */
+  adopt: (entry: OutboxEntry) => void;
   replace: (changed: OutboxEntry[], flow?: OutboxState["flow"]) => Promise<void>;
   remove: (gone: OutboxEntry[]) => Promise<void>;
   stop: () => void;
@@ -44,14 +46,19 @@ export async function openLedger(shelf: Shelf<OutboxEntry>): Promise<OutboxLedge
     }
   }
 
+  function adopt(entry: OutboxEntry): void {
+    entries = [...entries, entry];
+    show();
+  }
+
   show();
 
   return {
     store,
     entries: () => entries,
+    adopt,
     append(entry) {
-      entries = [...entries, entry];
-      show();
+      adopt(entry);
       return shelf.put({ [entry.key]: entry });
     },
     replace(changed, flow) {

@@ -6,6 +6,7 @@ import { callSignedOut, probeServer } from "../api/server";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../api/signedIn";
 import { coalesce } from "../lib/coalesce";
 import { newId } from "../lib/newId";
+import { watchOtherTabs } from "../lib/otherTabs";
 import { discardPhoto, keptPhotoForm } from "../lib/queuedPhotos";
 import { serverUrl } from "../lib/serverUrl";
 import { ALL_TOPICS, type ReadCache, createReadCache } from "./cache";
@@ -73,6 +74,16 @@ function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<O
   });
 }
 
+/** One person's tabs share one queue, or an edit left in a closed tab would undo later ones. */
+function shareWithOtherTabs(outbox: Outbox, personId: string): () => void {
+  return watchOtherTabs((row, text) => {
+    const [name, owner, key = ""] = row.split("/");
+    if (name === "outbox" && owner === personId) {
+      void outbox.follow(key, text ? JSON.parse(text) : undefined);
+    }
+  });
+}
+
 export async function startShift(session: Session, events: SignInEvents): Promise<Shift> {
   const personId = session.user.id;
   const server = signedInAs(session, callSignedOut, events);
@@ -103,6 +114,7 @@ export async function startShift(session: Session, events: SignInEvents): Promis
       if (message.type === "changed") cache.refresh(...message.topics);
     }),
     outbox.store.subscribe(({ flow }) => cache.hold(flow === "replaying")),
+    shareWithOtherTabs(outbox, personId),
     useConnection.subscribe(({ offline }) => offline || resume.run()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];

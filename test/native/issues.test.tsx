@@ -12,15 +12,6 @@ const button = name => screen.findByRole("button", { name, disabled: false });
 const tap = async name => fireEvent.press(await button(name));
 const newestIssue = async () => (await site.admin.get("/issues?limit=1")).items[0];
 
-/** The status buttons let touches pass for a moment after they appear. */
-function tapUntil(name, next) {
-  return waitFor(() => {
-    if (screen.queryByRole("button", { name: next })) return;
-    fireEvent.press(screen.getByRole("button", { name }));
-    screen.getByRole("button", { name: next });
-  });
-}
-
 async function startReport(title) {
   fireEvent.changeText(await screen.findByLabelText("Title"), title);
   fireEvent.press(screen.getByRole("radio", { name: "Damage" }));
@@ -119,11 +110,11 @@ test("offline, a lead opens a listed issue, converts and resolves it, and it all
   const row = await button(/^Oil spill, Open/);
   site.wifi.cut();
   fireEvent.press(row);
-  await tapUntil("Convert to task", "Create task");
+  await tap("Convert to task");
   await tap("Create task");
   await button(/^Open the task/);
   expect(screen.queryByRole("button", { name: "Convert to task" })).toBeNull();
-  await tapUntil("Resolve", "Resolve issue");
+  await tap("Resolve");
   await tap("Resolve issue");
   await screen.findByText("Resolved");
 
@@ -156,4 +147,40 @@ test("a long list mounts only the rows in view", async () => {
   await Promise.all(Array.from({ length: 60 }, report));
   await openApp("/issues", { as: site.colleague });
   expect((await screen.findAllByText("Dented guard")).length).toBeLessThan(40);
+});
+
+test("a photo taken while the system had closed the app joins the report", async () => {
+  camera.stranded = [await flagImage().jpeg().toBuffer()];
+  await openApp("/issue/new", { as: site.picker });
+  await startReport("Bent rack");
+  await button("Remove photo 1");
+  await tap("Submit report");
+  await button("Open photo 1");
+  expect(await storedPhotos()).toEqual([cleanJpeg(400, 300)]);
+});
+
+test("whoever converts an issue second is told, and can still read what they typed", async () => {
+  const issue = await site.picker.post("/issues", { title: "Oil by dock 5", ...SPILL });
+  await openApp(`/issue/convert/${issue.id}`, { as: site.supervisor });
+  fireEvent.changeText(await screen.findByLabelText("Description"), "Use the spill kit");
+  await site.lead.post(`/issues/${issue.id}/convert`, { assigneeId: site.picker.id });
+  await tap("Create task");
+  await screen.findByText(/Someone else made it first/);
+  await tap("Review");
+  expect(await screen.findByText(/Use the spill kit/)).toBeOnTheScreen();
+});
+
+test("a photo that will not upload can be given up, and the report stays", async () => {
+  site.wifi.fault = ({ method, url }) => UPLOAD.test(`${method} ${url}`) && "drop";
+  await openApp("/issue/new", { as: site.picker });
+  await startReport("Cracked tote");
+  camera.next = [await flagImage().jpeg().toBuffer()];
+  await tap("Take photo");
+  await button("Remove photo 1");
+  await tap("Submit report");
+  await tap("Remove unsent photos");
+  await tap("Remove");
+  await outboxDrained();
+  expect(await newestIssue()).toMatchObject({ title: "Cracked tote", photoKeys: [] });
+  await waitFor(() => expect(phone.files.size).toBe(0));
 });

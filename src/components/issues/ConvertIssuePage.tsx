@@ -7,7 +7,6 @@ import { newId } from "../../lib/newId";
 import { conversion } from "../../store/issueEdits";
 import { useShift, useViewer } from "../../store/session";
 import type { TaskFields } from "../../store/taskEdits";
-import { showToast } from "../../store/toasts";
 import { TaskForm } from "../tasks/TaskForm";
 import { NoIssuePage } from "./IssuePage";
 
@@ -20,11 +19,7 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
   if (!wasOffered) return <Redirect href={`/issue/${id}`} />;
 
   async function convert(fields: TaskFields): Promise<void> {
-    if (issue.converted) {
-      showToast({ tone: "info", message: "Someone else has just made a task from this issue." });
-    } else {
-      await outbox.add(conversion(issue, taskId, fields, viewer));
-    }
+    await outbox.add(conversion(issue, taskId, fields, viewer));
     // The issue links to whichever task the server ends up with.
     router.dismissTo(`/issue/${id}`);
   }

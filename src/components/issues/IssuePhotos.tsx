@@ -2,9 +2,11 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { countOf } from "../../../domain/text";
 import type { IssuePhoto } from "../../hooks/useIssues";
+import { isWaiting } from "../../store/edits";
 import { useShift } from "../../store/session";
 import { RADIUS, SPACE } from "../../theme";
-import { ActionButton } from "../ui/buttons";
+import { ActionButton, IconButton } from "../ui/buttons";
+import { askToConfirm } from "../ui/dialogs";
 import { Icon } from "../ui/Icon";
 import { Notice } from "../ui/states";
 import { Tappable } from "../ui/Tappable";
@@ -20,9 +22,25 @@ function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
   if (unsent.every(photo => photo.place === "waiting")) {
     return <Notice icon="upload-cloud" message={`${count} waiting to upload`} />;
   }
+
+  async function giveUp(): Promise<void> {
+    const agreed = await askToConfirm({
+      title: `Remove ${count}?`,
+      message: "The report stays, without what has not been uploaded.",
+      confirmLabel: "Remove",
+      cancelLabel: "Keep trying",
+      danger: true,
+    });
+    if (!agreed) return;
+    for (const { key, photoId } of outbox.store.getState().entries.filter(isWaiting)) {
+      if (unsent.some(photo => photo.id === photoId)) await outbox.dismiss(key);
+    }
+  }
+
   return (
     <Notice tone="warning" icon="alert-circle" message={`Upload failed. ${count} still queued.`}>
       <ActionButton kind="plain" label="Retry" aria-label="Retry upload" onPress={outbox.retry} />
+      <IconButton kind="plain" icon="trash-2" label="Remove unsent photos" onPress={giveUp} />
     </Notice>
   );
 }

@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { PHOTO_LIMITS } from "../../../domain/issues";
 import { countOf } from "../../../domain/text";
 import { useDraft } from "../../hooks/useDraft";
-import { keepAsJpeg, mayUseCamera, pickPhotos } from "../../lib/photoPicker";
+import { keepAsJpeg, mayUseCamera, pickPhotos, strandedPhotos } from "../../lib/photoPicker";
 import { discardPhoto } from "../../lib/queuedPhotos";
 import { dropScratch } from "../../lib/scratchFiles";
 import { warnOfStorage } from "../../store/shift";
@@ -54,6 +54,9 @@ export function usePhotoDraft(): PhotoDraft {
     }
     setProblem(problemWords(unusable, surplus));
   }
+
+  const recover = useEffectEvent(keep);
+  useEffect(() => void strandedPhotos().then(uris => recover(uris)), []);
 
   async function add(source: "camera" | "library"): Promise<void> {
     try {

@@ -5,6 +5,8 @@ export const camera = {
   allowed: true,
   /** What the person picks next, as file contents. */
   next: [],
+  /** What they picked just before the system closed the app. */
+  stranded: [],
   opened: [],
 };
 const mockCamera = camera;
@@ -26,6 +28,9 @@ jest.mock("expo-image-picker", () => {
   };
   return {
     requestCameraPermissionsAsync: async () => ({ granted: mockCamera.allowed }),
+    getPendingResultAsync: async () => ({
+      assets: mockCamera.stranded.splice(0).map(one => ({ uri: mockSave("ImagePicker", one) })),
+    }),
     launchCameraAsync: launch("camera"),
     launchImageLibraryAsync: launch("library"),
   };
