@@ -31,7 +31,7 @@ const DEEDS: Record<string, string> = {
   comment: "commented on %",
   unlink: "removed the Notion page of %, which is no longer synced",
   "auth.sign_in": "signed in",
-  "user.role_change": "changed the role of %",
+  "user.role_change": "changed the role on %",
   "user.deactivate": "deactivated %",
   "user.reactivate": "reactivated %",
   "user.password_change": "set a new password for %",

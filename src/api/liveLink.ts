@@ -20,7 +20,7 @@ export function openLiveLink(
   onLost: () => void
 ): LiveLink {
   const listeners = new Set<(message: ServerMessage) => void>();
-  let ready = false;
+  let state: "opening" | "ready" | "lost" = "opening";
   let renewal: Promise<void> | undefined;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,7 +50,7 @@ export function openLiveLink(
   };
   socket.onmessage = ({ data }) => {
     const message = JSON.parse(data) as ServerMessage;
-    ready ||= message.type === "ready";
+    if (message.type === "ready") state = "ready";
     expectBeat();
     for (const listener of listeners) listener(message);
   };
@@ -58,20 +58,20 @@ export function openLiveLink(
     clearTimeout(silence);
     // If the sign-in has really ended, the refresh is refused, and that signs the person out.
     if (code === CLOSED_SIGNED_OUT) renewal = server.renew().catch(() => {});
-    else if (ready) onLost();
-    ready = false;
+    else if (state !== "lost") onLost();
+    state = "lost";
   };
 
   return {
     send(message) {
-      if (ready) socket.send(JSON.stringify(message));
+      if (state === "ready") socket.send(JSON.stringify(message));
     },
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     close() {
-      ready = false;
+      state = "lost";
       socket.close();
       clearTimeout(silence);
     },

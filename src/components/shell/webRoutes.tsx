@@ -12,6 +12,7 @@ import {
   useEffect,
 } from "react";
 import { create } from "zustand";
+import { callSignedOut } from "../../api/server";
 import { useOffline } from "../../store/connection";
 import { NotLoaded } from "../ui/Loaded";
 import { FormPage } from "./pages";
@@ -41,7 +42,7 @@ async function fetchLaterRoutes(): Promise<void> {
     useLaterRoutes.setState({ fileOf: (await import("./laterRoutes")).everyRoute, error: null });
   } catch {
     useLaterRoutes.setState({
-      error: new Error("Check the connection. If it is working, reload the page."),
+      error: new Error("Check the connection."),
     });
   }
 }
@@ -59,7 +60,9 @@ function LaterRoute({ name }: { name: string }): ReactElement {
         query={{
           data: undefined,
           error,
-          refetch: fetchLaterRoutes,
+          // Only a reload gets past a portal's page that stood in for the script, or an upgrade.
+          refetch: () =>
+            callSignedOut({ path: "/health" }).then(() => location.reload(), fetchLaterRoutes),
           dataUpdatedAt: 0,
           fetchStatus: "idle",
         }}
