@@ -9,7 +9,7 @@ import { ActionButton, IconButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
 import { PagedList } from "../ui/PagedList";
 import { SearchRow } from "../ui/SearchBox";
-import { BlankState, Notice } from "../ui/states";
+import { BlankState } from "../ui/states";
 import { useLargeText } from "../ui/useLargeText";
 import { FilterChips, FinishedChip } from "./FilterChips";
 import { type ListChoices, narrow } from "./listChoices";
@@ -110,9 +110,6 @@ export function TaskListPage({
               <FinishedChip {...chips} />
             </SearchRow>
             <FilterChips {...chips} />
-            {list.partial && (
-              <Notice icon="smartphone" message="Showing only the tasks that this device holds." />
-            )}
             <ListSummary list={list} selection={selection} {...wanted} />
           </Column>
         }

@@ -35,6 +35,14 @@ interface ReportCardProps {
   namesManager: boolean;
 }
 
+/** Shown also when all is well, so that a task falling due does not change the card's height. */
+function TeamStanding({ overdue }: { overdue: number }): ReactElement {
+  if (overdue === 0) return <Pill label="Their team is on time" tone="good" icon="check-circle" />;
+  return (
+    <Pill label={figureWords(overdue, "overdue in their team")} tone="danger" icon="alert-circle" />
+  );
+}
+
 function Person({ report, barScale, namesManager }: ReportCardProps): ReactElement {
   const { user, manager, own, below, flag } = report;
   const now = useNow();
@@ -73,13 +81,7 @@ function Person({ report, barScale, namesManager }: ReportCardProps): ReactEleme
             </AppText>
           </Row>
           {flag && <Pill label={flag} tone="warning" icon="user-x" />}
-          {own.overdue === 0 && !!below?.overdue && (
-            <Pill
-              label={figureWords(below.overdue, "overdue in their team")}
-              tone="danger"
-              icon="alert-circle"
-            />
-          )}
+          {below && <TeamStanding overdue={below.overdue} />}
         </Column>
         <TodayRing own={own} />
       </Row>

@@ -11,6 +11,8 @@ export interface Loadable<Data> {
   refetch: () => unknown;
   dataUpdatedAt: number;
   fetchStatus: "fetching" | "paused" | "idle";
+  /** The data is only as much as the device happens to hold. */
+  partial?: boolean;
 }
 
 /** Stands in for data that has not come: loading, offline or failed. */
@@ -54,16 +56,17 @@ export function NotLoaded({
   );
 }
 
-/** "Showing saved data as of 14:02", when what is shown could not be refreshed. */
+/** "Saved copy, as of 14:02", when what is shown could not be refreshed. */
 export function AsOf({ query }: { query: Loadable<unknown> }): ReactElement | null {
   const now = useNow();
   const stale = query.fetchStatus === "paused" || query.error !== null;
   if (!stale || query.data === undefined || !query.dataUpdatedAt) return null;
+  const shown = query.partial ? "Only what this device holds" : "Saved copy";
   return (
     <Notice
       tone="warning"
       icon="clock"
-      message={`Saved copy, as of ${momentWords(query.dataUpdatedAt, now)}`}
+      message={`${shown}, as of ${momentWords(query.dataUpdatedAt, now)}`}
     >
       <ActionButton kind="plain" label="Refresh" onPress={() => void query.refetch()} />
     </Notice>
