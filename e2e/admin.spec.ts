@@ -1,7 +1,7 @@
 import { ADMIN } from "../test/support/client";
 import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
+import { button } from "./support/taskSteps";
 
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const field = (page, label) => page.getByRole("textbox", { name: label, exact: true });
 
 async function openAdmin(page, place) {

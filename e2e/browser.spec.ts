@@ -1,6 +1,5 @@
 import { expect, test } from "./support/fixtures";
-
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
+import { button } from "./support/taskSteps";
 
 test("a sheet and a question close when the browser goes back, and do nothing", async ({
   company: { lead, picker },

@@ -7,8 +7,8 @@ import {
   flagImage,
 } from "../test/support/photos";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/taskSteps";
 
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 const openIssues = page => page.getByRole("tab", { name: "Issues" }).click();
 const file = (name, buffer) => ({ name, buffer, mimeType: `image/${name.split(".")[1]}` });

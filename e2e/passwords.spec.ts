@@ -2,8 +2,8 @@ import { readFileSync, readdirSync } from "node:fs";
 import { PASSWORD } from "../test/support/client";
 import { openMailbox } from "../test/support/mailbox";
 import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
+import { button } from "./support/taskSteps";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const NEW_PASSWORD = "a brand new password";
 
 const mailTest = test.extend({

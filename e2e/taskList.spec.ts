@@ -1,8 +1,8 @@
 import { gzipSync } from "node:zlib";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/taskSteps";
 
 const inDays = days => new Date(Date.now() + days * 86_400_000).toISOString();
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const rows = page => button(page, / priority(, waiting to sync)?$/);
 
 const titlesOn = page =>

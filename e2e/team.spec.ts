@@ -1,8 +1,8 @@
 import { hire } from "../test/support/client";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/taskSteps";
 
 const hoursAgo = hours => new Date(Date.now() - hours * 3_600_000).toISOString();
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const cards = page => button(page, /^[^:]+, [^:]+: [\d,]+ open, .*\.$/);
 const give = (giver, person, title, more = {}) =>
   giver.post("/tasks", { title, assigneeId: person.id, ...more });
@@ -14,7 +14,6 @@ async function openTeam(device, person, options?) {
   return page;
 }
 
-/** Rows are recycled, so their order in the page says nothing about their order on screen. */
 function namesTopDown(page) {
   return cards(page).evaluateAll(all =>
     all
