@@ -1,5 +1,6 @@
 export const SYNCED_KINDS = ["task", "issue"] as const;
 export type SyncedKind = (typeof SYNCED_KINDS)[number];
+export const OTHER_KIND: Record<SyncedKind, SyncedKind> = { task: "issue", issue: "task" };
 
 type PropertyType = "title" | "rich_text" | "select" | "status" | "date" | "people";
 

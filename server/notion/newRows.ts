@@ -1,13 +1,20 @@
 import { mapValues, omit } from "es-toolkit/object";
 import { LIMITS } from "../../domain/limits";
+import { OTHER_KIND } from "../../domain/notion";
 import { write } from "../db/change";
 import { conflict } from "../refusal";
 import { NotionTrouble } from "./connection";
-import { type Synced, type Values, findRecords } from "./kinds";
+import { KINDS, type Synced, type Values, findRecords } from "./kinds";
 import { AT_REST, pageKeys, reporting, updateLinks } from "./links";
 import { type Agreed, afterSending, valuesOf } from "./merge";
 import type { Pairing } from "./pairing";
-import { type Page, type PageProperties, readProperty, writeProperty } from "./properties";
+import {
+  type Page,
+  type PageProperties,
+  claimedRecord,
+  readProperty,
+  writeProperty,
+} from "./properties";
 import { type LinkRow, Turn } from "./tables";
 
 /** How long a page may take to show in queries. Until then, not finding it proves nothing. */
@@ -60,17 +67,37 @@ export async function createPage(pairing: Pairing, link: LinkRow, record: Synced
   });
 }
 
-/** Makes a record from a page, unless it has no title. The merge that follows does the rest. */
+/** What keeps a page with no record from becoming one. */
+export async function whyNotImport(pairing: Pairing, page: Page): Promise<string | undefined> {
+  const { source, kind, people } = pairing;
+  const other = OTHER_KIND[source.kind];
+  const advice = "Delete it, or clear its App ID to import it.";
+  if (await claimedRecord(pairing, page, KINDS[other])) {
+    return `Its App ID is that of one of the ${other}s. ${advice}`;
+  }
+  // A copy that a person made carries the id too, and becomes a record of its own.
+  if (
+    (await claimedRecord(pairing, page, kind)) &&
+    (await people.isConnection(page.created_by.id))
+  ) {
+    return `The sync made this second page for one ${source.kind}. ${advice}`;
+  }
+  const title = await readProperty(pairing, page, "title");
+  return title.value ? undefined : title.flaw?.problem;
+}
+
+/** Makes a record from a page, or reports why not. The merge that follows does the rest. */
 export async function importPage(
   pairing: Pairing,
   link: LinkRow,
   page: Page
 ): Promise<LinkRow | undefined> {
   const { site, actor, people, kind, mapping } = pairing;
-  const title = await readProperty(pairing, page, "title");
-  if (!title.value) {
-    const name = title.flaw?.shown.trim().slice(0, LIMITS.title) || "Untitled";
-    const problem = `${title.flaw?.problem} The page is ${page.url}`;
+  const obstacle = await whyNotImport(pairing, page);
+  if (obstacle) {
+    const { value, flaw } = await readProperty(pairing, page, "title");
+    const name = value || flaw?.shown.trim().slice(0, LIMITS.title) || "Untitled";
+    const problem = `${obstacle} The page is ${page.url}`;
     await updateLinks(site.db, [link], {
       ...AT_REST,
       state: "live",

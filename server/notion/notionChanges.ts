@@ -1,7 +1,6 @@
 import type { Client, QueryDataSourceParameters } from "@notionhq/client";
 import { chunk } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
-import { idSchema } from "../../domain/schemas/common";
 import { insertAll } from "../db/insertAll";
 import { isoTime } from "../db/isoTime";
 import { type Synced, findRecords } from "./kinds";
@@ -16,8 +15,9 @@ import {
   updateLinks,
 } from "./links";
 import { planMerge } from "./merge";
+import { whyNotImport } from "./newRows";
 import type { Pairing } from "./pairing";
-import { type Page, readProperty } from "./properties";
+import { type Page, claimedRecord } from "./properties";
 import { updateSource } from "./sources";
 import { type LinkRow, Turn } from "./tables";
 
@@ -43,8 +43,7 @@ async function* listPages({ notion, source }: Pairing, filter?: Filter): AsyncGe
 /** Links a page that carries the id of a record with no page. Any other is one to import. */
 async function welcome(pairing: Pairing, page: Page): Promise<void> {
   const { site, source, kind } = pairing;
-  const claimed = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
-  const [record] = await findRecords(site.db, kind, claimed ? [claimed] : []);
+  const record = await claimedRecord(pairing, page, kind);
   const link =
     record &&
     (await linksOf(site.db, source.id)
@@ -53,7 +52,6 @@ async function welcome(pairing: Pairing, page: Page): Promise<void> {
       .executeTakeFirst());
   const found = { ...pageKeys(page), turn: Turn.Edit };
   if (link?.pageId === null) return updateLinks(site.db, [link], { ...found, attemptedAt: null });
-  // A row that was duplicated in Notion carries the id too, and becomes a record of its own.
   const fields = record && !link ? { recordId: record.id } : { turn: Turn.Unfinished };
   await insertAll(site.db, "notionLinks", [newLink(pairing, { ...found, ...fields })]);
 }
@@ -66,7 +64,7 @@ async function needsWork(
 ): Promise<boolean> {
   if (link.state === "ended" || (link.turn !== null && link.turn !== Turn.Missing)) return false;
   if (link.state === "lost" || link.hiddenAt !== null || link.misses > 0) return true;
-  if (!record) return (await readProperty(pairing, page, "title")).value !== undefined;
+  if (!record) return !(await whyNotImport(pairing, page));
   const last = agreedIn(link);
   const { agreed, push, problems } = await pairing.notion.retrying(() =>
     planMerge(pairing, record, page, last)

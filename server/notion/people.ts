@@ -8,6 +8,8 @@ import { type Notion, unless } from "./connection";
 export interface People {
   inApp(person: Partial<UserObjectResponse>): Promise<string | undefined>;
   inNotion(userId: string): Promise<string | undefined>;
+  /** Whether this Notion user is the sync itself. */
+  isConnection(notionId: string): Promise<boolean>;
   isActive(userId: string | null | undefined): boolean;
   named(userId: string | null): PersonRef | null;
 }
@@ -30,6 +32,7 @@ export async function matchPeople(db: Db, notion: Notion): Promise<People> {
   const notionIds = new Map<string, string | undefined>();
   const met = new Set<string | undefined>();
   let listed = false;
+  let connection: UserObjectResponse | undefined;
 
   function meet(person: Partial<UserObjectResponse>): void {
     met.add(person.id);
@@ -69,6 +72,10 @@ export async function matchPeople(db: Db, notion: Notion): Promise<People> {
     async inNotion(userId) {
       if (!notionIds.has(userId)) await listMembers();
       return notionIds.get(userId);
+    },
+    async isConnection(notionId) {
+      connection ??= await notion.send(client => client.users.me({})).catch(unlessRefused);
+      return connection?.id === notionId;
     },
     isActive: id => byId.get(id ?? "")?.active === 1,
     // A person with no account here is known by name alone.

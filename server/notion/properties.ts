@@ -4,12 +4,12 @@ import { chunk } from "es-toolkit/array";
 import type { ZodType } from "zod";
 import { LONGEST_LOCATION } from "../../domain/issues";
 import { LIMITS } from "../../domain/limits";
-import { instantSchema } from "../../domain/schemas/common";
+import { idSchema, instantSchema } from "../../domain/schemas/common";
 import { newIssueSchema } from "../../domain/schemas/issues";
 import { descriptionSchema, titleSchema } from "../../domain/schemas/tasks";
 import { isoTime } from "../db/isoTime";
 import { type Property, nameKey, plainText } from "./databases";
-import { type Value, toMinute } from "./kinds";
+import { type Kind, type Synced, type Value, findRecords, toMinute } from "./kinds";
 import type { Pairing } from "./pairing";
 
 export type Page = PageObjectResponse;
@@ -107,6 +107,16 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       // Absent is not empty. If the property has left the database, the next round says so.
       return field === "title" ? readText(field, "") : { value: undefined };
   }
+}
+
+/** The record of this kind that the page's App ID names. */
+export async function claimedRecord(
+  pairing: Pairing,
+  page: Page,
+  kind: Kind
+): Promise<Synced | undefined> {
+  const id = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
+  return (await findRecords(pairing.site.db, kind, id ? [id] : []))[0];
 }
 
 export async function writeProperty(

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { mapValues } from "es-toolkit/object";
-import { SYNCED_FIELDS, SYNCED_KINDS, type SyncedKind } from "../../domain/notion";
+import { OTHER_KIND, SYNCED_FIELDS, SYNCED_KINDS, type SyncedKind } from "../../domain/notion";
 import type { AuditFields } from "../../domain/schemas/audit";
 import type { FieldChoices, NotionSetup, Proposal } from "../../domain/schemas/notion";
 import { differences } from "../audit/differences";
@@ -16,6 +16,7 @@ import {
   mappingFor,
   savedMapping,
 } from "./databases";
+import { HAS_PAGE, linksOf } from "./links";
 import type { SourceRow } from "./tables";
 
 export const SETTINGS_CHANGE = {
@@ -69,6 +70,21 @@ export interface Inspected {
   mapping: Mapping;
 }
 
+async function refuseSwap(
+  db: Db,
+  kind: SyncedKind,
+  database: Database,
+  other?: SourceRow
+): Promise<void> {
+  if (other?.dataSourceId !== database.dataSourceId) return;
+  if (!(await linksOf(db, other.id).select("id").where(HAS_PAGE).limit(1).executeTakeFirst()))
+    return;
+  throw invalid(
+    `${kind}DatabaseId`,
+    `“${database.name}” already holds the synced ${other.kind}s. Are the two links swapped?`
+  );
+}
+
 /** Looks both databases up in Notion, and works out their mappings. */
 export async function inspect(
   db: Db,
@@ -79,6 +95,7 @@ export async function inspect(
   async function one(kind: SyncedKind): Promise<Inspected> {
     const givenId = setup[`${kind}DatabaseId`];
     const database = await lookUpDatabase(notion, kind, givenId);
+    await refuseSwap(db, kind, database, sources[OTHER_KIND[kind]]);
     const source = sources[kind];
     const keeps = setup.fieldMap && source?.dataSourceId === database.dataSourceId;
     const inUse = keeps ? savedMapping(source) : undefined;

@@ -111,6 +111,27 @@ test.each([0, 503, 504])(
   }
 );
 
+test("a second page that the sync made is reported, until its App ID is cleared", async () => {
+  const c = await startWithNotion();
+  c.notion.lagMs = 9 * MINUTE;
+  c.fail(/^POST \/v1\/pages/, { status: 504, saved: true });
+  await c.syncedTask();
+  for (let run = 0; run < 3; run++) {
+    c.server.advance(6 * MINUTE);
+    await c.sync();
+  }
+  c.heard.length = 0;
+  expect((await c.sync()).problems).toMatchObject([
+    { message: expect.stringMatching(/second page/) },
+  ]);
+  expect(c.heard.filter(({ call }) => call.includes("/pages"))).toEqual([]);
+  expect(await c.app.all("/tasks")).toHaveLength(1);
+
+  c.notion.lagMs = 0;
+  c.editPage([...c.notion.workspace.rows.values()][0], { "App ID": "" });
+  expect(await c.sync()).toMatchObject({ problems: [], linked: 2 });
+});
+
 test("a creation that never arrived is made by a later run", async () => {
   const c = await startWithNotion();
   c.fail(/^POST \/v1\/pages/, { status: 503 });

@@ -136,3 +136,16 @@ test("when the Superadmin who set it up is demoted, the sync acts as another", a
   expect((await second.all("/tasks")).map(task => task.title)).toEqual(["Before"]);
   expect(await c.app.all("/tasks")).toHaveLength(2);
 });
+
+test("swapped links are refused, and the other kind's pages are never imported", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  const swapped = { taskDatabaseId: c.issues.id, issueDatabaseId: c.tasks.id };
+  await expect(c.connect(swapped)).rejects.toThrow("“Tasks” already holds the synced tasks");
+
+  await c.connect({ taskDatabaseId: c.notion.workspace.addTable("task", "Spare").id });
+  await c.connect(swapped);
+  const message = expect.stringContaining("one of the tasks");
+  expect((await c.sync()).problems).toMatchObject([{ name: task.title, message }]);
+  expect([await c.app.all("/issues"), c.page(task)["App ID"]]).toEqual([[], task.id]);
+});
