@@ -2,7 +2,7 @@ import { chunk } from "es-toolkit/array";
 import { sql } from "kysely";
 import { latestEntry } from "../db/change";
 import type { Synced } from "./kinds";
-import { LINKS_PER_STEP, agreedIn, linksOf, newLink } from "./links";
+import { LINKS_PER_STEP, agreedIn, linksOf, newLink, soonerOf } from "./links";
 import { valuesOf } from "./merge";
 import type { Pairing } from "./pairing";
 import { updateSource } from "./sources";
@@ -15,7 +15,7 @@ function turnFor(record: Synced, link?: LinkRow): Turn | undefined {
   if (!link?.pageId) return record.finished ? Turn.Finished : Turn.Unfinished;
   const values = valuesOf(record);
   const differs = Object.entries(agreedIn(link)).some(([field, { app }]) => app !== values[field]);
-  return record.deleted || differs ? Turn.Edit : undefined;
+  return record.deleted || differs ? soonerOf(link.turn, Turn.AppEdit) : undefined;
 }
 
 async function queueStep(pairing: Pairing, after: number, upTo: number): Promise<void> {

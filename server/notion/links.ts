@@ -5,7 +5,7 @@ import type { Tables } from "../db/tables";
 import type { Agreed } from "./merge";
 import type { Pairing } from "./pairing";
 import type { Page } from "./properties";
-import type { LinkRow } from "./tables";
+import type { LinkRow, Turn } from "./tables";
 
 export type LinkUpdate = Partial<LinkRow>;
 
@@ -50,6 +50,11 @@ export async function updateLinks(
   const ids = links.map(link => link.id);
   if (ids.length > 0)
     await db.updateTable("notionLinks").set(update).where("id", "in", ids).execute();
+}
+
+/** A row that is already waiting is never moved back. */
+export function soonerOf(held: Turn | null, turn: Turn): Turn {
+  return held !== null && held < turn ? held : turn;
 }
 
 export function agreedIn(link: LinkRow): Agreed {

@@ -25,7 +25,7 @@ export async function createPage(pairing: Pairing, link: LinkRow, record: Synced
   const { site, notion, source, kind, mapping } = pairing;
   // Once the page shows in a listing, it is linked by its App ID.
   if (link.attemptedAt !== null && pairing.startedAt < link.attemptedAt + SHOWS_WITHIN_MS) {
-    return updateLinks(site.db, [link], { turn: Turn.NextRun });
+    return updateLinks(site.db, [link], { turn: Turn.Later });
   }
   if (record.deleted) return updateLinks(site.db, [link], { ...AT_REST, state: "ended" });
 

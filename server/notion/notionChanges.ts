@@ -3,7 +3,7 @@ import { chunk } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { insertAll } from "../db/insertAll";
 import { isoTime } from "../db/isoTime";
-import { type Synced, findRecords } from "./kinds";
+import { type Synced, findRecords, toMinute } from "./kinds";
 import {
   HAS_PAGE,
   LINKS_PER_STEP,
@@ -50,27 +50,34 @@ async function welcome(pairing: Pairing, page: Page): Promise<void> {
       .selectAll()
       .where("recordId", "=", record.id)
       .executeTakeFirst());
-  const found = { ...pageKeys(page), turn: Turn.Edit };
+  const found = { ...pageKeys(page), turn: Turn.AppEdit };
   if (link?.pageId === null) return updateLinks(site.db, [link], { ...found, attemptedAt: null });
   const fields = record && !link ? { recordId: record.id } : { turn: Turn.Unfinished };
   await insertAll(site.db, "notionLinks", [newLink(pairing, { ...found, ...fields })]);
 }
 
-async function needsWork(
+/** Undefined if the page gives no reason to queue the row, or to move it up. */
+async function turnFor(
   pairing: Pairing,
   link: LinkRow,
   page: Page,
   record?: Synced
-): Promise<boolean> {
-  if (link.state === "ended" || (link.turn !== null && link.turn !== Turn.Missing)) return false;
-  if (link.state === "lost" || link.hiddenAt !== null || link.misses > 0) return true;
-  if (!record) return !(await whyNotImport(pairing, page));
+): Promise<Turn | undefined> {
+  if (link.state === "ended" || link.turn === Turn.NotionEdit) return undefined;
+  const waiting = link.turn !== null && link.turn !== Turn.Missing;
+  if (!waiting && (link.state === "lost" || link.hiddenAt !== null || link.misses > 0)) {
+    return Turn.NotionEdit;
+  }
+  if (!record) return waiting || (await whyNotImport(pairing, page)) ? undefined : Turn.NotionEdit;
+  // Only an edit since its failure moves up a row that failed, or it would go first in every round.
+  if (waiting && Date.parse(page.last_edited_time) < toMinute(-link.queuedAt)) return undefined;
+
   const last = agreedIn(link);
-  const { agreed, push, problems } = await pairing.notion.retrying(() =>
-    planMerge(pairing, record, page, last)
-  );
+  const { agreed, pull, push, problems } = await planMerge(pairing, record, page, last);
+  if (Object.keys(pull).length > 0) return Turn.NotionEdit;
   const sameProblem = reporting(record.title, problems).problem === link.problem;
-  return !isEqual(agreed, last) || Object.keys(push).length > 0 || !sameProblem;
+  const settled = isEqual(agreed, last) && Object.keys(push).length === 0 && sameProblem;
+  return settled || waiting ? undefined : Turn.AppEdit;
 }
 
 /** A listing may trail recent writes, so it only says which pages are worth reading afresh. */
@@ -89,14 +96,20 @@ async function queueDiffering(pairing: Pairing, pages: Page[]): Promise<void> {
     kind,
     links.map(link => link.recordId)
   );
-  const differing: LinkRow[] = [];
+  const differing = new Map<Turn, LinkRow[]>();
   for (const page of pages) {
     const link = links.find(one => one.pageId === page.id);
     const record = records.find(one => one.id === link?.recordId);
-    if (!link) await welcome(pairing, page).then(pairing.breathe);
-    else if (await needsWork(pairing, link, page, record)) differing.push(link);
+    if (!link) {
+      await welcome(pairing, page).then(pairing.breathe);
+      continue;
+    }
+    const turn = await pairing.notion.retrying(() => turnFor(pairing, link, page, record));
+    if (turn !== undefined) differing.set(turn, [...(differing.get(turn) ?? []), link]);
   }
-  await updateLinks(site.db, differing, { turn: Turn.Edit, queuedAt: site.clock() });
+  for (const [turn, some] of differing) {
+    await updateLinks(site.db, some, { turn, queuedAt: site.clock() });
+  }
 }
 
 async function queueListed(
@@ -142,7 +155,9 @@ async function sweep(pairing: Pairing): Promise<number> {
     .execute();
   const missing = expected.filter(
     ({ pageId, turn, hiddenAt }) =>
-      !listed.has(pageId) && turn === null && (hiddenAt ?? 0) < site.clock() - RECHECK_HIDDEN_MS
+      !listed.has(pageId) &&
+      (turn === null || turn === Turn.AppEdit) &&
+      (hiddenAt ?? 0) < site.clock() - RECHECK_HIDDEN_MS
   );
   for (const some of chunk(missing, LINKS_PER_STEP)) {
     await updateLinks(site.db, some, { turn: Turn.Missing });

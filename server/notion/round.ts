@@ -18,6 +18,8 @@ import { type LinkRow, Turn } from "./tables";
 
 /** At two requests a row, under three minutes. Then Notion is asked for its edits again. */
 const ROWS_PER_ROUND = 250;
+/** So that a run gets on even if listing takes up all its time. */
+const SHORTEST_WORK_MS = 10_000;
 /** With this many, the fault is not the rows'. */
 const MOST_FAILURES = 20;
 
@@ -29,6 +31,11 @@ export interface Run {
   breathe(): Promise<void>;
   /** The links whose pages have answered 404. */
   missed: Set<string>;
+  /** When the next thorough round is due. However slowly Notion answers, a round ends then. */
+  nextRunAt: number;
+  rowsTried: number;
+  /** Since `rowsTried` was last a multiple of a full round. */
+  failures: unknown[];
 }
 
 /** Whoever set up the sync or, if they are no longer an active Superadmin, another who is. */
@@ -90,7 +97,7 @@ function nextInLine(db: Db): Promise<LinkRow | undefined> {
   return db
     .selectFrom("notionLinks")
     .selectAll()
-    .where("turn", "<", Turn.NextRun)
+    .where("turn", "<", Turn.Later)
     .orderBy("turn")
     .orderBy("queuedAt", "desc")
     .limit(1)
@@ -101,7 +108,7 @@ function reread(db: Db, { id }: LinkRow): Promise<LinkRow> {
   return db.selectFrom("notionLinks").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
 }
 
-/** Reports the row and keeps it for the next run. Throws if no other row could fare better. */
+/** Reports the row and keeps it for a retry. Throws if no other row could fare better. */
 async function setAside(pairing: Pairing, link: LinkRow, error: unknown): Promise<void> {
   const { site, notion, source, kind } = pairing;
   if (!(error instanceof NotionTrouble || error instanceof Refusal)) throw error;
@@ -109,19 +116,24 @@ async function setAside(pairing: Pairing, link: LinkRow, error: unknown): Promis
   if (error.status !== 400) await checkReach(notion, source);
   const [record] = await findRecords(site.db, kind, [(await reread(site.db, link)).recordId]);
   const report = reporting(record?.title ?? "A new page", [error.message]);
+  const turn = link.turn === Turn.Retry ? Turn.NextRun : Turn.Later;
   // To the back of the line, so that rows which always fail cannot keep the others out.
-  await updateLinks(site.db, [link], { turn: Turn.NextRun, queuedAt: -site.clock(), ...report });
+  await updateLinks(site.db, [link], { turn, queuedAt: -site.clock(), ...report });
 }
 
 async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
   const { site, notion } = run;
   const trashed: LinkRow[] = [];
-  const failures: unknown[] = [];
-  for (let done = 0; done < ROWS_PER_ROUND && failures.length < MOST_FAILURES; done++) {
+  const endAt = Math.max(run.nextRunAt, site.clock() + SHORTEST_WORK_MS);
+  const mayGoOn = (): boolean => site.clock() < endAt && run.failures.length < MOST_FAILURES;
+  for (let done = 0; done < ROWS_PER_ROUND && mayGoOn(); done++) {
     await run.breathe();
     const link = await nextInLine(site.db);
     const pairing = pairings.find(({ source }) => source.id === link?.sourceId);
     if (!link || !pairing) break;
+    // Deletions are settled as the round ends, which must not wait for less urgent rows.
+    if (trashed.length > 0 && Number(link.turn) > Turn.Missing) break;
+    if (run.rowsTried++ % ROWS_PER_ROUND === 0) run.failures = [];
     try {
       const outcome = await notion.retrying(async () =>
         reconcile(pairing, await reread(site.db, link))
@@ -134,7 +146,7 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
       }
     } catch (error) {
       await setAside(pairing, link, error);
-      if ((error as NotionTrouble).status !== 400) failures.push(error);
+      if ((error as NotionTrouble).status !== 400) run.failures.push(error);
     }
   }
   for (const pairing of pairings) {
@@ -143,14 +155,14 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
       trashed.filter(link => link.sourceId === pairing.source.id)
     );
   }
-  if (failures.length === MOST_FAILURES) throw failures.at(-1);
+  if (run.failures.length === MOST_FAILURES) throw run.failures.at(-1);
 }
 
-async function requeueSetAside({ site, breathe }: Run): Promise<void> {
+export async function requeueSetAside({ site, breathe }: Run, turn: Turn): Promise<void> {
   const some = site.db
     .selectFrom("notionLinks")
     .select("id")
-    .where("turn", "=", Turn.NextRun)
+    .where("turn", "=", turn)
     .limit(LINKS_PER_STEP);
   for (let links; (links = await some.execute()).length > 0; await breathe()) {
     await updateLinks(site.db, links, { turn: Turn.Retry });
@@ -166,7 +178,7 @@ export async function syncRound(run: Run, thorough: boolean): Promise<boolean> {
   const pairings = await pairUp(run);
   for (const pairing of pairings) await queueNotionChanges(pairing, thorough);
   for (const pairing of pairings) await queueAppChanges(pairing);
-  if (thorough) await requeueSetAside(run);
+  if (thorough) await requeueSetAside(run, Turn.Later);
   await workThroughQueue(run, pairings);
   return (await nextInLine(run.site.db)) !== undefined;
 }

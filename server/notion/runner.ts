@@ -3,8 +3,8 @@ import { setImmediate } from "node:timers/promises";
 import { Refusal } from "../refusal";
 import type { Site } from "../site";
 import { type Connection, NotionTrouble } from "./connection";
-import { type Run, syncRound } from "./round";
-import type { SyncRow } from "./tables";
+import { type Run, requeueSetAside, syncRound } from "./round";
+import { type SyncRow, Turn } from "./tables";
 
 /** Five minutes, plus the run itself, would show an edit from Notion later than promised. */
 export const RUN_EVERY_MS = 4 * 60_000;
@@ -55,8 +55,16 @@ async function runWithLease(
     await leased.set({ leaseUntil, pausedUntil: connection.nextRequestAt }).execute();
   }
 
-  const run: Run = { site, actorId, breathe, notion: connection.open(breathe), missed: new Set() };
-  let nextRunAt = 0;
+  const run: Run = {
+    site,
+    actorId,
+    breathe,
+    notion: connection.open(breathe),
+    missed: new Set(),
+    nextRunAt: 0,
+    rowsTried: 0,
+    failures: [],
+  };
   try {
     for (let more = true; more;) {
       const asked = await current
@@ -64,12 +72,15 @@ async function runWithLease(
         .where("wanted", "=", 1)
         .returning("id")
         .execute();
-      const thorough = asked.length > 0 || site.clock() >= nextRunAt;
+      const afresh = asked.length > 0 || run.nextRunAt === 0;
+      const thorough = afresh || site.clock() >= run.nextRunAt;
       if (thorough) {
-        nextRunAt = site.clock() + RUN_EVERY_MS;
+        run.nextRunAt = site.clock() + RUN_EVERY_MS;
         run.missed.clear();
       }
+      if (afresh) await requeueSetAside(run, Turn.NextRun);
       more = await syncRound(run, thorough);
+      const { nextRunAt } = run;
       await current
         .set({ lastSyncAt: site.clock(), lastError: null, ...(!more && { nextRunAt }) })
         .execute();
@@ -79,7 +90,7 @@ async function runWithLease(
     if (closing.aborted || error instanceof Superseded) return;
     const understood = error instanceof NotionTrouble || error instanceof Refusal;
     const lastError = understood ? error.message : "The sync failed. The server's log says why.";
-    await current.set({ lastError, nextRunAt }).execute();
+    await current.set({ lastError, nextRunAt: run.nextRunAt }).execute();
     if (!understood) throw error;
   } finally {
     await leased

@@ -41,12 +41,16 @@ export interface SourceRow {
 
 /** The order in which waiting rows are dealt with. */
 export const Turn = {
-  Edit: 0,
+  NotionEdit: 0,
   Missing: 1,
-  Unfinished: 2,
-  Retry: 3,
-  Finished: 4,
-  NextRun: 5,
+  AppEdit: 2,
+  Unfinished: 3,
+  Retry: 4,
+  Finished: 5,
+  /** Set aside until the next search for deleted pages. */
+  Later: 6,
+  /** Failed its retry too. Set aside for the rest of the run, so that the run can end. */
+  NextRun: 7,
 } as const;
 export type Turn = (typeof Turn)[keyof typeof Turn];
 
@@ -62,6 +66,7 @@ export interface LinkRow {
   /** JSON: what each side held at the last sync. */
   agreed: string;
   turn: Turn | null;
+  /** Negated when the row fails, which sends it to the back of its turn. */
   queuedAt: number;
   /** When a creation was sent that may have succeeded unheard. */
   attemptedAt: number | null;

@@ -271,6 +271,48 @@ test("a long first sync sends unfinished work first, and lets an edit from Notio
   expect(titleBeforeTheEnd).toBe("Edited");
 });
 
+test("Notion's edits and deletions do not wait behind a mass edit, however slow its answers", async () => {
+  const c = await startWithNotion();
+  const tasks = await syncedTasks(c, 40);
+  const { id: assigneeId } = await c.colleague("Pia Picker");
+  await c.app.post("/tasks/reassign", { taskIds: tasks.map(task => task.id), assigneeId });
+  const changedAt = new Map();
+  function changeTwoInLine() {
+    const inLine = tasks.filter(task => !changedAt.has(task.id) && !c.page(task).Assignee.length);
+    const [edited, deleted] = inLine.slice(inLine.length / 2);
+    c.editPage(edited, { Name: "Edited" });
+    c.movePage(deleted, { inTrash: true });
+    for (const { id } of [edited, deleted]) changedAt.set(id, c.server.now());
+  }
+  changeTwoInLine();
+  c.heard.length = 0;
+  c.fault = ({ call }) => {
+    if (!call.startsWith("PATCH")) return;
+    c.server.advance(20_000);
+    if (c.writes().length === 2) changeTwoInLine();
+  };
+  await c.sync();
+
+  const minutes = (await c.entries("task.update"))
+    .filter(entry => entry.source === "notion")
+    .map(({ at, entityId }) => Math.ceil((Date.parse(at) - changedAt.get(entityId)) / MINUTE));
+  expect(minutes.slice(2)).toEqual([1, 1]);
+  expect(Math.max(...minutes)).toBeLessThan(5);
+});
+
+test("rows that Notion always rejects are retried once in a run, and keep no other out", async () => {
+  const c = await startWithNotion();
+  await addTasks(c, 30);
+  await addTasks(c, 1, "done");
+  c.fault = ({ call, body }) => {
+    if (call !== "POST /v1/pages" || JSON.stringify(body).includes("done")) return;
+    c.server.advance(30_000);
+    return c.writes().length < 100 ? { status: 400 } : undefined;
+  };
+  expect(await c.sync()).toMatchObject({ linked: 1, waiting: 30 });
+  expect(c.writes().length).toBeLessThanOrEqual(61);
+});
+
 test("closing the server ends a run that is waiting for Notion, and the next start resumes it", async () => {
   const c = await startWithNotion();
   await addTasks(c, 10);
