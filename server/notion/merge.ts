@@ -1,4 +1,4 @@
-import { once } from "es-toolkit/function";
+import { createHash } from "node:crypto";
 import { type Synced, type Value, type Values, toMinute } from "./kinds";
 import type { Pairing } from "./pairing";
 import {
@@ -16,6 +16,8 @@ export interface AgreedField {
   notion: Value;
   /** Set while the app's value is owed to Notion: how it will read there once it has arrived. */
   sending?: Value;
+  /** The fingerprint of what Notion holds, if the app cannot hold all of it. */
+  flawed?: Value;
 }
 export type Agreed = Record<string, AgreedField>;
 
@@ -35,7 +37,8 @@ export interface MergePlan {
 const FLAWED = "\u0001";
 
 export function fingerprint({ value, flaw }: Reading): Value {
-  return flaw ? FLAWED + flaw.shown : (value ?? null);
+  if (!flaw) return value ?? null;
+  return FLAWED + createHash("sha256").update(`${value}${flaw.shown}`).digest("base64");
 }
 
 export function valuesOf(record: Synced): Values {
@@ -44,13 +47,15 @@ export function valuesOf(record: Synced): Values {
 
 /**
  * Notion's times are whole minutes, and a tie goes to the app. Imports are not app edits, except
- * for a page that has `rejoined`: they came from some other page.
+ * for a page that has `rejoined`: they came from some other page. With `onlyField`, only edits of
+ * that field count, so that a default which nobody chose never wins.
  */
 async function notionIsNewer(
   { site, source }: Pairing,
   record: Synced,
   page: Page,
-  rejoined: boolean
+  rejoined: boolean,
+  onlyField?: string
 ): Promise<boolean> {
   // Its time is that of its deletion, not of its last edit.
   if (page.in_trash) return false;
@@ -60,10 +65,20 @@ async function notionIsNewer(
     .where("entityId", "=", record.id)
     .where("action", "in", [`${source.kind}.create`, `${source.kind}.update`])
     .$if(!rejoined, edits => edits.where("source", "<>", "notion"))
+    .$if(onlyField !== undefined, edits =>
+      edits
+        .where("action", "=", `${source.kind}.update`)
+        .where("after", "like", `%"${onlyField}":%`)
+    )
     .orderBy("at", "desc")
     .limit(1)
     .executeTakeFirst();
   return Date.parse(page.last_edited_time) > toMinute(edit?.at ?? 0);
+}
+
+/** The app cannot assign a deactivated person, but Notion keeps its record of who did old work. */
+function creditsLeaver({ people }: Pairing, record: Synced, personId?: Value): boolean {
+  return record.finished && !record.values.assigneeId && !!personId && !people.isActive(personId);
 }
 
 /** Compares each side with its own last-synced value, field by field. Changes nothing. */
@@ -76,12 +91,12 @@ export async function planMerge(
   const plan: MergePlan = { pull: {}, push: {}, lost: {}, won: {}, problems: [], agreed: {} };
   // A page known by its App ID alone may be stale in any field, even one that the app has cleared.
   const rejoined = Object.keys(last).length === 0;
-  const notionWins = once(() => notionIsNewer(pairing, record, page, rejoined));
   const values = valuesOf(record);
 
   for (const [field, { id: property }] of Object.entries(pairing.mapping)) {
     const known = last[field];
-    const was = known?.property === property ? known : { property, app: null, notion: null };
+    const was: AgreedField =
+      known?.property === property ? known : { property, app: null, notion: null };
     const ours = values[field] ?? null;
     const reading = await readProperty(pairing, page, field);
     const { value: theirs, flaw } = reading;
@@ -89,20 +104,27 @@ export async function planMerge(
     // The app has no blank status or priority, and its id is not Notion's to change.
     const fixed = field === "appId" || (field in pairing.kind.choices && theirs === null);
     const appChanged = rejoined || ours !== was.app || was.sending !== undefined;
-    const notionChanged = seen !== was.notion && seen !== was.sending && !fixed;
-    const settle = (app: Value): AgreedField => ({ property, app, notion: flaw ? FLAWED : seen });
+    const onlyInNotion = seen !== was.notion && seen !== was.sending && !fixed;
+    const notionChanged = onlyInNotion && seen !== was.flawed && (flaw || theirs !== undefined);
+    const newlyMapped = was !== known && !rejoined;
+    const notionWins = (): Promise<boolean> =>
+      notionIsNewer(pairing, record, page, rejoined, flaw || newlyMapped ? field : undefined);
+    const settle = (app: Value): AgreedField =>
+      flaw ? { property, app, notion: FLAWED, flawed: seen } : { property, app, notion: seen };
 
     plan.agreed[field] = was;
     if (theirs === ours) {
       plan.agreed[field] = settle(ours);
-    } else if (
-      notionChanged &&
-      theirs !== undefined &&
-      (!appChanged || (!flaw && (await notionWins())))
-    ) {
-      plan.pull[field] = theirs;
-      plan.agreed[field] = settle(theirs);
-      if (appChanged) [plan.lost[field], plan.won[field]] = [ours, theirs];
+    } else if (field === "assigneeId" && !was.app && creditsLeaver(pairing, record, theirs)) {
+      continue;
+    } else if (notionChanged && (!appChanged || (await notionWins()))) {
+      if (theirs === undefined) {
+        plan.agreed[field] = appChanged ? settle(ours) : { ...was, flawed: seen };
+      } else {
+        plan.pull[field] = theirs;
+        plan.agreed[field] = settle(theirs);
+        if (appChanged) [plan.lost[field], plan.won[field]] = [ours, theirs];
+      }
     } else if (appChanged || fixed) {
       const writing = await writeProperty(pairing, field, ours);
       if ("problem" in writing) {
@@ -112,7 +134,7 @@ export async function planMerge(
       } else {
         plan.push[property] = writing.sent;
         plan.agreed[field] = { property, app: ours, notion: seen, sending: writing.reads };
-        if (notionChanged) [plan.lost[field], plan.won[field]] = [flaw?.shown ?? seen, ours];
+        if (onlyInNotion) [plan.lost[field], plan.won[field]] = [flaw?.shown ?? seen, ours];
         continue;
       }
     }

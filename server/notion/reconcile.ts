@@ -52,7 +52,7 @@ async function applyInApp(
     const [ours = null, theirs = null] = [record.values[field], plan.pull[field]];
     [lost[field], won[field]] = [theirs, ours];
     const property = pairing.mapping[field]?.id ?? "";
-    agreed[field] = { property, app: ours, notion: theirs, sending: theirs };
+    agreed[field] = { ...agreed[field], property, app: ours, notion: theirs, sending: theirs };
   }
   if (Object.keys(lost).length > 0) {
     change.audit({

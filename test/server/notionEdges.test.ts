@@ -164,3 +164,64 @@ test.each([undefined, null])("a fieldMap of %s means the default names", async f
   expect((await c.app.post("/notion/proposal", c.databases)).task.fields.priority).toBeNull();
   expect((await c.connect({ fieldMap })).fieldMap.task.priority).toBe("Priority");
 });
+
+test("unknown options and people survive a late mapping and a rejoin, until that field is edited", async () => {
+  const c = await startWithNotion();
+  await c.connect({ fieldMap: { task: { priority: null, status: null } } });
+  const stranger = c.notion.workspace.addMember("Sid Stranger", "sid@elsewhere.test");
+  const odd = { Status: "In review", Priority: "P1", Assignee: [stranger.id] };
+  const page = c.addPage({ Name: "Odd", ...odd });
+  await c.sync();
+  const [{ id }] = await c.app.all("/tasks");
+  await c.app.patch(`/tasks/${id}`, { title: "Renamed" });
+  for (const table of [c.tasks, c.notion.workspace.addTable("task", "Next"), c.tasks]) {
+    await c.connect({ taskDatabaseId: table.id });
+    await c.sync();
+    expect(c.page(page)).toMatchObject(odd);
+  }
+
+  await c.app.patch(`/tasks/${id}`, { status: "done" });
+  c.server.advance(2 * MINUTE);
+  c.editPage(page, { Name: "Later" });
+  expect((await c.sync()).problems).toMatchObject([{ name: "Later" }]);
+  expect(c.page(page)).toMatchObject({ ...odd, Status: "Done" });
+});
+
+test("a newer value that the app cannot hold in full is not overwritten by an older edit", async () => {
+  const c = await startWithNotion();
+  const [pia, bob] = [await c.colleague("Pia"), await c.colleague("Bob")];
+  const task = await c.syncedTask();
+  await c.app.patch(`/tasks/${task.id}`, {
+    description: "Old",
+    priority: "low",
+    assigneeId: pia.id,
+  });
+  c.server.advance(2 * MINUTE);
+  const theirs = {
+    Description: "x".repeat(2500),
+    Priority: "P1",
+    Assignee: [bob.notionId, pia.notionId],
+  };
+  c.editPage(task, theirs);
+  await c.sync();
+
+  expect((await c.sync()).problems).toHaveLength(1);
+  expect(c.page(task)).toMatchObject(theirs);
+  expect(await c.task(task)).toMatchObject({
+    description: "x".repeat(2000),
+    priority: "low",
+    assigneeId: bob.id,
+  });
+  expect(await c.entries("sync.conflict")).toMatchObject([{ before: { description: "Old" } }]);
+});
+
+test("a deactivated person stays on their finished pages, and is taken off the others", async () => {
+  const c = await startWithNotion();
+  const [lee, pia] = [await c.colleague("Lee Leaver"), await c.colleague("Pia Picker")];
+  await c.app.patch(`/admin/users/${lee.id}`, { active: false });
+  const Assignee = [lee.notionId, pia.notionId];
+  for (const Status of ["Done", "Open"]) c.addPage({ Name: "Old", Status, Assignee });
+  await c.sync();
+  expect((await c.sync()).problems).toEqual([]);
+  expect(c.pages()).toMatchObject([{ Assignee }, { Assignee: [] }]);
+});
