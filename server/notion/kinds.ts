@@ -119,7 +119,14 @@ const ISSUES: Kind = {
       { ...words, category: category ?? "other", severity: severity ?? "medium" } as NewIssue,
       { status: (status ?? "open") as IssueStatus }
     ),
-  update: (change, id, values) => updateIssue(change, id, values as IssuePatch),
+  async update(change, id, values) {
+    const [issue] = await findRecords(change.tx, ISSUES, [id]);
+    // A run sees only the last of the moves made since the one before.
+    if (issue?.values.status === "open" && values.status === "resolved") {
+      await updateIssue(change, id, { status: "acknowledged" });
+    }
+    return updateIssue(change, id, values as IssuePatch);
+  },
   notePage: (tx, ids, notionPageId) =>
     tx.updateTable("issues").set({ notionPageId }).where("id", "in", ids).execute(),
   losePage: async () => true,

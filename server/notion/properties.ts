@@ -37,6 +37,7 @@ const OTHER_NAMES: Record<string, string[]> = {
   open: ["Not started", "To do"],
   cancelled: ["Canceled"],
   done: ["Complete", "Completed"],
+  acknowledged: ["In progress"],
   resolved: ["Done"],
 };
 

@@ -134,6 +134,21 @@ test("a forbidden status move is audited and written back, and the rest of the e
   ]);
 });
 
+test.each([[["In progress", "Done"]], [["Done"]]])(
+  "an issue moved through Notion's stock statuses %j is acknowledged, then resolved",
+  async moves => {
+    const c = await startWithNotion();
+    c.column(c.issues, "Status").options = ["Not started", "In progress", "Done"];
+    const page = c.addPage({ Name: "Broken scanner" }, c.issues);
+    for (const Status of ["Not started", ...moves]) {
+      c.editPage(page, { Status });
+      expect((await c.sync()).problems).toEqual([]);
+    }
+    const steps = (await c.entries("issue.update")).map(entry => entry.after.status).reverse();
+    expect([steps, c.page(page).Status]).toEqual([["acknowledged", "resolved"], "Done"]);
+  }
+);
+
 test("a deactivated person gets no work from Notion", async () => {
   const c = await startWithNotion();
   const leaver = await c.colleague("Lee Leaver");
