@@ -57,7 +57,7 @@ export const notionConfigSchema = z.object({
   fieldMap: fieldMapSchema,
   running: z.boolean(),
   lastSyncAt: instantSchema.nullable(),
-  /** Why the last run stopped, or else which rows need attention. */
+  /** Why the last run stopped, or else what needs attention. */
   lastError: z.string().nullable(),
   /** The last run stopped early. */
   failing: z.boolean(),

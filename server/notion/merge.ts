@@ -125,7 +125,8 @@ export async function planMerge(
         plan.agreed[field] = settle(theirs);
         if (appChanged) [plan.lost[field], plan.won[field]] = [ours, theirs];
       }
-    } else if (appChanged || fixed) {
+    } else if (appChanged || fixed || theirs === null) {
+      // A blank may stand for someone who had no match in Notion, and has one now.
       const writing = await writeProperty(pairing, field, ours);
       if ("problem" in writing) {
         plan.problems.push(writing.problem);

@@ -14,6 +14,9 @@ export interface People {
   named(userId: string | null): PersonRef | null;
 }
 
+export const PEOPLE_HIDDEN =
+  "Assignees are not synced, because Notion does not show who its people are. Let the connection read user information with email addresses.";
+
 /** A connection that may not read people matches nobody. */
 const unlessRefused = unless(400, 403, 404);
 
@@ -21,7 +24,7 @@ function emailOf(person: Partial<UserObjectResponse>): string | undefined {
   return person.type === "person" ? person.person?.email?.toLowerCase() : undefined;
 }
 
-export async function matchPeople(db: Db, notion: Notion): Promise<People> {
+export async function matchPeople(db: Db, notion: Notion, onHidden: () => void): Promise<People> {
   const users = await db
     .selectFrom("users")
     .select(["id", "email", "displayName", "active"])
@@ -48,6 +51,8 @@ export async function matchPeople(db: Db, notion: Notion): Promise<People> {
       const page = await notion
         .send(client => client.users.list({ start_cursor: cursor, page_size: 100 }))
         .catch(unlessRefused);
+      const members = page?.results.filter(user => user.type === "person");
+      if (!members || (members.length > 0 && !members.some(emailOf))) onHidden();
       page?.results.forEach(meet);
       cursor = page?.next_cursor ?? undefined;
     }

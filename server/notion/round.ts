@@ -36,6 +36,7 @@ export interface Run {
   rowsTried: number;
   /** Since `rowsTried` was last a multiple of a full round. */
   failures: unknown[];
+  peopleHidden?: boolean;
 }
 
 /** Whoever set up the sync or, if they are no longer an active Superadmin, another who is. */
@@ -79,7 +80,7 @@ async function pairUp(run: Run): Promise<Pairing[]> {
     breathe,
     startedAt: site.clock(),
     actor: await actorFor(run),
-    people: await matchPeople(site.db, notion),
+    people: await matchPeople(site.db, notion, () => (run.peopleHidden = true)),
   };
   const { task, issue } = await currentSources(site.db);
   const pairings: Pairing[] = [];

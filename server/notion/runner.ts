@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { Refusal } from "../refusal";
 import type { Site } from "../site";
 import { type Connection, NotionTrouble } from "./connection";
+import { PEOPLE_HIDDEN } from "./people";
 import { type Run, requeueSetAside, syncRound } from "./round";
 import { type SyncRow, Turn } from "./tables";
 
@@ -80,9 +81,10 @@ async function runWithLease(
       }
       if (afresh) await requeueSetAside(run, Turn.NextRun);
       more = await syncRound(run, thorough);
-      const { nextRunAt } = run;
+      const { nextRunAt, peopleHidden } = run;
+      const lastError = peopleHidden ? PEOPLE_HIDDEN : null;
       await current
-        .set({ lastSyncAt: site.clock(), lastError: null, ...(!more && { nextRunAt }) })
+        .set({ lastSyncAt: site.clock(), lastError, ...(!more && { nextRunAt }) })
         .execute();
     }
   } catch (error) {

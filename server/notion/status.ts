@@ -6,6 +6,7 @@ import { isoTime } from "../db/isoTime";
 import type { Site } from "../site";
 import { countHeld } from "./deletions";
 import { HAS_PAGE } from "./links";
+import { PEOPLE_HIDDEN } from "./people";
 import { isRunning, readSync } from "./runner";
 import { currentSources, fieldNames } from "./sources";
 
@@ -50,7 +51,7 @@ export async function readStatus(site: Site): Promise<NotionConfig> {
     running: enabled && isRunning(sync, site.clock()),
     lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
     lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
-    failing: Boolean(sync?.lastError),
+    failing: Boolean(sync?.lastError) && sync?.lastError !== PEOPLE_HIDDEN,
     linked: (await count(HAS_PAGE)) - (await count(NOT_IMPORTED)),
     waiting: await count(sql`turn is not null`),
     held: await countHeld(db),

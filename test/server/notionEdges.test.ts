@@ -108,13 +108,37 @@ test("a guest, whom the user list omits, is matched by email", async () => {
   expect(await c.app.all("/tasks")).toMatchObject([{ assigneeId: gus.id }]);
 });
 
-test.each([400, 403])("a user list refused with %i holds up no task", async status => {
+test.each([400, 403])(
+  "a user list refused with %i is reported, and holds up no task",
+  async status => {
+    const c = await startWithNotion();
+    const pia = await c.colleague("Pia Picker");
+    c.fail(/users/, { status }, Infinity);
+    const task = await c.syncedTask({ assigneeId: pia.id });
+    expect(await c.sync()).toMatchObject({
+      linked: 1,
+      failing: false,
+      lastError: expect.stringContaining("read user information"),
+    });
+    expect([(await c.task(task)).assigneeId, c.page(task).Assignee]).toEqual([pia.id, []]);
+
+    c.fault = undefined;
+    expect([(await c.sync()).lastError, c.page(task).Assignee]).toEqual([null, [pia.notionId]]);
+  }
+);
+
+test("an assignee is written once they join Notion, and nothing is until then", async () => {
   const c = await startWithNotion();
   const pia = await c.colleague("Pia Picker");
-  c.fail(/users/, { status }, Infinity);
+  const member = c.notion.workspace.members.pop();
   const task = await c.syncedTask({ assigneeId: pia.id });
-  expect(await c.sync()).toMatchObject({ linked: 1, lastError: null });
-  expect([(await c.task(task)).assigneeId, c.page(task).Assignee]).toEqual([pia.id, []]);
+  c.heard.length = 0;
+  await c.sync();
+  expect(c.heard.filter(({ call }) => call.includes("/pages"))).toEqual([]);
+
+  c.notion.workspace.members.push(member);
+  await c.sync();
+  expect(c.page(task).Assignee).toEqual([pia.notionId]);
 });
 
 test("a page that never arrived is not mistaken for another", async () => {
