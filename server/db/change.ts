@@ -25,6 +25,7 @@ export interface Change {
   tx: Db;
   now: number;
   actor: Actor;
+  source: AuditEntry["source"];
   /** Adds an audit entry to this transaction, and returns its `seq`. */
   audit(happening: Happening): number;
   /** Tells open screens, once the transaction has committed. */
@@ -78,7 +79,15 @@ export async function write<Result>(
       });
       return seq;
     };
-    const outcome = await work({ site, tx, now, actor, audit, nudge: one => nudges.push(one) });
+    const outcome = await work({
+      site,
+      tx,
+      now,
+      actor,
+      source,
+      audit,
+      nudge: one => nudges.push(one),
+    });
     await insertAll(tx, "audit", entries);
     return outcome;
   });

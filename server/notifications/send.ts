@@ -25,7 +25,7 @@ const findToggles = prepared((db, { id }: { id: string }) =>
 
 /** Stores notifications with the change that caused them, for those who want that kind. */
 export async function sendNotices(
-  { tx, now, nudge }: Pick<Change, "tx" | "now" | "nudge">,
+  { tx, now, nudge, source }: Pick<Change, "tx" | "now" | "nudge"> & Partial<Change>,
   notices: Notice[]
 ): Promise<void> {
   const rows: NotificationRow[] = [];
@@ -33,7 +33,9 @@ export async function sendNotices(
     const [user] = await findToggles(tx, { id: userId });
     const wanted =
       user && { assignment: user.pushAssignments, reminder: user.pushReminders, issue: 1 }[kind];
-    if (!wanted || !user.active || !user.pushEnabled || userId === senderId) continue;
+    // The sync acts in a Superadmin's name, but what it does is news to them too.
+    const ownDoing = userId === senderId && source !== "notion";
+    if (!wanted || !user.active || !user.pushEnabled || ownDoing) continue;
     subjects.forEach((subject, place) =>
       rows.push({ userId, createdAt: now, id, place, subject, kind, senderId, delivered: 0 })
     );

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { hire } from "../support/client";
+import { ADMIN, hire } from "../support/client";
 import { startWithNotion } from "../support/notion";
 import { DAY, MINUTE } from "../support/testServer";
 
@@ -62,6 +62,13 @@ test("an edit in Notion notifies the assignee, sets reminders and shows in the h
     { action: "task.update", actorId: c.app.id, after: { title: "Recount" } },
   ]);
   expect(c.writes()).toEqual([]);
+});
+
+test("the Superadmin as whom the sync acts is notified of a task from Notion", async () => {
+  const c = await startWithNotion();
+  c.addPage({ Name: "Sign off", Assignee: [c.notion.workspace.addMember("Ada", ADMIN.email).id] });
+  await c.sync();
+  expect(await c.app.all("/notifications")).toMatchObject([{ kind: "assignment" }]);
 });
 
 test("pages made in Notion become records, whose ids and defaults are written back", async () => {
