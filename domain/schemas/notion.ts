@@ -56,6 +56,8 @@ export const notionConfigSchema = z.object({
   issueDatabaseName: z.string().nullable(),
   fieldMap: fieldMapSchema,
   running: z.boolean(),
+  /** Set while the sync waits because Notion asked it to. */
+  pausedUntil: instantSchema.nullable(),
   lastSyncAt: instantSchema.nullable(),
   /** Why the last run stopped, or else what needs attention. */
   lastError: z.string().nullable(),

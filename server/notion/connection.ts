@@ -7,6 +7,11 @@ const ANSWER_WITHIN_MS = 25_000;
 const LONGEST_NAP_MS = 10_000;
 const BACK_OFF_MS = [1000, 3000, 9000];
 
+/** A pause longer than the sync's own back-off is one that Notion asked for. */
+export function isLongPause(until: number, now: number): boolean {
+  return until - now > Math.max(...BACK_OFF_MS) + USUAL_PACING.gapMs;
+}
+
 export interface Pacing {
   /** Between one request and the next. */
   gapMs: number;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { Refusal } from "../refusal";
 import type { Site } from "../site";
-import { type Connection, NotionTrouble } from "./connection";
+import { type Connection, NotionTrouble, isLongPause } from "./connection";
 import { PEOPLE_HIDDEN } from "./people";
 import { type Run, requeueSetAside, syncRound } from "./round";
 import { type SyncRow, Turn } from "./tables";
@@ -52,8 +52,10 @@ async function runWithLease(
     const sync = await readSync(site);
     if (sync?.leaseOwner !== leaseOwner || sync.version !== version) throw new Superseded();
     const leaseUntil = site.clock() + LEASE_MS;
-    if (leaseUntil - sync.leaseUntil < RENEW_AFTER_MS) return;
-    await leased.set({ leaseUntil, pausedUntil: connection.nextRequestAt }).execute();
+    const pausedUntil = connection.nextRequestAt;
+    const newPause = pausedUntil > sync.pausedUntil && isLongPause(pausedUntil, site.clock());
+    if (!newPause && leaseUntil - sync.leaseUntil < RENEW_AFTER_MS) return;
+    await leased.set({ leaseUntil, pausedUntil }).execute();
   }
 
   const run: Run = {

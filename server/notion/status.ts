@@ -4,6 +4,7 @@ import { countOf } from "../../domain/text";
 import type { Condition } from "../db/sqlParts";
 import { isoTime } from "../db/isoTime";
 import type { Site } from "../site";
+import { isLongPause } from "./connection";
 import { countHeld } from "./deletions";
 import { HAS_PAGE } from "./links";
 import { PEOPLE_HIDDEN } from "./people";
@@ -49,6 +50,8 @@ export async function readStatus(site: Site): Promise<NotionConfig> {
     issueDatabaseName: issue?.name ?? null,
     fieldMap: task && issue ? { task: fieldNames(task), issue: fieldNames(issue) } : {},
     running: enabled && isRunning(sync, site.clock()),
+    pausedUntil:
+      sync && isLongPause(sync.pausedUntil, site.clock()) ? isoTime(sync.pausedUntil) : null,
     lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
     lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
     failing: Boolean(sync?.lastError) && sync?.lastError !== PEOPLE_HIDDEN,

@@ -76,3 +76,12 @@ test("typed links are not dropped without a question", async () => {
   await press("Discard");
   await waitFor(() => expect(currentPath()).toBe("/admin"));
 });
+
+test("a pause that Notion asked for is shown with its end", async () => {
+  await site.admin.put("/notion/config", notion.databases);
+  standIn.intercept = () => ({ status: 429, retryAfter: 600 });
+  await site.admin.post("/notion/sync");
+  await openApp("/admin/notion", { as: site.admin });
+  await screen.findByText(/Notion asked the sync to wait until .*\d\d:\d\d/);
+  expect(screen.queryByText("Syncing")).toBeNull();
+});

@@ -195,7 +195,13 @@ test("requests keep to three a second, and to a Retry-After of over a minute", a
   const c = await startWithNotion();
   await addTasks(c, 5);
   c.fail(/^POST \/v1\/pages/, { status: 429, retryAfter: 150 });
-  expect(await c.sync()).toMatchObject({ linked: 5, lastError: null });
+  let paused;
+  c.notionPacing.wait = async time => {
+    if (time > 1000) paused ??= await c.app.get("/notion/config");
+    c.server.advance(time);
+  };
+  expect(await c.sync()).toMatchObject({ linked: 5, lastError: null, pausedUntil: null });
+  expect(Date.parse(paused.pausedUntil)).toBe(c.writes()[0].at + 150_000);
 
   const gaps = c.heard.slice(1).map(({ at }, index) => at - c.heard[index].at);
   expect(Math.min(...gaps)).toBeGreaterThanOrEqual(1000 / 3);

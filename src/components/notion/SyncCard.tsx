@@ -30,12 +30,15 @@ export function SyncCard({
   syncing: Syncing;
 }): ReactElement {
   const now = useNow();
-  const { lastSyncAt, lastError, failing, linked, waiting, held } = config;
+  const { pausedUntil, lastSyncAt, lastError, failing, linked, waiting, held } = config;
+  const paused = pausedUntil !== null && Date.parse(pausedUntil) > now;
   const running = config.running || syncing.isPending;
   const progress = `${countOf(linked, "record")} linked${waiting > 0 ? `, ${inThousands(waiting)} waiting` : ""}`;
   return (
     <RaisedCard>
-      {running ? (
+      {paused ? (
+        <Pill tone="warning" label="Waiting" />
+      ) : running ? (
         <Pill tone="info" label="Syncing" />
       ) : (
         <Pill tone={failing ? "danger" : "good"} label={failing ? "Not syncing" : "Connected"} />
@@ -46,7 +49,14 @@ export function SyncCard({
       <DetailRow icon="link" label="Progress">
         {progress}
       </DetailRow>
-      {lastError && <Notice tone={failing ? "danger" : "warning"} message={lastError} />}
+      {paused ? (
+        <Notice
+          tone="warning"
+          message={`Notion asked the sync to wait until ${momentWords(pausedUntil, now)}.`}
+        />
+      ) : (
+        lastError && <Notice tone={failing ? "danger" : "warning"} message={lastError} />
+      )}
       {syncing.error && <Notice tone="danger" message={syncing.error.message} />}
       <ActionButton
         icon="refresh-cw"
