@@ -11,8 +11,10 @@ import { restore } from "./backups/restore";
 import { openSite, storeName } from "./db/open";
 import { holdsCompany } from "./db/storeFile";
 import { ensureFirstSuperadmin } from "./people/firstSuperadmin";
-import { type Serving, checkPortIsFree, serve } from "./serve";
+import { FINISH_WITHIN_MS, type Serving, checkPortIsFree, serve } from "./serve";
 import { type Settings, readSettings } from "./settings";
+
+const EXIT_WITHIN_MS = FINISH_WITHIN_MS + 5000;
 
 function builtWebApp(name: "web" | "demo"): string | undefined {
   const folder = fileURLToPath(new URL(`../${name}`, import.meta.url));
@@ -26,7 +28,10 @@ function fail(message: string): never {
 
 function serveUntilStopped({ url, close }: Serving): void {
   // Under npm one Ctrl-C arrives twice, so a second signal must not cut the first short.
-  const stop = once(() => void close());
+  const stop = once(() => {
+    setTimeout(() => fail("Stopped before the database had answered"), EXIT_WITHIN_MS).unref();
+    void close();
+  });
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stop);
   console.log(`Team Tasks is ready at ${url}/app`);
 }

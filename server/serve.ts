@@ -5,7 +5,7 @@ import type { Api, Routes } from "./http/routes";
 import type { Settings } from "./settings";
 import type { Site } from "./site";
 
-const FINISH_WITHIN_MS = 20_000;
+export const FINISH_WITHIN_MS = 20_000;
 
 export interface Serving {
   app: Api;

@@ -1,36 +1,48 @@
 import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import { CATCH_UP, type Nudge, inSmallPieces } from "../live/nudge";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
+import { WatchedClient } from "./watchedClient";
 
 const CHANNEL = "team_tasks";
 const WRITE_LOCK = 7_465_616;
 const RELISTEN_AFTER_MS = 1000;
+const HEARTBEAT_MS = 5000;
+
+/** Until the connection ends. Without it, one that only listens would pass for a silent one. */
+async function keepAsking(client: pg.Client): Promise<never> {
+  for (;;) {
+    await sleep(HEARTBEAT_MS, undefined, { ref: false });
+    await client.query("select");
+  }
+}
 
 /** Keeps a LISTEN connection open until the returned function is called. */
 function listen(config: pg.ClientConfig, deliver: (nudge: Nudge) => void): () => Promise<void> {
-  let client: pg.Client;
+  let current: pg.Client;
   let retry: NodeJS.Timeout | undefined;
-  const connect = (): void => {
-    client = new pg.Client(config);
+  const connect = async (): Promise<void> => {
+    const client = (current = new WatchedClient(config));
     client.on("notification", ({ payload }) => deliver(JSON.parse(payload ?? "") as Nudge));
     // Whatever goes wrong, the connection ends, and that is handled once.
     client.on("error", () => {});
     client.once("end", () => (retry = setTimeout(connect, RELISTEN_AFTER_MS)));
-    client
-      .connect()
-      .then(() => client.query(`listen ${CHANNEL}`))
-      .then(
-        () => CATCH_UP.forEach(deliver),
-        () => client.end()
-      );
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      CATCH_UP.forEach(deliver);
+      await keepAsking(client);
+    } catch {
+      await client.end();
+    }
   };
-  connect();
+  void connect();
   return async () => {
     clearTimeout(retry);
-    await client.removeAllListeners("end").end();
+    await current.removeAllListeners("end").end();
   };
 }
 
@@ -40,6 +52,7 @@ export function openPostgres(connectionString: string): Store {
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     ...config,
+    Client: WatchedClient,
     // Compiling a query to machine code takes longer than any query here runs.
     options: "-c jit=off",
     // A process that is cut off while it holds the write lock would stop every other one's writes.

@@ -1,8 +1,13 @@
 import { execFileSync, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { chmodSync, rmSync, statfsSync, writeFileSync } from "node:fs";
+import { createConnection, createServer } from "node:net";
 import { join } from "node:path";
 import { range } from "es-toolkit";
+import { sql } from "kysely";
+import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
+import { openPostgres } from "../../server/db/postgres";
 import { ADMIN, buildCompany, connect, signIn } from "../support/client";
 import { postgresProgram, startCluster } from "../support/cluster";
 import { expectOneLine, scratchFolder, scratchStore, serving, teamTasks } from "../support/command";
@@ -45,6 +50,64 @@ test.for([
     await admin.post("/tasks", { title: "Heard" });
     await eventually(() => expect(live.topics()).toContain("tasks"));
   });
+});
+
+/** A way to the database whose open connections can go silent, as in a failover. */
+async function relayTo(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const { port, hostname } = url;
+  const pairs = [];
+  const relay = createServer(near => {
+    const far = createConnection(Number(port), hostname);
+    near.pipe(far).pipe(near);
+    pairs.push([near, far].map(socket => socket.on("error", () => {})));
+  });
+  await once(relay.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => {
+    relay.close();
+    pairs.flat().forEach(socket => socket.destroy());
+  });
+  url.port = relay.address().port;
+  return { url: url.href, silence: () => pairs.flat().forEach(socket => socket.unpipe()) };
+}
+
+test("connections that go silent give 503s and are replaced, while a slow query is left to finish", async () => {
+  const { DATABASE_URL } = await scratchStore();
+  const relay = await relayTo(DATABASE_URL);
+  const { url } = await serving({ DATABASE_URL: relay.url });
+  const admin = await signIn(url, ADMIN);
+  const live = await openLive(url, admin);
+  const direct = openPostgres(`${DATABASE_URL}?application_name=chosen`);
+  onTestFinished(direct.close);
+  const slow = sql`select pg_sleep(14)`.execute(direct.db);
+  const statuses = () =>
+    Promise.all(range(8).map(async () => (await admin.send("GET", "/health")).status));
+
+  await statuses();
+  relay.silence();
+  expect(await statuses()).toContain(503);
+  await slow;
+  await eventually(() => expect(live.topics()).toContain("broadcasts"));
+  expect(await statuses()).toEqual(Array(8).fill(200));
+});
+
+test("SIGTERM ends a server whose query never finishes", async () => {
+  const store = await scratchStore();
+  const server = await serving(store);
+  const other = new pg.Client(store.DATABASE_URL);
+  await other.connect();
+  onTestFinished(() => other.end());
+  await other.query("begin; lock table audit");
+  connect(server.url)
+    .get("/health")
+    .catch(() => {});
+  const waiters = "select from pg_locks where not granted and relation = 'audit'::regclass";
+  await eventually(async () => expect((await other.query(waiters)).rows).not.toEqual([]));
+  await server.stop();
+  expect([server.exitCode(), server.output]).toEqual([
+    1,
+    expect.stringContaining("Stopped before"),
+  ]);
 });
 
 /** A small disk of the test's own, which a ballast file fills. Mounting one needs root. */
