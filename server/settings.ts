@@ -7,6 +7,15 @@ import { canonicalZone } from "./zones";
 const webAddress = z
   .url({ protocol: /^https?$/, error: "must start with http:// or https://" })
   .overwrite(url => url.replace(/\/+$/, ""));
+
+/** An unencoded password can also pass for a port and a path, which messages would then show. */
+function serviceAddress(protocol: RegExp, start: string): z.ZodURL {
+  const error = `must start with ${start}, with any # / ? or % in its password percent-encoded`;
+  return z
+    .url({ protocol, error, abort: true })
+    .refine(url => !/#|\/\/[^/?]*[/?][^=]*@/.test(url), error);
+}
+
 const BAD_PORT = "must be a whole number from 0 to 65535";
 
 const settingsSchema = z
@@ -23,7 +32,10 @@ const settingsSchema = z
       .overwrite(path => resolve(path))
       .default(envPaths("team-tasks", { suffix: "" }).data),
     DATABASE_URL: z
-      .url({ protocol: /^postgres(ql)?$/, error: "must start with postgres://" })
+      .string()
+      // The socket form has no host, which a URL needs. Its `host` parameter replaces this one.
+      .overwrite(url => url.replace(/^([^/]*\/\/[^/]*@)\//, "$1localhost/"))
+      .pipe(serviceAddress(/^postgres(ql)?$/, "postgres://"))
       .optional(),
     PUBLIC_URL: webAddress.optional(),
     SITE_TIME_ZONE: z
@@ -31,9 +43,7 @@ const settingsSchema = z
       .transform(canonicalZone)
       .pipe(z.string("must be an IANA time zone, such as Europe/London"))
       .prefault(Intl.DateTimeFormat().resolvedOptions().timeZone),
-    SMTP_URL: z
-      .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
-      .optional(),
+    SMTP_URL: serviceAddress(/^smtps?$/, "smtp:// or smtps://").optional(),
     MAIL_FROM: emailSchema.optional(),
     NOTION_TOKEN: z.string().trim().optional(),
     NOTION_BASE_URL: webAddress.optional(),

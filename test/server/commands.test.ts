@@ -4,6 +4,7 @@ import { Agent, request } from "node:http";
 import { join, resolve } from "node:path";
 import { text } from "node:stream/consumers";
 import { sql } from "kysely";
+import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
 import { openSite } from "../../server/db/open";
 import { readSettings } from "../../server/settings";
@@ -24,6 +25,7 @@ test.for([
   [{ PORT: "http" }, /PORT: must be a whole number/],
   [{ SITE_TIME_ZONE: "Mars/Olympus" }, /SITE_TIME_ZONE: must be an IANA time zone/],
   [{ DATABASE_URL: "mysql://127.0.0.1/tasks" }, /DATABASE_URL: must start with postgres/],
+  [{ DATABASE_URL: "postgres://tasks:a#b@127.0.0.1/tasks" }, /password percent-encoded/],
   [{ ADMIN_PASSWORD: "short" }, /ADMIN_PASSWORD: Password needs at least 8/],
 ])("the setting %j gets one clear line, and makes no store", async ([setting, saying]) => {
   const DATA_DIR = scratchFolder();
@@ -45,6 +47,18 @@ test("an unreachable database gets one clear line, without its password", async 
   const run = await teamTasks([], { DATABASE_URL });
   expectOneLine(run, /Cannot open the database at localhost:\d+\/tasks .*ECONNREFUSED/);
   expect(run.stderr).not.toContain("hunter2");
+});
+
+test("a database's address may name a socket, but no password may pass for a path", () => {
+  const read = DATABASE_URL => readSettings({ DATABASE_URL }).DATABASE_URL;
+  const client = new pg.Client(read("postgres://me:a%2Fb@/tasks?host=/sockets"));
+  expect(client).toMatchObject({
+    user: "me",
+    password: "a/b",
+    host: "/sockets",
+    database: "tasks",
+  });
+  expect(() => read("postgres://me:12/ab@127.0.0.1/tasks")).toThrow("percent-encoded");
 });
 
 test("a taken port gets one clear line, and the first password waits for a start that works", async () => {
