@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
+import { type AddressInfo, type Socket, createServer } from "node:net";
 import { buildApp } from "./app";
 import type { Api, Routes } from "./http/routes";
 import type { Settings } from "./settings";
@@ -24,9 +24,21 @@ export async function checkPortIsFree({ HOST: host, PORT: port }: Settings): Pro
   await once(trial.close(), "close");
 }
 
-async function drain(app: Api): Promise<void> {
-  // A kept connection that is busy now would stay open for minutes after its answer.
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+function openSockets({ server }: Api): Set<Socket> {
+  const sockets = new Set<Socket>();
+  server.on("connection", socket =>
+    sockets.add(socket.once("close", () => sockets.delete(socket)))
+  );
+  return sockets;
+}
+
+async function drain(app: Api, sockets: Set<Socket>): Promise<void> {
+  const sweep = setInterval(() => {
+    // A kept connection that is busy now would stay open for minutes after its answer.
+    app.server.closeIdleConnections();
+    // Browsers connect ahead of need, and Node does not count such a connection as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }, 50);
   const patience = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
   await app.close();
   clearInterval(sweep);
@@ -36,6 +48,7 @@ async function drain(app: Api): Promise<void> {
 export async function serve(site: Site, extend?: Routes): Promise<Serving> {
   const { HOST: host, PORT: port } = site.settings;
   const app = await buildApp(site, extend);
+  const sockets = openSockets(app);
   await app.listen({ host, port });
   const shownHost = ["0.0.0.0", "::"].includes(host)
     ? "localhost"
@@ -46,7 +59,7 @@ export async function serve(site: Site, extend?: Routes): Promise<Serving> {
     app,
     url: `http://${shownHost}:${(app.server.address() as AddressInfo).port}`,
     close: async () => {
-      await drain(app);
+      await drain(app, sockets);
       await site.store.close();
     },
   };

@@ -1,12 +1,14 @@
 import { once } from "node:events";
 import { readFileSync, readdirSync, symlinkSync, writeFileSync } from "node:fs";
 import { Agent, request } from "node:http";
+import { createConnection } from "node:net";
 import { join, resolve } from "node:path";
 import { text } from "node:stream/consumers";
 import { sql } from "kysely";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
 import { openSite } from "../../server/db/open";
+import { FINISH_WITHIN_MS } from "../../server/serve";
 import { readSettings } from "../../server/settings";
 import { ADMIN, connect, hire, signIn } from "../support/client";
 import { freePort } from "../support/cluster";
@@ -113,6 +115,16 @@ test.for([
 
   await server.start();
   expect(await admin.all("/tasks")).toMatchObject([{ title: "Sent slowly" }]);
+});
+
+test("a connection that has sent nothing does not delay the stop", async () => {
+  const server = await serving({});
+  const unused = createConnection(Number(new URL(server.url).port), "127.0.0.1");
+  await once(unused, "connect");
+  await connect(server.url).get("/health");
+  const askedAt = performance.now();
+  await server.stop();
+  expect(performance.now() - askedAt).toBeLessThan(FINISH_WITHIN_MS);
 });
 
 test("reset-password lets a locked-out Superadmin back in, ends their sign-ins and is audited", async () => {
