@@ -7,7 +7,7 @@ import { requireSignIn } from "./auth/guard";
 import { authRoutes } from "./auth/routes";
 import { broadcastRoutes } from "./broadcasts/routes";
 import { latestEntry } from "./db/change";
-import { LARGEST_BODY, answerError, validatorFor } from "./http/errors";
+import { LARGEST_BODY, answerError, answerUnreadable, validatorFor } from "./http/errors";
 import { limitRates } from "./http/rateLimits";
 import type { Api, Routes } from "./http/routes";
 import { webAppRoutes } from "./http/webApp";
@@ -62,6 +62,7 @@ export async function buildApp(site: Site, extend?: Routes): Promise<Api> {
     pluginTimeout: 0,
     trustProxy: "loopback",
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable,
     logger: {
       level: "warn",
       // A driver's error can quote the row it failed on, password hash and all.

@@ -1,4 +1,6 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { ZodType, core } from "zod";
 import { Refusal } from "../refusal";
 
@@ -73,4 +75,23 @@ export function answerError(
     const message = "The server had a problem. Try again in a moment.";
     reply.code(500).send({ code: "server_error", message });
   }
+}
+
+const UNREADABLE: Record<string, [status: number, code: string, message: string]> = {
+  HPE_HEADER_OVERFLOW: [431, "too_large", "The request's address and headers are too long"],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, "too_slow", "The request took too long to arrive"],
+};
+
+/** Node refuses these before there is a request to reply to. */
+export function answerUnreadable(error: ConnectionError, socket: Socket): void {
+  const [status, code, message] = UNREADABLE[error.code] ?? [
+    400,
+    "invalid",
+    "The request is not valid HTTP",
+  ];
+  const body = JSON.stringify({ code, message });
+  const head = `Content-Type: application/json\r\nContent-Length: ${body.length}\r\nConnection: close`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${head}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -99,5 +99,8 @@ test("a body at the size limit passes, and a byte more or outsize headers are re
     });
   expect((await post(LARGEST_BODY)).status).toBe(201);
   expect(await post(LARGEST_BODY + 1)).toMatchObject({ status: 413, body: { code: "too_large" } });
-  expect((await admin.send("GET", `/tasks?q=${"x".repeat(17_000)}`)).status).toBe(431);
+  expect(await admin.send("GET", `/tasks?q=${"x".repeat(17_000)}`)).toMatchObject({
+    status: 431,
+    body: { code: "too_large" },
+  });
 });
