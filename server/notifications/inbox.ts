@@ -57,7 +57,7 @@ function worded(
 ): Notification[] {
   const [first] = subjects;
   if (!first) return [];
-  const senderName = first.senderName ?? "";
+  const senderName = first.senderName ?? "Notion";
   const wording = {
     issue: () => issueWording(first.title, senderName),
     reminder: () => reminderWording(first, zone),

@@ -13,6 +13,7 @@ export interface Notice {
   kind: Notification["kind"];
   /** The numbers of the tasks, or of the issue. */
   subjects: number[];
+  /** Absent for a reminder, and for an assignment that was made in Notion. */
   senderId?: string;
 }
 
@@ -25,7 +26,7 @@ const findToggles = prepared((db, { id }: { id: string }) =>
 
 /** Stores notifications with the change that caused them, for those who want that kind. */
 export async function sendNotices(
-  { tx, now, nudge, source }: Pick<Change, "tx" | "now" | "nudge"> & Partial<Change>,
+  { tx, now, nudge }: Pick<Change, "tx" | "now" | "nudge">,
   notices: Notice[]
 ): Promise<void> {
   const rows: NotificationRow[] = [];
@@ -33,9 +34,7 @@ export async function sendNotices(
     const [user] = await findToggles(tx, { id: userId });
     const wanted =
       user && { assignment: user.pushAssignments, reminder: user.pushReminders, issue: 1 }[kind];
-    // The sync acts in a Superadmin's name, but what it does is news to them too.
-    const ownDoing = userId === senderId && source !== "notion";
-    if (!wanted || !user.active || !user.pushEnabled || ownDoing) continue;
+    if (!wanted || !user.active || !user.pushEnabled || userId === senderId) continue;
     subjects.forEach((subject, place) =>
       rows.push({ userId, createdAt: now, id, place, subject, kind, senderId, delivered: 0 })
     );
@@ -54,7 +53,8 @@ export function numbersByAssignee(tasks: TaskRow[]): [userId: string, numbers: n
 
 /** One notification for each new assignee, however many tasks they were given. */
 export function notifyAssignees(change: Change, tasks: TaskRow[]): Promise<void> {
-  const senderId = change.actor.id;
+  // The sync acts in a Superadmin's name, but they did not assign the task, and may be given it.
+  const senderId = change.source === "notion" ? undefined : change.actor.id;
   const notices = numbersByAssignee(tasks).map(([userId, subjects]): Notice => ({
     userId,
     kind: "assignment",

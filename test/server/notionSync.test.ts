@@ -68,7 +68,7 @@ test("the Superadmin as whom the sync acts is notified of a task from Notion", a
   const c = await startWithNotion();
   c.addPage({ Name: "Sign off", Assignee: [c.notion.workspace.addMember("Ada", ADMIN.email).id] });
   await c.sync();
-  expect(await c.app.all("/notifications")).toMatchObject([{ kind: "assignment" }]);
+  expect(await c.app.all("/notifications")).toMatchObject([{ title: "New task from Notion" }]);
 });
 
 test("pages made in Notion become records, whose ids and defaults are written back", async () => {
