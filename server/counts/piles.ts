@@ -1,6 +1,7 @@
 import { memoize } from "es-toolkit/function";
 import BTree from "sorted-btree";
 import type { Calendar } from "../../domain/calendar";
+import { type Packed, pack } from "./packed";
 import { ASCENDING, type Slip, type SortedBy, type SortKey } from "./slips";
 import { type Tally, tallyOf } from "./tally";
 
@@ -9,16 +10,21 @@ export class Pile {
   readonly slips = new Set<Slip>();
   private counted?: { tally: Tally; calendar: Calendar };
   private titles?: string;
+  private lastPacked?: Packed;
 
   set(slip: Slip, present: boolean): void {
     this.slips[present ? "add" : "delete"](slip);
-    this.counted = this.titles = undefined;
+    this.counted = this.titles = this.lastPacked = undefined;
   }
 
   /** One long string is searched many times faster than its parts, which lie all over memory. */
   mentions(text: string): boolean {
     this.titles ??= Array.from(this.slips, slip => slip.titleKey).join("\n");
     return this.titles.includes(text);
+  }
+
+  packed(): Packed {
+    return (this.lastPacked ??= pack([...this.slips]));
   }
 
   tally(calendar: Calendar): Tally {

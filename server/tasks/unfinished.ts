@@ -4,6 +4,7 @@ import { isSuperadmin } from "../../domain/roles";
 import { type TaskConditions, testFor } from "../../domain/taskFilter";
 import { foldText } from "../../domain/text";
 import { type Board, holdersSeenBy } from "../counts/board";
+import { counterFor } from "../counts/packed";
 import type { Pile } from "../counts/piles";
 import type { Roster } from "../counts/roster";
 import type { Slip } from "../counts/slips";
@@ -77,13 +78,15 @@ export function countUnfinished(board: Board, viewer: Viewer, all: TaskCondition
   const made = board.piles.createdBy(viewer.id);
   const isHandedOut = ({ assigneeId }: Slip): boolean =>
     !isSuperadmin(viewer) && !board.roster.isUnderOrSelf(assigneeId, viewer.id);
-  let count = 0;
-  for (const pile of likelyPiles(search)) {
+  const countPacked = counterFor(all, viewer.calendar);
+  return sumBy(likelyPiles(search), pile => {
+    if (pile !== made && !search.text) return countPacked(pile.packed());
+    let count = 0;
     for (const slip of pile.slips) {
       if ((pile !== made || isHandedOut(slip)) && search.matches(slip)) count++;
     }
-  }
-  return count;
+    return count;
+  });
 }
 
 /** Offers those same tasks to a list's page. */
