@@ -5,7 +5,7 @@ import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 import { FONT_FILES } from "./src/components/shell/fontFiles";
 import { webRoutes } from "./src/components/shell/webRoutes";
-import { restoreSignIn } from "./src/store/session";
+import { restoreSignIn } from "./src/store/session/signIn";
 
 function WebApp(): ReactElement {
   return <ExpoRoot context={webRoutes} />;

@@ -5,15 +5,15 @@ import { AppFrame } from "../src/components/shell/AppFrame";
 import type { RoutedScreen } from "../src/components/shell/navigatorProps";
 import { PageStack } from "../src/components/shell/navigators";
 import { CrashGuard } from "../src/components/sync/CrashScreen";
-import { ShiftWatch } from "../src/components/sync/ShiftWatch";
+import { SessionWatch } from "../src/components/sync/SessionWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
 import { SyncBanners } from "../src/components/sync/SyncBanners";
 import { RunningClock } from "../src/hooks/useNow";
 import { isOpenToVisitors, useSignInRouting } from "../src/hooks/useSignInRouting";
 import { startCrashReports } from "../src/lib/crashReports";
 import { watchConnection } from "../src/lib/watchConnection";
-import { createQueries } from "../src/store/cache";
-import { restoreSignIn, useSignIn } from "../src/store/session";
+import { createQueries } from "../src/store/cache/cache";
+import { restoreSignIn, useSignIn } from "../src/store/session/signIn";
 
 export { CrashScreen as ErrorBoundary } from "../src/components/sync/CrashScreen";
 
@@ -38,7 +38,7 @@ function SignInRouting(): null {
 }
 
 export default function AppRoot(): ReactElement {
-  const queries = useSignIn(state => state.current?.shift.cache.queries ?? visitorQueries);
+  const queries = useSignIn(state => state.current?.userSession.cache.queries ?? visitorQueries);
   useEffect(() => void restoreSignIn(), []);
   useEffect(() => watchConnection(), []);
 
@@ -51,7 +51,7 @@ export default function AppRoot(): ReactElement {
           </SyncBanners>
           <SignInRouting />
           <SignedInOnly>
-            <ShiftWatch />
+            <SessionWatch />
           </SignedInOnly>
         </AppFrame>
       </RunningClock>

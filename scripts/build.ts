@@ -33,7 +33,7 @@ function buildIfStale(part: string, inputs: string[], settings: string, build: (
 
 buildIfStale("server", ["server"], "", () =>
   buildSync({
-    entryPoints: ["server/cli.ts"],
+    entryPoints: ["server/cli/cli.ts"],
     outdir: "dist/server",
     outExtension: { ".js": ".mjs" },
     bundle: true,

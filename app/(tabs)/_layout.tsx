@@ -3,7 +3,7 @@ import { leadsPeople } from "../../domain/roles";
 import { TabbedPages } from "../../src/components/shell/navigators";
 import { TeamTabReady } from "../../src/components/team/TeamTabReady";
 import { CoveredBottom } from "../../src/components/ui/pageParts";
-import { useViewer } from "../../src/store/session";
+import { useViewer } from "../../src/store/session/signIn";
 import { TAB_BAR_OVERLAP } from "../../src/theme";
 
 export default function SignedInTabs(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { TaskView } from "../../domain/taskFilter";
 import { type TaskListParams, filterInLink } from "../../src/components/taskList/taskListHref";
 import { TaskListPage } from "../../src/components/taskList/TaskListPage";
-import { useViewer } from "../../src/store/session";
+import { useViewer } from "../../src/store/session/signIn";
 
 const VIEW_NAMES: Record<TaskView, string> = {
   unfinished: "Tasks",

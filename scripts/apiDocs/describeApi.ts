@@ -23,9 +23,9 @@ import {
 import { dashboardSchema, taskFeedSchema, taskSchema } from "../../domain/schemas/tasks";
 import { candidateSchema, overviewSchema, reportSchema } from "../../domain/schemas/team";
 import { version } from "../../package.json";
-import { buildApp } from "../../server/app";
-import { openSite } from "../../server/db/open";
-import { readSettings } from "../../server/settings";
+import { buildApp } from "../../server/http/app";
+import { openContext } from "../../server/db/open";
+import { readSettings } from "../../server/common/settings";
 
 const RECORDS = {
   Account: accountSchema,
@@ -99,9 +99,9 @@ function swaggerOptions(): FastifyDynamicSwaggerOptions {
 /** The OpenAPI document of the server's routes. */
 export async function describeApi(): Promise<object> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), "team-tasks-"));
-  const site = await openSite(readSettings({ DATA_DIR }));
+  const context = await openContext(readSettings({ DATA_DIR }));
   const app = await buildApp(
-    site,
+    context,
     async api => void (await api.register(swagger, swaggerOptions()))
   );
   try {
@@ -109,7 +109,7 @@ export async function describeApi(): Promise<object> {
     return app.swagger();
   } finally {
     await app.close();
-    await site.store.close();
+    await context.store.close();
     rmSync(DATA_DIR, { recursive: true });
   }
 }

@@ -2,14 +2,14 @@ import { noop } from "es-toolkit/function";
 import { sql } from "kysely";
 import { countOf } from "../../domain/text";
 import type { Db } from "../db/store";
-import { Refusal } from "../refusal";
-import type { Site } from "../site";
+import { Refusal } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 
 const MOST_ATTEMPTS = 10;
 const WINDOW_MS = 15 * 60_000;
 
 /** Before it is checked, so that guesses sent together to several processes are all counted. */
-async function countAttempt({ db, clock }: Site, subject: string): Promise<void> {
+async function countAttempt({ db, clock }: ServerContext, subject: string): Promise<void> {
   const now = clock();
   const fresh = { count: 1, expiresAt: now + WINDOW_MS };
   const lapsed = sql`attempts."expiresAt" <= ${now}`;
@@ -42,14 +42,14 @@ const lastInLine = new Map<string, Promise<void>>();
  * right passwords sent together do not add up to too many.
  */
 export function limitGuesses(
-  site: Site,
+  context: ServerContext,
   subject: string,
   isRight: () => Promise<boolean>
 ): Promise<boolean> {
   const outcome = Promise.resolve(lastInLine.get(subject)).then(async () => {
-    await countAttempt(site, subject);
+    await countAttempt(context, subject);
     const right = await isRight();
-    if (right) await forgetAttempts(site.db, subject);
+    if (right) await forgetAttempts(context.db, subject);
     return right;
   });
   const turn = outcome.then(noop, noop);

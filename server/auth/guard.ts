@@ -1,9 +1,9 @@
 import jwt from "@fastify/jwt";
 import type { Api } from "../http/routes";
 import { followZone } from "../notifications/reminders";
-import { invalid, notAllowed, notSignedIn } from "../refusal";
-import type { Site } from "../site";
-import { calendarIn, canonicalZone } from "../zones";
+import { invalid, notAllowed, notSignedIn } from "../common/refusal";
+import type { ServerContext } from "../db/context";
+import { calendarIn, canonicalZone } from "../common/zones";
 import { type Grant, type SignedIn, whoHolds } from "./sessions";
 
 const ACCESS_LIFE_SECONDS = 15 * 60;
@@ -13,20 +13,24 @@ interface Claims {
   exp: number;
 }
 
-export function accessTokenFor(app: Api, { clock }: Site, grant: Grant): string {
+export function accessTokenFor(app: Api, { clock }: ServerContext, grant: Grant): string {
   const iat = Math.floor(clock() / 1000);
   const { userId: sub, sessionId: sid, generation } = grant;
   return app.jwt.sign({ sub, sid, generation, iat, exp: iat + ACCESS_LIFE_SECONDS });
 }
 
-export async function bearerOf(app: Api, site: Site, token: string): Promise<SignedIn | undefined> {
+export async function bearerOf(
+  app: Api,
+  context: ServerContext,
+  token: string
+): Promise<SignedIn | undefined> {
   let claims: Claims;
   try {
     claims = app.jwt.verify<Claims>(token);
   } catch {
     return undefined;
   }
-  return claims.exp * 1000 > site.clock() ? whoHolds(site, claims.sid) : undefined;
+  return claims.exp * 1000 > context.clock() ? whoHolds(context, claims.sid) : undefined;
 }
 
 function zoneNamed(header: string | string[] | undefined): string | undefined {
@@ -37,9 +41,9 @@ function zoneNamed(header: string | string[] | undefined): string | undefined {
 }
 
 /** Every route needs a signed-in person, unless its `access` says otherwise. */
-export async function requireSignIn(app: Api, site: Site): Promise<void> {
+export async function requireSignIn(app: Api, context: ServerContext): Promise<void> {
   await app.register(jwt, {
-    secret: site.secret,
+    secret: context.secret,
     // Expiry is checked above, by the site's clock.
     verify: { algorithms: ["HS256"], ignoreExpiration: true },
   });
@@ -52,13 +56,13 @@ export async function requireSignIn(app: Api, site: Site): Promise<void> {
     reply.header("cache-control", "no-store").header("x-content-type-options", "nosniff");
 
     const token = request.headers.authorization?.replace(/^bearer +/i, "");
-    const person = token && (await bearerOf(app, site, token));
+    const person = token && (await bearerOf(app, context, token));
     if (!person) throw notSignedIn();
     if (access && !access(person)) throw notAllowed("Your role does not allow this");
 
     const zone = zoneNamed(request.headers["time-zone"]);
-    if (zone && zone !== person.timeZone) await followZone(site, person.id, zone);
-    const calendar = calendarIn(zone ?? site.settings.SITE_TIME_ZONE, site.clock());
+    if (zone && zone !== person.timeZone) await followZone(context, person.id, zone);
+    const calendar = calendarIn(zone ?? context.settings.SITE_TIME_ZONE, context.clock());
     request.viewer = Object.assign(person, { timeZone: zone ?? person.timeZone, calendar });
   });
 }

@@ -1,17 +1,17 @@
 import { write } from "../db/change";
 import { setPassword } from "../people/accounts";
 import { randomPassword } from "../people/firstSuperadmin";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { hashPassword } from "./passwordHash";
 
 /** For whoever runs the server: sets a random password, and returns it. */
-export async function replacePassword(site: Site, email: string): Promise<string> {
-  const account = site.db.selectFrom("users").selectAll().where("email", "=", email);
+export async function replacePassword(context: ServerContext, email: string): Promise<string> {
+  const account = context.db.selectFrom("users").selectAll().where("email", "=", email);
   const user = await account.executeTakeFirst();
   if (!user) throw new Error(`No account has the address ${email}`);
   if (!user.active) throw new Error(`${email} is deactivated. A Superadmin can reactivate it`);
   const password = randomPassword();
   const passwordHash = await hashPassword(password);
-  await write(site, user, change => setPassword(change, user, passwordHash), "server");
+  await write(context, user, change => setPassword(change, user, passwordHash), "server");
   return password;
 }

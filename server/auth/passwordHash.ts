@@ -1,5 +1,5 @@
 import { hash, verify } from "@node-rs/argon2";
-import { takingTurns } from "../turns";
+import { takingTurns } from "../common/turns";
 
 // Each hash takes 19 MB and a core. Two at a time keeps a shift change from starving other calls.
 const inTurn = takingTurns(2);

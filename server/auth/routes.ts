@@ -7,17 +7,17 @@ import {
   signInOptionsSchema,
 } from "../../domain/schemas/auth";
 import type { Routes } from "../http/routes";
-import { repeat } from "../jobs";
+import { repeat } from "../http/jobs";
 import { readUser } from "../people/users";
 import { accessTokenFor } from "./guard";
 import { type Grant, clearLapsed, refresh, refreshTokenFor, signIn, signOut } from "./sessions";
 
-export const authRoutes: Routes = (app, site) => {
+export const authRoutes: Routes = (app, context) => {
   const config = { access: "public" } as const;
   const sessionFor = async (grant: Grant): Promise<Session> => ({
-    accessToken: accessTokenFor(app, site, grant),
-    refreshToken: refreshTokenFor(site, grant),
-    user: await readUser(site.db, grant.userId),
+    accessToken: accessTokenFor(app, context, grant),
+    refreshToken: refreshTokenFor(context, grant),
+    user: await readUser(context.db, grant.userId),
   });
 
   app.get(
@@ -29,7 +29,7 @@ export const authRoutes: Routes = (app, site) => {
         response: { 200: signInOptionsSchema },
       },
     },
-    async () => ({ resetByEmail: site.sendMail !== undefined })
+    async () => ({ resetByEmail: context.sendMail !== undefined })
   );
 
   app.post(
@@ -38,7 +38,7 @@ export const authRoutes: Routes = (app, site) => {
       config,
       schema: { summary: "Sign in", body: credentialsSchema, response: { 200: sessionSchema } },
     },
-    async ({ body }) => sessionFor(await signIn(site, body))
+    async ({ body }) => sessionFor(await signIn(context, body))
   );
 
   app.post(
@@ -51,14 +51,14 @@ export const authRoutes: Routes = (app, site) => {
         response: { 200: sessionSchema },
       },
     },
-    async ({ body }) => sessionFor(await refresh(site, body.refreshToken))
+    async ({ body }) => sessionFor(await refresh(context, body.refreshToken))
   );
 
   app.post(
     "/auth/logout",
     { config, schema: { summary: "Sign out", body: refreshSchema, response: { 204: z.void() } } },
-    async ({ body }, reply) => reply.code(204).send(await signOut(site, body.refreshToken))
+    async ({ body }, reply) => reply.code(204).send(await signOut(context, body.refreshToken))
   );
 
-  repeat(app, "17 * * * *", () => clearLapsed(site));
+  repeat(app, "17 * * * *", () => clearLapsed(context));
 };

@@ -3,8 +3,8 @@ import type { Actor } from "../../domain/roles";
 import type { Credentials } from "../../domain/schemas/auth";
 import { type Change, write } from "../db/change";
 import { prepared } from "../db/prepared";
-import { Refusal, accountDisabled, notSignedIn } from "../refusal";
-import type { Site } from "../site";
+import { Refusal, accountDisabled, notSignedIn } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 import { limitGuesses } from "./attempts";
 import { isPassword } from "./passwordHash";
 
@@ -26,15 +26,15 @@ export interface SignedIn extends Actor {
   scopeVersion: string;
 }
 
-export function refreshTokenFor({ secret }: Site, grant: Grant): string {
+export function refreshTokenFor({ secret }: ServerContext, grant: Grant): string {
   const claim = `${grant.userId}.${grant.sessionId}.${grant.generation}`;
   return `${claim}.${createHmac("sha256", secret).update(`refresh ${claim}`).digest("base64url")}`;
 }
 
-function grantIn(site: Site, token: string): Grant | undefined {
+function grantIn(context: ServerContext, token: string): Grant | undefined {
   const [userId = "", sessionId = "", generation] = token.split(".");
   const grant = { userId, sessionId, generation: Number(generation) };
-  const [given, genuine] = [Buffer.from(token), Buffer.from(refreshTokenFor(site, grant))];
+  const [given, genuine] = [Buffer.from(token), Buffer.from(refreshTokenFor(context, grant))];
   return given.length === genuine.length && timingSafeEqual(given, genuine) ? grant : undefined;
 }
 
@@ -48,7 +48,10 @@ const findSession = prepared((db, { sessionId }: { sessionId: string }) =>
 );
 
 /** Read on every request, so that a deactivation or a change of role takes effect on the next. */
-export async function whoHolds({ db }: Site, sessionId: string): Promise<SignedIn | undefined> {
+export async function whoHolds(
+  { db }: ServerContext,
+  sessionId: string
+): Promise<SignedIn | undefined> {
   return (await findSession(db, { sessionId }))[0];
 }
 
@@ -56,13 +59,16 @@ function wrongCredentials(): Refusal {
   return new Refusal(401, "wrong_credentials", "Wrong email or password");
 }
 
-export async function signIn(site: Site, { email, password }: Credentials): Promise<Grant> {
-  const account = site.db.selectFrom("users").selectAll().where("email", "=", email);
+export async function signIn(
+  context: ServerContext,
+  { email, password }: Credentials
+): Promise<Grant> {
+  const account = context.db.selectFrom("users").selectAll().where("email", "=", email);
   const user = await account.executeTakeFirst();
-  const known = await limitGuesses(site, email, () => isPassword(user?.passwordHash, password));
+  const known = await limitGuesses(context, email, () => isPassword(user?.passwordHash, password));
   if (!known || !user) throw wrongCredentials();
 
-  return write(site, user, async ({ tx, now, audit }) => {
+  return write(context, user, async ({ tx, now, audit }) => {
     // The account may have changed while the password was being checked.
     const [current] = (await tx.executeQuery(account)).rows;
     if (current?.passwordHash !== user.passwordHash) throw wrongCredentials();
@@ -82,7 +88,11 @@ export async function signIn(site: Site, { email, password }: Credentials): Prom
   });
 }
 
-export async function endSession({ db, store }: Site, userId: string, id: string): Promise<void> {
+export async function endSession(
+  { db, store }: ServerContext,
+  userId: string,
+  id: string
+): Promise<void> {
   await db.deleteFrom("sessions").where("id", "=", id).execute();
   store.announce([{ topic: "sessions", to: [userId] }]);
 }
@@ -91,32 +101,32 @@ export async function endSession({ db, store }: Site, userId: string, id: string
  * The token before the current one still answers, with the current one: its first answer may have
  * been lost on the way. An older one can only be a copy, and ends the sign-in.
  */
-export async function refresh(site: Site, token: string): Promise<Grant> {
-  const grant = grantIn(site, token);
+export async function refresh(context: ServerContext, token: string): Promise<Grant> {
+  const grant = grantIn(context, token);
   if (!grant) throw notSignedIn();
   const { userId, sessionId, generation } = grant;
-  const renewed = await site.db
+  const renewed = await context.db
     .updateTable("sessions")
-    .set({ generation: generation + 1, expiresAt: site.clock() + IDLE_LIFE_MS })
+    .set({ generation: generation + 1, expiresAt: context.clock() + IDLE_LIFE_MS })
     .where("id", "=", sessionId)
     .where("generation", "in", [generation, generation + 1])
-    .where("expiresAt", ">", site.clock())
+    .where("expiresAt", ">", context.clock())
     .executeTakeFirst();
   if (renewed.numUpdatedRows > 0) return { ...grant, generation: generation + 1 };
 
-  await endSession(site, userId, sessionId);
-  const user = site.db.selectFrom("users").select("active").where("id", "=", userId);
+  await endSession(context, userId, sessionId);
+  const user = context.db.selectFrom("users").select("active").where("id", "=", userId);
   throw (await user.executeTakeFirst())?.active === 0 ? accountDisabled() : notSignedIn();
 }
 
-export async function signOut(site: Site, token: string): Promise<void> {
-  const grant = grantIn(site, token);
-  if (grant) await endSession(site, grant.userId, grant.sessionId);
+export async function signOut(context: ServerContext, token: string): Promise<void> {
+  const grant = grantIn(context, token);
+  if (grant) await endSession(context, grant.userId, grant.sessionId);
 }
 
 /** Signs a person out on every device, or on every other one. */
 export async function signOutEverywhere(
-  { tx, nudge }: Change,
+  { tx, announce }: Change,
   userId: string,
   exceptSessionId: string = ""
 ): Promise<void> {
@@ -125,10 +135,10 @@ export async function signOutEverywhere(
     .where("userId", "=", userId)
     .where("id", "!=", exceptSessionId)
     .execute();
-  nudge({ topic: "sessions", to: [userId] });
+  announce({ topic: "sessions", to: [userId] });
 }
 
-export async function clearLapsed({ db, clock }: Site): Promise<void> {
+export async function clearLapsed({ db, clock }: ServerContext): Promise<void> {
   await db.deleteFrom("sessions").where("expiresAt", "<=", clock()).execute();
   await db.deleteFrom("attempts").where("expiresAt", "<=", clock()).execute();
 }

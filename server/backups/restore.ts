@@ -1,9 +1,9 @@
 import { chmodSync, copyFileSync, existsSync, readFileSync, renameSync, rmSync } from "node:fs";
-import { openSite } from "../db/open";
+import { openContext } from "../db/open";
 import { sqliteFile } from "../db/sqlite";
 import { checkFormat, holdsCompany, peek } from "../db/storeFile";
 import { resetScopes } from "../people/lines";
-import type { Settings } from "../settings";
+import type { Settings } from "../common/settings";
 import { checksumFile, checksumOf, withDraftIn } from "./backupFiles";
 
 function checkEmpty(dataDir: string): void {
@@ -27,7 +27,7 @@ async function checkSound(draft: string, checksum: string): Promise<void> {
 
 /** Phones hold tasks from after the backup, so each must fetch its copy again. */
 async function resetEveryFeed(settings: Settings): Promise<void> {
-  const { store } = await openSite(settings);
+  const { store } = await openContext(settings);
   await store
     .transact(async tx => {
       const everyone = await tx.selectFrom("users").select("id").execute();

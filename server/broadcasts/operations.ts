@@ -7,7 +7,7 @@ import type { Change } from "../db/change";
 import type { Condition } from "../db/sqlParts";
 import type { Tables } from "../db/tables";
 import { isBelow } from "../people/lines";
-import { conflict, invalid, notAllowed } from "../refusal";
+import { conflict, invalid, notAllowed } from "../common/refusal";
 import { readBroadcast, readBroadcastRow, toBroadcast } from "./records";
 
 /** The teams that someone may address: those whose lead or a member is them, or under them. */
@@ -54,9 +54,9 @@ export async function createBroadcast(change: Change, fields: NewBroadcast): Pro
       .where("teamId", "=", teamId)
       .execute();
     const to = compact([actor.id, team.leadUserId, ...members.map(member => member.id)]);
-    change.nudge({ topic: "broadcasts", to, lineOf: [] });
+    change.announce({ topic: "broadcasts", to, lineOf: [] });
   } else {
-    change.nudge({ topic: "broadcasts", everyone: true });
+    change.announce({ topic: "broadcasts", everyone: true });
   }
   return readBroadcast(tx, actor, id);
 }
@@ -70,7 +70,7 @@ export async function markBroadcastRead(change: Change, id: string): Promise<Bro
       .insertInto("broadcastReads")
       .values({ userId: actor.id, broadcastNumber: row.number, readAt: now })
       .execute();
-    change.nudge({ topic: "broadcasts", to: [actor.id] });
+    change.announce({ topic: "broadcasts", to: [actor.id] });
   }
   return toBroadcast({ ...row, read: true });
 }

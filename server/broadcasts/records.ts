@@ -8,8 +8,8 @@ import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables } from "../db/tables";
-import { notFound } from "../refusal";
-import type { BroadcastRow } from "./tables";
+import { notFound } from "../common/refusal";
+import type { BroadcastRow } from "../db/tables/broadcasts";
 
 const NEWEST_FIRST: Sorting = { by: { number: "number" }, descending: true };
 

@@ -12,8 +12,8 @@ import { listTeams } from "../people/teams";
 import { createBroadcast, markBroadcastRead, teamAddressableBy } from "./operations";
 import { listBroadcasts, readBroadcast, summariseUnread } from "./records";
 
-export const broadcastRoutes: Routes = (app, site) => {
-  const { db } = site;
+export const broadcastRoutes: Routes = (app, context) => {
+  const { db } = context;
 
   app.get(
     "/broadcasts",
@@ -40,7 +40,7 @@ export const broadcastRoutes: Routes = (app, site) => {
     (request, reply) => {
       reply.code(201);
       return writeOnce(
-        site,
+        context,
         request,
         change => createBroadcast(change, request.body),
         (tx, id) => readBroadcast(tx, request.viewer, id)
@@ -91,7 +91,7 @@ export const broadcastRoutes: Routes = (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => markBroadcastRead(change, request.params.id),
         (tx, id) => readBroadcast(tx, request.viewer, id)

@@ -8,14 +8,14 @@ import { readPage } from "../db/paging";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables } from "../db/tables";
-import { conflict } from "../refusal";
+import { conflict } from "../common/refusal";
 
 /** A kind of record that can be commented on. */
 export interface Commentable<Parent extends { id: string; title: string }> {
   type: Comment["parentType"];
   /** Refuses with 404 what the actor cannot see. */
   read(db: Db, actor: Actor, id: string): Promise<Parent>;
-  nudge(change: Change, parent: Parent): void | Promise<void>;
+  announce(change: Change, parent: Parent): void | Promise<void>;
 }
 
 type CommentRow = Tables["comments"] & { displayName: string };
@@ -58,7 +58,7 @@ export async function addComment<Parent extends { id: string; title: string }>(
     .onConflict(clash => clash.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A comment with this id already exists");
-  await kind.nudge(change, parent);
+  await kind.announce(change, parent);
   return readComment(tx, id);
 }
 

@@ -2,12 +2,12 @@ import { commentSchema, newCommentSchema } from "../../domain/schemas/comments";
 import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
 import type { Api } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { type Commentable, addComment, listComments, readComment } from "./comments";
 
 export function commentRoutes<Parent extends { id: string; title: string }>(
   app: Api,
-  site: Site,
+  context: ServerContext,
   kind: Commentable<Parent>
 ): void {
   const path = `/${kind.type}s/:id/comments`;
@@ -23,8 +23,8 @@ export function commentRoutes<Parent extends { id: string; title: string }>(
       },
     },
     async ({ viewer, params, query }) => {
-      await kind.read(site.db, viewer, params.id);
-      return listComments(site.db, kind.type, params.id, query);
+      await kind.read(context.db, viewer, params.id);
+      return listComments(context.db, kind.type, params.id, query);
     }
   );
 
@@ -42,7 +42,7 @@ export function commentRoutes<Parent extends { id: string; title: string }>(
       const { viewer, params, body } = request;
       reply.code(201);
       return writeOnce(
-        site,
+        context,
         request,
         change => addComment(change, kind, params.id, body),
         (tx, id) => kind.read(tx, viewer, params.id).then(() => readComment(tx, id))

@@ -6,7 +6,7 @@ import { prepared } from "../db/prepared";
 import { through } from "../db/sqlParts";
 import type { Db, Store } from "../db/store";
 import { Stage } from "../db/tables";
-import { type InTurn, takingTurns } from "../turns";
+import { type InTurn, takingTurns } from "../common/turns";
 import { Piles } from "./piles";
 import { Roster } from "./roster";
 

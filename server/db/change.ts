@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { Actor } from "../../domain/roles";
 import type { AuditEntry, AuditFields } from "../../domain/schemas/audit";
-import type { Nudge } from "../live/nudge";
-import type { Site } from "../site";
+import type { ChangeEvent } from "./changeEvents";
+import type { ServerContext } from "./context";
 import { insertAll } from "./insertAll";
 import { prepared } from "./prepared";
 import type { Db } from "./store";
 import type { AuditRow } from "./tables";
 
-export interface Happening {
+export interface AuditEvent {
   /** `entity.verb`, such as `task.update`. */
   action: string;
   /** Defaults to the first half of the action. */
@@ -21,15 +21,15 @@ export interface Happening {
 
 /** One write transaction, and who it is for. */
 export interface Change {
-  site: Site;
+  context: ServerContext;
   tx: Db;
   now: number;
   actor: Actor;
   source: AuditEntry["source"];
   /** Adds an audit entry to this transaction, and returns its `seq`. */
-  audit(happening: Happening): number;
+  audit(event: AuditEvent): number;
   /** Tells open screens, once the transaction has committed. */
-  nudge(nudge: Nudge): void;
+  announce(event: ChangeEvent): void;
 }
 
 const lastEntry = prepared((db, _: object) =>
@@ -46,14 +46,14 @@ export async function latestEntry(db: Db): Promise<{ seq: number; id: string }> 
 
 /** The one way to change the company's records: the change and its audit entries commit together. */
 export async function write<Result>(
-  site: Site,
+  context: ServerContext,
   actor: Actor,
   work: (change: Change) => Promise<Result>,
   source: AuditEntry["source"] = "app"
 ): Promise<Result> {
-  const nudges: Nudge[] = [];
-  const result = await site.store.transact(async tx => {
-    const now = site.clock();
+  const events: ChangeEvent[] = [];
+  const result = await context.store.transact(async tx => {
+    const now = context.clock();
     const entries: AuditRow[] = [];
     let { seq } = await latestEntry(tx);
     const audit = ({
@@ -63,7 +63,7 @@ export async function write<Result>(
       entityName,
       before,
       after,
-    }: Happening): number => {
+    }: AuditEvent): number => {
       entries.push({
         seq: ++seq,
         id: randomUUID(),
@@ -80,17 +80,17 @@ export async function write<Result>(
       return seq;
     };
     const outcome = await work({
-      site,
+      context,
       tx,
       now,
       actor,
       source,
       audit,
-      nudge: one => nudges.push(one),
+      announce: one => events.push(one),
     });
     await insertAll(tx, "audit", entries);
     return outcome;
   });
-  if (nudges.length > 0) site.store.announce(nudges);
+  if (events.length > 0) context.store.announce(events);
   return result;
 }

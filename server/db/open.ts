@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
-import { smtpSender } from "../mail";
-import type { Settings } from "../settings";
-import type { Site } from "../site";
-import { migrate } from "./migrate";
+import { smtpSender } from "../common/mail";
+import type { Settings } from "../common/settings";
+import type { ServerContext } from "./context";
+import { migrate } from "./migrations/migrate";
 import { openSqlite } from "./sqlite";
 import { checkFormat } from "./storeFile";
 import type { Db, Store } from "./store";
@@ -31,7 +31,10 @@ export function storeName({ DATABASE_URL, DATA_DIR }: Settings): string {
   return `the database at ${host}${pathname} (DATABASE_URL)`;
 }
 
-export async function openSite(settings: Settings, clock: () => number = Date.now): Promise<Site> {
+export async function openContext(
+  settings: Settings,
+  clock: () => number = Date.now
+): Promise<ServerContext> {
   let store: Store | undefined;
   try {
     store = await openStore(settings);

@@ -2,7 +2,7 @@ import { dropWhile } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { z } from "zod";
 import type { Paged, Paging } from "../../domain/schemas/common";
-import { invalid } from "../refusal";
+import { invalid } from "../common/refusal";
 import type { Condition } from "./sqlParts";
 
 export type SortValue = string | number;

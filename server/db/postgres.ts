@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
-import { CATCH_UP, type Nudge, inSmallPieces } from "../live/nudge";
+import { CATCH_UP, type ChangeEvent, inSmallPieces } from "./changeEvents";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
 import { WatchedClient } from "./watchedClient";
@@ -21,12 +21,15 @@ async function keepAsking(client: pg.Client): Promise<never> {
 }
 
 /** Keeps a LISTEN connection open until the returned function is called. */
-function listen(config: pg.ClientConfig, deliver: (nudge: Nudge) => void): () => Promise<void> {
+function listen(
+  config: pg.ClientConfig,
+  deliver: (event: ChangeEvent) => void
+): () => Promise<void> {
   let current: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   const connect = async (): Promise<void> => {
     const client = (current = new WatchedClient(config));
-    client.on("notification", ({ payload }) => deliver(JSON.parse(payload ?? "") as Nudge));
+    client.on("notification", ({ payload }) => deliver(JSON.parse(payload ?? "") as ChangeEvent));
     // Whatever goes wrong, the connection ends, and that is handled once.
     client.on("error", () => {});
     client.once("end", () => (retry = setTimeout(connect, RELISTEN_AFTER_MS)));
@@ -63,7 +66,7 @@ export function openPostgres(connectionString: string): Store {
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const bus = new EventEmitter();
-  const stopListening = listen(config, nudge => bus.emit("nudge", nudge));
+  const stopListening = listen(config, event => bus.emit("event", event));
   return {
     dialect: "postgres",
     db,
@@ -72,14 +75,14 @@ export function openPostgres(connectionString: string): Store {
         await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(tx);
         return work(tx);
       }),
-    announce: nudges => {
-      const payloads = nudges.flatMap(inSmallPieces).map(nudge => JSON.stringify(nudge));
-      // The change is already committed, and the apps' polling covers a lost nudge.
+    announce: events => {
+      const payloads = events.flatMap(inSmallPieces).map(event => JSON.stringify(event));
+      // The change is already committed, and the apps' polling covers a lost change event.
       pool
         .query("select pg_notify($1, payload) from unnest($2::text[]) payload", [CHANNEL, payloads])
         .catch(() => {});
     },
-    onNudge: listener => bus.on("nudge", listener),
+    onEvent: listener => bus.on("event", listener),
     close: async () => {
       await stopListening();
       await db.destroy();

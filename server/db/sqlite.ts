@@ -91,8 +91,8 @@ export function openSqlite(dataDir: string): Store {
     dialect: "sqlite",
     db,
     transact: work => db.transaction().execute(work),
-    announce: nudges => nudges.forEach(nudge => bus.emit("nudge", nudge)),
-    onNudge: listener => bus.on("nudge", listener),
+    announce: events => events.forEach(event => bus.emit("event", event)),
+    onEvent: listener => bus.on("event", listener),
     close: () => db.destroy().finally(checkpoints.cancel),
   };
 }

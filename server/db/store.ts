@@ -1,5 +1,5 @@
 import type { Kysely } from "kysely";
-import type { Nudge } from "../live/nudge";
+import type { ChangeEvent } from "./changeEvents";
 import type { Tables } from "./tables";
 
 export type Db = Kysely<Tables>;
@@ -15,7 +15,7 @@ export interface Store {
    */
   transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   /** Tells every server process, this one included. */
-  announce(nudges: Nudge[]): void;
-  onNudge(listener: (nudge: Nudge) => void): void;
+  announce(events: ChangeEvent[]): void;
+  onEvent(listener: (event: ChangeEvent) => void): void;
   close(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import Database from "better-sqlite3";
-import { isKnownFormat, newerRelease } from "./migrate";
+import { isKnownFormat, newerRelease } from "./migrations/migrate";
 import { sqliteFile } from "./sqlite";
 
 /** Reads the embedded store without changing it, also while it is being served. */

@@ -3,10 +3,10 @@ import type { AuditEntry } from "../../domain/schemas/audit";
 import type { Comment } from "../../domain/schemas/comments";
 import type { Notification } from "../../domain/schemas/notifications";
 import type { Priority, TaskStatus } from "../../domain/tasks";
-import type { BroadcastTables } from "../broadcasts/tables";
-import type { IssueTables } from "../issues/tables";
-import type { NotionTables } from "../notion/tables";
-import type { PasswordTables } from "../passwords/tables";
+import type { BroadcastTables } from "./tables/broadcasts";
+import type { IssueTables } from "./tables/issues";
+import type { NotionTables } from "./tables/notion";
+import type { PasswordTables } from "./tables/passwords";
 
 // Times are epoch milliseconds. A column ending in `Key` holds folded text, to search and sort by.
 

@@ -2,7 +2,7 @@ import { STATUS_CODES } from "node:http";
 import type { Socket } from "node:net";
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { ZodType, core } from "zod";
-import { Refusal } from "../refusal";
+import { Refusal } from "../common/refusal";
 
 export const LARGEST_BODY = 128 * 1024;
 const MOST_FIELDS_NAMED = 10;

@@ -1,6 +1,6 @@
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyError, FastifyRequest } from "fastify";
-import { Refusal } from "../refusal";
+import { Refusal } from "../common/refusal";
 import { answerError } from "./errors";
 import type { Api } from "./routes";
 

@@ -9,7 +9,7 @@ import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { Calendar } from "../../domain/calendar";
 import type { Actor } from "../../domain/roles";
 import type { SignedIn } from "../auth/sessions";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -19,7 +19,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export type Routes = (app: Api, site: Site) => void | Promise<void>;
+export type Routes = (app: Api, context: ServerContext) => void | Promise<void>;
 
 /** Who is asking, and what day it is for them. */
 export interface Viewer extends SignedIn {

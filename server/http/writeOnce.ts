@@ -6,8 +6,8 @@ import { type Change, write } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
-import { Refusal, conflict, invalid } from "../refusal";
-import type { Site } from "../site";
+import { Refusal, conflict, invalid } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 
 const LONGEST_KEY = 200;
 
@@ -31,20 +31,20 @@ async function fingerprintOf({ method, url, body, viewer }: FastifyRequest): Pro
  * the `id` of the first answer and reads the record under today's scope.
  */
 export async function writeOnce<Answer extends object | void>(
-  site: Site,
+  context: ServerContext,
   request: FastifyRequest,
   apply: (change: Change) => Promise<Answer>,
   recall: (tx: Db, id: string) => Promise<Answer>
 ): Promise<Answer> {
   const key = request.headers["idempotency-key"]?.toString();
-  if (!key) return write(site, request.viewer, apply);
+  if (!key) return write(context, request.viewer, apply);
   if (key.length > LONGEST_KEY) {
     throw invalid("Idempotency-Key", `Idempotency-Key can have at most ${LONGEST_KEY} characters`);
   }
   const userId = request.viewer.id;
   const fingerprint = await fingerprintOf(request);
 
-  return write(site, request.viewer, async change => {
+  return write(context, request.viewer, async change => {
     const [receipt] = await findReceipt(change.tx, { userId, key });
     if (!receipt) {
       const answer = await apply(change);

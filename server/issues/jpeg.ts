@@ -1,8 +1,8 @@
 import { once } from "es-toolkit/function";
 import type { Sharp } from "sharp";
 import { PHOTO_LIMITS } from "../../domain/issues";
-import { Refusal, invalid } from "../refusal";
-import { takingTurns } from "../turns";
+import { Refusal, invalid } from "../common/refusal";
+import { takingTurns } from "../common/turns";
 
 /** Square, and sharp at a third of a phone's width. */
 const THUMB_SIDE = 320;

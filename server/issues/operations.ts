@@ -7,12 +7,12 @@ import type { Commentable } from "../comments/comments";
 import type { Change } from "../db/change";
 import { sendNotices } from "../notifications/send";
 import { findTeam } from "../people/teams";
-import { conflict, invalid, notAllowed } from "../refusal";
+import { conflict, invalid, notAllowed } from "../common/refusal";
 import { createTask } from "../tasks/operations";
 import { readTask } from "../tasks/records";
 import { type SeenIssueRow, readIssue, readIssueRow } from "./records";
-import { nudgeIssueViewers, reviseIssue } from "./save";
-import type { IssueRow } from "./tables";
+import { announceIssueChange, reviseIssue } from "./save";
+import type { IssueRow } from "../db/tables/issues";
 
 type Editable = Pick<IssueRow, keyof IssuePatch>;
 
@@ -61,7 +61,7 @@ export async function createIssue(
     .onConflict(clash => clash.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("An issue with this id already exists");
-  change.nudge({ topic: "issues", lineOf: [actor.id] });
+  change.announce({ topic: "issues", lineOf: [actor.id] });
   return readIssue(tx, actor, id);
 }
 
@@ -123,12 +123,12 @@ export async function convertIssue(change: Change, id: string, fields: Conversio
   const { title = issue.title, description = issue.description } = fields;
   const task = await createTask(change, { ...fields, title, description }, { sourceIssueId: id });
   if (issue.status === "open") await updateIssue(change, id, { status: "acknowledged" });
-  else await nudgeIssueViewers(change, issue);
+  else await announceIssueChange(change, issue);
   return task;
 }
 
 export const ISSUE_COMMENTS: Commentable<IssueRow> = {
   type: "issue",
   read: readIssueRow,
-  nudge: nudgeIssueViewers,
+  announce: announceIssueChange,
 };

@@ -7,7 +7,7 @@ import { byIdSchema, idSchema } from "../../domain/schemas/common";
 import { mediaQuerySchema, newPhotoSchema, storedPhotoSchema } from "../../domain/schemas/issues";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
-import { invalid } from "../refusal";
+import { invalid } from "../common/refusal";
 import { photoTooLarge, toJpegPair } from "./jpeg";
 import { addPhoto, readForPhotos, readPhoto } from "./photos";
 
@@ -28,7 +28,7 @@ async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   return photo;
 }
 
-export const photoRoutes: Routes = async (app, site) => {
+export const photoRoutes: Routes = async (app, context) => {
   await app.register(multipart, {
     limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1000 },
   });
@@ -46,12 +46,12 @@ export const photoRoutes: Routes = async (app, site) => {
     async (request, reply) => {
       const { viewer, params, query } = request;
       const upload = await receivePhoto(request);
-      await readForPhotos(site.db, viewer, params.id);
+      await readForPhotos(context.db, viewer, params.id);
       const jpegs = await toJpegPair(upload);
       // Stands for the photo, so that a key that comes back with another one is told apart.
       request.body = createHash("sha256").update(upload).digest("hex");
       const { id } = await writeOnce(
-        site,
+        context,
         request,
         async change => ({ id: await addPhoto(change, params.id, jpegs, query.id) }),
         async (_tx, key) => ({ id: key })
@@ -70,7 +70,7 @@ export const photoRoutes: Routes = async (app, site) => {
       },
     },
     async ({ viewer, params, query }, reply) => {
-      const jpeg = await readPhoto(site.db, viewer, params.key, query.size ?? "image");
+      const jpeg = await readPhoto(context.db, viewer, params.key, query.size ?? "image");
       return reply.type("image/jpeg").send(jpeg);
     }
   );

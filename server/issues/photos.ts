@@ -3,12 +3,12 @@ import { PHOTO_LIMITS, mayAddPhotos } from "../../domain/issues";
 import type { Actor } from "../../domain/roles";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
-import { conflict, notAllowed, notFound } from "../refusal";
+import { conflict, notAllowed, notFound } from "../common/refusal";
 import type { JpegPair } from "./jpeg";
 import { photoKeysOf, readIssueRow } from "./records";
 import { reviseIssue } from "./save";
 import { issueVisibleTo } from "./scope";
-import type { IssueRow } from "./tables";
+import type { IssueRow } from "../db/tables/issues";
 
 export async function readForPhotos(db: Db, actor: Actor, issueId: string): Promise<IssueRow> {
   const issue = await readIssueRow(db, actor, issueId);

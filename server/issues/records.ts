@@ -8,10 +8,10 @@ import type { Condition } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables } from "../db/tables";
-import { notFound } from "../refusal";
+import { notFound } from "../common/refusal";
 import { inScopeOf } from "../tasks/conditions";
 import { MADE_FROM_ISSUE, issueNumbersFor, issueVisibleTo } from "./scope";
-import type { IssueRow } from "./tables";
+import type { IssueRow } from "../db/tables/issues";
 
 const NEWEST_FIRST: Sorting = { by: { "issues.number": "number" }, descending: true };
 

@@ -15,8 +15,8 @@ import { ISSUE_COMMENTS, bringInTeam, convertIssue, createIssue, updateIssue } f
 import { photoRoutes } from "./photoRoutes";
 import { listIssues, readIssue } from "./records";
 
-export const issueRoutes: Routes = async (app, site) => {
-  const { db } = site;
+export const issueRoutes: Routes = async (app, context) => {
+  const { db } = context;
 
   app.get(
     "/issues",
@@ -38,7 +38,7 @@ export const issueRoutes: Routes = async (app, site) => {
     (request, reply) => {
       reply.code(201);
       return writeOnce(
-        site,
+        context,
         request,
         change => createIssue(change, request.body),
         (tx, id) => readIssue(tx, request.viewer, id)
@@ -64,7 +64,7 @@ export const issueRoutes: Routes = async (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => updateIssue(change, request.params.id, request.body),
         (tx, id) => readIssue(tx, request.viewer, id)
@@ -83,7 +83,7 @@ export const issueRoutes: Routes = async (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => bringInTeam(change, request.params.id, request.body.teamId),
         (tx, id) => readIssue(tx, request.viewer, id)
@@ -102,13 +102,13 @@ export const issueRoutes: Routes = async (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => convertIssue(change, request.params.id, request.body),
         (tx, id) => readTask(tx, request.viewer, id)
       )
   );
 
-  commentRoutes(app, site, ISSUE_COMMENTS);
-  await photoRoutes(app, site);
+  commentRoutes(app, context, ISSUE_COMMENTS);
+  await photoRoutes(app, context);
 };

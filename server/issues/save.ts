@@ -1,10 +1,13 @@
 import { compact, uniq } from "es-toolkit/array";
-import type { Change, Happening } from "../db/change";
+import type { Change, AuditEvent } from "../db/change";
 import { MADE_FROM_ISSUE } from "./scope";
-import type { IssueRow } from "./tables";
+import type { IssueRow } from "../db/tables/issues";
 
 /** Tells the open screens of everyone who sees the issue. */
-export async function nudgeIssueViewers({ tx, nudge }: Change, issue: IssueRow): Promise<void> {
+export async function announceIssueChange(
+  { tx, announce }: Change,
+  issue: IssueRow
+): Promise<void> {
   const teams = await tx
     .selectFrom("issueTeams")
     .innerJoin("teams", "teams.id", "issueTeams.teamId")
@@ -19,26 +22,26 @@ export async function nudgeIssueViewers({ tx, nudge }: Change, issue: IssueRow):
     .where(MADE_FROM_ISSUE)
     .executeTakeFirst();
   const leadIds = teams.map(team => team.leadUserId);
-  nudge({
+  announce({
     topic: "issues",
     to: compact([task?.creatorId, ...teams.map(team => team.memberId)]),
     lineOf: uniq(compact([issue.reporterId, task?.assigneeId, ...leadIds])),
   });
 }
 
-/** Every change to an existing issue ends here: its columns, revision, audit entry and nudge. */
+/** Every change to an existing issue ends here: its columns, revision, audit entry and change event. */
 export async function reviseIssue(
   change: Change,
   issue: IssueRow,
-  happening: Pick<Happening, "action" | "before" | "after">,
+  event: Pick<AuditEvent, "action" | "before" | "after">,
   columns: Partial<IssueRow> = {}
 ): Promise<void> {
   const entityName = columns.title ?? issue.title;
-  const revision = change.audit({ ...happening, entityId: issue.id, entityName });
+  const revision = change.audit({ ...event, entityId: issue.id, entityName });
   await change.tx
     .updateTable("issues")
     .set({ ...columns, revision, updatedAt: change.now })
     .where("number", "=", issue.number)
     .execute();
-  await nudgeIssueViewers(change, issue);
+  await announceIssueChange(change, issue);
 }

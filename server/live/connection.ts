@@ -2,7 +2,7 @@ import type { WebSocket } from "ws";
 import { CLOSED_SIGNED_OUT, type ServerMessage } from "../../domain/live";
 import { type SignedIn, whoHolds } from "../auth/sessions";
 import { undelivered } from "../notifications/inbox";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 
 /** One signed-in device's socket. */
 export class Connection {
@@ -11,7 +11,7 @@ export class Connection {
   private answeredLastBeat = true;
 
   constructor(
-    private readonly site: Site,
+    private readonly context: ServerContext,
     private readonly socket: WebSocket,
     readonly userId: string,
     readonly sessionId: string
@@ -37,7 +37,7 @@ export class Connection {
 
   /** Who is signed in on this socket. If nobody is any more, closes it. */
   async checkSession(): Promise<SignedIn | undefined> {
-    const person = await whoHolds(this.site, this.sessionId);
+    const person = await whoHolds(this.context, this.sessionId);
     if (!person) this.close(CLOSED_SIGNED_OUT, "Signed out");
     return person;
   }
@@ -54,7 +54,7 @@ export class Connection {
   async deliver(): Promise<void> {
     const person = this.pushed && (await this.checkSession());
     if (!person) return;
-    for await (const notification of undelivered(this.site, person)) {
+    for await (const notification of undelivered(this.context, person)) {
       if (!this.pushed || this.pushed.has(notification.id)) continue;
       this.pushed.add(notification.id);
       this.send({ type: "notification", notification });

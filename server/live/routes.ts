@@ -23,10 +23,10 @@ function parseMessage(text: string): ClientMessage | undefined {
   }
 }
 
-export const liveRoutes: Routes = async (app, site) => {
+export const liveRoutes: Routes = async (app, context) => {
   const logFailure = (err: unknown): void => app.log.error({ err }, "A live update failed");
-  const hub = new Hub(site, logFailure);
-  site.store.onNudge(nudge => hub.gather(nudge));
+  const hub = new Hub(context, logFailure);
+  context.store.onEvent(event => hub.gather(event));
   const beats = setInterval(
     () => hub.connections.forEach(one => one.beat()),
     BEAT_EVERY_MS
@@ -44,11 +44,12 @@ export const liveRoutes: Routes = async (app, site) => {
     const hear = async (message: ClientMessage | undefined): Promise<void> => {
       if (!message) return socket.close(CLOSED_BAD_MESSAGE, "Unknown message");
       if (!connection) {
-        const person = message.type === "hello" && (await bearerOf(app, site, message.accessToken));
+        const person =
+          message.type === "hello" && (await bearerOf(app, context, message.accessToken));
         if (!person) return socket.close(CLOSED_SIGNED_OUT, "Signed out");
         if (socket.readyState !== socket.OPEN) return;
         clearTimeout(patience);
-        connection = new Connection(site, socket, person.id, person.sessionId);
+        connection = new Connection(context, socket, person.id, person.sessionId);
         // The oldest give way, as they are likely the remains of a bad link.
         const siblings = [...hub.connections].filter(one => one.sessionId === person.sessionId);
         for (const old of siblings.slice(0, 1 - SOCKETS_PER_SIGN_IN))
@@ -58,13 +59,14 @@ export const liveRoutes: Routes = async (app, site) => {
       }
       if (message.type === "register") await connection.register();
       if (message.type === "unregister") connection.unregister();
-      if (message.type === "received") await confirmReceipt(site.db, connection.userId, message.id);
+      if (message.type === "received")
+        await confirmReceipt(context.db, connection.userId, message.id);
     };
 
     let heard = Promise.resolve();
     let tally = { minute: 0, messages: 0 };
     socket.on("message", data => {
-      const minute = Math.floor(site.clock() / 60_000);
+      const minute = Math.floor(context.clock() / 60_000);
       tally = { minute, messages: minute === tally.minute ? tally.messages + 1 : 1 };
       if (tally.messages > MESSAGES_PER_MINUTE)
         return socket.close(CLOSED_TOO_OFTEN, "Too many messages");

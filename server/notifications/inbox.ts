@@ -11,7 +11,7 @@ import { type Condition, isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { NotificationRow } from "../db/tables";
 import { issueVisibleTo } from "../issues/scope";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { assignmentWording, issueWording, reminderWording } from "./wording";
 
 const OLDEST_FIRST: Sorting = { by: { createdAt: "number", id: "text" } };
@@ -69,7 +69,7 @@ function worded(
 }
 
 async function readInbox(
-  { db, settings }: Site,
+  { db, settings }: ServerContext,
   person: SignedIn,
   sorting: Sorting,
   paging: Paging,
@@ -97,11 +97,11 @@ async function readInbox(
 }
 
 export function listNotifications(
-  site: Site,
+  context: ServerContext,
   person: SignedIn,
   paging: Paging
 ): Promise<Paged<Notification>> {
-  return readInbox(site, person, NEWEST_FIRST, paging);
+  return readInbox(context, person, NEWEST_FIRST, paging);
 }
 
 const noteReceived = prepared((db, { userId, id }: { userId: string; id: string }) =>
@@ -118,10 +118,19 @@ export async function confirmReceipt(db: Db, userId: string, id: string): Promis
 }
 
 /** What no device has confirmed yet, oldest first. */
-export async function* undelivered(site: Site, person: SignedIn): AsyncGenerator<Notification> {
+export async function* undelivered(
+  context: ServerContext,
+  person: SignedIn
+): AsyncGenerator<Notification> {
   for (let after: string | undefined; ; await setImmediate()) {
     const paging = { limit: PER_BATCH, after };
-    const { items, next } = await readInbox(site, person, OLDEST_FIRST, paging, sql`delivered = 0`);
+    const { items, next } = await readInbox(
+      context,
+      person,
+      OLDEST_FIRST,
+      paging,
+      sql`delivered = 0`
+    );
     yield* items;
     if (!next) return;
     after = next;

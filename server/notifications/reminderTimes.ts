@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { LRUCache } from "lru-cache";
 import type { ReminderRow } from "../db/tables";
-import { wallClock } from "../zones";
+import { wallClock } from "../common/zones";
 
 const LEAD_TIME_MS = 2 * 3_600_000;
 const MORNING_HOUR = 8;

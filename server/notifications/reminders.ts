@@ -15,8 +15,8 @@ import { type Sorting, onePage, sorted, toPage } from "../db/paging";
 import { prepared } from "../db/prepared";
 import { isAmong } from "../db/sqlParts";
 import { type ReminderRow, Stage, type TaskRow } from "../db/tables";
-import type { Nudge } from "../live/nudge";
-import type { Site } from "../site";
+import type { ChangeEvent } from "../db/changeEvents";
+import type { ServerContext } from "../db/context";
 import { reminderTimes } from "./reminderTimes";
 import { type Notice, numbersByAssignee, sendNotices } from "./send";
 import { reminderWording } from "./wording";
@@ -49,11 +49,12 @@ const findZone = prepared((db, { id }: { id: string }) =>
 
 /** For tasks that have no reminders. */
 export async function scheduleReminders(
-  { site, tx, now }: Change,
+  { context, tx, now }: Change,
   tasks: TaskRow[]
 ): Promise<void> {
   const zoneOf = memoize(
-    async (id: string) => (await findZone(tx, { id }))[0]?.timeZone ?? site.settings.SITE_TIME_ZONE
+    async (id: string) =>
+      (await findZone(tx, { id }))[0]?.timeZone ?? context.settings.SITE_TIME_ZONE
   );
   const rows: ReminderRow[] = [];
   for (const task of tasks) {
@@ -80,9 +81,14 @@ export async function withdrawMissedReminders({ tx }: Change, retimed: TaskRow):
 }
 
 /** Reminders that are sent, or about to be, stay as they are. */
-function retime(site: Site, userId: string, zone: string, numbers: number[]): Promise<void> {
-  return site.store.transact(async tx => {
-    const now = site.clock();
+function retime(
+  context: ServerContext,
+  userId: string,
+  zone: string,
+  numbers: number[]
+): Promise<void> {
+  return context.store.transact(async tx => {
+    const now = context.clock();
     const tasks = await tx
       .selectFrom("tasks")
       .select(["number", "stage", "dueAt", "assigneeId"])
@@ -110,18 +116,22 @@ const addUnlessKept = prepared((db, { userId, taskNumber, kind, fireAt }: Remind
 );
 
 /** 08:00 is in the zone that the assignee's device last reported. */
-export async function followZone(site: Site, userId: string, timeZone: string): Promise<void> {
+export async function followZone(
+  context: ServerContext,
+  userId: string,
+  timeZone: string
+): Promise<void> {
   // In a transaction, so that any task assigned under the old zone is on the board after it.
-  await site.store.transact(tx =>
+  await context.store.transact(tx =>
     tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute()
   );
-  const { slips } = (await currentBoard(site)).piles.assignedTo(userId);
-  const coming = [...slips].filter(({ dueTime }) => dueTime > site.clock() && dueTime < UNDATED);
+  const { slips } = (await currentBoard(context)).piles.assignedTo(userId);
+  const coming = [...slips].filter(({ dueTime }) => dueTime > context.clock() && dueTime < UNDATED);
   for (const numbers of chunk(
     coming.map(slip => slip.number),
     PER_BATCH
   )) {
-    await retime(site, userId, timeZone, numbers);
+    await retime(context, userId, timeZone, numbers);
     await setImmediate();
   }
 }
@@ -146,11 +156,11 @@ const markSent = prepared((db, { userId, taskNumber, kind }: ReminderKey) =>
 );
 
 /** Marking a reminder sent and storing its notification commit together, so each goes once. */
-export async function sendDueReminders(site: Site): Promise<void> {
+export async function sendDueReminders(context: ServerContext): Promise<void> {
   for (let sent = PER_BATCH; sent === PER_BATCH; await setImmediate()) {
-    const nudges: Nudge[] = [];
-    sent = await site.store.transact(async tx => {
-      const now = site.clock();
+    const events: ChangeEvent[] = [];
+    sent = await context.store.transact(async tx => {
+      const now = context.clock();
       const due = await findDue(tx, { now });
       for (const reminder of due) await markSent(tx, reminder);
       const notices = due.map((reminder): Notice => ({
@@ -159,16 +169,16 @@ export async function sendDueReminders(site: Site): Promise<void> {
         kind: "reminder",
         subjects: [reminder.taskNumber],
       }));
-      await sendNotices({ tx, now, nudge: one => nudges.push(one) }, notices);
+      await sendNotices({ tx, now, announce: one => events.push(one) }, notices);
       return due.length;
     });
-    if (nudges.length > 0) site.store.announce(nudges);
+    if (events.length > 0) context.store.announce(events);
   }
 }
 
 /** What a phone hands to its own scheduler, so that it rings while the app is closed. */
 export async function listUpcoming(
-  { db, settings }: Site,
+  { db, settings }: ServerContext,
   person: SignedIn,
   paging: Paging
 ): Promise<Paged<Reminder>> {

@@ -1,11 +1,11 @@
 import { pageOf, pagingSchema } from "../../domain/schemas/common";
 import { notificationSchema, reminderSchema } from "../../domain/schemas/notifications";
 import type { Routes } from "../http/routes";
-import { repeat } from "../jobs";
+import { repeat } from "../http/jobs";
 import { listNotifications } from "./inbox";
 import { listUpcoming, sendDueReminders } from "./reminders";
 
-export const notificationRoutes: Routes = (app, site) => {
+export const notificationRoutes: Routes = (app, context) => {
   app.get(
     "/notifications",
     {
@@ -15,7 +15,7 @@ export const notificationRoutes: Routes = (app, site) => {
         response: { 200: pageOf(notificationSchema) },
       },
     },
-    ({ viewer, query }) => listNotifications(site, viewer, query)
+    ({ viewer, query }) => listNotifications(context, viewer, query)
   );
 
   app.get(
@@ -27,8 +27,8 @@ export const notificationRoutes: Routes = (app, site) => {
         response: { 200: pageOf(reminderSchema) },
       },
     },
-    ({ viewer, query }) => listUpcoming(site, viewer, query)
+    ({ viewer, query }) => listUpcoming(context, viewer, query)
   );
 
-  repeat(app, "*/5 * * * * *", () => sendDueReminders(site));
+  repeat(app, "*/5 * * * * *", () => sendDueReminders(context));
 };

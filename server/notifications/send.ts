@@ -26,7 +26,7 @@ const findToggles = prepared((db, { id }: { id: string }) =>
 
 /** Stores notifications with the change that caused them, for those who want that kind. */
 export async function sendNotices(
-  { tx, now, nudge }: Pick<Change, "tx" | "now" | "nudge">,
+  { tx, now, announce }: Pick<Change, "tx" | "now" | "announce">,
   notices: Notice[]
 ): Promise<void> {
   const rows: NotificationRow[] = [];
@@ -40,7 +40,7 @@ export async function sendNotices(
     );
   }
   await insertAll(tx, "notifications", rows);
-  if (rows.length > 0) nudge({ topic: "notifications", to: uniq(rows.map(row => row.userId)) });
+  if (rows.length > 0) announce({ topic: "notifications", to: uniq(rows.map(row => row.userId)) });
 }
 
 /** Leaves out the tasks that nobody is working on. */

@@ -2,7 +2,7 @@ import type { Notification } from "../../domain/schemas/notifications";
 import { countOf } from "../../domain/text";
 import { isoTime } from "../db/isoTime";
 import type { TaskRow } from "../db/tables";
-import { wallClock } from "../zones";
+import { wallClock } from "../common/zones";
 
 type Wording = Pick<Notification, "title" | "body">;
 type Subject = Pick<TaskRow, "title" | "dueAt">;

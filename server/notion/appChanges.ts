@@ -6,7 +6,7 @@ import { LINKS_PER_STEP, agreedIn, linksOf, newLink, soonerOf } from "./links";
 import { valuesOf } from "./merge";
 import type { Pairing } from "./pairing";
 import { updateSource } from "./sources";
-import { type LinkRow, Turn } from "./tables";
+import { type LinkRow, Turn } from "../db/tables/notion";
 
 const REVISIONS_PER_STEP = 250;
 
@@ -19,11 +19,11 @@ function turnFor(record: Synced, link?: LinkRow): Turn | undefined {
 }
 
 async function queueStep(pairing: Pairing, after: number, upTo: number): Promise<void> {
-  const { site, source, kind } = pairing;
-  const changed = await kind.find(site.db, sql`revision > ${after} and revision <= ${upTo}`);
+  const { context, source, kind } = pairing;
+  const changed = await kind.find(context.db, sql`revision > ${after} and revision <= ${upTo}`);
   if (changed.length === 0) return;
   const ids = changed.map(record => record.id);
-  const found = await linksOf(site.db, source.id)
+  const found = await linksOf(context.db, source.id)
     .selectAll()
     .where("recordId", "in", ids)
     .execute();
@@ -35,7 +35,7 @@ async function queueStep(pairing: Pairing, after: number, upTo: number): Promise
   });
   for (const some of chunk(queued, LINKS_PER_STEP)) {
     await pairing.breathe();
-    await site.db
+    await context.db
       .insertInto("notionLinks")
       .values(some)
       .onConflict(clash =>
@@ -50,11 +50,11 @@ async function queueStep(pairing: Pairing, after: number, upTo: number): Promise
 
 /** Queues the records that have changed in the app, or have no page yet. */
 export async function queueAppChanges(pairing: Pairing): Promise<void> {
-  const { site, source } = pairing;
-  const { seq: revision } = await latestEntry(site.db);
+  const { context, source } = pairing;
+  const { seq: revision } = await latestEntry(context.db);
   for (let after = source.revision; after < revision; after += REVISIONS_PER_STEP) {
     await queueStep(pairing, after, Math.min(after + REVISIONS_PER_STEP, revision));
     await pairing.breathe();
   }
-  await updateSource(site.db, source, { revision });
+  await updateSource(context.db, source, { revision });
 }

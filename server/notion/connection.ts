@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Client } from "@notionhq/client";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 
 const API_VERSION = "2026-03-11";
 const ANSWER_WITHIN_MS = 25_000;
@@ -76,8 +76,12 @@ export interface Connection {
   open(check: () => Promise<void>): Notion;
 }
 
-export function connectionTo(site: Site, pacing: Pacing, closing: AbortSignal): Connection {
-  const { NOTION_TOKEN: token = "", NOTION_BASE_URL: baseUrl } = site.settings;
+export function connectionTo(
+  context: ServerContext,
+  pacing: Pacing,
+  closing: AbortSignal
+): Connection {
+  const { NOTION_TOKEN: token = "", NOTION_BASE_URL: baseUrl } = context.settings;
 
   async function sendNow<Answer>(request: (client: Client) => Promise<Answer>): Promise<Answer> {
     // Imported on demand, so that a server without Notion does not pay for it in memory.
@@ -104,7 +108,7 @@ export function connectionTo(site: Site, pacing: Pacing, closing: AbortSignal): 
       const retryAfter = Number((error.headers as Headers).get("retry-after")) || 0;
       connection.nextRequestAt = Math.max(
         connection.nextRequestAt,
-        site.clock() + Math.ceil(retryAfter * 1000)
+        context.clock() + Math.ceil(retryAfter * 1000)
       );
       const detail = error.message.replaceAll(token, "…").slice(0, 300);
       throw new NotionTrouble(error.status, plainWords(error.status, detail));
@@ -119,9 +123,9 @@ export function connectionTo(site: Site, pacing: Pacing, closing: AbortSignal): 
     open: check => ({
       async send(request) {
         await check();
-        const at = Math.max(site.clock(), connection.nextRequestAt);
+        const at = Math.max(context.clock(), connection.nextRequestAt);
         connection.nextRequestAt = at + pacing.gapMs;
-        for (let left = at - site.clock(); left > 0; left -= LONGEST_NAP_MS) {
+        for (let left = at - context.clock(); left > 0; left -= LONGEST_NAP_MS) {
           await pacing.wait(Math.min(left, LONGEST_NAP_MS), closing);
           await check();
         }
@@ -134,7 +138,7 @@ export function connectionTo(site: Site, pacing: Pacing, closing: AbortSignal): 
           } catch (error) {
             if (!(error instanceof NotionTrouble)) throw error;
             if (!error.uncertain && !error.throttled && error.status !== 409) throw error;
-            connection.nextRequestAt = Math.max(connection.nextRequestAt, site.clock() + pause);
+            connection.nextRequestAt = Math.max(connection.nextRequestAt, context.clock() + pause);
           }
         }
         return work();

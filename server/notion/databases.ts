@@ -9,9 +9,9 @@ import {
 } from "../../domain/notion";
 import type { FieldChoices } from "../../domain/schemas/notion";
 import { foldText } from "../../domain/text";
-import { conflict, invalid } from "../refusal";
+import { conflict, invalid } from "../common/refusal";
 import { type Notion, unless } from "./connection";
-import type { SourceRow } from "./tables";
+import type { SourceRow } from "../db/tables/notion";
 
 export interface Property {
   id: string;

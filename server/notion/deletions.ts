@@ -6,7 +6,7 @@ import { findRecords } from "./kinds";
 import { AT_REST, HAS_PAGE, MISSED, linksOf, reporting, updateLinks } from "./links";
 import type { Pairing } from "./pairing";
 import { SETTINGS_CHANGE } from "./sources";
-import type { LinkRow } from "./tables";
+import type { LinkRow } from "../db/tables/notion";
 
 // Notion answers 404 both for a page that was purged and for one that is no longer shared.
 const MISSES_TO_BELIEVE = 2;
@@ -42,22 +42,22 @@ export async function confirmHeld({ tx, audit }: Change): Promise<void> {
 
 /** Counts a 404. `counted` holds the links that have had theirs in this run. */
 export async function noteMiss(
-  { site }: Pairing,
+  { context }: Pairing,
   link: LinkRow,
   counted: Set<string>
 ): Promise<void> {
   const counts = link.misses < MISSES_TO_BELIEVE && !counted.has(link.id);
   counted.add(link.id);
-  await updateLinks(site.db, [link], {
+  await updateLinks(context.db, [link], {
     turn: null,
     ...(counts && { misses: link.misses + 1, hiddenAt: null }),
   });
 }
 
 async function unlink(pairing: Pairing, link: LinkRow): Promise<void> {
-  const { site, actor, source, kind } = pairing;
+  const { context, actor, source, kind } = pairing;
   await write(
-    site,
+    context,
     actor,
     async change => {
       const [record] = await findRecords(change.tx, kind, [link.recordId]);
@@ -79,18 +79,18 @@ async function unlink(pairing: Pairing, link: LinkRow): Promise<void> {
   );
 }
 
-async function hold({ site, kind }: Pairing, link: LinkRow): Promise<void> {
-  const [record] = await findRecords(site.db, kind, [link.recordId]);
-  await updateLinks(site.db, [link], {
-    hiddenAt: site.clock(),
+async function hold({ context, kind }: Pairing, link: LinkRow): Promise<void> {
+  const [record] = await findRecords(context.db, kind, [link.recordId]);
+  await updateLinks(context.db, [link], {
+    hiddenAt: context.clock(),
     ...reporting(record?.title ?? "", [HELD]),
   });
 }
 
 /** Acts on pages that have gone, but never on what could be a loss of access. */
 export async function settleDeletions(pairing: Pairing, trashed: LinkRow[]): Promise<void> {
-  const { site, notion, source } = pairing;
-  const links = linksOf(site.db, source.id);
+  const { context, notion, source } = pairing;
+  const links = linksOf(context.db, source.id);
   const missed = await links.selectAll().where(MISSED).execute();
   const believed = missed.filter(link => link.misses >= MISSES_TO_BELIEVE);
   if (trashed.length + believed.length === 0) return;

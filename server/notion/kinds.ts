@@ -16,7 +16,7 @@ import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import { Stage, type TaskRow } from "../db/tables";
 import { createIssue, updateIssue } from "../issues/operations";
-import type { IssueRow } from "../issues/tables";
+import type { IssueRow } from "../db/tables/issues";
 import { createTask, updateTask } from "../tasks/operations";
 
 // All that the sync needs to know about tasks and issues, and all that differs between them.

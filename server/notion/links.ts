@@ -5,7 +5,7 @@ import type { Tables } from "../db/tables";
 import type { Agreed } from "./merge";
 import type { Pairing } from "./pairing";
 import type { Page } from "./properties";
-import type { LinkRow, Turn } from "./tables";
+import type { LinkRow, Turn } from "../db/tables/notion";
 
 export type LinkUpdate = Partial<LinkRow>;
 
@@ -26,7 +26,7 @@ export function linksOf(
   return db.selectFrom("notionLinks").where("sourceId", "=", sourceId);
 }
 
-export function newLink({ source, site }: Pairing, fields: LinkUpdate): LinkRow {
+export function newLink({ source, context }: Pairing, fields: LinkUpdate): LinkRow {
   return {
     ...AT_REST,
     id: timeOrderedId(),
@@ -36,7 +36,7 @@ export function newLink({ source, site }: Pairing, fields: LinkUpdate): LinkRow 
     pageCreatedAt: null,
     state: "live",
     agreed: "{}",
-    queuedAt: site.clock(),
+    queuedAt: context.clock(),
     attemptedAt: null,
     ...fields,
   };

@@ -51,7 +51,7 @@ export function valuesOf(record: Synced): Values {
  * that field count, so that a default which nobody chose never wins.
  */
 async function notionIsNewer(
-  { site, source }: Pairing,
+  { context, source }: Pairing,
   record: Synced,
   page: Page,
   rejoined: boolean,
@@ -59,7 +59,7 @@ async function notionIsNewer(
 ): Promise<boolean> {
   // Its time is that of its deletion, not of its last edit.
   if (page.in_trash) return false;
-  const edit = await site.db
+  const edit = await context.db
     .selectFrom("audit")
     .select("at")
     .where("entityId", "=", record.id)

@@ -2,7 +2,7 @@ import { mapValues, omit } from "es-toolkit/object";
 import { LIMITS } from "../../domain/limits";
 import { OTHER_KIND } from "../../domain/notion";
 import { write } from "../db/change";
-import { conflict } from "../refusal";
+import { conflict } from "../common/refusal";
 import { NotionTrouble } from "./connection";
 import { KINDS, type Synced, type Values, findRecords } from "./kinds";
 import { AT_REST, pageKeys, reporting, updateLinks } from "./links";
@@ -15,19 +15,19 @@ import {
   readProperty,
   writeProperty,
 } from "./properties";
-import { type LinkRow, Turn } from "./tables";
+import { type LinkRow, Turn } from "../db/tables/notion";
 
 /** How long a page may take to show in queries. Until then, not finding it proves nothing. */
 const SHOWS_WITHIN_MS = 5 * 60_000;
 
 /** Notion has no idempotency key, so the attempt is recorded first, and never repeated blindly. */
 export async function createPage(pairing: Pairing, link: LinkRow, record: Synced): Promise<void> {
-  const { site, notion, source, kind, mapping } = pairing;
+  const { context, notion, source, kind, mapping } = pairing;
   // Once the page shows in a listing, it is linked by its App ID.
   if (link.attemptedAt !== null && pairing.startedAt < link.attemptedAt + SHOWS_WITHIN_MS) {
-    return updateLinks(site.db, [link], { turn: Turn.Later });
+    return updateLinks(context.db, [link], { turn: Turn.Later });
   }
-  if (record.deleted) return updateLinks(site.db, [link], { ...AT_REST, state: "ended" });
+  if (record.deleted) return updateLinks(context.db, [link], { ...AT_REST, state: "ended" });
 
   const values = valuesOf(record);
   const properties: PageProperties = {};
@@ -37,7 +37,7 @@ export async function createPage(pairing: Pairing, link: LinkRow, record: Synced
     const writing = await writeProperty(pairing, field, app);
     if ("problem" in writing) {
       // The page would get Notion's default status, and so misstate the record.
-      return updateLinks(site.db, [link], {
+      return updateLinks(context.db, [link], {
         turn: null,
         ...reporting(record.title, [writing.problem]),
       });
@@ -47,23 +47,25 @@ export async function createPage(pairing: Pairing, link: LinkRow, record: Synced
   }
 
   const parent = { data_source_id: source.dataSourceId };
-  await updateLinks(site.db, [link], {
-    attemptedAt: site.clock(),
+  await updateLinks(context.db, [link], {
+    attemptedAt: context.clock(),
     agreed: JSON.stringify(sending),
   });
   const page = (await notion
     .send(client => client.pages.create({ parent, properties }))
     .catch(async (error: unknown) => {
       if (!(error instanceof NotionTrouble)) throw error;
-      await updateLinks(site.db, [link], { attemptedAt: error.uncertain ? site.clock() : null });
+      await updateLinks(context.db, [link], {
+        attemptedAt: error.uncertain ? context.clock() : null,
+      });
       if (!error.uncertain) throw error;
       throw conflict(`${error.message} A later run looks for the page before making another.`);
     })) as Page;
 
   const agreed = JSON.stringify(await afterSending(pairing, sending, properties, page));
-  await site.store.transact(async tx => {
+  await context.store.transact(async tx => {
     await updateLinks(tx, [link], { ...AT_REST, ...pageKeys(page), attemptedAt: null, agreed });
-    await kind.notePage(tx, [record.id], page.id, site.clock());
+    await kind.notePage(tx, [record.id], page.id, context.clock());
   });
 }
 
@@ -92,13 +94,13 @@ export async function importPage(
   link: LinkRow,
   page: Page
 ): Promise<LinkRow | undefined> {
-  const { site, actor, people, kind, mapping } = pairing;
+  const { context, actor, people, kind, mapping } = pairing;
   const obstacle = await whyNotImport(pairing, page);
   if (obstacle) {
     const { value, flaw } = await readProperty(pairing, page, "title");
     const name = value || flaw?.shown.trim().slice(0, LIMITS.title) || "Untitled";
     const problem = `${obstacle} The page is ${page.url}`;
-    await updateLinks(site.db, [link], {
+    await updateLinks(context.db, [link], {
       ...AT_REST,
       state: "live",
       ...reporting(name, [problem]),
@@ -113,7 +115,7 @@ export async function importPage(
   if (!people.isActive(values.assigneeId)) delete values.assigneeId;
 
   return write(
-    site,
+    context,
     actor,
     async change => {
       const { id: recordId } = await kind.create(change, values);

@@ -19,7 +19,7 @@ import { whyNotImport } from "./newRows";
 import type { Pairing } from "./pairing";
 import { type Page, claimedRecord } from "./properties";
 import { updateSource } from "./sources";
-import { type LinkRow, Turn } from "./tables";
+import { type LinkRow, Turn } from "../db/tables/notion";
 
 const BATCH = 100;
 /** Twenty seconds of requests. A larger database is listed over several runs. */
@@ -42,18 +42,19 @@ async function* listPages({ notion, source }: Pairing, filter?: Filter): AsyncGe
 
 /** Links a page that carries the id of a record with no page. Any other is one to import. */
 async function welcome(pairing: Pairing, page: Page): Promise<void> {
-  const { site, source, kind } = pairing;
+  const { context, source, kind } = pairing;
   const record = await claimedRecord(pairing, page, kind);
   const link =
     record &&
-    (await linksOf(site.db, source.id)
+    (await linksOf(context.db, source.id)
       .selectAll()
       .where("recordId", "=", record.id)
       .executeTakeFirst());
   const found = { ...pageKeys(page), turn: Turn.AppEdit };
-  if (link?.pageId === null) return updateLinks(site.db, [link], { ...found, attemptedAt: null });
+  if (link?.pageId === null)
+    return updateLinks(context.db, [link], { ...found, attemptedAt: null });
   const fields = record && !link ? { recordId: record.id } : { turn: Turn.Unfinished };
-  await insertAll(site.db, "notionLinks", [newLink(pairing, { ...found, ...fields })]);
+  await insertAll(context.db, "notionLinks", [newLink(pairing, { ...found, ...fields })]);
 }
 
 /** Undefined if the page gives no reason to queue the row, or to move it up. */
@@ -83,16 +84,16 @@ async function turnFor(
 /** A listing may trail recent writes, so it only says which pages are worth reading afresh. */
 async function queueDiffering(pairing: Pairing, pages: Page[]): Promise<void> {
   if (pages.length === 0) return;
-  const { site, source, kind } = pairing;
+  const { context, source, kind } = pairing;
   const pageIds = pages.map(page => page.id);
-  const found = await site.db
+  const found = await context.db
     .selectFrom("notionLinks")
     .selectAll()
     .where("pageId", "in", pageIds)
     .execute();
   const links = found.filter(link => link.sourceId === source.id);
   const records = await findRecords(
-    site.db,
+    context.db,
     kind,
     links.map(link => link.recordId)
   );
@@ -108,7 +109,7 @@ async function queueDiffering(pairing: Pairing, pages: Page[]): Promise<void> {
     if (turn !== undefined) differing.set(turn, [...(differing.get(turn) ?? []), link]);
   }
   for (const [turn, some] of differing) {
-    await updateLinks(site.db, some, { turn, queuedAt: site.clock() });
+    await updateLinks(context.db, some, { turn, queuedAt: context.clock() });
   }
 }
 
@@ -130,7 +131,7 @@ async function queueListed(
  * unlisted proves nothing: each is then asked for by id. Returns where the next stretch begins.
  */
 async function sweep(pairing: Pairing): Promise<number> {
-  const { site, source } = pairing;
+  const { context, source } = pairing;
   const { sweptTo: from } = source;
   // A first listing is whole, so that no record gets a page before its old one is recognised.
   const most = source.listedAt === null ? Infinity : ROWS_PER_SWEEP;
@@ -147,7 +148,7 @@ async function sweep(pairing: Pairing): Promise<number> {
     }
   );
 
-  const expected = await linksOf(site.db, source.id)
+  const expected = await linksOf(context.db, source.id)
     .select(["id", "pageId", "hiddenAt", "turn"])
     .where(HAS_PAGE)
     .where("pageCreatedAt", ">=", from)
@@ -157,10 +158,10 @@ async function sweep(pairing: Pairing): Promise<number> {
     ({ pageId, turn, hiddenAt }) =>
       !listed.has(pageId) &&
       (turn === null || turn === Turn.AppEdit) &&
-      (hiddenAt ?? 0) < site.clock() - RECHECK_HIDDEN_MS
+      (hiddenAt ?? 0) < context.clock() - RECHECK_HIDDEN_MS
   );
   for (const some of chunk(missing, LINKS_PER_STEP)) {
-    await updateLinks(site.db, some, { turn: Turn.Missing });
+    await updateLinks(context.db, some, { turn: Turn.Missing });
     await pairing.breathe();
   }
   return until;
@@ -168,12 +169,12 @@ async function sweep(pairing: Pairing): Promise<number> {
 
 /** Queues the pages that were added or edited in Notion and, when sweeping, those that have gone. */
 export async function queueNotionChanges(pairing: Pairing, sweeping: boolean): Promise<void> {
-  const { site, source, startedAt: listedAt } = pairing;
+  const { context, source, startedAt: listedAt } = pairing;
   const sweptTo = sweeping ? await sweep(pairing) : source.sweptTo;
   const sawEverything = sweeping && source.sweptTo === 0 && sweptTo === 0;
   if (!sawEverything) {
     const last_edited_time = { on_or_after: isoTime((source.listedAt ?? OVERLAP_MS) - OVERLAP_MS) };
     await queueListed(pairing, { timestamp: "last_edited_time", last_edited_time });
   }
-  await updateSource(site.db, source, { listedAt, sweptTo });
+  await updateSource(context.db, source, { listedAt, sweptTo });
 }

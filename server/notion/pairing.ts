@@ -1,14 +1,14 @@
 import type { Actor } from "../../domain/roles";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import type { Notion } from "./connection";
 import type { Mapping } from "./databases";
 import type { Kind } from "./kinds";
 import type { People } from "./people";
-import type { SourceRow } from "./tables";
+import type { SourceRow } from "../db/tables/notion";
 
 /** One kind of record and its Notion database, for one round of a run. */
 export interface Pairing {
-  site: Site;
+  context: ServerContext;
   notion: Notion;
   actor: Actor;
   people: People;

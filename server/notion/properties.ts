@@ -83,7 +83,7 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       return readText(field, plainText(held.rich_text));
     case "date": {
       const date = held.date?.end ?? held.date?.start;
-      return date ? readDate(name, date, pairing.site.settings.SITE_TIME_ZONE) : { value: null };
+      return date ? readDate(name, date, pairing.context.settings.SITE_TIME_ZONE) : { value: null };
     }
     case "select":
     case "status": {
@@ -117,7 +117,7 @@ export async function claimedRecord(
   kind: Kind
 ): Promise<Synced | undefined> {
   const id = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
-  return (await findRecords(pairing.site.db, kind, id ? [id] : []))[0];
+  return (await findRecords(pairing.context.db, kind, id ? [id] : []))[0];
 }
 
 export async function writeProperty(

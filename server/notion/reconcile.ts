@@ -1,6 +1,6 @@
 import type { AuditFields } from "../../domain/schemas/audit";
 import { type Change, write } from "../db/change";
-import { Refusal } from "../refusal";
+import { Refusal } from "../common/refusal";
 import { unless } from "./connection";
 import { type Synced, type Values, findRecords } from "./kinds";
 import { AT_REST, type LinkUpdate, agreedIn, reporting, updateLinks } from "./links";
@@ -8,7 +8,7 @@ import { type Agreed, type MergePlan, afterSending, planMerge } from "./merge";
 import { createPage, importPage } from "./newRows";
 import type { Pairing } from "./pairing";
 import type { Page } from "./properties";
-import type { LinkRow } from "./tables";
+import type { LinkRow } from "../db/tables/notion";
 
 /** The fields that the app's rules turned down. An operation refuses before it writes anything. */
 async function pull(
@@ -76,16 +76,16 @@ async function mergeBothWays(
   page: Page,
   last: Agreed
 ): Promise<void> {
-  const { site, actor, notion, kind } = pairing;
-  const [record] = (await findRecords(site.db, kind, [link.recordId])) as [Synced];
+  const { context, actor, notion, kind } = pairing;
+  const [record] = (await findRecords(context.db, kind, [link.recordId])) as [Synced];
   if (record.deleted) {
     await notion.send(client => client.pages.update({ page_id: page.id, in_trash: true }));
-    return updateLinks(site.db, [link], { ...AT_REST, state: "ended" });
+    return updateLinks(context.db, [link], { ...AT_REST, state: "ended" });
   }
 
   const plan = await planMerge(pairing, record, page, last);
   const planAgainFrom = await write(
-    site,
+    context,
     actor,
     async change => {
       const [latest] = await findRecords(change.tx, kind, [record.id]);
@@ -105,7 +105,7 @@ async function mergeBothWays(
     agreed = await afterSending(pairing, agreed, plan.push, written as Page);
   }
   const report = reporting(plan.pull.title ?? record.title, plan.problems);
-  await updateLinks(site.db, [link], { ...AT_REST, ...report, agreed: JSON.stringify(agreed) });
+  await updateLinks(context.db, [link], { ...AT_REST, ...report, agreed: JSON.stringify(agreed) });
 }
 
 /** Brings one record and its page into step. What to do about a page that has gone is left open. */
@@ -113,12 +113,12 @@ export async function reconcile(
   pairing: Pairing,
   link: LinkRow
 ): Promise<"trashed" | "unseen" | void> {
-  const { site, notion, source, kind } = pairing;
+  const { context, notion, source, kind } = pairing;
   const { pageId: page_id, recordId } = link;
-  const [record] = await findRecords(site.db, kind, [recordId]);
+  const [record] = await findRecords(context.db, kind, [recordId]);
   if (page_id === null) return createPage(pairing, link, record as Synced);
   const rest = (update?: LinkUpdate): Promise<void> =>
-    updateLinks(site.db, [link], { ...AT_REST, ...update });
+    updateLinks(context.db, [link], { ...AT_REST, ...update });
 
   const page = (await notion
     .send(client => client.pages.retrieve({ page_id }))
@@ -136,10 +136,10 @@ export async function reconcile(
   }
   if (!inPlace) {
     const moved = `Its page was moved out of “${source.name}”, and is not synced until it is back.`;
-    return rest({ hiddenAt: site.clock(), ...(record && reporting(record.title, [moved])) });
+    return rest({ hiddenAt: context.clock(), ...(record && reporting(record.title, [moved])) });
   }
 
   const linked = record ? link : await importPage(pairing, link, page);
   if (linked) await mergeBothWays(pairing, linked, page, agreedIn(linked));
-  if (page.is_archived) await updateLinks(site.db, [link], { hiddenAt: site.clock() });
+  if (page.is_archived) await updateLinks(context.db, [link], { hiddenAt: context.clock() });
 }

@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit/array";
 import { type Actor, Role } from "../../domain/roles";
 import type { Db } from "../db/store";
-import { Refusal } from "../refusal";
-import type { Site } from "../site";
+import { Refusal } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 import { queueAppChanges } from "./appChanges";
 import { type Notion, NotionTrouble } from "./connection";
 import { checkReach, currentMapping } from "./databases";
@@ -14,7 +14,7 @@ import type { Pairing } from "./pairing";
 import { matchPeople } from "./people";
 import { reconcile } from "./reconcile";
 import { currentSources, remapped, updateSource } from "./sources";
-import { type LinkRow, Turn } from "./tables";
+import { type LinkRow, Turn } from "../db/tables/notion";
 
 /** At two requests a row, under three minutes. Then Notion is asked for its edits again. */
 const ROWS_PER_ROUND = 250;
@@ -25,7 +25,7 @@ const MOST_FAILURES = 20;
 
 /** What a run's rounds share. */
 export interface Run {
-  site: Site;
+  context: ServerContext;
   notion: Notion;
   actorId: string;
   breathe(): Promise<void>;
@@ -40,8 +40,8 @@ export interface Run {
 }
 
 /** Whoever set up the sync or, if they are no longer an active Superadmin, another who is. */
-async function actorFor({ site, actorId }: Run): Promise<Actor> {
-  const admins = await site.db
+async function actorFor({ context, actorId }: Run): Promise<Actor> {
+  const admins = await context.db
     .selectFrom("users")
     .select(["id", "role"])
     .where("role", "=", Role.Superadmin)
@@ -52,42 +52,42 @@ async function actorFor({ site, actorId }: Run): Promise<Actor> {
 }
 
 /** Clears the links to databases that are no longer synced. Their records and pages stay as they are. */
-async function forgetReplaced({ site, breathe }: Run): Promise<void> {
-  const replaced = await site.db
+async function forgetReplaced({ context, breathe }: Run): Promise<void> {
+  const replaced = await context.db
     .selectFrom("notionSources")
     .selectAll()
     .where("replaced", "=", 1)
     .execute();
   for (const { id, kind } of replaced) {
-    const some = linksOf(site.db, id).select(["id", "recordId"]).limit(LINKS_PER_STEP);
+    const some = linksOf(context.db, id).select(["id", "recordId"]).limit(LINKS_PER_STEP);
     for (let links; (links = await some.execute()).length > 0; await breathe()) {
       const ids = links.map(link => link.id);
       const recordIds = links.map(link => link.recordId ?? "");
-      await site.store.transact(async tx => {
-        await KINDS[kind].notePage(tx, recordIds, null, site.clock());
+      await context.store.transact(async tx => {
+        await KINDS[kind].notePage(tx, recordIds, null, context.clock());
         await tx.deleteFrom("notionLinks").where("id", "in", ids).execute();
       });
     }
-    await site.db.deleteFrom("notionSources").where("id", "=", id).execute();
+    await context.db.deleteFrom("notionSources").where("id", "=", id).execute();
   }
 }
 
 async function pairUp(run: Run): Promise<Pairing[]> {
-  const { site, notion, breathe } = run;
+  const { context, notion, breathe } = run;
   const shared = {
-    site,
+    context,
     notion,
     breathe,
-    startedAt: site.clock(),
+    startedAt: context.clock(),
     actor: await actorFor(run),
-    people: await matchPeople(site.db, notion, () => (run.peopleHidden = true)),
+    people: await matchPeople(context.db, notion, () => (run.peopleHidden = true)),
   };
-  const { task, issue } = await currentSources(site.db);
+  const { task, issue } = await currentSources(context.db);
   const pairings: Pairing[] = [];
   for (const saved of compact([task, issue])) {
     const mapping = await currentMapping(notion, saved);
     const update = remapped(saved, mapping);
-    if (update) await updateSource(site.db, saved, update);
+    if (update) await updateSource(context.db, saved, update);
     pairings.push({ ...shared, source: { ...saved, ...update }, kind: KINDS[saved.kind], mapping });
   }
   return pairings;
@@ -111,25 +111,25 @@ function reread(db: Db, { id }: LinkRow): Promise<LinkRow> {
 
 /** Reports the row and keeps it for a retry. Throws if no other row could fare better. */
 async function setAside(pairing: Pairing, link: LinkRow, error: unknown): Promise<void> {
-  const { site, notion, source, kind } = pairing;
+  const { context, notion, source, kind } = pairing;
   if (!(error instanceof NotionTrouble || error instanceof Refusal)) throw error;
   if (error instanceof NotionTrouble && error.throttled) throw error;
   if (error.status !== 400) await checkReach(notion, source);
-  const [record] = await findRecords(site.db, kind, [(await reread(site.db, link)).recordId]);
+  const [record] = await findRecords(context.db, kind, [(await reread(context.db, link)).recordId]);
   const report = reporting(record?.title ?? "A new page", [error.message]);
   const turn = link.turn === Turn.Retry ? Turn.NextRun : Turn.Later;
   // To the back of the line, so that rows which always fail cannot keep the others out.
-  await updateLinks(site.db, [link], { turn, queuedAt: -site.clock(), ...report });
+  await updateLinks(context.db, [link], { turn, queuedAt: -context.clock(), ...report });
 }
 
 async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
-  const { site, notion } = run;
+  const { context, notion } = run;
   const trashed: LinkRow[] = [];
-  const endAt = Math.max(run.nextRunAt, site.clock() + SHORTEST_WORK_MS);
-  const mayGoOn = (): boolean => site.clock() < endAt && run.failures.length < MOST_FAILURES;
+  const endAt = Math.max(run.nextRunAt, context.clock() + SHORTEST_WORK_MS);
+  const mayGoOn = (): boolean => context.clock() < endAt && run.failures.length < MOST_FAILURES;
   for (let done = 0; done < ROWS_PER_ROUND && mayGoOn(); done++) {
     await run.breathe();
-    const link = await nextInLine(site.db);
+    const link = await nextInLine(context.db);
     const pairing = pairings.find(({ source }) => source.id === link?.sourceId);
     if (!link || !pairing) break;
     // Deletions are settled as the round ends, which must not wait for less urgent rows.
@@ -137,13 +137,13 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
     if (run.rowsTried++ % ROWS_PER_ROUND === 0) run.failures = [];
     try {
       const outcome = await notion.retrying(async () =>
-        reconcile(pairing, await reread(site.db, link))
+        reconcile(pairing, await reread(context.db, link))
       );
       if (outcome === "unseen") await noteMiss(pairing, link, run.missed);
       if (outcome === "trashed") {
         trashed.push(link);
         // Should the round end early, the next listing misses the page again.
-        await updateLinks(site.db, [link], { turn: null, hiddenAt: null });
+        await updateLinks(context.db, [link], { turn: null, hiddenAt: null });
       }
     } catch (error) {
       await setAside(pairing, link, error);
@@ -159,14 +159,14 @@ async function workThroughQueue(run: Run, pairings: Pairing[]): Promise<void> {
   if (run.failures.length === MOST_FAILURES) throw run.failures.at(-1);
 }
 
-export async function requeueSetAside({ site, breathe }: Run, turn: Turn): Promise<void> {
-  const some = site.db
+export async function requeueSetAside({ context, breathe }: Run, turn: Turn): Promise<void> {
+  const some = context.db
     .selectFrom("notionLinks")
     .select("id")
     .where("turn", "=", turn)
     .limit(LINKS_PER_STEP);
   for (let links; (links = await some.execute()).length > 0; await breathe()) {
-    await updateLinks(site.db, links, { turn: Turn.Retry });
+    await updateLinks(context.db, links, { turn: Turn.Retry });
   }
 }
 
@@ -181,5 +181,5 @@ export async function syncRound(run: Run, thorough: boolean): Promise<boolean> {
   for (const pairing of pairings) await queueAppChanges(pairing);
   if (thorough) await requeueSetAside(run, Turn.Later);
   await workThroughQueue(run, pairings);
-  return (await nextInLine(run.site.db)) !== undefined;
+  return (await nextInLine(run.context.db)) !== undefined;
 }

@@ -10,8 +10,8 @@ import {
 } from "../../domain/schemas/notion";
 import { write } from "../db/change";
 import type { Routes } from "../http/routes";
-import { repeat } from "../jobs";
-import { conflict } from "../refusal";
+import { repeat } from "../http/jobs";
+import { conflict } from "../common/refusal";
 import { NotionTrouble, type Pacing, USUAL_PACING, connectionTo } from "./connection";
 import { confirmHeld } from "./deletions";
 import { isRunning, readSync, syncIfDue } from "./runner";
@@ -29,35 +29,35 @@ const ANSWER_AFTER_MS = 10_000;
 const LOOK_AGAIN_MS = 50;
 const LONGEST_FORM_WAIT_MS = 5000;
 
-export const notionRoutes: Routes = (app, site) => {
+export const notionRoutes: Routes = (app, context) => {
   const pacing = app.notionPacing ?? USUAL_PACING;
   const closing = new AbortController();
-  const connection = connectionTo(site, pacing, closing.signal);
+  const connection = connectionTo(context, pacing, closing.signal);
   let running: Promise<void> | undefined;
 
   function startIfDue(): void {
-    running ??= syncIfDue(site, connection, closing.signal)
+    running ??= syncIfDue(context, connection, closing.signal)
       .catch((err: unknown) => app.log.error({ err }, "The Notion sync failed"))
       .finally(() => (running = undefined));
   }
-  if (site.settings.NOTION_TOKEN) repeat(app, pacing.lookEvery, async () => startIfDue());
+  if (context.settings.NOTION_TOKEN) repeat(app, pacing.lookEvery, async () => startIfDue());
   app.addHook("preClose", async () => closing.abort());
   app.addHook("onClose", async () => running);
 
   function requireToken(): void {
-    if (!site.settings.NOTION_TOKEN)
+    if (!context.settings.NOTION_TOKEN)
       throw conflict("The sync is off, because the server has no NOTION_TOKEN");
   }
 
   /** Someone is waiting at a form, so nothing is retried. */
   async function inspectNow(setup: NotionSetup): ReturnType<typeof inspect> {
     requireToken();
-    const pause = connection.nextRequestAt - site.clock();
+    const pause = connection.nextRequestAt - context.clock();
     if (pause > LONGEST_FORM_WAIT_MS) {
       throw conflict(`Notion asked for a pause. Try again in ${Math.ceil(pause / 1000)} seconds.`);
     }
     return inspect(
-      site.db,
+      context.db,
       connection.open(async () => {}),
       setup
     ).catch((error: unknown) => {
@@ -67,19 +67,19 @@ export const notionRoutes: Routes = (app, site) => {
 
   async function syncNow(): Promise<NotionConfig> {
     requireToken();
-    if (!(await readSync(site))) throw conflict("Choose the two Notion databases first");
-    await site.db.updateTable("notionSync").set({ wanted: 1 }).execute();
+    if (!(await readSync(context))) throw conflict("Choose the two Notion databases first");
+    await context.db.updateTable("notionSync").set({ wanted: 1 }).execute();
     // The run may be another process's, so its end is read from the database.
     const answerAt = performance.now() + ANSWER_AFTER_MS;
     while (
       performance.now() < answerAt &&
       !closing.signal.aborted &&
-      isRunning(await readSync(site), site.clock())
+      isRunning(await readSync(context), context.clock())
     ) {
       startIfDue();
       await setTimeout(LOOK_AGAIN_MS);
     }
-    return readStatus(site);
+    return readStatus(context);
   }
 
   const config = { access: isSuperadmin };
@@ -88,7 +88,7 @@ export const notionRoutes: Routes = (app, site) => {
   app.get(
     "/notion/config",
     { config, schema: { summary: "The Notion settings, and how the sync is going", response } },
-    () => readStatus(site)
+    () => readStatus(context)
   );
 
   app.put(
@@ -103,8 +103,8 @@ export const notionRoutes: Routes = (app, site) => {
     },
     async ({ viewer, body }) => {
       const inspected = await inspectNow(body);
-      await write(site, viewer, change => saveSources(change, inspected));
-      return readStatus(site);
+      await write(context, viewer, change => saveSources(change, inspected));
+      return readStatus(context);
     }
   );
 
@@ -135,7 +135,7 @@ export const notionRoutes: Routes = (app, site) => {
     { config, schema: { summary: "Treat the held pages as deleted, and sync", response } },
     async ({ viewer }) => {
       requireToken();
-      await write(site, viewer, confirmHeld);
+      await write(context, viewer, confirmHeld);
       return syncNow();
     }
   );

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
-import { Refusal } from "../refusal";
-import type { Site } from "../site";
+import { Refusal } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 import { type Connection, NotionTrouble, isLongPause } from "./connection";
 import { PEOPLE_HIDDEN } from "./people";
 import { type Run, requeueSetAside, syncRound } from "./round";
-import { type SyncRow, Turn } from "./tables";
+import { type SyncRow, Turn } from "../db/tables/notion";
 
 /** Five minutes, plus the run itself, would show an edit from Notion later than promised. */
 export const RUN_EVERY_MS = 4 * 60_000;
@@ -16,7 +16,7 @@ const RENEW_AFTER_MS = 15_000;
 /** The settings were saved, or another process has taken over. */
 class Superseded extends Error {}
 
-export function readSync({ db }: Site): Promise<SyncRow | undefined> {
+export function readSync({ db }: ServerContext): Promise<SyncRow | undefined> {
   return db.selectFrom("notionSync").selectAll().executeTakeFirst();
 }
 
@@ -24,9 +24,9 @@ export function isRunning(sync: SyncRow | undefined, now: number): boolean {
   return sync !== undefined && (sync.wanted === 1 || sync.leaseUntil > now);
 }
 
-async function claimLease(site: Site): Promise<SyncRow | undefined> {
-  const now = site.clock();
-  return site.db
+async function claimLease(context: ServerContext): Promise<SyncRow | undefined> {
+  const now = context.clock();
+  return context.db
     .updateTable("notionSync")
     .set({ leaseOwner: randomUUID(), leaseUntil: now + LEASE_MS, wanted: 0 })
     .where("leaseUntil", "<=", now)
@@ -36,30 +36,30 @@ async function claimLease(site: Site): Promise<SyncRow | undefined> {
 }
 
 async function runWithLease(
-  site: Site,
+  context: ServerContext,
   connection: Connection,
   closing: AbortSignal,
   claimed: SyncRow
 ): Promise<void> {
   const { leaseOwner, version, actorId } = claimed;
-  const leased = site.db.updateTable("notionSync").where("leaseOwner", "=", leaseOwner);
+  const leased = context.db.updateTable("notionSync").where("leaseOwner", "=", leaseOwner);
   const current = leased.where("version", "=", version);
   connection.nextRequestAt = Math.max(connection.nextRequestAt, claimed.pausedUntil);
 
   async function breathe(): Promise<void> {
     await setImmediate();
     closing.throwIfAborted();
-    const sync = await readSync(site);
+    const sync = await readSync(context);
     if (sync?.leaseOwner !== leaseOwner || sync.version !== version) throw new Superseded();
-    const leaseUntil = site.clock() + LEASE_MS;
+    const leaseUntil = context.clock() + LEASE_MS;
     const pausedUntil = connection.nextRequestAt;
-    const newPause = pausedUntil > sync.pausedUntil && isLongPause(pausedUntil, site.clock());
+    const newPause = pausedUntil > sync.pausedUntil && isLongPause(pausedUntil, context.clock());
     if (!newPause && leaseUntil - sync.leaseUntil < RENEW_AFTER_MS) return;
     await leased.set({ leaseUntil, pausedUntil }).execute();
   }
 
   const run: Run = {
-    site,
+    context,
     actorId,
     breathe,
     notion: connection.open(breathe),
@@ -76,9 +76,9 @@ async function runWithLease(
         .returning("id")
         .execute();
       const afresh = asked.length > 0 || run.nextRunAt === 0;
-      const thorough = afresh || site.clock() >= run.nextRunAt;
+      const thorough = afresh || context.clock() >= run.nextRunAt;
       if (thorough) {
-        run.nextRunAt = site.clock() + RUN_EVERY_MS;
+        run.nextRunAt = context.clock() + RUN_EVERY_MS;
         run.missed.clear();
       }
       if (afresh) await requeueSetAside(run, Turn.NextRun);
@@ -86,7 +86,7 @@ async function runWithLease(
       const { nextRunAt, peopleHidden } = run;
       const lastError = peopleHidden ? PEOPLE_HIDDEN : null;
       await current
-        .set({ lastSyncAt: site.clock(), lastError, ...(!more && { nextRunAt }) })
+        .set({ lastSyncAt: context.clock(), lastError, ...(!more && { nextRunAt }) })
         .execute();
     }
   } catch (error) {
@@ -105,10 +105,10 @@ async function runWithLease(
 
 /** Runs the sync if it is due or wanted, unless some process already is. */
 export async function syncIfDue(
-  site: Site,
+  context: ServerContext,
   connection: Connection,
   closing: AbortSignal
 ): Promise<void> {
-  const claimed = closing.aborted ? undefined : await claimLease(site);
-  if (claimed) await runWithLease(site, connection, closing, claimed);
+  const claimed = closing.aborted ? undefined : await claimLease(context);
+  if (claimed) await runWithLease(context, connection, closing, claimed);
 }

@@ -6,7 +6,7 @@ import type { FieldChoices, NotionSetup, Proposal } from "../../domain/schemas/n
 import { differences } from "../audit/differences";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
-import { invalid } from "../refusal";
+import { invalid } from "../common/refusal";
 import type { Notion } from "./connection";
 import {
   type Database,
@@ -17,7 +17,7 @@ import {
   savedMapping,
 } from "./databases";
 import { HAS_PAGE, linksOf } from "./links";
-import type { SourceRow } from "./tables";
+import type { SourceRow } from "../db/tables/notion";
 
 export const SETTINGS_CHANGE = {
   action: "notion.config",

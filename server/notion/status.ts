@@ -3,7 +3,7 @@ import type { NotionConfig } from "../../domain/schemas/notion";
 import { countOf } from "../../domain/text";
 import type { Condition } from "../db/sqlParts";
 import { isoTime } from "../db/isoTime";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { isLongPause } from "./connection";
 import { countHeld } from "./deletions";
 import { HAS_PAGE } from "./links";
@@ -23,10 +23,10 @@ function attentionWords(count: number, listed: NotionConfig["problems"]): string
   return `${countOf(count, "row needs", "rows need")} attention: ${names.join(", ")}${rest}.`;
 }
 
-export async function readStatus(site: Site): Promise<NotionConfig> {
-  const { db } = site;
-  const enabled = site.settings.NOTION_TOKEN !== undefined;
-  const sync = await readSync(site);
+export async function readStatus(context: ServerContext): Promise<NotionConfig> {
+  const { db } = context;
+  const enabled = context.settings.NOTION_TOKEN !== undefined;
+  const sync = await readSync(context);
   const { task, issue } = await currentSources(db);
   const count = async (where: Condition): Promise<number> => {
     const links = db.selectFrom("notionLinks").select(eb => eb.fn.countAll<number>().as("count"));
@@ -49,9 +49,9 @@ export async function readStatus(site: Site): Promise<NotionConfig> {
     taskDatabaseName: task?.name ?? null,
     issueDatabaseName: issue?.name ?? null,
     fieldMap: task && issue ? { task: fieldNames(task), issue: fieldNames(issue) } : {},
-    running: enabled && isRunning(sync, site.clock()),
+    running: enabled && isRunning(sync, context.clock()),
     pausedUntil:
-      sync && isLongPause(sync.pausedUntil, site.clock()) ? isoTime(sync.pausedUntil) : null,
+      sync && isLongPause(sync.pausedUntil, context.clock()) ? isoTime(sync.pausedUntil) : null,
     lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
     lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
     failing: Boolean(sync?.lastError) && sync?.lastError !== PEOPLE_HIDDEN,

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Db } from "../db/store";
 import type { UserRow } from "../db/tables";
-import { invalid } from "../refusal";
+import { invalid } from "../common/refusal";
 
 const LINK_LIFE_MS = 3_600_000;
 const DAY_MS = 24 * LINK_LIFE_MS;

@@ -1,7 +1,7 @@
 import type { UserRow } from "../db/tables";
-import type { Letter, SendMail } from "../mail";
-import type { Settings } from "../settings";
-import type { Site } from "../site";
+import type { Letter, SendMail } from "../common/mail";
+import type { Settings } from "../common/settings";
+import type { ServerContext } from "../db/context";
 import { issueLink, withdrawLink } from "./resetLinks";
 
 /** The token follows a `#`, which a browser never sends, so no server or proxy can log it. */
@@ -26,8 +26,12 @@ message: your password has not changed.
 }
 
 /** Does nothing unless an active account has this address. */
-export async function mailResetLink(site: Site, send: SendMail, email: string): Promise<void> {
-  const { db, store, settings, clock } = site;
+export async function mailResetLink(
+  context: ServerContext,
+  send: SendMail,
+  email: string
+): Promise<void> {
+  const { db, store, settings, clock } = context;
   const account = db
     .selectFrom("users")
     .select(["id", "email", "displayName"])

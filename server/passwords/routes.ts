@@ -8,14 +8,14 @@ import { write } from "../db/change";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { setPassword } from "../people/accounts";
-import { invalid } from "../refusal";
+import { invalid } from "../common/refusal";
 import { holderOfLink } from "./resetLinks";
 import { mailResetLink } from "./resetMail";
 
 const LONGEST_WAIT_MS = 500;
 
-export const passwordRoutes: Routes = (app, site) => {
-  const { db, clock, sendMail } = site;
+export const passwordRoutes: Routes = (app, context) => {
+  const { db, clock, sendMail } = context;
   const config = { access: "public" } as const;
   const response = { 204: z.void() };
 
@@ -30,7 +30,7 @@ export const passwordRoutes: Routes = (app, site) => {
         // The address is looked up a random while after the answer, so that the timing of
         // neither this call nor the next shows whether it has an account.
         const job: Promise<unknown> = setTimeout(randomInt(LONGEST_WAIT_MS))
-          .then(() => mailResetLink(site, sendMail, body.email))
+          .then(() => mailResetLink(context, sendMail, body.email))
           .catch((err: unknown) => app.log.error({ err }, "A reset link could not be mailed"))
           .finally(() => mailing.delete(job));
         mailing.add(job);
@@ -48,7 +48,7 @@ export const passwordRoutes: Routes = (app, site) => {
     async ({ body: { token, password } }, reply) => {
       const holder = await holderOfLink(db, token, clock());
       const passwordHash = await hashPassword(password);
-      await write(site, holder, async change =>
+      await write(context, holder, async change =>
         // Read again, since the link may have been used while the password was being hashed.
         setPassword(change, await holderOfLink(change.tx, token, change.now), passwordHash)
       );
@@ -64,14 +64,14 @@ export const passwordRoutes: Routes = (app, site) => {
       const account = db.selectFrom("users").selectAll().where("id", "=", viewer.id);
       const user = await account.executeTakeFirstOrThrow();
       // Counted apart from sign-ins, so that a stranger's guesses there cannot block a change.
-      const known = await limitGuesses(site, `password of ${viewer.id}`, () =>
+      const known = await limitGuesses(context, `password of ${viewer.id}`, () =>
         isPassword(user.passwordHash, body.currentPassword)
       );
       const passwordHash = known && (await hashPassword(body.password));
 
       // Refused only inside, because to a repeat the current password is no longer current.
       await writeOnce(
-        site,
+        context,
         request,
         async change => {
           const [current] = (await change.tx.executeQuery(account)).rows;

@@ -11,9 +11,9 @@ import { signOutEverywhere } from "../auth/sessions";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
 import { flag } from "../db/tables";
-import { TOPICS } from "../live/nudge";
+import { TOPICS } from "../db/changeEvents";
 import { voidLinksOf } from "../passwords/resetLinks";
-import { conflict, invalid } from "../refusal";
+import { conflict, invalid } from "../common/refusal";
 import { type Part, viewersOfTasksWith } from "../tasks/viewers";
 import { redrawLines, resetScopes } from "./lines";
 import { checkPlace } from "./reportingRules";
@@ -81,7 +81,7 @@ export async function createUser(
     entityName: user.displayName,
     after: audited(user),
   });
-  change.nudge({ topic: "people", lineOf: [id] });
+  change.announce({ topic: "people", lineOf: [id] });
   return user;
 }
 
@@ -157,6 +157,6 @@ export async function updateUser(
   const parts = partsShowing(changed.after);
   rescoped = union(rescoped, await viewersOfTasksWith(tx, id, parts));
   await resetScopes(tx, rescoped);
-  for (const topic of TOPICS) change.nudge({ topic, to: rescoped, lineOf: [id] });
+  for (const topic of TOPICS) change.announce({ topic, to: rescoped, lineOf: [id] });
   return user;
 }

@@ -4,7 +4,7 @@ import type { Credentials } from "../../domain/schemas/auth";
 import { hashPassword } from "../auth/passwordHash";
 import { write } from "../db/change";
 import type { Db } from "../db/store";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { createUser } from "./accounts";
 
 export function randomPassword(): string {
@@ -16,14 +16,16 @@ export async function hasPeople(db: Db): Promise<boolean> {
 }
 
 /** On an empty store, makes the first Superadmin and returns how they sign in. */
-export async function ensureFirstSuperadmin(site: Site): Promise<Credentials | undefined> {
-  if (await hasPeople(site.db)) return undefined;
+export async function ensureFirstSuperadmin(
+  context: ServerContext
+): Promise<Credentials | undefined> {
+  if (await hasPeople(context.db)) return undefined;
   const { ADMIN_EMAIL: email = "admin@localhost", ADMIN_PASSWORD: password = randomPassword() } =
-    site.settings;
+    context.settings;
   const admin = { id: randomUUID(), email, displayName: "Administrator", role: Role.Superadmin };
   const passwordHash = await hashPassword(password);
   return write(
-    site,
+    context,
     admin,
     async change => {
       // Another process may have started at the same moment.

@@ -1,7 +1,7 @@
 import { ROLE_NAMES, Role, isSuperadmin, outranks } from "../../domain/roles";
 import type { Colleague } from "../../domain/schemas/people";
 import type { Db } from "../db/store";
-import { conflict, invalid } from "../refusal";
+import { conflict, invalid } from "../common/refusal";
 import { findUser } from "./users";
 
 const MOST_NAMES = 10;

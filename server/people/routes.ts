@@ -20,8 +20,8 @@ import { createUser, updateUser } from "./accounts";
 import { createTeam, listTeams, readTeam, updateTeam } from "./teams";
 import { listUsers, readUser } from "./users";
 
-export const peopleRoutes: Routes = (app, site) => {
-  const { db } = site;
+export const peopleRoutes: Routes = (app, context) => {
+  const { db } = context;
   const config = { access: isSuperadmin };
 
   app.get(
@@ -41,7 +41,7 @@ export const peopleRoutes: Routes = (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => updateUser(change, request.viewer.id, request.body),
         readUser
@@ -73,7 +73,7 @@ export const peopleRoutes: Routes = (app, site) => {
     },
     async ({ params: { id } }) => ({
       ...(await readUser(db, id)),
-      unfinishedTasks: (await currentBoard(site)).piles.sizeOf(id),
+      unfinishedTasks: (await currentBoard(context)).piles.sizeOf(id),
     })
   );
 
@@ -87,7 +87,7 @@ export const peopleRoutes: Routes = (app, site) => {
       const { password, ...fields } = request.body;
       const account = { ...fields, passwordHash: await hashPassword(password) };
       reply.code(201);
-      return writeOnce(site, request, change => createUser(change, account), readUser);
+      return writeOnce(context, request, change => createUser(change, account), readUser);
     }
   );
 
@@ -107,7 +107,7 @@ export const peopleRoutes: Routes = (app, site) => {
       const { password, ...fields } = request.body;
       const patch = { ...fields, passwordHash: password && (await hashPassword(password)) };
       return writeOnce(
-        site,
+        context,
         request,
         change => updateUser(change, params.id, patch, viewer.sessionId),
         readUser
@@ -141,7 +141,7 @@ export const peopleRoutes: Routes = (app, site) => {
     },
     (request, reply) => {
       reply.code(201);
-      return writeOnce(site, request, change => createTeam(change, request.body), readTeam);
+      return writeOnce(context, request, change => createTeam(change, request.body), readTeam);
     }
   );
 
@@ -158,7 +158,7 @@ export const peopleRoutes: Routes = (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => updateTeam(change, request.params.id, request.body),
         readTeam

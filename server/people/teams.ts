@@ -9,7 +9,7 @@ import { readPage } from "../db/paging";
 import { type Condition, allOf, contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { Tables } from "../db/tables";
-import { conflict, invalid, notFound } from "../refusal";
+import { conflict, invalid, notFound } from "../common/refusal";
 import { findUser, personRef } from "./users";
 
 type TeamRow = Tables["teams"] & { leadName: string | null };
@@ -84,7 +84,7 @@ async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Tea
     // A team's lead sees its issues and broadcasts.
     const lineOf = [leadUserId, before?.leadUserId].filter(lead => typeof lead === "string");
     for (const topic of ["people", "issues", "broadcasts"] as const)
-      change.nudge({ topic, lineOf });
+      change.announce({ topic, lineOf });
   }
   return team;
 }

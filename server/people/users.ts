@@ -6,7 +6,7 @@ import { contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables, UserRow } from "../db/tables";
-import { notFound } from "../refusal";
+import { notFound } from "../common/refusal";
 
 export const BY_NAME: Sorting = { by: { "users.nameKey": "text", "users.id": "text" } };
 

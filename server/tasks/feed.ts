@@ -8,8 +8,8 @@ import { type Condition, allOf, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
-import { invalid } from "../refusal";
-import type { Site } from "../site";
+import { invalid } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 import { atStage, inScopeOf, meets, visibleTo } from "./conditions";
 import { pageOfTasks } from "./list";
 import { mergedKeys, tasksNumbered } from "./merging";
@@ -29,19 +29,19 @@ type Request = Pick<TaskFilter, "view" | "assigneeId"> & { limit: number };
 
 /** The first copy: what matched at the base. Nothing is removed, as nothing was held before. */
 async function copy(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
   const after = { revision: position, number: 0, dueTime: 0 };
   const stretch = { by: "revision", after, limit: request.limit } as const;
-  const { tasks, last } = await pageOfTasks(site, viewer, request, stretch);
+  const { tasks, last } = await pageOfTasks(context, viewer, request, stretch);
   const reached = Math.min(last?.revision ?? base.seq, base.seq);
   return {
     items: tasks.filter(task => task.revision <= base.seq),
     removed: [],
-    more: reached < base.seq || (await latestEntry(site.db)).seq > base.seq,
+    more: reached < base.seq || (await latestEntry(context.db)).seq > base.seq,
     position: reached,
     base,
   };
@@ -49,12 +49,12 @@ async function copy(
 
 /** What changed since: each task that the viewer sees, or saw at some time after the base. */
 async function changes(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
-  const { db } = site;
+  const { db } = context;
   const head = await latestEntry(db);
   if (head.seq <= position) return { items: [], removed: [], more: false, position, base: head };
   const heldEarlier = (holder: Condition): Condition => sql`tasks.number in (select "taskNumber"
@@ -114,7 +114,7 @@ async function placeAt(db: Db, viewer: Viewer, cursor: string): Promise<Place | 
 }
 
 export async function readFeed(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   since: string,
   query: TaskQuery
@@ -127,11 +127,11 @@ export async function readFeed(
   if (assigneeId === "inactive")
     throw invalid("assigneeId", "With since, assigneeId cannot be inactive");
 
-  const place = await placeAt(site.db, viewer, since);
+  const place = await placeAt(context.db, viewer, since);
   if (!place) return { items: [], removed: [], cursor: "0", more: true, reset: true };
   const read = place.position < place.base.seq ? copy : changes;
   const request = { view, assigneeId, limit };
-  const { position, base, ...batch } = await read(site, viewer, request, place);
+  const { position, base, ...batch } = await read(context, viewer, request, place);
   const cursor = encodeCursor([position, base.seq, base.id, viewer.scopeVersion]);
   return { ...batch, cursor, reset: false };
 }

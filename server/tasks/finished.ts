@@ -7,7 +7,7 @@ import { prepared } from "../db/prepared";
 import { allOf, through } from "../db/sqlParts";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { atStage, inScopeOf, meets } from "./conditions";
 import { type TaskSource, mergedKeys, tasksNumbered } from "./merging";
 import type { Stretch } from "./shortlist";
@@ -33,12 +33,12 @@ const findReach = prepared((db, { id }: { id: string }) =>
 
 /** Together these hold every visible finished task that could match. They may overlap. */
 async function sourcesFor(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   all: TaskConditions[],
   by: SortedBy
 ): Promise<TaskSource[]> {
-  const { db } = site;
+  const { db } = context;
   const { under, q } = all[0] ?? {};
   const holders = all.flatMap(({ assigneeId }) => assigneeId ?? []);
   const inScope = inScopeOf(viewer);
@@ -67,7 +67,7 @@ async function sourcesFor(
   const seesFew = !isSuperadmin(viewer) && viewer.reach <= SMALL_SUBTREE;
   // Several common words are slow to look up together, and one's own tasks soon gone through.
   const most = !seesFew ? FEW_MATCHES : q?.includes(" ") ? 0 : viewer.reach * MATCHES_PER_PERSON;
-  const titled = q && most > 0 && (await titledLike(site, q, most));
+  const titled = q && most > 0 && (await titledLike(context, q, most));
   if (titled) return [titled.where(inScope)];
   if (seesFew) {
     return [
@@ -80,7 +80,7 @@ async function sourcesFor(
 }
 
 export async function firstFinished(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   all: TaskConditions[],
   { by, descending, after, limit }: Stretch
@@ -91,8 +91,8 @@ export async function firstFinished(
     after && beyond(sorting, by === "due" ? [after.dueTime, after.number] : [after.revision]),
     ...all.map(one => meets(one, viewer.calendar)),
   ]);
-  const sources = (await sourcesFor(site, viewer, all, by)).map(source => source.where(wanted));
-  return tasksNumbered(site.db, mergedKeys(site.db, sources, sorting, limit))
+  const sources = (await sourcesFor(context, viewer, all, by)).map(source => source.where(wanted));
+  return tasksNumbered(context.db, mergedKeys(context.db, sources, sorting, limit))
     .select(["tasks.number", "tasks.revision", "tasks.dueAt as dueTime"])
     .execute();
 }

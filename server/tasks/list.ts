@@ -9,7 +9,7 @@ import { prepared } from "../db/prepared";
 import { isAmong } from "../db/sqlParts";
 import { Stage, type TaskRow, flag } from "../db/tables";
 import type { Viewer } from "../http/routes";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { stagesFor } from "./conditions";
 import { firstFinished } from "./finished";
 import { type TaskPeople, taskWith } from "./records";
@@ -39,7 +39,7 @@ function peopleOn(row: TaskRow, { members }: Roster): TaskPeople {
 }
 
 async function chooseTasks(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   filter: TaskFilter,
   stretch: Stretch
@@ -48,24 +48,24 @@ async function chooseTasks(
   const stages = stagesFor(all);
   const shortlist = new Shortlist(stretch);
   if (stages.includes(Stage.Finished)) {
-    for (const key of await firstFinished(site, viewer, all, stretch)) shortlist.offer(key);
+    for (const key of await firstFinished(context, viewer, all, stretch)) shortlist.offer(key);
   }
-  const board = await currentBoard(site);
+  const board = await currentBoard(context);
   if (stages.includes(Stage.Unfinished)) offerUnfinished(board, viewer, all, shortlist);
   return { chosen: shortlist.keys, roster: board.roster };
 }
 
 /** `last` is where the next page starts, if there is one. */
 export async function pageOfTasks(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   filter: TaskFilter,
   stretch: Stretch
 ): Promise<{ tasks: Task[]; last?: SortKey }> {
   for (let tries = 1; ; tries++) {
-    const { chosen, roster } = await chooseTasks(site, viewer, filter, stretch);
+    const { chosen, roster } = await chooseTasks(context, viewer, filter, stretch);
     const keys = chosen.slice(0, stretch.limit);
-    const found = await findNumbered(site.db, { numbers: keys.map(key => key.number) });
+    const found = await findNumbered(context.db, { numbers: keys.map(key => key.number) });
     // A task that has changed since it was chosen may be out of the viewer's sight by now.
     const byRevision = new Map(found.map(row => [row.revision, row]));
     const rows = keys.map(key => byRevision.get(key.revision)).filter(row => row !== undefined);
@@ -83,13 +83,13 @@ function keyIn(cursor: string): SortKey {
 }
 
 export async function listTasks(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   query: TaskFilter & Paging & { sort?: TaskSort }
 ): Promise<Paged<Task>> {
   const { limit, after, sort = "due" } = query;
   const stretch = { ...DIRECTIONS[sort], limit, after: after ? keyIn(after) : undefined };
-  const { tasks, last } = await pageOfTasks(site, viewer, query, stretch);
+  const { tasks, last } = await pageOfTasks(context, viewer, query, stretch);
   const next = last ? encodeCursor([last.dueTime, last.number, last.revision]) : null;
   return { items: tasks, next };
 }

@@ -16,9 +16,9 @@ import type { Commentable } from "../comments/comments";
 import type { Change } from "../db/change";
 import { prepared } from "../db/prepared";
 import { Stage } from "../db/tables";
-import { Refusal, conflict, invalid, notAllowed } from "../refusal";
+import { Refusal, conflict, invalid, notAllowed } from "../common/refusal";
 import { type NamedTaskRow, findTaskRows, readTaskRow, toTask } from "./records";
-import { type TaskEdit, nudgeViewers, saveTasks } from "./save";
+import { type TaskEdit, announceTaskChange, saveTasks } from "./save";
 
 type Holder = Pick<NamedTaskRow, "assigneeId" | "assigneeName" | "assigneeActive" | "teamId">;
 
@@ -171,5 +171,5 @@ export async function reassignTasks(change: Change, move: Reassignment): Promise
 export const TASK_COMMENTS: Commentable<NamedTaskRow> = {
   type: "task",
   read: readTaskRow,
-  nudge: (change, task) => nudgeViewers(change, [task]),
+  announce: (change, task) => announceTaskChange(change, [task]),
 };

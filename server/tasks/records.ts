@@ -6,7 +6,7 @@ import { isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import { type Flag, Stage, type Tables, type TaskRow } from "../db/tables";
-import { notFound } from "../refusal";
+import { notFound } from "../common/refusal";
 import { visibleTo } from "./conditions";
 
 /** What a task shows of its people. */

@@ -27,15 +27,15 @@ import { TASK_COMMENTS, createTask, deleteTask, reassignTasks, updateTask } from
 import { findTaskRows, readTask, readTaskRow, toTask } from "./records";
 import { countUnfinished } from "./unfinished";
 
-export const taskRoutes: Routes = (app, site) => {
-  const { db } = site;
+export const taskRoutes: Routes = (app, context) => {
+  const { db } = context;
   // Filled before the first request, which would otherwise wait for it.
-  app.addHook("onReady", async () => void (await currentBoard(site)));
+  app.addHook("onReady", async () => void (await currentBoard(context)));
 
   app.get(
     "/dashboard",
     { schema: { summary: "The four tiles' counts", response: { 200: dashboardSchema } } },
-    async ({ viewer }) => dashboardFor(await currentBoard(site), viewer)
+    async ({ viewer }) => dashboardFor(await currentBoard(context), viewer)
   );
 
   app.get(
@@ -49,8 +49,8 @@ export const taskRoutes: Routes = (app, site) => {
     },
     async ({ viewer, query }) =>
       query.since === undefined
-        ? listTasks(site, viewer, query)
-        : readFeed(site, viewer, query.since, query)
+        ? listTasks(context, viewer, query)
+        : readFeed(context, viewer, query.since, query)
   );
 
   app.get(
@@ -63,7 +63,7 @@ export const taskRoutes: Routes = (app, site) => {
       },
     },
     async ({ viewer, query }) => {
-      const board = await currentBoard(site);
+      const board = await currentBoard(context);
       return { unfinished: countUnfinished(board, viewer, conditionsOf(query, viewer.id)) };
     }
   );
@@ -77,7 +77,7 @@ export const taskRoutes: Routes = (app, site) => {
     (request, reply) => {
       reply.code(201);
       return writeOnce(
-        site,
+        context,
         request,
         change => createTask(change, request.body),
         (tx, id) => readTask(tx, request.viewer, id)
@@ -97,7 +97,7 @@ export const taskRoutes: Routes = (app, site) => {
     request => {
       const { viewer, body } = request;
       return writeOnce(
-        site,
+        context,
         request,
         async change => ({ items: await reassignTasks(change, body) }),
         async tx => {
@@ -126,7 +126,7 @@ export const taskRoutes: Routes = (app, site) => {
     },
     request =>
       writeOnce(
-        site,
+        context,
         request,
         change => updateTask(change, request.params.id, request.body),
         (tx, id) => readTask(tx, request.viewer, id)
@@ -138,7 +138,7 @@ export const taskRoutes: Routes = (app, site) => {
     { schema: { summary: "Delete a task", params: byIdSchema, response: { 204: z.void() } } },
     async (request, reply) => {
       await writeOnce(
-        site,
+        context,
         request,
         change => deleteTask(change, request.params.id),
         async () => {}
@@ -163,5 +163,5 @@ export const taskRoutes: Routes = (app, site) => {
     }
   );
 
-  commentRoutes(app, site, TASK_COMMENTS);
+  commentRoutes(app, context, TASK_COMMENTS);
 };

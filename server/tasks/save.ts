@@ -114,17 +114,17 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
   await keepAssigneesTold(change, edits);
 
   if (edits.length > 0)
-    nudgeViewers(
+    announceTaskChange(
       change,
       edits.flatMap(({ before, after }) => compact([before, after]))
     );
   return wanted.map((edit, index) => (stamped[index] ?? edit).after);
 }
 
-export function nudgeViewers({ nudge }: Change, tasks: TaskRow[]): void {
+export function announceTaskChange({ announce }: Change, tasks: TaskRow[]): void {
   const to = uniq(tasks.map(task => task.creatorId));
   const lineOf = uniq(compact(tasks.map(task => task.assigneeId)));
-  nudge({ topic: "tasks", to, lineOf });
+  announce({ topic: "tasks", to, lineOf });
   // Whoever sees a task sees the issue that it was made from.
-  if (tasks.some(task => task.sourceIssueId)) nudge({ topic: "issues", to, lineOf });
+  if (tasks.some(task => task.sourceIssueId)) announce({ topic: "issues", to, lineOf });
 }

@@ -2,7 +2,7 @@ import { range } from "es-toolkit/math";
 import { sql } from "kysely";
 import { foldText } from "../../domain/text";
 import { prepared } from "../db/prepared";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 import { type TaskSource, tasksNumbered } from "./merging";
 
 // With `+ 0`, SQLite does not plan again each time that the limit is bound.
@@ -25,7 +25,7 @@ function trigramsOf(letters: string[]): string[] {
  * for SQLite: PostgreSQL consults its own index unasked.
  */
 export async function titledLike(
-  { store, db }: Site,
+  { store, db }: ServerContext,
   typed: string,
   most: number
 ): Promise<TaskSource | undefined> {

@@ -8,7 +8,7 @@ import { currentBoard } from "../counts/board";
 import { type Sorting, pageInMemory } from "../db/paging";
 import type { Viewer } from "../http/routes";
 import { selectUsers, toUser } from "../people/users";
-import type { Site } from "../site";
+import type { ServerContext } from "../db/context";
 
 const SORTINGS: Record<AssigneeSearch["sort"], Sorting> = {
   name: { by: { nameKey: "text", id: "text" } },
@@ -16,11 +16,11 @@ const SORTINGS: Record<AssigneeSearch["sort"], Sorting> = {
 };
 
 export async function listCandidates(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   search: AssigneeSearch
 ): Promise<Paged<Candidate>> {
-  const { roster, piles } = await currentBoard(site);
+  const { roster, piles } = await currentBoard(context);
   const { q, managerId, sort } = search;
   const subtree = roster.subtree(viewer.id);
   const choices = roster
@@ -32,7 +32,7 @@ export async function listCandidates(
   const { items, next } = pageInMemory(choices, SORTINGS[sort], search);
   if (items.length === 0) return { items: [], next };
 
-  const rows = await selectUsers(site.db)
+  const rows = await selectUsers(context.db)
     .where(
       "users.id",
       "in",

@@ -16,8 +16,8 @@ import { isoTime } from "../db/isoTime";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import { personRef } from "../people/users";
-import { notFound } from "../refusal";
-import type { Site } from "../site";
+import { notFound } from "../common/refusal";
+import type { ServerContext } from "../db/context";
 import { atStage, meets } from "../tasks/conditions";
 
 /** From the viewer down to the manager, who must be the viewer or someone under them. */
@@ -100,15 +100,15 @@ function needsOwner(
 }
 
 export async function readOverview(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   managerId: string = viewer.id
 ): Promise<Overview> {
   const { calendar } = viewer;
-  const board = await currentBoard(site);
+  const board = await currentBoard(context);
   const trail = trailTo(board.roster, viewer.id, managerId);
   const direct = board.roster.directReports(managerId);
-  const done = await doneTodayBy(site.db, direct, calendar);
+  const done = await doneTodayBy(context.db, direct, calendar);
   const everyone = talliesBelow(board, managerId, calendar);
   return {
     trail,
@@ -123,20 +123,20 @@ export async function readOverview(
 }
 
 export async function searchSubtree(
-  site: Site,
+  context: ServerContext,
   viewer: Viewer,
   search: TeamSearch
 ): Promise<Paged<Report>> {
   const { calendar } = viewer;
   const { managerId = viewer.id, q } = search;
-  const board = await currentBoard(site);
+  const board = await currentBoard(context);
   if (!board.roster.isUnderOrSelf(managerId, viewer.id)) throw notFound("person");
   const subtree = board.roster.subtree(managerId);
   const matches = board.roster
     .named(q)
     .filter(member => subtree.has(member) && isListed(board, member, calendar));
   const { items, next } = pageInMemory(matches, { by: { nameKey: "text", id: "text" } }, search);
-  const done = await doneTodayBy(site.db, items, calendar);
+  const done = await doneTodayBy(context.db, items, calendar);
   return {
     items: items.map(member => reportOn(board, member, done.get(member.id) ?? 0, calendar)),
     next,

@@ -12,7 +12,7 @@ import type { Routes } from "../http/routes";
 import { listCandidates } from "./candidates";
 import { readOverview, searchSubtree } from "./overview";
 
-export const teamRoutes: Routes = (app, site) => {
+export const teamRoutes: Routes = (app, context) => {
   const config = { access: leadsPeople };
 
   app.get(
@@ -25,7 +25,7 @@ export const teamRoutes: Routes = (app, site) => {
         response: { 200: overviewSchema },
       },
     },
-    ({ viewer, query }) => readOverview(site, viewer, query.managerId)
+    ({ viewer, query }) => readOverview(context, viewer, query.managerId)
   );
 
   app.get(
@@ -38,7 +38,7 @@ export const teamRoutes: Routes = (app, site) => {
         response: { 200: pageOf(reportSchema) },
       },
     },
-    ({ viewer, query }) => searchSubtree(site, viewer, query)
+    ({ viewer, query }) => searchSubtree(context, viewer, query)
   );
 
   app.get(
@@ -50,6 +50,6 @@ export const teamRoutes: Routes = (app, site) => {
         response: { 200: pageOf(candidateSchema) },
       },
     },
-    ({ viewer, query }) => listCandidates(site, viewer, query)
+    ({ viewer, query }) => listCandidates(context, viewer, query)
   );
 };

@@ -1,5 +1,5 @@
 import { serverUrl } from "../lib/serverUrl";
-import { noteReach } from "../store/connection";
+import { noteReach } from "../lib/connection";
 import { type Caller, createCaller } from "./http";
 
 /** For calls that need no sign-in. Any other goes through `useShift().server.call`. */

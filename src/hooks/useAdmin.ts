@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import type { AuditEntry, AuditQuery } from "../../domain/schemas/audit";
 import type { Account, Team, User, UserSearch } from "../../domain/schemas/people";
-import { useShift } from "../store/session";
+import { useUserSession } from "../store/session/signIn";
 import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
 
 export type UserFilter = Pick<UserSearch, "q" | "outranks" | "active">;
@@ -12,7 +12,7 @@ export function useUserList(params: UserFilter): PagedRead<User> {
 }
 
 export function useAccount(id: string): Read<Account> {
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const path = `/admin/users/${encodeURIComponent(id)}`;
   // A copy kept from this visit would fill the next one's form with values since changed.
   useEffect(

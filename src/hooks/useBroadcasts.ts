@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import type { Broadcast } from "../../domain/schemas/broadcasts";
-import { effectOnBroadcasts, readMark } from "../store/broadcastEdits";
-import { useShift } from "../store/session";
+import { effectOnBroadcasts, readMark } from "../store/outbox/broadcastEdits";
+import { useUserSession } from "../store/session/signIn";
 import { useIsUnsent } from "./useOutbox";
 import { type RecordKind, useRecord, useRecordList } from "./useRecords";
 import type { PagedRead, Read } from "./useServerData";
@@ -15,7 +15,7 @@ export function useBroadcastList(): PagedRead<Broadcast> {
 
 /** A broadcast that is on show, which marks it as read. */
 export function useOpenedBroadcast(id: string): Read<Broadcast> {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const fromDashboard = useUnreadBroadcasts().latest.find(broadcast => broadcast.id === id);
   // Kept, because it leaves the unread as soon as it is marked.
   const [spare] = useState(fromDashboard);

@@ -2,8 +2,8 @@ import { useMemo, useRef } from "react";
 import type { Comment } from "../../domain/schemas/comments";
 import { isRejection } from "../api/serverError";
 import { newId } from "../lib/newId";
-import { type CommentParent, remark, threadOf } from "../store/commentEdits";
-import { useShift, useViewer } from "../store/session";
+import { type CommentParent, newComment, threadOf } from "../store/outbox/commentEdits";
+import { useUserSession, useViewer } from "../store/session/signIn";
 import { useEditsOver, useIsUnsent } from "./useOutbox";
 import { type PagedRead, usePagedList } from "./useServerData";
 
@@ -16,7 +16,7 @@ export interface CommentThread extends PagedRead<Comment> {
 
 /** A task's or an issue's comments, oldest first, ending with the viewer's unsent ones. */
 export function useComments(parent: CommentParent): CommentThread {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const viewer = useViewer();
   const unsent = useIsUnsent(parent.id);
   const read = usePagedList<Comment>({ ...threadOf(parent), enabled: !unsent });
@@ -38,7 +38,7 @@ export function useComments(parent: CommentParent): CommentThread {
     const at = Date.now();
     const isRepeat = body === latest.current.body && at - latest.current.at < DOUBLE_TAP_MS;
     latest.current = { id: isRepeat ? latest.current.id : newId(), body, at };
-    return outbox.add(remark(parent, latest.current, viewer));
+    return outbox.add(newComment(parent, latest.current, viewer));
   }
 
   return { ...read, data, add };

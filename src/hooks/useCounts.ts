@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import type { Dashboard } from "../../domain/schemas/tasks";
 import type { Overview } from "../../domain/schemas/team";
-import { useShift } from "../store/session";
+import { useUserSession } from "../store/session/signIn";
 import { tickClock } from "./useNow";
 import { type Read, type ReadRequest, useServerData } from "./useServerData";
 
@@ -9,7 +9,7 @@ import { type Read, type ReadRequest, useServerData } from "./useServerData";
 const JUST_AFTER_MS = 50;
 
 function useCounts<Counts extends Dashboard | Overview>(request: ReadRequest): Read<Counts> {
-  const { cache } = useShift();
+  const { cache } = useUserSession();
   const read = useServerData<Counts>(request);
   // Measured between two of the server's times, since the phone's clock may be minutes out.
   const lifeMs = read.data && Date.parse(read.data.nextChangeAt) - Date.parse(read.data.asOf);

@@ -1,11 +1,11 @@
 import { useRef } from "react";
 import type { Caller, ServerCall } from "../api/http";
 import { newId } from "../lib/newId";
-import { useShift } from "../store/session";
+import { useUserSession } from "../store/session/signIn";
 
 /** Writes at once, never through the outbox. Trying again after a lost answer applies it once. */
 export function useDirectWrite(): Caller {
-  const { server, cache } = useShift();
+  const { server, cache } = useUserSession();
   const unanswered = useRef<{ text: string; key: string }>(undefined);
 
   return async <Answer>(call: ServerCall) => {

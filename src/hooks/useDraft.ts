@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from "react";
 import type { FieldValues, Path, PathValue, UseFormReturn } from "react-hook-form";
 import { useStore } from "zustand";
-import { useShift } from "../store/session";
+import { useUserSession } from "../store/session/signIn";
 
 /** Like `useState`, but kept on disk for this person under `name`. Setting `undefined` discards it. */
 export function useDraft<Value>(name: string): [Value | undefined, (value?: Value) => void] {
-  const { drafts } = useShift();
+  const { drafts } = useUserSession();
   const value = useStore(drafts.store, all => all[name] as Value | undefined);
   return [value, useCallback(next => drafts.set(name, next), [drafts, name])];
 }
@@ -25,7 +25,7 @@ export function useFormDraft<Values extends FieldValues, Context, Output>(
   name: string,
   form: UseFormReturn<Values, Context, Output>
 ): FormDraft {
-  const { drafts } = useShift();
+  const { drafts } = useUserSession();
   const [restored] = useState(() => drafts.store.getState()[name] !== undefined);
   const { setValue, subscribe } = form;
 

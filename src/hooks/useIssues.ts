@@ -1,7 +1,7 @@
 import { compact, union } from "es-toolkit/array";
 import type { Issue } from "../../domain/schemas/issues";
-import { isMissingFrom, isWaiting } from "../store/edits";
-import { effectOnIssues } from "../store/issueEdits";
+import { isMissingFrom, isWaiting } from "../store/outbox/edits";
+import { effectOnIssues } from "../store/outbox/issueEdits";
 import { useOutboxEntries } from "./useOutbox";
 import { type RecordKind, useRecord, useRecordList } from "./useRecords";
 import type { PagedRead, Read } from "./useServerData";

@@ -1,14 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import type { User } from "../../domain/schemas/people";
-import type { Stamped } from "../store/cache";
-import { OWN_TASKS_KEY, type OwnTasks, catchUp } from "../store/ownTasks";
-import { replaceViewer, useShift } from "../store/session";
+import type { Stamped } from "../store/cache/cache";
+import { OWN_TASKS_KEY, type OwnTasks, catchUp } from "../store/cache/ownTasks";
+import { replaceViewer, useUserSession } from "../store/session/signIn";
 import { useCalendar } from "./useNow";
 import { useServerData } from "./useServerData";
 
 function useOwnTasksCopy(): void {
-  const { personId, server, outbox, cache } = useShift();
+  const { personId, server, outbox, cache } = useUserSession();
   useQuery({
     queryKey: OWN_TASKS_KEY,
     meta: { saved: true },
@@ -34,7 +34,7 @@ function useFreshViewer(): void {
 }
 
 function useNewDayRefresh(): void {
-  const { cache } = useShift();
+  const { cache } = useUserSession();
   const { today } = useCalendar();
   const shownDay = useRef(today);
   useEffect(() => {

@@ -7,7 +7,7 @@ import type {
   Proposals,
 } from "../../domain/schemas/notion";
 import type { ServerCall } from "../api/http";
-import { useShift } from "../store/session";
+import { useUserSession } from "../store/session/signIn";
 import { type Read, type ReadRequest, keyOf, useServerData } from "./useServerData";
 
 const CONFIG: ReadRequest = { topic: "people", path: "/notion/config", saved: false };
@@ -29,7 +29,7 @@ export function useNotionConfig(): Read<NotionConfig> {
 
 /** Makes a call that answers with the settings, and shows them. */
 function useConfigCall(): (call: ServerCall) => Promise<NotionConfig> {
-  const { server, cache } = useShift();
+  const { server, cache } = useUserSession();
   return async call => {
     const answer = await server.call<NotionConfig>({ ...call, timeoutMs });
     const queryKey = keyOf(CONFIG);
@@ -52,6 +52,6 @@ export function useSaveNotion(): UseMutationResult<NotionConfig, Error, NotionSe
 }
 
 export function useProposeMapping(): (databases: NotionDatabases) => Promise<Proposals> {
-  const { server } = useShift();
+  const { server } = useUserSession();
   return body => server.call({ method: "POST", path: "/notion/proposal", body, timeoutMs });
 }

@@ -1,13 +1,13 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useOffline } from "../store/connection";
-import { type OutboxEntry, isMissingFrom, isWaiting, ofKind, touches } from "../store/edits";
-import { useShift } from "../store/session";
+import { useOffline } from "../lib/connection";
+import { type OutboxEntry, isMissingFrom, isWaiting, ofKind, touches } from "../store/outbox/edits";
+import { useUserSession } from "../store/session/signIn";
 
 /** The entries that pass the test, in order. The list keeps its identity while they are the same. */
 export function useOutboxEntries(test: (entry: OutboxEntry) => boolean): OutboxEntry[] {
   return useStore(
-    useShift().outbox.store,
+    useUserSession().outbox.store,
     useShallow(({ entries }) => entries.filter(test))
   );
 }
@@ -21,7 +21,7 @@ export function useEditsOver<Shown>(
   kind: string
 ): OutboxEntry<Shown>[] {
   return useStore(
-    useShift().outbox.store,
+    useUserSession().outbox.store,
     useShallow(({ entries }) =>
       ofKind<Shown>(entries, kind).filter(entry => isMissingFrom(entry, read.editsSent))
     )
@@ -31,7 +31,7 @@ export function useEditsOver<Shown>(
 /** Counts nothing during the moment that an edit takes on a good connection, so no mark blinks. */
 function useDelayedCount(test: (entry: OutboxEntry) => boolean): number {
   const offline = useOffline();
-  return useStore(useShift().outbox.store, ({ entries, delayed }) =>
+  return useStore(useUserSession().outbox.store, ({ entries, delayed }) =>
     offline || delayed ? entries.filter(entry => isWaiting(entry) && test(entry)).length : 0
   );
 }
@@ -48,12 +48,12 @@ export function useUncountedEdits(): number {
 
 /** Every edit that has not reached the server, as for the warning before signing out. */
 export function useWaitingCount(): number {
-  return useStore(useShift().outbox.store, ({ entries }) => entries.filter(isWaiting).length);
+  return useStore(useUserSession().outbox.store, ({ entries }) => entries.filter(isWaiting).length);
 }
 
 /** True while the server does not have this record yet, so that asking for it would be a 404. */
 export function useIsUnsent(recordId: string): boolean {
-  return useStore(useShift().outbox.store, ({ entries }) =>
+  return useStore(useUserSession().outbox.store, ({ entries }) =>
     entries.some(entry => isWaiting(entry) && entry.creates === recordId)
   );
 }

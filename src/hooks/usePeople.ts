@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import type { AssigneeSearch, Candidate, Report } from "../../domain/schemas/team";
 import { containsText } from "../../domain/text";
-import { knownAssignees } from "../store/knownPeople";
-import { useShift } from "../store/session";
+import { knownAssignees } from "../store/cache/knownPeople";
+import { useUserSession } from "../store/session/signIn";
 import { type PagedRead, usePagedList } from "./useServerData";
 
 function reportId(report: Report): string {
@@ -22,7 +22,7 @@ export function useAssignees(
   search: Partial<Pick<AssigneeSearch, "q" | "sort" | "managerId">> = {}
 ): PagedRead<Candidate> {
   const { q = "", sort = "name", managerId } = search;
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const read = usePagedList<Candidate>({
     topic: "tasks",
     path: "/assignees",

@@ -4,8 +4,8 @@ import type { Reminder } from "../../domain/schemas/notifications";
 import type { Task } from "../../domain/schemas/tasks";
 import { isUnfinished } from "../../domain/tasks";
 import { alertTray } from "../lib/alertTray";
-import { openAlert } from "../store/pushes";
-import { useShift, useViewer } from "../store/session";
+import { openAlert } from "../store/notifications/pushes";
+import { useUserSession, useViewer } from "../store/session/signIn";
 import { useEditsOver } from "./useOutbox";
 import { usePagedList } from "./useServerData";
 
@@ -17,7 +17,7 @@ function endsReminders(change: Partial<Task>, viewerId: string): boolean {
 
 /** Hands the server's upcoming reminders to the phone, and opens whichever alert is tapped. */
 export function usePhoneAlerts(): void {
-  const { pushes, personId } = useShift();
+  const { pushes, personId } = useUserSession();
   const { pushEnabled, pushReminders } = useViewer();
   // Only the first page: its 50 soonest stay within the 64 that iOS keeps.
   const read = usePagedList<Reminder>({

@@ -2,10 +2,10 @@ import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { Paged } from "../../domain/schemas/common";
 import { isRejection } from "../api/serverError";
-import type { Stamped } from "../store/cache";
-import { type OutboxEntry, isMissingFrom } from "../store/edits";
-import { type RecordEdit, rowsWithEdits } from "../store/recordOverlay";
-import { useShift } from "../store/session";
+import type { Stamped } from "../store/cache/cache";
+import { type OutboxEntry, isMissingFrom } from "../store/outbox/edits";
+import { type RecordEdit, rowsWithEdits } from "../store/outbox/recordOverlay";
+import { useUserSession } from "../store/session/signIn";
 import { useIsUnsent, useOutboxEntries } from "./useOutbox";
 import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
 
@@ -40,7 +40,7 @@ export function useRecord<Item extends { id: string }>(
   const { topic } = kind;
   const enabled = !useIsUnsent(id);
   const own = useServerData<Item>({ topic, path: `/${topic}/${encodeURIComponent(id)}`, enabled });
-  const list = useShift().cache.queries.getQueryState<InfiniteData<Stamped<Paged<Item>>>>(
+  const list = useUserSession().cache.queries.getQueryState<InfiniteData<Stamped<Paged<Item>>>>(
     keyOf({ topic, path: `/${topic}` })
   );
 

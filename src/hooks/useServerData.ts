@@ -10,15 +10,15 @@ import { LIMITS } from "../../domain/limits";
 import type { Topic } from "../../domain/live";
 import type { Paged } from "../../domain/schemas/common";
 import { ServerError, isRejection, isUnanswered } from "../api/serverError";
-import type { CachedPages, CachedRecord, ReadKey, Stamped } from "../store/cache";
-import { useOffline } from "../store/connection";
-import { useShift } from "../store/session";
-import type { Shift } from "../store/shift";
+import type { CachedPages, CachedRecord, ReadKey, Stamped } from "../store/cache/cache";
+import { useOffline } from "../lib/connection";
+import { useUserSession } from "../store/session/signIn";
+import type { UserSession } from "../store/session/userSession";
 
 type Param = string | number | boolean | readonly string[] | null | undefined;
 
 export interface ReadRequest {
-  /** A live nudge or an edit on this topic fetches it again. So does a poll, every 30 s. */
+  /** A live change event or an edit on this topic fetches it again. So does a poll, every 30 s. */
   topic: Topic;
   path: string;
   /** Empty values are left out, and lists are joined with commas. */
@@ -57,7 +57,7 @@ export function keyOf({ topic, path, params = {} }: ReadRequest): ReadKey {
 }
 
 async function ask<Answer>(
-  { server, outbox }: Shift,
+  { server, outbox }: UserSession,
   [, path, params]: ReadKey,
   paging?: Record<string, string>
 ): Promise<Stamped<Answer>> {
@@ -65,11 +65,14 @@ async function ask<Answer>(
   return { editsSent, answer: await server.call({ path, params: { ...params, ...paging } }) };
 }
 
-function askForRecord<Answer>(shift: Shift, key: ReadKey): Promise<CachedRecord<Answer>> {
-  return ask<Answer>(shift, key).catch((error: unknown) => {
+function askForRecord<Answer>(
+  userSession: UserSession,
+  key: ReadKey
+): Promise<CachedRecord<Answer>> {
+  return ask<Answer>(userSession, key).catch((error: unknown) => {
     if (!isRejection(error)) throw error;
     const { status, code, message } = error;
-    return { editsSent: shift.outbox.editsSent(), refusal: { status, code, message } };
+    return { editsSent: userSession.outbox.editsSent(), refusal: { status, code, message } };
   });
 }
 
@@ -88,11 +91,11 @@ function useProgress(
 
 /** Any GET that answers with one record. */
 export function useServerData<Answer>(request: ReadRequest): Read<Answer> {
-  const shift = useShift();
+  const userSession = useUserSession();
   const queryKey = keyOf(request);
   const query = useQuery<CachedRecord<Answer>, ServerError>({
     queryKey,
-    queryFn: () => askForRecord(shift, queryKey),
+    queryFn: () => askForRecord(userSession, queryKey),
     enabled: request.enabled,
     meta: { saved: request.saved ?? true },
   });
@@ -126,7 +129,7 @@ export function usePagedList<Item>(
   request: ReadRequest,
   idOf: (item: Item) => string = ownId
 ): PagedRead<Item> {
-  const shift = useShift();
+  const userSession = useUserSession();
   const offline = useOffline();
   const queryKey = keyOf(request);
   type Page = Stamped<Paged<Item>>;
@@ -135,7 +138,7 @@ export function usePagedList<Item>(
     initialPageParam: "",
     // Later pages are large, because every page that has been loaded is fetched again on a change.
     queryFn: ({ pageParam: after }) =>
-      ask(shift, queryKey, after ? { after, limit: String(LIMITS.page) } : {}),
+      ask(userSession, queryKey, after ? { after, limit: String(LIMITS.page) } : {}),
     getNextPageParam: page => page.answer.next,
     placeholderData: (rows, last) =>
       last && withoutSearch(last.queryKey) === withoutSearch(queryKey) ? rows : undefined,

@@ -1,6 +1,6 @@
 import { type Href, router, useSegments, useUnstableGlobalHref } from "expo-router";
 import { useEffect, useRef } from "react";
-import { useSignIn } from "../store/session";
+import { useSignIn } from "../store/session/signIn";
 
 export function isOpenToVisitors(routeName: string): boolean {
   return routeName.startsWith("(auth)");

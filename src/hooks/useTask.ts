@@ -2,9 +2,9 @@ import { useMemo } from "react";
 import type { AuditEntry } from "../../domain/schemas/audit";
 import type { Task } from "../../domain/schemas/tasks";
 import { ServerError, isRejection } from "../api/serverError";
-import { knownTasks } from "../store/knownTasks";
-import { useShift } from "../store/session";
-import { type TaskEntry, withEdits } from "../store/taskOverlay";
+import { knownTasks } from "../store/cache/knownTasks";
+import { useUserSession } from "../store/session/signIn";
+import { type TaskEntry, withEdits } from "../store/outbox/taskOverlay";
 import { useIsUnsent, useOutboxEntries } from "./useOutbox";
 import { type PagedRead, type Read, usePagedList, useServerData } from "./useServerData";
 
@@ -19,7 +19,7 @@ function taskPath(id: string): string {
  * holds it. One that is deleted or out of sight has no `data`, and an `error` with status 404.
  */
 export function useTask(id: string): Read<Task> {
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const enabled = !useIsUnsent(id);
   const read = useServerData<Task>({ topic: "tasks", path: taskPath(id), enabled });
   const edits = useOutboxEntries(entry => entry.kind === "task" && entry.about.includes(id));

@@ -2,16 +2,16 @@ import { useMemo } from "react";
 import type { PersonRef } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskStatus } from "../../domain/tasks";
-import { knownTasks } from "../store/knownTasks";
-import { useShift, useViewer } from "../store/session";
+import { knownTasks } from "../store/cache/knownTasks";
+import { useUserSession, useViewer } from "../store/session/signIn";
 import {
   type TaskFields,
-  amendment,
+  taskPatch,
   creation,
   deletion,
   reassignment,
   statusChange,
-} from "../store/taskEdits";
+} from "../store/outbox/taskEdits";
 
 /** Each shows at once, resolves when it is on disk, and never throws: a rejection is a toast. */
 export interface TaskActions {
@@ -27,13 +27,13 @@ export interface TaskActions {
 
 /** Every write to a task, online or not. Comments are added through `useComments`. */
 export function useTaskActions(): TaskActions {
-  const { outbox, cache } = useShift();
+  const { outbox, cache } = useUserSession();
   const viewer = useViewer();
   return useMemo(
     () => ({
       create: (id, fields) => outbox.add(creation(id, fields, viewer)),
       edit: async (before, after) => {
-        const edit = amendment(before, after);
+        const edit = taskPatch(before, after);
         if (edit) await outbox.add(edit);
       },
       setStatus: (task, status) => outbox.add(statusChange(task, status)),

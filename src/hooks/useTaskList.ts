@@ -9,9 +9,9 @@ import {
   conditionsOf,
   holdsOnlyUnfinished,
 } from "../../domain/taskFilter";
-import { ownTasksIn } from "../store/knownTasks";
-import { useShift, useViewer } from "../store/session";
-import { taskListView } from "../store/taskListView";
+import { ownTasksIn } from "../store/cache/knownTasks";
+import { useUserSession, useViewer } from "../store/session/signIn";
+import { taskListView } from "../store/cache/taskListView";
 import { useCalendar } from "./useNow";
 import { useEditsOver } from "./useOutbox";
 import { type PagedRead, keyOf, usePagedList } from "./useServerData";
@@ -34,7 +34,7 @@ function isAllOwn(filter: TaskFilter, viewer: Actor): boolean {
  * or search works on the tasks that the device holds, which include all of the viewer's own.
  */
 export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskListRead {
-  const { personId: viewerId, cache } = useShift();
+  const { personId: viewerId, cache } = useUserSession();
   const { queries } = cache;
   const calendar = useCalendar();
   const read = usePagedList<Task>({ topic: "tasks", path: "/tasks", params: { ...given, sort } });
@@ -74,7 +74,7 @@ export function useMatchingTaskIds(): (
   filter: TaskFilter,
   sort?: TaskSort
 ) => Promise<{ ids: string[]; more: boolean }> {
-  const { server } = useShift();
+  const { server } = useUserSession();
   return useCallback(
     async (filter, sort) => {
       const ids = new Set<string>();

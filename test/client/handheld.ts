@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { vi } from "vitest";
 import { createCaller } from "../../src/api/http";
 import { signedInAs } from "../../src/api/signedIn";
-import { isWaiting } from "../../src/store/edits";
-import { openOutbox } from "../../src/store/outbox";
-import { shelfOf } from "../../src/store/shelf";
-import { creation } from "../../src/store/taskEdits";
+import { isWaiting } from "../../src/store/outbox/edits";
+import { openOutbox } from "../../src/store/outbox/outbox";
+import { storedMapOf } from "../../src/lib/storedMap";
+import { creation } from "../../src/store/outbox/taskEdits";
 
 export function memoryDisk() {
   const rows = new Map();
@@ -62,7 +62,7 @@ export async function startHandheld(url, session, { disk = memoryDisk(), restMs 
       });
       handheld.server = server;
       handheld.outbox = await openOutbox({
-        shelf: shelfOf({
+        saved: storedMapOf({
           disk: {
             ...disk,
             multiSet: whileOn(pairs => disk.multiSet(pairs)),

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { createLocalPushGateway } from "../../src/lib/pushGateway";
-import { createNotifier } from "../../src/store/notifier";
-import { shelfOf } from "../../src/store/shelf";
+import { createNotifier } from "../../src/store/notifications/notifier";
+import { storedMapOf } from "../../src/lib/storedMap";
 import { memoryDisk } from "./handheld";
 
 const inHours = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -36,7 +36,7 @@ function handset({ allowed = true } = {}) {
     restart() {
       const fail = error => expect.unreachable(String(error));
       device.notifier = createNotifier({
-        shelf: shelfOf({ disk, prefix: "alerts/", makeRoom: async () => {}, onFailure: fail }),
+        saved: storedMapOf({ disk, prefix: "alerts/", makeRoom: async () => {}, onFailure: fail }),
         onFailure: fail,
         showInApp: alert => device.toasts.push(alert),
         tray: {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
-import { remark } from "../../src/store/commentEdits";
-import { backoffMs } from "../../src/store/lane";
-import { amendment, deletion, reassignment, statusChange } from "../../src/store/taskEdits";
+import { newComment } from "../../src/store/outbox/commentEdits";
+import { backoffMs } from "../../src/store/outbox/retryQueue";
+import { taskPatch, deletion, reassignment, statusChange } from "../../src/store/outbox/taskEdits";
 import { memoryDisk } from "./handheld";
 import { gate, setUpSite } from "./site";
 
@@ -13,7 +13,7 @@ const until = test => vi.waitUntil(test, 30_000);
 
 function comment(handheld, task, body) {
   const parent = { ...task, type: "task" };
-  return handheld.outbox.add(remark(parent, { id: randomUUID(), body }, handheld.session.user));
+  return handheld.outbox.add(newComment(parent, { id: randomUUID(), body }, handheld.session.user));
 }
 
 async function commentsOn(task) {
@@ -100,7 +100,7 @@ test("a repeat of an edit whose task has since gone out of sight is a success", 
   const task = await site.supervisor.post("/tasks", { title: "Go", assigneeId: site.picker.id });
   const handheld = await site.handheldOf(site.lead);
   site.wifi.spoil(WRITES, "lose");
-  await handheld.outbox.add(amendment(task, { assignee: null }));
+  await handheld.outbox.add(taskPatch(task, { assignee: null }));
   await handheld.drained();
   expect(site.wifi.sent(WRITES).at(-1).status).toBe(404);
   expect(handheld.entries()).toMatchObject([{ state: "sent" }]);
@@ -131,7 +131,7 @@ test("every kind of edit survives the app being killed, and goes before anything
   const handheld = await site.handheldOf(site.lead);
   site.wifi.cut();
   const [task, spare] = [handheld.create("Before"), handheld.create("Spare")];
-  await handheld.outbox.add(amendment(task, { title: "After", priority: task.priority }));
+  await handheld.outbox.add(taskPatch(task, { title: "After", priority: task.priority }));
   await handheld.outbox.add(reassignment([task.id], site.picker));
   await handheld.outbox.add(statusChange(task, "in_progress"));
   await handheld.outbox.add(deletion(spare));
@@ -169,7 +169,7 @@ test("an upload waits for its record, and neither hanging nor failing holds up o
   const handheld = await site.handheldOf(site.lead, { restMs: () => 60_000 });
   const task = handheld.create("With a photo");
   const parent = { ...task, type: "task" };
-  const upload = remark(parent, { id: randomUUID(), body: "photo" }, site.lead);
+  const upload = newComment(parent, { id: randomUUID(), body: "photo" }, site.lead);
   const held = gate();
   site.wifi.fault = ({ body }) => body.includes('"photo"') && held.passed;
   void handheld.outbox.add({ ...upload, photoId: "p1" });

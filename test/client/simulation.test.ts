@@ -4,11 +4,11 @@ import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { PRIORITIES, TASK_STATUSES, nextStatuses } from "../../domain/tasks";
-import { remark } from "../../src/store/commentEdits";
-import { isWaiting, ofKind } from "../../src/store/edits";
-import { catchUp } from "../../src/store/ownTasks";
-import { amendment, deletion, reassignment, statusChange } from "../../src/store/taskEdits";
-import { editsByTask, withEdits } from "../../src/store/taskOverlay";
+import { newComment } from "../../src/store/outbox/commentEdits";
+import { isWaiting, ofKind } from "../../src/store/outbox/edits";
+import { catchUp } from "../../src/store/cache/ownTasks";
+import { taskPatch, deletion, reassignment, statusChange } from "../../src/store/outbox/taskEdits";
+import { editsByTask, withEdits } from "../../src/store/outbox/taskOverlay";
 import { setUpSite } from "./site";
 import { startWifi } from "./wifi";
 
@@ -51,9 +51,9 @@ function act(device, mark) {
     return handheld.create(mark, { assignee: roll.pick([person, site.picker, anyone()]) });
   }
   const add = handheld.outbox.add;
-  if (chance < 45) return add(amendment(task, { title: mark, priority: roll.pick(PRIORITIES) }));
+  if (chance < 45) return add(taskPatch(task, { title: mark, priority: roll.pick(PRIORITIES) }));
   if (chance < 75) {
-    return add(remark({ ...task, type: "task" }, { id: randomUUID(), body: mark }, person));
+    return add(newComment({ ...task, type: "task" }, { id: randomUUID(), body: mark }, person));
   }
   if (chance < 90) {
     const moves = [...nextStatuses(person, task), roll.pick(TASK_STATUSES)];

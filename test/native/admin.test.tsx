@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { PASSWORD, signIn } from "../support/client";
 import { openMailbox } from "../support/mailbox";
-import { currentPath, currentShift, goTo, openApp, setUpSite } from "./support/app";
+import { currentPath, currentUserSession, goTo, openApp, setUpSite } from "./support/app";
 
 const env = { PUBLIC_URL: "https://tasks.example.test" };
 let mailbox;
@@ -87,7 +87,7 @@ test("offline, a toggle moves back and signing out warns of unsent edits", async
   await press("Sign out");
   await screen.findByText("1 change has not been sent");
   await press("Stay signed in");
-  expect(currentShift()).toBeDefined();
+  expect(currentUserSession()).toBeDefined();
   await press("Sign out");
   await press("Sign out anyway");
   await waitFor(() => expect(currentPath()).toBe("/sign-in"));

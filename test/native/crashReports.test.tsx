@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
-import { currentShift, goTo, openApp, setUpSite } from "./support/app";
+import { currentUserSession, goTo, openApp, setUpSite } from "./support/app";
 
 // The real SDK, started as in a release build, where it does not ask Metro to explain stacks.
 // With no native module it sends through fetch, as it does in Expo Go.
@@ -54,7 +54,7 @@ test("a crash is reported with the person's id and role, and nothing that anyone
   const event = JSON.parse(envelopes[0].split("\n")[2]);
   expect(event.user).toEqual({ id: site.picker.id, role: 6 });
   expect(event.exception.values[0].stacktrace.frames.at(-1).function).toContain("Broken");
-  const { accessToken, refreshToken } = currentShift().server.session();
+  const { accessToken, refreshToken } = currentUserSession().server.session();
   for (const secret of ["Pallet", "leaking", "Pia", site.picker.email, accessToken, refreshToken]) {
     expect(envelopes[0]).not.toContain(secret);
   }

@@ -3,10 +3,10 @@ import { useDashboard, useTeamOverview } from "../../src/hooks/useCounts";
 import { useCalendar } from "../../src/hooks/useNow";
 import { useTask } from "../../src/hooks/useTask";
 import { useMatchingTaskIds, useTaskList } from "../../src/hooks/useTaskList";
-import { useViewer } from "../../src/store/session";
-import { statusChange } from "../../src/store/taskEdits";
+import { useViewer } from "../../src/store/session/signIn";
+import { statusChange } from "../../src/store/outbox/taskEdits";
 import { hire } from "../support/client";
-import { currentPath, currentShift, killApp, openApp, phone, setUpSite } from "./support/app";
+import { currentPath, currentUserSession, killApp, openApp, phone, setUpSite } from "./support/app";
 import { openProbe, titlesOf } from "./support/probe";
 
 const site = setUpSite();
@@ -182,6 +182,6 @@ test("the phone's schedule follows the server's reminders, and a task finished o
   await scheduleMatches();
 
   site.wifi.cut();
-  await act(() => currentShift().outbox.add(statusChange(kept, "done")));
+  await act(() => currentUserSession().outbox.add(statusChange(kept, "done")));
   await waitFor(() => expect(phone.scheduled.size).toBe(0));
 });

@@ -10,7 +10,7 @@ import { useTaskList } from "../../src/hooks/useTaskList";
 import { newId } from "../../src/lib/newId";
 import { keepPhoto } from "../../src/lib/queuedPhotos";
 import { hire } from "../support/client";
-import { currentShift, killApp, outboxDrained, phone, setUpSite } from "./support/app";
+import { currentUserSession, killApp, outboxDrained, phone, setUpSite } from "./support/app";
 import { openProbe, titlesOf } from "./support/probe";
 
 const site = setUpSite();
@@ -167,7 +167,7 @@ test("a draft and a queued photo survive the app being killed, and a refetch lea
   await keepPhoto("shot", "file:///cache/shot.jpg");
   const call = { method: "POST", path: "/issues/none/photos" };
   const upload = { kind: "photo", shown: null, topics: [], about: [], summary: "Photo", call };
-  await act(() => currentShift().outbox.add({ ...upload, photoId: "shot" }));
+  await act(() => currentUserSession().outbox.add({ ...upload, photoId: "shot" }));
   await killApp();
   phone.files.delete("file:///cache/shot.jpg");
   site.wifi.mend();

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { signIn, signOut } from "../../src/store/session";
-import { statusChange } from "../../src/store/taskEdits";
+import { signIn, signOut } from "../../src/store/session/signIn";
+import { statusChange } from "../../src/store/outbox/taskEdits";
 import { PASSWORD, connect, hire } from "../support/client";
 import {
   currentPath,
-  currentShift,
+  currentUserSession,
   goTo,
   killApp,
   openApp,
@@ -41,8 +41,8 @@ test("the next person gets none of the last one's rows, drafts, alerts or unsent
   await goTo(`/task/${task.id}`);
   site.wifi.fault = ({ method }) => method === "PATCH" && "502";
   await act(async () => {
-    currentShift().drafts.set("note", "Pia's draft");
-    await currentShift().outbox.add(statusChange(task, "in_progress"));
+    currentUserSession().drafts.set("note", "Pia's draft");
+    await currentUserSession().outbox.add(statusChange(task, "in_progress"));
   });
 
   await act(signOut);
@@ -56,8 +56,8 @@ test("the next person gets none of the last one's rows, drafts, alerts or unsent
   await goTo("/tasks");
   await screen.findByText("No tasks yet");
   expect(screen.queryByText(/Pia's/, HIDDEN_TOO)).toBeNull();
-  expect(currentShift().outbox.store.getState().entries).toEqual([]);
-  expect(currentShift().drafts.store.getState()).toEqual({});
+  expect(currentUserSession().outbox.store.getState().entries).toEqual([]);
+  expect(currentUserSession().drafts.store.getState()).toEqual({});
   expect((await site.lead.get(`/tasks/${task.id}`)).status).toBe("open");
 
   await act(signOut);
@@ -65,7 +65,7 @@ test("the next person gets none of the last one's rows, drafts, alerts or unsent
   await outboxDrained();
   const [latest] = await site.lead.all(`/tasks/${task.id}/history`);
   expect(latest).toMatchObject({ actorId: site.picker.id, after: { status: "in_progress" } });
-  expect(currentShift().drafts.store.getState()).toEqual({ note: "Pia's draft" });
+  expect(currentUserSession().drafts.store.getState()).toEqual({ note: "Pia's draft" });
 });
 
 test("signing out removes the push registration before the tokens, then ends them on the server", async () => {
@@ -77,7 +77,7 @@ test("signing out removes the push registration before the tokens, then ends the
   });
   await openApp("/", { as: site.colleague });
   await waitFor(() => expect(said.at(-1)?.type).toBe("register"));
-  const { refreshToken } = currentShift().server.session();
+  const { refreshToken } = currentUserSession().server.session();
 
   await act(signOut);
   spy.mockRestore();

@@ -38,7 +38,7 @@ function table({ server, lead, picker, colleague, team, otherTeam, databases }, 
     "POST /auth/reset": [
       PUBLIC,
       async () => {
-        const token = await issueLink(server.site.db, spare.id, server.now());
+        const token = await issueLink(server.context.db, spare.id, server.now());
         return { body: { token, password: PASSWORD } };
       },
     ],

@@ -16,14 +16,16 @@ test("acceptance check 12: no client can write an audit entry, and the database 
   }
   const wipe = POSTGRES_URL ? "truncate audit" : "replace into audit select * from audit";
   for (const statement of ["update audit set action = 'x'", "delete from audit", wipe]) {
-    await expect(sql.raw(statement).execute(server.site.db)).rejects.toThrow("cannot be changed");
+    await expect(sql.raw(statement).execute(server.context.db)).rejects.toThrow(
+      "cannot be changed"
+    );
   }
   expect(await admin.all("/audit")).toEqual(before);
 });
 
 test("a change that fails halfway leaves neither its rows nor its audit entry", async () => {
   const { server, admin, lead, picker } = await startCompany();
-  const failing = write(server.site, lead, async change => {
+  const failing = write(server.context, lead, async change => {
     await createTask(change, { title: "Sweep", assigneeId: picker.id });
     throw new Error("Halfway");
   });
@@ -46,7 +48,7 @@ test("sign-ins and password changes are audited, with no password, hash or token
     "auth.sign_in",
     "user.create",
   ]);
-  const stored = JSON.stringify(await server.site.db.selectFrom("audit").selectAll().execute());
+  const stored = JSON.stringify(await server.context.db.selectFrom("audit").selectAll().execute());
   for (const secret of [
     PASSWORD,
     "another password",

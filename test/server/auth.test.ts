@@ -100,7 +100,7 @@ test("tokens survive a restart, and mean nothing to another company's server", a
   const admin = await signIn(server.url, ADMIN);
   await server.restart();
   expect((await admin.send("GET", "/me")).status).toBe(200);
-  expect(other.site.secret).not.toBe(server.site.secret);
+  expect(other.context.secret).not.toBe(server.context.secret);
   expect((await connect(other.url, admin.session).send("GET", "/me")).status).toBe(401);
   expect((await refresh(other, admin.session)).status).toBe(401);
 });
@@ -135,7 +135,7 @@ test("guessing at one account is throttled, whether or not it exists, and the re
 
 test("three hundred people sign in from one address at shift change, and none is throttled", async () => {
   const server = await startServer();
-  const { db } = server.site;
+  const { db } = server.context;
   const admin = await db.selectFrom("users").selectAll().executeTakeFirstOrThrow();
   const shift = Array.from({ length: 300 }, (_, n) => ({
     ...admin,

@@ -7,9 +7,9 @@ import { text } from "node:stream/consumers";
 import { sql } from "kysely";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
-import { openSite } from "../../server/db/open";
-import { FINISH_WITHIN_MS } from "../../server/serve";
-import { readSettings } from "../../server/settings";
+import { openContext } from "../../server/db/open";
+import { FINISH_WITHIN_MS } from "../../server/cli/serve";
+import { readSettings } from "../../server/common/settings";
 import { ADMIN, connect, hire, signIn } from "../support/client";
 import { freePort } from "../support/cluster";
 import {
@@ -165,11 +165,11 @@ test.for(["stopped", "killed"])(
   async ending => {
     const store = await scratchStore();
     const server = await serving(store);
-    const site = await openSite(readSettings(store));
+    const context = await openContext(readSettings(store));
     await sql`insert into kysely_migration values ('999', '2099-01-01T00:00:00.000Z')`.execute(
-      site.db
+      context.db
     );
-    await site.store.close();
+    await context.store.close();
     await server.stop(ending === "killed" ? "SIGKILL" : "SIGTERM");
 
     // SQLite's shared memory holds no data, and any reader rebuilds it.

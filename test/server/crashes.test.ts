@@ -65,7 +65,7 @@ test("fifty kill -9s during writes lose no acknowledged write, and no change lac
 test("an embedded store that can grow no more answers 503, and recovers", async () => {
   const server = await startServer({ env: { DATABASE_URL: "" } });
   const limitPages = pages =>
-    sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.site.db);
+    sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.context.db);
   await expectOutageThenRecovery(await server.signIn(ADMIN), {
     begin: () => limitPages(1),
     end: () => limitPages(1e9),

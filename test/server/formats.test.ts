@@ -19,7 +19,7 @@ function serveFixture(name) {
   return startServer({ env: { DATA_DIR, DATABASE_URL: "" } });
 }
 
-const rowsOf = async ({ site }, query) => (await query.execute(site.db)).rows;
+const rowsOf = async ({ context }, query) => (await query.execute(context.db)).rows;
 
 test.for(FIXTURES)("a store of %s opens whole, and can be worked in", async name => {
   const server = await serveFixture(name);

@@ -74,9 +74,9 @@ test.each([1, 2, 3, 4])(
   "everyone sees exactly the issues that the rule gives (seed %i)",
   async seed => {
     const server = await startServer();
-    const { db } = server.site;
+    const { db } = server.context;
     const admin = await server.signIn(ADMIN);
-    const { people, issues } = await write(server.site, admin, change =>
+    const { people, issues } = await write(server.context, admin, change =>
       randomCompany(change, seed)
     );
     const ids = list => list.map(one => one.id);

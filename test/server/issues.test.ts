@@ -75,7 +75,7 @@ test("an edit keeps the fields that it leaves out, and audits only what changed"
   const { server, admin, issue } = await withIssue();
   server.advance(MINUTE);
   const patch = { title: "Diesel spill", severity: undefined, locationText: "Dock 3" };
-  const edited = await write(server.site, admin, change => updateIssue(change, issue.id, patch));
+  const edited = await write(server.context, admin, change => updateIssue(change, issue.id, patch));
 
   expect(edited).toEqual({ ...issue, ...patch, severity: "high", updatedAt: server.in(0) });
   const [entry] = await admin.all(`/audit?entityId=${issue.id}`);

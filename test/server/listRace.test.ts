@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { listTasks } from "../../server/tasks/list";
-import { calendarIn } from "../../server/zones";
+import { calendarIn } from "../../server/common/zones";
 import { startCompany } from "../support/testServer";
 
 test("a task that leaves the viewer's sight while its page is read is replaced, not shown", async () => {
@@ -9,7 +9,7 @@ test("a task that leaves the viewer's sight while its page is read is replaced, 
   const [leaving] = [await assign("Leaving"), await assign("Staying")];
 
   // The first read of whole rows is the page's, after its tasks were chosen.
-  const { db } = server.site;
+  const { db } = server.context;
   let moved;
   const racing = {
     getExecutor: () => db.getExecutor(),
@@ -23,7 +23,7 @@ test("a task that leaves the viewer's sight while its page is read is replaced, 
   };
   const viewer = { ...picker, reach: 0, calendar: calendarIn("UTC", server.now()) };
   const query = { view: "unfinished", limit: 1 } as const;
-  const page = await listTasks({ ...server.site, db: racing }, viewer, query);
+  const page = await listTasks({ ...server.context, db: racing }, viewer, query);
 
   expect(moved).toBeDefined();
   expect(page).toMatchObject({ items: [{ title: "Staying" }], next: null });

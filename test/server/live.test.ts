@@ -35,7 +35,7 @@ test("whoever loses sight of a task is told too", async () => {
 test("a burst of changes arrives as one message", async () => {
   const { server, lead } = await startCompany();
   const live = await openLive(server.url, lead);
-  server.site.store.announce(
+  server.context.store.announce(
     Array.from({ length: 50 }, (_, n) => ({ topic: n % 2 ? "issues" : "tasks", to: [lead.id] }))
   );
   await eventually(() =>
@@ -89,7 +89,7 @@ test("what was missed is delivered on return, once, unless its task is finished 
   const back = await openLive(server.url, picker, { register: true });
   await eventually(() => expect(bodies(back)).toEqual(["Waiting"]));
   back.say({ type: "received", id: back.notifications()[0].id });
-  const waiting = server.site.db
+  const waiting = server.context.db
     .selectFrom("notifications")
     .select("id")
     .where(eb => eb.and({ userId: picker.id, delivered: 0 }));

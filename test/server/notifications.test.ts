@@ -47,7 +47,7 @@ test("a reminder leaves the list when its task loses its due time", async () => 
   const { server, lead, picker, assign } = await withAssigning();
   const { id } = await assign("Sweep", { dueAt: server.in(2 * HOUR + 2) });
   server.advance(1);
-  await sendDueReminders(server.site);
+  await sendDueReminders(server.context);
   const kinds = async () => (await picker.all("/notifications")).map(one => one.kind);
   expect(await kinds()).toEqual(["reminder", "assignment"]);
   await lead.patch(`/tasks/${id}`, { dueAt: null });

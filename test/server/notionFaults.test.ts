@@ -2,8 +2,8 @@ import { range } from "es-toolkit";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { write } from "../../server/db/change";
 import { insertAll } from "../../server/db/insertAll";
-import { openSite } from "../../server/db/open";
-import { serve } from "../../server/serve";
+import { openContext } from "../../server/db/open";
+import { serve } from "../../server/cli/serve";
 import { createTask } from "../../server/tasks/operations";
 import { ADMIN, signIn } from "../support/client";
 import { startWithNotion } from "../support/notion";
@@ -12,7 +12,7 @@ import { MINUTE } from "../support/testServer";
 const PATIENT = { timeout: 60_000 };
 
 function addTasks(c, count, status = "open") {
-  return write(c.server.site, { id: c.app.id, role: 1 }, async change => {
+  return write(c.server.context, { id: c.app.id, role: 1 }, async change => {
     for (const n of range(count)) await createTask(change, { title: `${status} ${n}` }, { status });
   });
 }
@@ -231,10 +231,10 @@ test("a large database is searched for deletions over several runs, and for edit
     if (n % 100 === 0) c.server.advance(MINUTE);
   }
   // Stands in for 6,200 rows that were dealt with long ago.
-  const { db } = c.server.site;
+  const { db } = c.server.context;
   const link = await db.selectFrom("notionLinks").selectAll().executeTakeFirstOrThrow();
   const rows = [...c.notion.workspace.rows.keys()].slice(1);
-  await write(c.server.site, c.app, ({ tx }) =>
+  await write(c.server.context, c.app, ({ tx }) =>
     insertAll(
       tx,
       "notionLinks",
@@ -349,8 +349,8 @@ test("runs start by themselves, four minutes apart", async () => {
 
 test("two servers on one database make one run at a time", async () => {
   const c = await startWithNotion();
-  const site = await openSite({ ...c.server.site.settings, PORT: 0 }, c.server.now);
-  const other = await serve(site, app => void app.decorate("notionPacing", c.notionPacing));
+  const context = await openContext({ ...c.server.context.settings, PORT: 0 }, c.server.now);
+  const other = await serve(context, app => void app.decorate("notionPacing", c.notionPacing));
   onTestFinished(other.close);
   await addTasks(c, 15);
   let [inFlight, most] = [0, 0];
@@ -367,7 +367,7 @@ test("two servers on one database make one run at a time", async () => {
 test("the lease of a process that died is taken over", async () => {
   const c = await startWithNotion();
   const dead = { leaseOwner: "dead", leaseUntil: c.server.now() + MINUTE };
-  await c.server.site.db.updateTable("notionSync").set(dead).execute();
+  await c.server.context.db.updateTable("notionSync").set(dead).execute();
   expect((await c.app.get("/notion/config")).running).toBe(true);
   c.server.advance(MINUTE);
   expect((await c.syncedTask()).notionPageId).not.toBeNull();

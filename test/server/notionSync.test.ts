@@ -56,7 +56,7 @@ test("an edit in Notion notifies the assignee, sets reminders and shows in the h
   expect(await pia.all("/notifications")).toMatchObject([
     { kind: "assignment", taskIds: [task.id] },
   ]);
-  expect(await c.server.site.db.selectFrom("reminders").selectAll().execute()).toHaveLength(2);
+  expect(await c.server.context.db.selectFrom("reminders").selectAll().execute()).toHaveLength(2);
   const history = await pia.all(`/tasks/${task.id}/history`);
   expect(history.filter(entry => entry.source === "notion")).toMatchObject([
     { action: "task.update", actorId: c.app.id, after: { title: "Recount" } },

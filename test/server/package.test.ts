@@ -8,7 +8,7 @@ import { apiPages } from "../../scripts/apiDocs/apiPages";
 
 test("all that the server imports is among its dependencies", () => {
   const { metafile } = buildSync({
-    entryPoints: ["server/cli.ts"],
+    entryPoints: ["server/cli/cli.ts"],
     bundle: true,
     format: "esm",
     platform: "node",

@@ -76,7 +76,7 @@ describe("Forgot password", () => {
     expect(link).toBe(`https://tasks.example.test/app/reset#token=${token}`);
     expect(from.value[0].address).toBe("it@example.test");
 
-    const rows = await server.site.db.selectFrom("resetLinks").selectAll().execute();
+    const rows = await server.context.db.selectFrom("resetLinks").selectAll().execute();
     expect(JSON.stringify(rows)).not.toContain(token);
     expect((await reset(rows[0].tokenHash)).status).toBe(400);
   });
@@ -173,7 +173,7 @@ describe("Forgot password", () => {
     expect((await connect(server.url).get("/auth/options")).resetByEmail).toBe(false);
     expect((await forgot()).status).toBe(204);
     expect(await allMail()).toEqual([]);
-    expect(await server.site.db.selectFrom("resetLinks").selectAll().execute()).toEqual([]);
+    expect(await server.context.db.selectFrom("resetLinks").selectAll().execute()).toEqual([]);
   });
 });
 

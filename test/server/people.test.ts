@@ -152,7 +152,7 @@ describe("the reporting line", () => {
 
   test("after any changes of role and manager, the lines table is what walking up the line gives", async () => {
     const { server, admin, team, otherTeam, ...staff } = await startCompany();
-    const { db } = server.site;
+    const { db } = server.context;
     const ids = Object.values(staff).map(person => person.id);
     const move = fc.record(
       {

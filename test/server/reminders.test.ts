@@ -51,13 +51,13 @@ test("each reminder goes once, under the id that the phone was given, across swe
   await lead.post("/tasks", { title: "Sweep", dueAt: server.in(5 * HOUR), assigneeId: picker.id });
   const [{ id }] = await picker.all("/reminders");
   server.advance(3 * HOUR - 1);
-  await sendDueReminders(server.site);
+  await sendDueReminders(server.context);
   expect(await reminded(server, picker)).toEqual([]);
 
   server.advance(1);
-  await Promise.all([sendDueReminders(server.site), sendDueReminders(server.site)]);
+  await Promise.all([sendDueReminders(server.context), sendDueReminders(server.context)]);
   await server.restart();
-  await sendDueReminders(server.site);
+  await sendDueReminders(server.context);
   expect(await reminded(server, picker)).toMatchObject([
     { id, title: "Due at 14:00", body: "Sweep" },
   ]);
@@ -76,7 +76,7 @@ test("reminders follow the assignee and the due time, and stop with the task", a
   await lead.delete(await assign("Deleted"));
 
   server.advance(4 * HOUR);
-  await sendDueReminders(server.site);
+  await sendDueReminders(server.context);
   expect(await reminded(server, picker)).toMatchObject([{ id: before.id, body: "Untouched" }]);
   expect(await reminded(server, colleague)).toMatchObject([{ body: "Moved" }]);
 });
@@ -96,7 +96,7 @@ test.each([
   });
   expect(await upcoming(picker)).toHaveLength(Number(kinds.includes("reminder")));
   server.advance(1);
-  await sendDueReminders(server.site);
+  await sendDueReminders(server.context);
   expect((await picker.all("/notifications")).map(one => one.kind)).toEqual(kinds);
 });
 
@@ -109,7 +109,7 @@ test("a reminder that was missed is not pushed once its task has been postponed"
   await assign("Still due", 2);
   for (let sweep = 0; sweep < 2; sweep++) {
     server.advance(1);
-    await sendDueReminders(server.site);
+    await sendDueReminders(server.context);
   }
   await lead.patch(`/tasks/${postponed.id}`, { dueAt: server.in(7 * DAY) });
 
@@ -120,12 +120,12 @@ test("a reminder that was missed is not pushed once its task has been postponed"
 test("with hundreds of tasks, a change of zone lets other calls in, and nothing is left out", async () => {
   const { server, lead, picker } = await startCompany();
   const task = { title: "Sweep", dueAt: "2027-03-12T15:00:00Z", assigneeId: picker.id };
-  await write(server.site, lead, async change => {
+  await write(server.context, lead, async change => {
     for (let n = 0; n < 450; n++) await createTask(change, task);
   });
   let othersHadATurn = false;
   setImmediate(() => (othersHadATurn = true));
-  await followZone(server.site, picker.id, "Asia/Tashkent");
+  await followZone(server.context, picker.id, "Asia/Tashkent");
 
   expect(othersHadATurn).toBe(true);
   expect(await upcoming(picker)).toEqual([

@@ -3,7 +3,7 @@ import { DUE_PERIODS } from "../../domain/calendar";
 import { matchesFilter } from "../../domain/taskFilter";
 import { write } from "../../server/db/change";
 import { createUser } from "../../server/people/accounts";
-import { calendarIn } from "../../server/zones";
+import { calendarIn } from "../../server/common/zones";
 import { ADMIN, hire, signIn } from "../support/client";
 import { dice } from "../../bench/dice";
 import { NaiveCompany } from "../support/naiveCompany";
@@ -27,7 +27,7 @@ const ids = tasks => tasks.map(task => task.id);
 
 /** Enough people under one manager that the server reaches their tasks by another index. */
 async function addCrowd(server, naive, admin, manager) {
-  await write(server.site, admin, async change => {
+  await write(server.context, admin, async change => {
     for (let n = 0; n < 101; n++) {
       const fields = { email: `extra${n}@example.test`, displayName: `Extra ${n}`, role: 6 };
       naive.crowd.push(

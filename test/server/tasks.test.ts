@@ -112,7 +112,7 @@ test("a task is deleted by its creator or an Area Manager and above, and its row
   expect(await remove(lead)).toEqual([204, 404]);
   expect(await remove(area)).toEqual([204, 404]);
   expect(await admin.all("/tasks")).toHaveLength(2);
-  expect(await server.site.db.selectFrom("tasks").select("id").execute()).toHaveLength(4);
+  expect(await server.context.db.selectFrom("tasks").select("id").execute()).toHaveLength(4);
 });
 
 test("the assignee choices follow the acting person", async () => {

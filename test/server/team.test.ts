@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { reassignment } from "../../src/store/taskEdits";
+import { reassignment } from "../../src/store/outbox/taskEdits";
 import { readOverview } from "../../server/team/overview";
-import { calendarIn } from "../../server/zones";
+import { calendarIn } from "../../server/common/zones";
 import { hire } from "../support/client";
 import { DAY, HOUR, startCompany } from "../support/testServer";
 
@@ -123,12 +123,12 @@ test("the number of queries does not grow with the number of reports", async () 
   const { server, admin, supervisor } = await startCompany();
   const countQueries = async () => {
     let count = 0;
-    const db = server.site.db.withPlugin({
+    const db = server.context.db.withPlugin({
       transformQuery: ({ node }) => node,
       transformResult: async ({ result }) => (count++, result),
     });
     const viewer = { ...supervisor, reach: 5, calendar: calendarIn("UTC", server.now()) };
-    const { reports } = await readOverview({ ...server.site, db }, viewer);
+    const { reports } = await readOverview({ ...server.context, db }, viewer);
     return [reports.length, count];
   };
   await countQueries();

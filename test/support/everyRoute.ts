@@ -17,11 +17,11 @@ export async function startWithEveryRoute() {
   const routes = [];
   const company = await startCompany({
     env: notion.env,
-    extend(app, site) {
+    extend(app, context) {
       app.addHook("onRoute", route => void (route.method !== "HEAD" && routes.push(route)));
       app.decorate("notionPacing", UNPACED);
-      site.settings.webRoot = webRoot;
-      demoRoutes(app, site);
+      context.settings.webRoot = webRoot;
+      demoRoutes(app, context);
     },
   });
   const { databases } = peopleAt(notion);

@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { ADMIN } from "./client";
 
-export const FROM_SOURCE = ["--import", "tsx", "server/cli.ts"];
+export const FROM_SOURCE = ["--import", "tsx", "server/cli/cli.ts"];
 /** The built command, which serves the web app too. */
 export const BUILT = ["dist/server/cli.mjs"];
 

@@ -3,10 +3,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
 import { errorSchema } from "../../domain/schemas/common";
-import { openSite } from "../../server/db/open";
+import { openContext } from "../../server/db/open";
 import { ensureFirstSuperadmin } from "../../server/people/firstSuperadmin";
-import { serve } from "../../server/serve";
-import { readSettings } from "../../server/settings";
+import { serve } from "../../server/cli/serve";
+import { readSettings } from "../../server/common/settings";
 import { ADMIN, buildCompany, signIn } from "./client";
 import { emptyDatabase } from "./database";
 
@@ -41,7 +41,7 @@ export async function startServer({
   let serving;
   const server = {
     url: "",
-    site: undefined,
+    context: undefined,
     now: () => time,
     /** The ISO time this many milliseconds from now. */
     in: offset => new Date(time + offset).toISOString(),
@@ -59,11 +59,11 @@ export async function startServer({
         ...database.env,
         ...env,
       });
-      server.site = await openSite(settings, () => time);
-      await ensureFirstSuperadmin(server.site);
-      serving = await serve(server.site, async (app, site) => {
+      server.context = await openContext(settings, () => time);
+      await ensureFirstSuperadmin(server.context);
+      serving = await serve(server.context, async (app, context) => {
         checkAnswers(app);
-        await extend?.(app, site);
+        await extend?.(app, context);
       });
       server.url = serving.url;
     },

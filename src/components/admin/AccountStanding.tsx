@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Account } from "../../../domain/schemas/people";
 import { countOf } from "../../../domain/text";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { taskListHref } from "../taskList/taskListHref";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useOffline } from "../../store/connection";
+import { useOffline } from "../../lib/connection";
 import { Notice } from "../ui/states";
 
 /** The app's offline banner promises that changes will sync, which an admin's would not. */

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { isSuperadmin } from "../../../domain/roles";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { FormPage } from "../shell/pages";
 import { BlankState } from "../ui/states";
 

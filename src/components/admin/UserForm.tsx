@@ -6,7 +6,7 @@ import { type User, newPasswordSchema, newUserSchema } from "../../../domain/sch
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useLeaving } from "../../hooks/useLeaving";
 import { useServerForm } from "../../hooks/useServerForm";
-import { replaceViewer } from "../../store/session";
+import { replaceViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { EmailField } from "../passwords/EmailField";
 import { NewPasswordField } from "../passwords/NewPasswordField";

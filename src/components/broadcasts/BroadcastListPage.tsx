@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { mayBroadcast } from "../../../domain/broadcasts";
 import { useBroadcastList } from "../../hooks/useBroadcasts";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { TabPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";

@@ -7,8 +7,8 @@ import { AUDIENCES, AUDIENCE_NAMES, mayBroadcast } from "../../../domain/broadca
 import { type BroadcastForm, broadcastFormSchema } from "../../../domain/schemas/broadcasts";
 import { useFormDraft } from "../../hooks/useDraft";
 import { newId } from "../../lib/newId";
-import { announcement } from "../../store/broadcastEdits";
-import { useShift, useViewer } from "../../store/session";
+import { announcement } from "../../store/outbox/broadcastEdits";
+import { useUserSession, useViewer } from "../../store/session/signIn";
 import { TeamSheet } from "../issues/TeamSheet";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
@@ -50,7 +50,7 @@ function AudienceTeam({ control }: { control: Control<BroadcastForm> }): ReactEl
 
 export function NewBroadcastPage(): ReactElement {
   const viewer = useViewer();
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const [id] = useState(newId);
   const form = useForm<BroadcastForm>({
     resolver: zodResolver(broadcastFormSchema),

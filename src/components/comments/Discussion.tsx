@@ -3,7 +3,7 @@ import type { Comment } from "../../../domain/schemas/comments";
 import { useComments } from "../../hooks/useComments";
 import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
-import type { CommentParent } from "../../store/commentEdits";
+import type { CommentParent } from "../../store/outbox/commentEdits";
 import { WaitingPill } from "../taskList/taskPills";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";

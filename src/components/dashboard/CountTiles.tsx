@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Dashboard } from "../../../domain/schemas/tasks";
 import { inThousands } from "../../../domain/text";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { SPACE, TARGET } from "../../theme";
 import { taskListHref } from "../taskList/taskListHref";
 import { AppText } from "../ui/AppText";

@@ -5,7 +5,7 @@ import { countOf } from "../../../domain/text";
 import { useDashboard } from "../../hooks/useCounts";
 import { useNow } from "../../hooks/useNow";
 import { useUncountedEdits } from "../../hooks/useOutbox";
-import { useShift, useViewer } from "../../store/session";
+import { useUserSession, useViewer } from "../../store/session/signIn";
 import { AddPeople } from "../admin/AddPeople";
 import { UnreadBroadcasts } from "../broadcasts/UnreadBroadcasts";
 import { TabPage } from "../shell/pages";
@@ -21,7 +21,7 @@ import { NextUp } from "./NextUp";
 
 export function DashboardPage(): ReactElement {
   const viewer = useViewer();
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const now = useNow();
   const dashboard = useDashboard();
   const uncounted = useUncountedEdits();

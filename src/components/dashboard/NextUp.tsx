@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTaskList } from "../../hooks/useTaskList";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { TaskRow } from "../taskList/TaskRow";
 import { SectionLabel } from "../ui/AppText";
 import { Column } from "../ui/layout";

@@ -4,16 +4,16 @@ import { isConvertible, mayTriage } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
 import { useIssue } from "../../hooks/useIssues";
 import { newId } from "../../lib/newId";
-import { conversion } from "../../store/issueEdits";
-import { useShift, useViewer } from "../../store/session";
-import type { TaskFields } from "../../store/taskEdits";
+import { conversion } from "../../store/outbox/issueEdits";
+import { useUserSession, useViewer } from "../../store/session/signIn";
+import type { TaskFields } from "../../store/outbox/taskEdits";
 import { TaskForm } from "../tasks/TaskForm";
 import { NoIssuePage } from "./IssuePage";
 
 function ConversionForm({ issue }: { issue: Issue }): ReactElement {
   const { id, title, description, severity, locationText } = issue;
   const viewer = useViewer();
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const [taskId] = useState(newId);
   const [wasOffered] = useState(mayTriage(viewer) && isConvertible(issue));
   if (!wasOffered) return <Redirect href={`/issue/${id}`} />;

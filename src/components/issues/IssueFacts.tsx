@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { CATEGORY_NAMES } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
 import { useNow } from "../../hooks/useNow";
-import { teamInvitation } from "../../store/issueEdits";
-import { useShift } from "../../store/session";
+import { teamInvitation } from "../../store/outbox/issueEdits";
+import { useUserSession } from "../../store/session/signIn";
 import { dueTimeWords } from "../taskList/dueWords";
 import { askToConfirm } from "../ui/dialogs";
 import { RaisedCard, Rule } from "../ui/layout";
@@ -13,7 +13,7 @@ import { CATEGORY_ICONS } from "./issueLooks";
 import { TeamSheet } from "./TeamSheet";
 
 function BringInTeam({ issue }: { issue: Issue }): ReactElement {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const [choosing, setChoosing] = useState(false);
 
   async function bringIn(team: Issue["teams"][number]): Promise<void> {

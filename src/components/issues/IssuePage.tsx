@@ -3,7 +3,7 @@ import type { Issue } from "../../../domain/schemas/issues";
 import { useIssue, useIssuePhotos } from "../../hooks/useIssues";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { Read } from "../../hooks/useServerData";
-import { useShift } from "../../store/session";
+import { useUserSession } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
 import { MissingPage } from "../shell/MissingPage";
 import { PushedPage } from "../shell/pages";
@@ -20,7 +20,7 @@ import { useIssueChoices } from "./useIssueChoices";
 
 function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): ReactElement {
   const { id, title, description } = issue;
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const choices = useIssueChoices(issue);
   return (
     <PushedPage title="Issue" footer={choices.length > 0 && <StatusButtons choices={choices} />}>

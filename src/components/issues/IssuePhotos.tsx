@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { countOf } from "../../../domain/text";
 import type { IssuePhoto } from "../../hooks/useIssues";
-import { isWaiting } from "../../store/edits";
-import { useShift } from "../../store/session";
+import { isWaiting } from "../../store/outbox/edits";
+import { useUserSession } from "../../store/session/signIn";
 import { RADIUS, SPACE } from "../../theme";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
@@ -15,7 +15,7 @@ import { Photo, PhotoGrid, useTileStyles } from "./Photo";
 import { PhotoViewer } from "./PhotoViewer";
 
 function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const unsent = photos.filter(photo => photo.place !== "sent");
   if (unsent.length === 0) return null;
   const count = countOf(unsent.length, "photo");

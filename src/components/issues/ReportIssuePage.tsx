@@ -11,8 +11,8 @@ import {
 import { type NewIssue, newIssueSchema } from "../../../domain/schemas/issues";
 import { useFormDraft } from "../../hooks/useDraft";
 import { newId } from "../../lib/newId";
-import { issueReport, photoUpload } from "../../store/issueEdits";
-import { useShift, useViewer } from "../../store/session";
+import { issueReport, photoUpload } from "../../store/outbox/issueEdits";
+import { useUserSession, useViewer } from "../../store/session/signIn";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { DraftNotice } from "../ui/DraftNotice";
@@ -30,7 +30,7 @@ const SEVERITY_CHOICES = SEVERITIES.map(value => ({ value, label: SEVERITY_NAMES
 
 export function ReportIssuePage(): ReactElement {
   const viewer = useViewer();
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const [id] = useState(newId);
   const form = useForm<NewIssue>({
     resolver: zodResolver(newIssueSchema),

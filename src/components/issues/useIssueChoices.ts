@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { isConvertible, mayTriage } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
-import { issueMove } from "../../store/issueEdits";
-import { useShift, useViewer } from "../../store/session";
+import { issueMove } from "../../store/outbox/issueEdits";
+import { useUserSession, useViewer } from "../../store/session/signIn";
 import type { TaskChoice } from "../tasks/useTaskChoices";
 import { askToConfirm } from "../ui/dialogs";
 
 /** What this person may do next with the issue, the main step last. */
 export function useIssueChoices(issue: Issue): TaskChoice[] {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   if (!mayTriage(useViewer()) || issue.status === "resolved") return [];
 
   const acknowledge = (): Promise<void> => outbox.add(issueMove(issue, "acknowledged"));

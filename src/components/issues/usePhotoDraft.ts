@@ -5,7 +5,7 @@ import { useDraft } from "../../hooks/useDraft";
 import { keepAsJpeg, mayUseCamera, pickPhotos, strandedPhotos } from "../../lib/photoPicker";
 import { discardPhoto } from "../../lib/queuedPhotos";
 import { dropScratch } from "../../lib/scratchFiles";
-import { warnOfStorage } from "../../store/shift";
+import { warnOfStorage } from "../../store/session/userSession";
 
 export interface PhotoDraft {
   ids: string[];

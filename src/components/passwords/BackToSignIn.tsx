@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { startOverAt } from "../../hooks/useSignInRouting";
-import { useSignIn } from "../../store/session";
+import { useSignIn } from "../../store/session/signIn";
 import { ActionButton } from "../ui/buttons";
 
 /** A link may be opened on a device where somebody is signed in, who has no use for that screen. */

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { isSuperadmin } from "../../../domain/roles";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { ChangePasswordSheet } from "../passwords/ChangePasswordSheet";
 import { LinkRow } from "../ui/rows";
 import { SettingsGroup } from "./SettingsGroup";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ROLE_NAMES } from "../../../domain/roles";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Column, RaisedCard, Row, Rule } from "../ui/layout";

@@ -1,7 +1,7 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { ProfilePatch, User } from "../../../domain/schemas/people";
-import { replaceViewer, useShift, useViewer } from "../../store/session";
+import { replaceViewer, useUserSession, useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { Rule } from "../ui/layout";
 import { SwitchRow } from "../ui/rows";
@@ -11,7 +11,7 @@ const mutationKey = ["notification toggles"];
 
 /** A toggle moves at once, and moves back if the server does not take it. */
 function useToggles(): [User, (patch: ProfilePatch) => void] {
-  const { server, cache } = useShift();
+  const { server, cache } = useUserSession();
   const { mutate } = useMutation({
     mutationKey,
     // One at a time, so that the last tap wins.

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { countOf } from "../../../domain/text";
 import { useWaitingCount } from "../../hooks/useOutbox";
-import { signOut } from "../../store/session";
+import { signOut } from "../../store/session/signIn";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { RADIUS, SPACE, TARGET } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";

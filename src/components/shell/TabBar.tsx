@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type Actor, leadsPeople } from "../../../domain/roles";
 import { useUnreadBroadcastCount } from "../../hooks/useUnreadBroadcastCount";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { RADIUS, SPACE, TAB_BAR_OVERLAP, WIDTH, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { type Glyph, Icon } from "../ui/Icon";

@@ -13,7 +13,7 @@ import {
 } from "react";
 import { create } from "zustand";
 import { callSignedOut } from "../../api/server";
-import { useOffline } from "../../store/connection";
+import { useOffline } from "../../lib/connection";
 import { NotLoaded } from "../ui/Loaded";
 import { FormPage } from "./pages";
 

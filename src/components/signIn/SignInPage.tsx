@@ -3,7 +3,7 @@ import { type ReactElement, useRef, useState } from "react";
 import type { ScrollView, TextInput } from "react-native";
 import type { Credentials } from "../../../domain/schemas/auth";
 import { ServerError } from "../../api/serverError";
-import { signIn, useSignIn } from "../../store/session";
+import { signIn, useSignIn } from "../../store/session/signIn";
 import { BelowSignIn } from "../shell/extras";
 import { ActionButton } from "../ui/buttons";
 import { Column } from "../ui/layout";

@@ -1,8 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { Fragment, type ReactElement, useState } from "react";
 import { RADIUS, SPACE } from "../../theme";
-import type { OutboxEntry } from "../../store/edits";
-import { useShift } from "../../store/session";
+import type { OutboxEntry } from "../../store/outbox/edits";
+import { useUserSession } from "../../store/session/signIn";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { Column, Row, Rule } from "../ui/layout";
@@ -11,7 +11,7 @@ import { themedStyles } from "../ui/themed";
 
 function RejectedEdit({ entry }: { entry: OutboxEntry }): ReactElement {
   const styles = useStyles();
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const [copied, setCopied] = useState(false);
   const { key, summary, problem, typed } = entry;
   return (

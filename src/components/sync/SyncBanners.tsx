@@ -4,10 +4,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useStore } from "zustand";
 import { countOf } from "../../../domain/text";
 import { useOutboxEntries, useWaitingCount } from "../../hooks/useOutbox";
-import { useOffline } from "../../store/connection";
-import type { OutboxEntry } from "../../store/edits";
-import type { Outbox } from "../../store/outbox";
-import { useShift } from "../../store/session";
+import { useOffline } from "../../lib/connection";
+import type { OutboxEntry } from "../../store/outbox/edits";
+import type { Outbox } from "../../store/outbox/outbox";
+import { useUserSession } from "../../store/session/signIn";
 import { SPACE, type Tone, tintOf } from "../../theme";
 import { ToastStack } from "../shell/ToastStack";
 import { AppText } from "../ui/AppText";
@@ -55,7 +55,7 @@ async function offerToSkip(outbox: Outbox): Promise<void> {
 }
 
 function WaitingStrip(): ReactElement | null {
-  const { outbox } = useShift();
+  const { outbox } = useUserSession();
   const offline = useOffline();
   const waiting = useWaitingCount();
   const failing = useStore(outbox.store, state => state.flow === "failing");

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { useAssignees } from "../../hooks/usePeople";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { Avatar } from "../ui/Avatar";
 import { Chip } from "../ui/chips";
 import type { Glyph } from "../ui/Icon";

@@ -9,7 +9,7 @@ import {
   TASK_STATUS_NAMES,
   UNFINISHED,
 } from "../../../domain/tasks";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { Chip, ChipRow, type Choice } from "../ui/chips";
 import { MenuChip } from "../ui/MenuChip";
 import { AssigneeChip } from "./AssigneeChip";

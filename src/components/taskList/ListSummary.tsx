@@ -7,7 +7,7 @@ import { type TaskFilter, type TaskSort, holdsOnlyUnfinished } from "../../../do
 import { countOf } from "../../../domain/text";
 import { useServerData } from "../../hooks/useServerData";
 import type { TaskListRead } from "../../hooks/useTaskList";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { SPACE } from "../../theme";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";

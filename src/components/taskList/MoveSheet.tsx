@@ -5,7 +5,7 @@ import type { PersonRef } from "../../../domain/schemas/common";
 import type { Candidate } from "../../../domain/schemas/team";
 import { countOf } from "../../../domain/text";
 import { useAssignees } from "../../hooks/usePeople";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { LOAD_WORDS, figureWords, loadTone, loadWords } from "../team/reportWords";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";

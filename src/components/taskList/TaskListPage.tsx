@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import type { TaskFilter } from "../../../domain/taskFilter";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { useTaskList } from "../../hooks/useTaskList";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { PushedPage, TabPage } from "../shell/pages";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { Column } from "../ui/layout";

@@ -5,7 +5,7 @@ import type { Task } from "../../../domain/schemas/tasks";
 import { PRIORITY_NAMES, TASK_STATUS_NAMES, isStatusMove } from "../../../domain/tasks";
 import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { RADIUS, SPACE, tintOf } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";

@@ -1,7 +1,7 @@
 import type { Task } from "../../../domain/schemas/tasks";
 import { mayReopen } from "../../../domain/tasks";
 import { useTaskActions } from "../../hooks/useTaskActions";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { askToConfirm } from "../ui/dialogs";
 

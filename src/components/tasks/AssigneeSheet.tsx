@@ -4,7 +4,7 @@ import type { PersonRef } from "../../../domain/schemas/common";
 import type { Candidate } from "../../../domain/schemas/team";
 import { mayUnassign } from "../../../domain/tasks";
 import { useAssignees } from "../../hooks/usePeople";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { Avatar } from "../ui/Avatar";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";

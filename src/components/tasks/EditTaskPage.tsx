@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import type { Task } from "../../../domain/schemas/tasks";
 import { useTask } from "../../hooks/useTask";
 import { useTaskActions } from "../../hooks/useTaskActions";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { askToGiveUp, givesUp } from "./givingUp";
 import { NoTaskPage } from "./NoTaskPage";
 import { TaskForm } from "./TaskForm";

@@ -4,7 +4,7 @@ import type { PersonRef } from "../../../domain/schemas/common";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { newId } from "../../lib/newId";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { TaskForm } from "./TaskForm";
 
 export function NewTaskPage({ assignee }: { assignee: PersonRef | null }): ReactElement {

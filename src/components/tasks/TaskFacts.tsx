@@ -10,7 +10,7 @@ import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { goBack } from "../shell/PageHeading";
 import { dueTimeWords, dueWords } from "../taskList/dueWords";
 import { PriorityPill, StatusPill, WaitingPill } from "../taskList/taskPills";

@@ -5,7 +5,7 @@ import { personRefSchema } from "../../../domain/schemas/common";
 import { descriptionSchema, taskSchema, titleSchema } from "../../../domain/schemas/tasks";
 import { PRIORITIES, PRIORITY_NAMES } from "../../../domain/tasks";
 import { useFormDraft } from "../../hooks/useDraft";
-import type { TaskFields } from "../../store/taskEdits";
+import type { TaskFields } from "../../store/outbox/taskEdits";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { DraftNotice } from "../ui/DraftNotice";

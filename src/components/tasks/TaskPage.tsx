@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { Read } from "../../hooks/useServerData";
 import { useTask } from "../../hooks/useTask";
-import { useShift } from "../../store/session";
+import { useUserSession } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
 import { PushedPage } from "../shell/pages";
 import { IconButton } from "../ui/buttons";
@@ -17,7 +17,7 @@ import { TaskHistory } from "./TaskHistory";
 import { useTaskChoices } from "./useTaskChoices";
 
 function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
-  const { queries } = useShift().cache;
+  const { queries } = useUserSession().cache;
   const { usual, other } = useTaskChoices(task);
   return (
     <PushedPage

@@ -1,7 +1,7 @@
 import type { Task } from "../../../domain/schemas/tasks";
 import { type TaskStatus, mayDelete, nextStatuses } from "../../../domain/tasks";
 import { useTaskActions } from "../../hooks/useTaskActions";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { goBack } from "../shell/PageHeading";
 import { useFinishTask } from "../taskList/useFinishTask";

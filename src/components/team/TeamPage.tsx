@@ -8,7 +8,7 @@ import type { ReportSort } from "../../../domain/workload";
 import { useTeamOverview } from "../../hooks/useCounts";
 import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useTeamSearch } from "../../hooks/usePeople";
-import { useViewer } from "../../store/session";
+import { useViewer } from "../../store/session/signIn";
 import { SPACE } from "../../theme";
 import { AddPeople } from "../admin/AddPeople";
 import { Column } from "../ui/layout";

@@ -2,9 +2,9 @@ import { act, cleanup, render, waitFor } from "@testing-library/react-native";
 import { ExpoRoot, router } from "expo-router";
 import { store as routerStore } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
-import { useConnection } from "../../../src/store/connection";
-import { isWaiting } from "../../../src/store/edits";
-import { useSignIn } from "../../../src/store/session";
+import { useConnection } from "../../../src/lib/connection";
+import { isWaiting } from "../../../src/store/outbox/edits";
+import { useSignIn } from "../../../src/store/session/signIn";
 import { clearToasts } from "../../../src/store/toasts";
 import { serveOverWifi } from "../../client/serverOverWifi";
 import { signIn } from "../../support/client";
@@ -38,14 +38,14 @@ export async function openApp(path = "/", { as, routes = {} } = {}) {
 /** As when the system ends the app: memory is lost, and `phone` keeps the rest. */
 export async function killApp() {
   cleanup();
-  await useSignIn.getState().current?.shift.pause();
+  await useSignIn.getState().current?.userSession.pause();
   useSignIn.setState(useSignIn.getInitialState());
   useConnection.setState(useConnection.getInitialState());
   clearToasts();
 }
 
-export function currentShift() {
-  return useSignIn.getState().current?.shift;
+export function currentUserSession() {
+  return useSignIn.getState().current?.userSession;
 }
 
 /** The route on show, with its query. */
@@ -60,6 +60,6 @@ export function goTo(path) {
 /** Waits until the server has answered every queued edit. */
 export function outboxDrained() {
   return waitFor(() =>
-    expect(currentShift().outbox.store.getState().entries.filter(isWaiting)).toEqual([])
+    expect(currentUserSession().outbox.store.getState().entries.filter(isWaiting)).toEqual([])
   );
 }

@@ -1,0 +1,47 @@
+import { Migrator } from "kysely";
+import { mapValues } from "es-toolkit/object";
+import { createBroadcastTables } from "./001/broadcasts";
+import { createIssueTables } from "./001/issues";
+import { createNotionTables } from "./001/notion";
+import { createPasswordTables } from "./001/passwords";
+import { createCoreTables } from "./001/core";
+import { type Ddl, ddlFor } from "./ddl";
+import type { Store } from "../store";
+
+/** One entry for each format version. A released one is never edited: add the next. */
+const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
+  "001": [
+    createCoreTables,
+    createPasswordTables,
+    createIssueTables,
+    createBroadcastTables,
+    createNotionTables,
+  ],
+};
+
+export function isKnownFormat(version: string): boolean {
+  return version in MIGRATIONS;
+}
+
+export function newerRelease(): Error {
+  return new Error("it was written by a newer release of Team Tasks. Upgrade to open it");
+}
+
+export async function migrate({ db, dialect }: Store): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: {
+      getMigrations: async () =>
+        mapValues(MIGRATIONS, steps => ({
+          up: async tx => {
+            for (const step of steps) await step(ddlFor(tx, dialect));
+          },
+        })),
+    },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
+    throw newerRelease();
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,27 @@
+import type { IssueCategory, IssueStatus, Severity } from "../../../domain/issues";
+
+export interface IssueRow {
+  /** The `seq` of the audit entry that created it. */
+  number: number;
+  /** The `seq` of the audit entry of its latest change. */
+  revision: number;
+  id: string;
+  reporterId: string;
+  title: string;
+  description: string;
+  category: IssueCategory;
+  severity: Severity;
+  status: IssueStatus;
+  locationText: string | null;
+  /** A JSON array, in the order in which the photos arrived. */
+  photoKeys: string;
+  notionPageId: string | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface IssueTables {
+  issues: IssueRow;
+  issueTeams: { issueNumber: number; teamId: string };
+  photos: { key: string; issueNumber: number; thumb: Buffer; image: Buffer };
+}

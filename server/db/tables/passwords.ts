@@ -1,0 +1,3 @@
+export interface PasswordTables {
+  resetLinks: { tokenHash: string; userId: string; sentAt: number };
+}

@@ -1,0 +1,99 @@
+import type { Notification, Reminder } from "../../../domain/schemas/notifications";
+import type { AlertTray, PhoneAlert } from "../../lib/alertTray.types";
+import type { StoredMap } from "../../lib/storedMap";
+
+const IDS_REMEMBERED = 500;
+export const ASSIGNED_TO_ME = "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you";
+
+/** Shows each push and reminder once, whether the server or the phone's own clock brings it first. */
+export interface Notifier {
+  show: (notification: Notification) => Promise<void>;
+  /** Makes the phone's schedule equal to this list, touching only what differs. */
+  schedule: (reminders: Reminder[]) => Promise<void>;
+  /** Leaves nothing of this person's on show or due to ring, and shows nothing more. */
+  clear: () => Promise<void>;
+}
+
+export interface NotifierOptions {
+  tray: AlertTray;
+  saved: StoredMap<string[]>;
+  /** For when the system will not show it: in a browser, or without permission. */
+  showInApp: (alert: PhoneAlert) => void;
+  onFailure: (error: unknown) => void;
+}
+
+function hrefOf({ issueId, taskIds }: Pick<Notification, "issueId" | "taskIds">): string {
+  if (issueId) return `/issue/${issueId}`;
+  return taskIds.length === 1 ? `/task/${taskIds[0]}` : ASSIGNED_TO_ME;
+}
+
+function isSame(a: PhoneAlert | undefined, b: PhoneAlert): boolean {
+  return a?.fireAt === b.fireAt && a?.title === b.title && a.body === b.body;
+}
+
+export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOptions): Notifier {
+  /** The ids that have been shown or given to the phone. One that is no longer pending has rung. */
+  let handed = new Set<string>();
+  /** Android drops the alarms of an app that is force-stopped, yet still lists them as pending. */
+  const setSinceLaunch = new Map<string, PhoneAlert>();
+  let cleared = false;
+  let turns = saved
+    .readAll()
+    .then(rows => void (handed = new Set(rows.ids)))
+    .then(tray.askPermission)
+    .catch(onFailure);
+
+  function inTurn(work: (pending: Map<string, PhoneAlert>) => Promise<void>): Promise<void> {
+    turns = turns
+      .then(tray.pending)
+      .then(pending => work(new Map(pending.map(alert => [alert.id, alert]))))
+      .then(() => saved.put({ ids: [...handed].slice(-IDS_REMEMBERED) }))
+      .catch(onFailure);
+    return turns;
+  }
+
+  async function withdraw(id: string): Promise<void> {
+    await tray.cancel(id);
+    handed.delete(id);
+    setSinceLaunch.delete(id);
+  }
+
+  return {
+    show: ({ id, title, body, ...about }) =>
+      inTurn(async pending => {
+        if (cleared) return;
+        // The phone's clock is behind the server's.
+        if (pending.has(id)) await withdraw(id);
+        if (handed.has(id)) return;
+        const alert = { id, title, body, href: hrefOf(about) };
+        if (await tray.isAllowed()) await tray.post(alert).catch(() => showInApp(alert));
+        else showInApp(alert);
+        handed.add(id);
+      }),
+
+    schedule: reminders =>
+      inTurn(async pending => {
+        const wanted = !cleared && (await tray.isAllowed()) ? reminders : [];
+        for (const id of pending.keys()) {
+          if (!wanted.some(reminder => reminder.id === id)) await withdraw(id);
+        }
+        for (const { taskId, ...reminder } of wanted) {
+          const alert = { ...reminder, href: hrefOf({ issueId: null, taskIds: [taskId] }) };
+          const hasRung = handed.has(alert.id) && !pending.has(alert.id);
+          const isPast = Date.parse(alert.fireAt) <= Date.now();
+          if (hasRung || isPast || isSame(setSinceLaunch.get(alert.id), alert)) continue;
+          await tray.post(alert);
+          setSinceLaunch.set(alert.id, alert);
+          handed.add(alert.id);
+        }
+      }),
+
+    clear() {
+      cleared = true;
+      return inTurn(async pending => {
+        for (const id of pending.keys()) await withdraw(id);
+        await tray.clearShown();
+      });
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { Broadcast } from "../../../domain/schemas/broadcasts";
+import type { PersonRef } from "../../../domain/schemas/common";
+import type { Edit, OutboxEntry } from "./edits";
+
+export type BroadcastFields = Pick<Broadcast, "title" | "body" | "team">;
+
+type BroadcastEdit = Edit<Partial<Broadcast>>;
+
+export function announcement(
+  id: string,
+  { title, body, team }: BroadcastFields,
+  author: PersonRef
+): BroadcastEdit {
+  const audience = team ? "team" : "all";
+  const given = { id, title, body, audience, teamId: team?.id ?? null } as const;
+  const shown: Broadcast = {
+    ...given,
+    team,
+    authorId: author.id,
+    author: { id: author.id, displayName: author.displayName },
+    createdAt: new Date().toISOString(),
+    read: false,
+  };
+  return {
+    kind: "broadcast",
+    shown,
+    call: { method: "POST", path: "/broadcasts", body: given },
+    topics: ["broadcasts"],
+    about: [id],
+    creates: id,
+    summary: `Broadcast “${title}”`,
+    typed: `${title}\n\n${body}`,
+  };
+}
+
+export function readMark({ id, title }: Pick<Broadcast, "id" | "title">): BroadcastEdit {
+  return {
+    kind: "broadcast",
+    shown: { read: true },
+    call: { method: "POST", path: `/broadcasts/${id}/read` },
+    topics: ["broadcasts"],
+    about: [id],
+    summary: `Marking “${title}” as read`,
+  };
+}
+
+export function effectOnBroadcasts(entry: OutboxEntry): BroadcastEdit | undefined {
+  return entry.kind === "broadcast" ? (entry as BroadcastEdit) : undefined;
+}

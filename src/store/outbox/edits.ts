@@ -1,0 +1,55 @@
+import type { Topic } from "../../../domain/live";
+import type { ServerCall } from "../../api/http";
+
+/** A write, as the outbox takes it. It is stored as JSON. */
+export interface Edit<Shown = unknown> {
+  /** Says what `shown` holds, such as "task" or "comment". */
+  kind: string;
+  /** What a screen needs to show the edit before the server does. */
+  shown: Shown;
+  call: Pick<ServerCall, "method" | "path" | "body">;
+  /** Makes the call an upload of this photo, which `keepPhoto` has put away. */
+  photoId?: string;
+  /** What to fetch again once the server has answered. */
+  topics: Topic[];
+  /** The ids of the records that it changes or adds to. */
+  about: string[];
+  /** The id of the record that it makes. If it is rejected, so is every edit about that record. */
+  creates?: string;
+  /** Names it for the person, such as: Comment on “Count aisle 4”. */
+  summary: string;
+  /** What the person typed, kept for them to copy if it is rejected. */
+  typed?: string;
+  /** By id. A refusal names a record by id alone once it is out of the person's sight. */
+  titles?: Record<string, string>;
+}
+
+export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {
+  /** Its Idempotency-Key. */
+  key: string;
+  position: number;
+  queuedAt: string;
+  /** A sent edit is kept a while, to lay over whatever was fetched before it. */
+  state: "waiting" | "sent" | "rejected";
+  /** It was the nth edit to be sent. */
+  sentAs?: number;
+  /** Why it was rejected, or why a waiting upload last failed. */
+  problem?: string;
+}
+
+export function isWaiting(entry: OutboxEntry): boolean {
+  return entry.state === "waiting";
+}
+
+export function touches(edit: Edit, recordId: string): boolean {
+  return edit.creates === recordId || edit.about.includes(recordId);
+}
+
+/** Whether data that was asked for when `editsSent` edits had been sent may still lack this one. */
+export function isMissingFrom(entry: OutboxEntry, editsSent: number): boolean {
+  return isWaiting(entry) || (entry.sentAs ?? 0) > editsSent;
+}
+
+export function ofKind<Shown>(entries: OutboxEntry[], kind: string): OutboxEntry<Shown>[] {
+  return entries.filter(entry => entry.kind === kind) as OutboxEntry<Shown>[];
+}

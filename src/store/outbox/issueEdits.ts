@@ -1,0 +1,94 @@
+import { ISSUE_STATUS_NAMES, type IssueStatus } from "../../../domain/issues";
+import type { PersonRef } from "../../../domain/schemas/common";
+import type { Issue, NewIssue } from "../../../domain/schemas/issues";
+import type { Edit, OutboxEntry } from "./edits";
+import type { RecordEdit } from "./recordOverlay";
+import { type TaskEdit, type TaskFields, creation } from "./taskEdits";
+
+type IssueEdit = Edit<Partial<Issue>>;
+type Named = Pick<Issue, "id" | "title">;
+
+function issueEdit({ id }: Named, edit: Omit<IssueEdit, "kind" | "topics" | "about">): IssueEdit {
+  return { kind: "issue", topics: ["issues"], about: [id], ...edit };
+}
+
+export function issueReport(fields: NewIssue & Named, reporter: PersonRef): IssueEdit {
+  const { id, title, description, locationText } = fields;
+  const now = new Date().toISOString();
+  const shown: Issue = {
+    ...fields,
+    description: description ?? "",
+    locationText: locationText || null,
+    status: "open",
+    reporterId: reporter.id,
+    reporter: { id: reporter.id, displayName: reporter.displayName },
+    photoKeys: [],
+    teams: [],
+    converted: false,
+    taskId: null,
+    notionPageId: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return issueEdit(fields, {
+    shown,
+    call: { method: "POST", path: "/issues", body: fields },
+    creates: id,
+    summary: `Report of “${title}”`,
+    typed: [title, locationText, description].filter(Boolean).join("\n\n"),
+  });
+}
+
+/** The photo's id becomes its key, so it is the same photo on screen before and after it is sent. */
+export function photoUpload({ id, title }: Named, photoId: string): Edit<null> {
+  return {
+    kind: "photo",
+    shown: null,
+    call: { method: "POST", path: `/issues/${id}/photos?id=${photoId}` },
+    photoId,
+    topics: ["issues"],
+    about: [id],
+    creates: photoId,
+    summary: `Photo for “${title}”`,
+  };
+}
+
+export function issueMove(issue: Named, status: IssueStatus): IssueEdit {
+  return issueEdit(issue, {
+    shown: { status },
+    call: { method: "PATCH", path: `/issues/${issue.id}`, body: { status } },
+    summary: `“${issue.title}” to ${ISSUE_STATUS_NAMES[status]}`,
+  });
+}
+
+export function teamInvitation(issue: Issue, team: Issue["teams"][number]): IssueEdit {
+  return issueEdit(issue, {
+    shown: { teams: [...issue.teams, team] },
+    call: { method: "POST", path: `/issues/${issue.id}/teams`, body: { teamId: team.id } },
+    summary: `Bringing ${team.name} in on “${issue.title}”`,
+  });
+}
+
+/** To the task screens it is a new task like any other. */
+export function conversion(
+  issue: Named,
+  taskId: string,
+  fields: TaskFields,
+  creator: PersonRef
+): TaskEdit {
+  const edit = creation(taskId, fields, creator);
+  return {
+    ...edit,
+    shown: { ...edit.shown, sourceIssueId: issue.id },
+    call: { ...edit.call, path: `/issues/${issue.id}/convert` },
+    topics: ["tasks", "issues"],
+  };
+}
+
+export function effectOnIssues(entry: OutboxEntry): RecordEdit<Issue> | undefined {
+  if (entry.kind === "issue") return entry as IssueEdit;
+  const sourceIssueId = entry.kind === "task" && (entry as TaskEdit).shown.sourceIssueId;
+  if (!sourceIssueId) return undefined;
+  const shown = { status: "acknowledged", converted: true, taskId: entry.creates } as const;
+  return { shown, about: [sourceIssueId] };
+}

@@ -1,0 +1,207 @@
+import type { StoreApi } from "zustand/vanilla";
+import { ErrorCode } from "../../../domain/errors";
+import { ServerError, isRejection } from "../../api/serverError";
+import { type Edit, type OutboxEntry, isWaiting, touches } from "./edits";
+import { createRetryQueue } from "./retryQueue";
+import { type OutboxState, openEntryList } from "./outboxEntries";
+import type { StoredMap } from "../../lib/storedMap";
+
+const SENT_EDITS_KEPT = 300;
+
+const MADE_ALREADY = new ServerError(409, {
+  code: "conflict",
+  message: "Someone else made it first, so yours was not used.",
+});
+
+/** Whoever converts an issue second is answered with the first person's task. */
+function isAnothersRecord({ creates }: OutboxEntry, answer: unknown): boolean {
+  const { id = creates } = (answer ?? {}) as { id?: string };
+  return creates !== undefined && id !== creates;
+}
+
+export interface Outbox {
+  store: StoreApi<OutboxState>;
+  /** Shows the edit at once, and resolves when it is on disk. A second create of one id is ignored. */
+  add: (edit: Edit) => Promise<void>;
+  /** Tries whatever waits now, without sitting out the backoff. */
+  retry: () => void;
+  /** The edit that is sent next, and that all the others wait for. */
+  firstInLine: () => OutboxEntry | undefined;
+  /** Treats a waiting edit as rejected, so that one the server keeps failing on stops no others. */
+  skip: (key: string) => Promise<void>;
+  /** Forgets a rejected edit, or gives up on an upload. */
+  dismiss: (key: string) => Promise<void>;
+  /** Follows what another browser tab has done with an edit: queued, settled or (with no entry) dropped it. */
+  follow: (key: string, theirs?: OutboxEntry) => Promise<void>;
+  editsSent: () => number;
+  /** Sent edits belong with the cache, and go when it does. */
+  forgetSent: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export interface OutboxOptions {
+  saved: StoredMap<OutboxEntry>;
+  newKey: () => string;
+  restMs: (failuresInARow: number) => number;
+  send: (entry: OutboxEntry) => Promise<unknown>;
+  /** The server has accepted or rejected the edit. */
+  onAnswered: (entry: OutboxEntry) => void;
+  /** The edit will never be sent again, so whatever it holds on to can go. */
+  onReleased: (entry: OutboxEntry) => void;
+}
+
+/** One person's unsent edits. It exists only once they have been read, so none can be overtaken. */
+export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
+  const { saved, newKey, restMs, send, onAnswered, onReleased } = options;
+  const list = await openEntryList(saved);
+  const { store, entries, remove } = list;
+  const failedUploads = new Map<string, number>();
+  let editsSent = entries().reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
+  let closed = false;
+
+  const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
+  const firstInLine = (): OutboxEntry | undefined => entries().find(isInLine);
+  const entryAt = (key: string): OutboxEntry | undefined =>
+    entries().find(entry => entry.key === key);
+  const sentEntries = (): OutboxEntry[] => entries().filter(entry => entry.state === "sent");
+
+  /** Records the server's answer to the first of these, and what follows from it for the rest. */
+  function settle(answered: OutboxEntry, ...others: OutboxEntry[]): Promise<void> {
+    const settled = [answered, ...others];
+    const more = entries().some(
+      entry => isInLine(entry) && !settled.some(({ key }) => key === entry.key)
+    );
+    const flow = more ? "replaying" : "idle";
+    const saving = list.replace(settled, answered.photoId ? undefined : flow);
+    onAnswered(answered);
+    return saving;
+  }
+
+  async function accept(entry: OutboxEntry): Promise<void> {
+    const sent: OutboxEntry = { ...entry, state: "sent", sentAs: ++editsSent, problem: undefined };
+    await settle(sent);
+    onReleased(sent);
+    if (entries().some(isWaiting)) return;
+    await remove(sentEntries().filter(old => (old.sentAs ?? 0) <= editsSent - SENT_EDITS_KEPT));
+  }
+
+  async function reject(entry: OutboxEntry, refusal: string): Promise<void> {
+    const problem = refusal.replace(/[\da-f-]{36}/g, id =>
+      entry.titles?.[id] ? `“${entry.titles[id]}”` : id
+    );
+    const rejected: OutboxEntry = { ...entry, state: "rejected", problem };
+    const orphans = entries()
+      .filter(other => other.key !== entry.key && isWaiting(other))
+      .filter(other => entry.creates && touches(other, entry.creates))
+      .map((orphan): OutboxEntry => ({
+        ...orphan,
+        state: "rejected",
+        problem: `It depended on this, which was not saved: ${entry.summary}`,
+      }));
+    await settle(rejected, ...orphans);
+  }
+
+  async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
+    if (!entry.photoId) return store.setState({ entries: entries(), flow: "failing" });
+    failedUploads.set(entry.key, (failedUploads.get(entry.key) ?? 0) + 1);
+    await list.replace([{ ...entry, problem }]);
+  }
+
+  async function attempt(entry: OutboxEntry): Promise<boolean> {
+    await saved.written();
+    if (closed) return false;
+    const failure = await send(entry).then(
+      answer => (isAnothersRecord(entry, answer) ? MADE_ALREADY : undefined),
+      (error: Error) => error
+    );
+    // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
+    if (closed) return false;
+    // Dealt with meanwhile. One that was skipped but got through after all counts as sent.
+    const state = entryAt(entry.key)?.state;
+    if (!state || state === "sent" || (failure && state === "rejected")) return true;
+
+    const refusal = isRejection(failure) ? failure : undefined;
+    if (failure && !refusal) {
+      await noteFailure(entry, failure.message);
+      return false;
+    }
+    if (refusal && refusal.code !== ErrorCode.AlreadyApplied) await reject(entry, refusal.message);
+    else await accept(entry);
+    if (entry.creates) uploadQueue.run();
+    return true;
+  }
+
+  /** The photo that has failed least, among those whose record the server already has. */
+  function nextUpload(): OutboxEntry | undefined {
+    const waiting = entries().filter(isWaiting);
+    const failures = (upload: OutboxEntry): number => failedUploads.get(upload.key) ?? 0;
+    return waiting
+      .filter(entry => entry.photoId)
+      .filter(upload => !waiting.some(({ creates }) => creates && upload.about.includes(creates)))
+      .sort((a, b) => failures(a) - failures(b))[0];
+  }
+
+  // Photos have a queue of their own, so that a slow or failing upload holds up no other edit.
+  const uploadQueue = createRetryQueue({ next: nextUpload, attempt, restMs });
+  const editQueue = createRetryQueue({ next: firstInLine, attempt, restMs });
+
+  function retry(): void {
+    editQueue.run();
+    uploadQueue.run();
+  }
+
+  retry();
+
+  return {
+    store,
+    retry,
+    firstInLine,
+    async skip(key) {
+      const entry = entryAt(key);
+      if (entry?.state === "waiting")
+        await reject(entry, "You skipped it, as the server kept failing on it.");
+      retry();
+    },
+    async follow(key, theirs) {
+      const ours = entryAt(key);
+      if (!ours && theirs && isWaiting(theirs)) {
+        // Both tabs send it, since either may be closed. Its key applies it once.
+        list.adopt(theirs);
+        retry();
+      }
+      if (!ours || ours.state === "sent" || ours.state === theirs?.state) return;
+      if (!theirs) await remove([ours]);
+      else if (theirs.state === "sent") await accept(ours);
+      else if (theirs.state === "rejected") await settle(theirs);
+    },
+    editsSent: () => editsSent,
+    forgetSent: () => remove(sentEntries()),
+    add(edit) {
+      const isRepeat = (entry: OutboxEntry): boolean =>
+        entry.state !== "rejected" && entry.creates === edit.creates;
+      if (edit.creates && entries().some(isRepeat)) return saved.written();
+      const entry: OutboxEntry = {
+        ...edit,
+        key: newKey(),
+        position: (entries().at(-1)?.position ?? 0) + 1,
+        queuedAt: new Date().toISOString(),
+        state: "waiting",
+      };
+      const saving = list.append(entry);
+      (edit.photoId ? uploadQueue : editQueue).run();
+      return saving;
+    },
+    async dismiss(key) {
+      const gone = entries().filter(entry => entry.key === key);
+      await remove(gone);
+      gone.forEach(onReleased);
+    },
+    close() {
+      closed = true;
+      editQueue.stop();
+      uploadQueue.stop();
+      list.stop();
+      return saved.written();
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager } from "@tanstack/react-query";
+import type { Session } from "../../../domain/schemas/auth";
+import { openLiveLink } from "../../api/liveLink";
+import { callSignedOut, probeServer } from "../../api/server";
+import { type SignInEvents, type SignedInServer, signedInAs } from "../../api/signedIn";
+import { coalesce } from "../../lib/coalesce";
+import { newId } from "../../lib/newId";
+import { watchOtherTabs } from "../../lib/otherTabs";
+import { discardPhoto, keptPhotoForm } from "../../lib/queuedPhotos";
+import { serverUrl } from "../../lib/serverUrl";
+import { ALL_TOPICS, type ReadCache, createReadCache } from "../cache/cache";
+import { useConnection } from "../../lib/connection";
+import { type Drafts, openDrafts } from "./drafts";
+import { backoffMs } from "../outbox/retryQueue";
+import { type Outbox, openOutbox } from "../outbox/outbox";
+import { type Pushes, startPushes } from "../notifications/pushes";
+import { eraseSavedCaches, keepCacheSaved } from "../cache/savedCache";
+import { type StoredMap, storedMapOf } from "../../lib/storedMap";
+import { showToast } from "../toasts";
+
+const RESUME_AT_MOST_EVERY_MS = 2000;
+
+/** All that belongs to one person while they are signed in on this device. */
+export interface UserSession {
+  personId: string;
+  server: SignedInServer;
+  outbox: Outbox;
+  drafts: Drafts;
+  cache: ReadCache;
+  pushes: Pushes;
+  /** Stops all work, as when the app closes. What is on disk stays. */
+  pause: () => Promise<void>;
+  /** Also erases the cache and the phone's alerts. Unsent edits and drafts stay, for this person's next sign-in. */
+  end: () => Promise<void>;
+}
+
+export function warnOfStorage(): void {
+  showToast({
+    tone: "danger",
+    message: "This device could not save your work. Keep the app open until it has synced.",
+  });
+}
+
+function personalMap<Row>(name: string, personId: string): StoredMap<Row> {
+  return storedMapOf({
+    disk: AsyncStorage,
+    prefix: `${name}/${personId}/`,
+    makeRoom: () => eraseSavedCaches(),
+    onFailure: warnOfStorage,
+  });
+}
+
+function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<Outbox> {
+  return openOutbox({
+    saved: personalMap("outbox", server.session().user.id),
+    newKey: newId,
+    restMs: backoffMs,
+    send: async ({ call, key, photoId }) =>
+      server.call({
+        ...call,
+        ...(photoId && { body: await keptPhotoForm(photoId) }),
+        headers: { "Idempotency-Key": key },
+      }),
+    onAnswered({ topics, state, summary, problem }) {
+      cache.refresh(...topics);
+      if (state === "rejected") {
+        showToast({ tone: "danger", message: `Not saved: ${summary}. ${problem}` });
+      }
+    },
+    onReleased({ photoId }) {
+      if (photoId) discardPhoto(photoId).catch(warnOfStorage);
+    },
+  });
+}
+
+/** One person's tabs share one queue, or an edit left in a closed tab would undo later ones. */
+function shareWithOtherTabs(outbox: Outbox, personId: string): () => void {
+  return watchOtherTabs((row, text) => {
+    const [name, owner, key = ""] = row.split("/");
+    if (name === "outbox" && owner === personId) {
+      void outbox.follow(key, text ? JSON.parse(text) : undefined);
+    }
+  });
+}
+
+export async function startUserSession(
+  session: Session,
+  events: SignInEvents
+): Promise<UserSession> {
+  const personId = session.user.id;
+  const server = signedInAs(session, callSignedOut, events);
+  const cache = createReadCache();
+  let warnedOfCache = false;
+
+  await eraseSavedCaches(personId);
+  const drafts = await openDrafts(personalMap("drafts", personId));
+  const stopSaving = await keepCacheSaved(cache.queries, personId, () => {
+    if (!warnedOfCache) {
+      showToast({ tone: "danger", message: "This device is full, so less will open offline." });
+    }
+    warnedOfCache = true;
+  });
+  const outbox = await openPersonalOutbox(server, cache);
+  const link = openLiveLink(serverUrl, server, probeServer);
+  const pushes = startPushes(link, personalMap("alerts", personId));
+
+  // Coalesced, because one call that keeps failing among others that work looks like flapping.
+  const resume = coalesce(() => {
+    outbox.retry();
+    cache.refresh(...ALL_TOPICS);
+  }, RESUME_AT_MOST_EVERY_MS);
+  const watchers = [
+    link.listen(message => {
+      // Change events are not stored, so anything may have changed while the link was down.
+      if (message.type === "ready") resume.run();
+      if (message.type === "changed") cache.refresh(...message.topics);
+    }),
+    outbox.store.subscribe(({ flow }) => cache.hold(flow === "replaying")),
+    shareWithOtherTabs(outbox, personId),
+    useConnection.subscribe(({ offline }) => offline || resume.run()),
+    focusManager.subscribe(awake => awake && outbox.retry()),
+  ];
+
+  async function pause(): Promise<void> {
+    for (const stop of [...watchers, resume.stop, stopSaving]) stop();
+    for (const part of [link, server, cache]) part.close();
+    await outbox.close();
+  }
+
+  async function end(): Promise<void> {
+    await Promise.all([pushes.end(), pause()]);
+    await eraseSavedCaches();
+    await outbox.forgetSent();
+  }
+
+  return { personId, server, outbox, drafts, cache, pushes, pause, end };
+}
