@@ -3,6 +3,7 @@ export const LIMITS = {
   title: 120,
   description: 2000,
   comment: 1000,
+  blockedReason: 200,
   name: 80,
   email: 254,
   shortestPassword: 8,

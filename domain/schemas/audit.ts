@@ -20,7 +20,10 @@ export const auditEntrySchema = z.object({
   before: fieldsSchema.nullable(),
   after: fieldsSchema.nullable(),
   source: z.enum(["app", "notion", "server"]),
+  /** When the change reached the server. */
   at: instantSchema,
+  /** When it was made, which is earlier if it waited offline or came from Notion. */
+  madeAt: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 

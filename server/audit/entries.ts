@@ -34,11 +34,12 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));
 
-  return readPage(query, NEWEST_FIRST, filter, ({ seq, displayName, ...row }) => ({
+  return readPage(query, NEWEST_FIRST, filter, ({ seq, deviceId, displayName, ...row }) => ({
     ...row,
     actor: { id: row.actorId, displayName: displayName ?? "" },
     before: parseFields(row.before),
     after: parseFields(row.after),
     at: isoTime(row.at),
+    madeAt: isoTime(row.madeAt ?? row.at),
   }));
 }

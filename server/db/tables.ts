@@ -62,6 +62,10 @@ export interface TaskRow {
   sourceIssueId: string | null;
   notionPageId: string | null;
   notionSyncedAt: number | null;
+  routineId: string | null;
+  blockedReason: string | null;
+  blockedAt: number | null;
+  finishedAt: number | null;
   createdAt: number;
   updatedAt: number;
 }
@@ -78,7 +82,11 @@ export interface AuditRow {
   before: string | null;
   after: string | null;
   source: AuditEntry["source"];
+  /** When the change reached the server. */
   at: number;
+  /** When it was made, if that was earlier. */
+  madeAt?: number | null;
+  deviceId?: string | null;
 }
 
 /** A notification has one row for each of its subjects. A task's row goes when the task does. */

@@ -19,7 +19,8 @@ import { passwordRoutes } from "../passwords/routes";
 import { peopleRoutes } from "../people/routes";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
-import { taskRoutes } from "../tasks/routes";
+import { taskReadRoutes } from "../tasks/readRoutes";
+import { taskWriteRoutes } from "../tasks/writeRoutes";
 import { teamRoutes } from "../team/routes";
 
 const healthRoutes: Routes = (app, { db }) => {
@@ -38,7 +39,8 @@ const FEATURES: Routes[] = [
   authRoutes,
   passwordRoutes,
   peopleRoutes,
-  taskRoutes,
+  taskReadRoutes,
+  taskWriteRoutes,
   teamRoutes,
   issueRoutes,
   broadcastRoutes,

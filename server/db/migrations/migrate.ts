@@ -5,6 +5,7 @@ import { createIssueTables } from "./001/issues";
 import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
+import { addTaskTimes } from "./002/taskTimes";
 import { type Ddl, ddlFor } from "./ddl";
 import type { Store } from "../store";
 
@@ -16,6 +17,10 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     createIssueTables,
     createBroadcastTables,
     createNotionTables,
+  ],
+  "002": [
+    // Later steps may index the columns that this one adds and fills.
+    addTaskTimes,
   ],
 };
 
