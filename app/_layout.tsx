@@ -11,7 +11,7 @@ import { SyncBanners } from "../src/components/sync/SyncBanners";
 import { RunningClock } from "../src/hooks/useNow";
 import { isOpenToVisitors, useSignInRouting } from "../src/hooks/useSignInRouting";
 import { startCrashReports } from "../src/lib/crashReports";
-import { watchConnection } from "../src/lib/watchConnection";
+import { watchConnection } from "../src/store/watchConnection";
 import { createQueries } from "../src/store/cache/cache";
 import { restoreSignIn, useSignIn } from "../src/store/session/signIn";
 

@@ -1,11 +1,16 @@
-import { serverUrl } from "../lib/serverUrl";
 import { noteReach } from "../lib/connection";
-import { type Caller, createCaller } from "./http";
+import type { Send } from "./call";
+import { createCaller } from "./http";
+import { serverUrl } from "./serverUrl";
 
-/** For calls that need no sign-in. Any other goes through `useShift().server.call`. */
-export const callSignedOut: Caller = createCaller(serverUrl, noteReach);
+/** For calls that need no sign-in. Any other goes through `useUserSession().server.call`. */
+export const callSignedOut: Send = createCaller(serverUrl, noteReach);
 
-/** Finds out whether the server is within reach. Every call notes that, so this one only has to ask. */
+export function checkHealth(): Promise<void> {
+  return callSignedOut({ path: "/health" });
+}
+
+/** Every call notes whether the server is within reach, so this one only has to ask. */
 export function probeServer(): void {
-  callSignedOut({ path: "/health" }).catch(() => {});
+  checkHealth().catch(() => {});
 }

@@ -1,10 +1,11 @@
 import type { Session } from "../../domain/schemas/auth";
-import type { Caller, ServerCall } from "./http";
+import { authCalls } from "./auth";
+import type { Call, Send } from "./call";
 import { ServerError, isUnanswered } from "./serverError";
 
 /** The server as one person. It holds that person's tokens and can never take on another's. */
 export interface SignedInServer {
-  call: Caller;
+  call: Send;
   session: () => Session;
   /** Trades the refresh token for new tokens. Everyone who asks meanwhile shares the one call. */
   renew: () => Promise<void>;
@@ -21,12 +22,12 @@ function hasStatus(error: unknown, ...statuses: number[]): error is ServerError 
   return error instanceof ServerError && statuses.includes(error.status);
 }
 
-export function signedInAs(first: Session, caller: Caller, events: SignInEvents): SignedInServer {
+export function signedInAs(first: Session, caller: Send, events: SignInEvents): SignedInServer {
   let session = first;
   let renewal: Promise<void> | undefined;
   let closed = false;
 
-  async function send<Answer>(call: ServerCall): Promise<Answer> {
+  async function send<Answer>(call: Call<Answer>): Promise<Answer> {
     if (closed) throw new ServerError(401, { code: "signed_out", message: "You are signed out." });
     const headers = { ...call.headers, Authorization: `Bearer ${session.accessToken}` };
     return caller<Answer>({ ...call, headers });
@@ -34,8 +35,7 @@ export function signedInAs(first: Session, caller: Caller, events: SignInEvents)
 
   async function tradeRefreshToken(): Promise<void> {
     try {
-      const body = { refreshToken: session.refreshToken };
-      session = await caller<Session>({ method: "POST", path: "/auth/refresh", body });
+      session = await caller(authCalls.refresh(session.refreshToken));
       if (!closed) events.onRenewed(session);
     } catch (error) {
       if (!closed && hasStatus(error, 401, 403)) {
@@ -50,7 +50,7 @@ export function signedInAs(first: Session, caller: Caller, events: SignInEvents)
 
   const renew = (): Promise<void> => (renewal ??= tradeRefreshToken());
 
-  async function call<Answer>(request: ServerCall): Promise<Answer> {
+  async function call<Answer>(request: Call<Answer>): Promise<Answer> {
     const sentWith = session;
     try {
       return await send<Answer>(request);

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import type { Broadcast } from "../../domain/schemas/broadcasts";
+import { broadcastCalls } from "../api/broadcasts";
 import { effectOnBroadcasts, readMark } from "../store/outbox/broadcastEdits";
 import { useUserSession } from "../store/session/signIn";
 import { useIsUnsent } from "./useOutbox";
@@ -7,7 +8,7 @@ import { type RecordKind, useRecord, useRecordList } from "./useRecords";
 import type { PagedRead, Read } from "./useServerData";
 import { useUnreadBroadcasts } from "./useUnreadBroadcastCount";
 
-const BROADCASTS: RecordKind<Broadcast> = { topic: "broadcasts", effectOf: effectOnBroadcasts };
+const BROADCASTS: RecordKind<Broadcast> = { calls: broadcastCalls, effectOf: effectOnBroadcasts };
 
 export function useBroadcastList(): PagedRead<Broadcast> {
   return useRecordList(BROADCASTS);

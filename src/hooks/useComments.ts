@@ -1,8 +1,9 @@
 import { useMemo, useRef } from "react";
 import type { Comment } from "../../domain/schemas/comments";
+import { commentCalls } from "../api/comments";
 import { isRejection } from "../api/serverError";
 import { newId } from "../lib/newId";
-import { type CommentParent, newComment, threadOf } from "../store/outbox/commentEdits";
+import { type CommentParent, newComment } from "../store/outbox/commentEdits";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { useEditsOver, useIsUnsent } from "./useOutbox";
 import { type PagedRead, usePagedList } from "./useServerData";
@@ -19,7 +20,7 @@ export function useComments(parent: CommentParent): CommentThread {
   const { outbox } = useUserSession();
   const viewer = useViewer();
   const unsent = useIsUnsent(parent.id);
-  const read = usePagedList<Comment>({ ...threadOf(parent), enabled: !unsent });
+  const read = usePagedList(commentCalls.list(parent), { enabled: !unsent });
   // While later pages are unread, even a comment that was sent long ago is not among the rows.
   const edits = useEditsOver<Comment>(read.hasNextPage ? { editsSent: 0 } : read, "comment");
   const latest = useRef({ id: "", body: "", at: 0 });

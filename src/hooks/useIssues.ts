@@ -1,12 +1,13 @@
 import { compact, union } from "es-toolkit/array";
 import type { Issue } from "../../domain/schemas/issues";
+import { issueCalls } from "../api/issues";
 import { isMissingFrom, isWaiting } from "../store/outbox/edits";
 import { effectOnIssues } from "../store/outbox/issueEdits";
 import { useOutboxEntries } from "./useOutbox";
 import { type RecordKind, useRecord, useRecordList } from "./useRecords";
 import type { PagedRead, Read } from "./useServerData";
 
-const ISSUES: RecordKind<Issue> = { topic: "issues", effectOf: effectOnIssues };
+const ISSUES: RecordKind<Issue> = { calls: issueCalls, effectOf: effectOnIssues };
 
 export function useIssueList(): PagedRead<Issue> {
   return useRecordList(ISSUES);

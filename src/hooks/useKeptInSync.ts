@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
-import type { User } from "../../domain/schemas/people";
+import { peopleCalls } from "../api/people";
 import type { Stamped } from "../store/cache/cache";
 import { OWN_TASKS_KEY, type OwnTasks, catchUp } from "../store/cache/ownTasks";
 import { replaceViewer, useUserSession } from "../store/session/signIn";
@@ -23,11 +23,7 @@ function useOwnTasksCopy(): void {
 }
 
 function useFreshViewer(): void {
-  const { data, dataUpdatedAt } = useServerData<User>({
-    topic: "people",
-    path: "/me",
-    saved: false,
-  });
+  const { data, dataUpdatedAt } = useServerData(peopleCalls.me(), { saved: false });
   useEffect(() => {
     if (data) replaceViewer(data);
   }, [data, dataUpdatedAt]);

@@ -6,17 +6,15 @@ import type {
   NotionSetup,
   Proposals,
 } from "../../domain/schemas/notion";
-import type { ServerCall } from "../api/http";
+import type { Call } from "../api/call";
+import { type SyncAction, notionCalls } from "../api/notion";
 import { useUserSession } from "../store/session/signIn";
-import { type Read, type ReadRequest, keyOf, useServerData } from "./useServerData";
+import { type Read, useServerData } from "./useServerData";
 
-const CONFIG: ReadRequest = { topic: "people", path: "/notion/config", saved: false };
 const PROGRESS_EVERY_MS = 2000;
-/** The server is waiting for Notion in its turn. */
-const timeoutMs = 40_000;
 
 export function useNotionConfig(): Read<NotionConfig> {
-  const config = useServerData<NotionConfig>(CONFIG);
+  const config = useServerData(notionCalls.config(), { saved: false });
   const { refetch, fetchStatus } = config;
   const watching = config.data?.running && fetchStatus === "idle";
   useEffect(() => {
@@ -28,30 +26,30 @@ export function useNotionConfig(): Read<NotionConfig> {
 }
 
 /** Makes a call that answers with the settings, and shows them. */
-function useConfigCall(): (call: ServerCall) => Promise<NotionConfig> {
+function useConfigCall(): (call: Call<NotionConfig>) => Promise<NotionConfig> {
   const { server, cache } = useUserSession();
   return async call => {
-    const answer = await server.call<NotionConfig>({ ...call, timeoutMs });
-    const queryKey = keyOf(CONFIG);
+    const answer = await server.call(call);
+    const queryKey = notionCalls.config().key;
     await cache.queries.cancelQueries({ queryKey });
     cache.queries.setQueryData(queryKey, { answer, editsSent: 0 });
     return answer;
   };
 }
 
-export type Syncing = UseMutationResult<NotionConfig, Error, "sync" | "confirm-deleted">;
+export type Syncing = UseMutationResult<NotionConfig, Error, SyncAction>;
 
 export function useSyncNow(): Syncing {
   const call = useConfigCall();
-  return useMutation({ mutationFn: action => call({ method: "POST", path: `/notion/${action}` }) });
+  return useMutation({ mutationFn: action => call(notionCalls.sync(action)) });
 }
 
 export function useSaveNotion(): UseMutationResult<NotionConfig, Error, NotionSetup> {
   const call = useConfigCall();
-  return useMutation({ mutationFn: body => call({ method: "PUT", path: CONFIG.path, body }) });
+  return useMutation({ mutationFn: body => call(notionCalls.save(body)) });
 }
 
 export function useProposeMapping(): (databases: NotionDatabases) => Promise<Proposals> {
   const { server } = useUserSession();
-  return body => server.call({ method: "POST", path: "/notion/proposal", body, timeoutMs });
+  return body => server.call(notionCalls.proposeMapping(body));
 }

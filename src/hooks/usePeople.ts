@@ -1,6 +1,7 @@
 import { useMemo } from "react";
-import type { AssigneeSearch, Candidate, Report } from "../../domain/schemas/team";
+import type { Candidate, Report } from "../../domain/schemas/team";
 import { containsText } from "../../domain/text";
+import { type AssigneeFilter, overviewCalls } from "../api/overview";
 import { knownAssignees } from "../store/cache/knownPeople";
 import { useUserSession } from "../store/session/signIn";
 import { type PagedRead, usePagedList } from "./useServerData";
@@ -11,23 +12,17 @@ function reportId(report: Report): string {
 
 /** People at any depth under the viewer or `managerId`, by name. Fetches nothing while `q` is blank. */
 export function useTeamSearch(q: string, managerId?: string): PagedRead<Report> {
-  return usePagedList(
-    { topic: "tasks", path: "/team/search", params: { q, managerId }, enabled: q.trim() !== "" },
-    reportId
-  );
+  return usePagedList(overviewCalls.search({ q, managerId }), {
+    enabled: q.trim() !== "",
+    idOf: reportId,
+  });
 }
 
 /** Whom the viewer may assign, with their loads. Offline, it searches the people already fetched. */
-export function useAssignees(
-  search: Partial<Pick<AssigneeSearch, "q" | "sort" | "managerId">> = {}
-): PagedRead<Candidate> {
+export function useAssignees(search: AssigneeFilter = {}): PagedRead<Candidate> {
   const { q = "", sort = "name", managerId } = search;
   const { queries } = useUserSession().cache;
-  const read = usePagedList<Candidate>({
-    topic: "tasks",
-    path: "/assignees",
-    params: { q, sort, managerId },
-  });
+  const read = usePagedList(overviewCalls.assignees({ q, sort, managerId }));
   const stranded = read.fetchStatus === "paused" && !read.data;
 
   const remembered = useMemo(() => {

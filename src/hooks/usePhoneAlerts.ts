@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { Platform } from "react-native";
-import type { Reminder } from "../../domain/schemas/notifications";
 import type { Task } from "../../domain/schemas/tasks";
 import { isUnfinished } from "../../domain/tasks";
+import { notificationCalls } from "../api/notifications";
 import { alertTray } from "../lib/alertTray";
 import { openAlert } from "../store/notifications/pushes";
 import { useUserSession, useViewer } from "../store/session/signIn";
@@ -20,9 +20,7 @@ export function usePhoneAlerts(): void {
   const { pushes, personId } = useUserSession();
   const { pushEnabled, pushReminders } = useViewer();
   // Only the first page: its 50 soonest stay within the 64 that iOS keeps.
-  const read = usePagedList<Reminder>({
-    topic: "tasks",
-    path: "/reminders",
+  const read = usePagedList(notificationCalls.reminders(), {
     enabled: Platform.OS !== "web",
   });
   const edits = useEditsOver<Partial<Task>>(read, "task");

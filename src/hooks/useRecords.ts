@@ -1,17 +1,18 @@
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { Paged } from "../../domain/schemas/common";
+import type { ById, ReadCall } from "../api/call";
 import { isRejection } from "../api/serverError";
 import type { Stamped } from "../store/cache/cache";
 import { type OutboxEntry, isMissingFrom } from "../store/outbox/edits";
 import { type RecordEdit, rowsWithEdits } from "../store/outbox/recordOverlay";
 import { useUserSession } from "../store/session/signIn";
 import { useIsUnsent, useOutboxEntries } from "./useOutbox";
-import { type PagedRead, type Read, keyOf, usePagedList, useServerData } from "./useServerData";
+import { type PagedRead, type Read, usePagedList, useServerData } from "./useServerData";
 
-/** Records that are listed newest first at `/topic`, and read one by one at `/topic/id`. */
+/** Records that are listed newest first and can be read one by one. */
 export interface RecordKind<Item> {
-  topic: "issues" | "broadcasts";
+  calls: { list: () => ReadCall<Paged<Item>>; one: (args: ById) => ReadCall<Item> };
   /** What an edit in the outbox does to a record of this kind, if anything. */
   effectOf: (entry: OutboxEntry) => RecordEdit<Item> | undefined;
 }
@@ -25,7 +26,7 @@ function useEffects<Item>({ effectOf }: RecordKind<Item>, editsSent: number): Re
 export function useRecordList<Item extends { id: string }>(
   kind: RecordKind<Item>
 ): PagedRead<Item> {
-  const read = usePagedList<Item>({ topic: kind.topic, path: `/${kind.topic}` });
+  const read = usePagedList(kind.calls.list());
   const effects = useEffects(kind, read.editsSent);
   return { ...read, data: useMemo(() => rowsWithEdits(read.data, effects), [read.data, effects]) };
 }
@@ -37,11 +38,11 @@ export function useRecord<Item extends { id: string }>(
   /** A copy from some other read, to use if there is no better one. */
   spare?: Item
 ): Read<Item> {
-  const { topic } = kind;
+  const { calls } = kind;
   const enabled = !useIsUnsent(id);
-  const own = useServerData<Item>({ topic, path: `/${topic}/${encodeURIComponent(id)}`, enabled });
+  const own = useServerData(calls.one({ id }), { enabled });
   const list = useUserSession().cache.queries.getQueryState<InfiniteData<Stamped<Paged<Item>>>>(
-    keyOf({ topic, path: `/${topic}` })
+    calls.list().key
   );
 
   let read = own;

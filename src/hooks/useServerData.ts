@@ -7,22 +7,15 @@ import {
 } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { LIMITS } from "../../domain/limits";
-import type { Topic } from "../../domain/live";
 import type { Paged } from "../../domain/schemas/common";
+import type { ReadCall, ReadKey } from "../api/call";
 import { ServerError, isRejection, isUnanswered } from "../api/serverError";
-import type { CachedPages, CachedRecord, ReadKey, Stamped } from "../store/cache/cache";
+import type { CachedPages, CachedRecord, Stamped } from "../store/cache/cache";
 import { useOffline } from "../lib/connection";
 import { useUserSession } from "../store/session/signIn";
 import type { UserSession } from "../store/session/userSession";
 
-type Param = string | number | boolean | readonly string[] | null | undefined;
-
-export interface ReadRequest {
-  /** A live change event or an edit on this topic fetches it again. So does a poll, every 30 s. */
-  topic: Topic;
-  path: string;
-  /** Empty values are left out, and lists are joined with commas. */
-  params?: Record<string, Param>;
+export interface ReadOptions {
   enabled?: boolean;
   /** False keeps it off the device's storage, as for the admin screens. */
   saved?: boolean;
@@ -49,27 +42,23 @@ export interface PagedRead<Item> extends Read<Item[]> {
   fetchNextPage: () => void;
 }
 
-export function keyOf({ topic, path, params = {} }: ReadRequest): ReadKey {
-  const given = Object.entries(params)
-    .map(([name, value]) => [name, String(value ?? "").trim()])
-    .filter(([, text]) => text !== "");
-  return [topic, path, Object.fromEntries(given)];
-}
-
 async function ask<Answer>(
   { server, outbox }: UserSession,
-  [, path, params]: ReadKey,
+  call: ReadCall<Answer>,
   paging?: Record<string, string>
 ): Promise<Stamped<Answer>> {
   const editsSent = outbox.editsSent();
-  return { editsSent, answer: await server.call({ path, params: { ...params, ...paging } }) };
+  return {
+    editsSent,
+    answer: await server.call({ ...call, params: { ...call.params, ...paging } }),
+  };
 }
 
 function askForRecord<Answer>(
   userSession: UserSession,
-  key: ReadKey
+  call: ReadCall<Answer>
 ): Promise<CachedRecord<Answer>> {
-  return ask<Answer>(userSession, key).catch((error: unknown) => {
+  return ask(userSession, call).catch((error: unknown) => {
     if (!isRejection(error)) throw error;
     const { status, code, message } = error;
     return { editsSent: userSession.outbox.editsSent(), refusal: { status, code, message } };
@@ -89,15 +78,17 @@ function useProgress(
   };
 }
 
-/** Any GET that answers with one record. */
-export function useServerData<Answer>(request: ReadRequest): Read<Answer> {
+/** Reads one record, and again whenever its topic changes. */
+export function useServerData<Answer>(
+  call: ReadCall<Answer>,
+  options: ReadOptions = {}
+): Read<Answer> {
   const userSession = useUserSession();
-  const queryKey = keyOf(request);
   const query = useQuery<CachedRecord<Answer>, ServerError>({
-    queryKey,
-    queryFn: () => askForRecord(userSession, queryKey),
-    enabled: request.enabled,
-    meta: { saved: request.saved ?? true },
+    queryKey: call.key,
+    queryFn: () => askForRecord(userSession, call),
+    enabled: options.enabled,
+    meta: { saved: options.saved ?? true },
   });
   const progress = useProgress(query);
   const { answer, refusal, editsSent = 0 } = query.data ?? {};
@@ -107,8 +98,8 @@ export function useServerData<Answer>(request: ReadRequest): Read<Answer> {
   return { ...progress, data: answer, error, editsSent };
 }
 
-function withoutSearch([, path, { q: _q, ...params }]: ReadKey): string {
-  return JSON.stringify([path, params]);
+function withoutSearch([topic, name, { q: _q, ...args }]: ReadKey): string {
+  return JSON.stringify([topic, name, args]);
 }
 
 /** A row that moves between two fetches can arrive on two pages. */
@@ -126,24 +117,24 @@ function ownId(item: unknown): string {
  * rows of the last one stay. `idOf`, for rows with no `id`, must be a constant.
  */
 export function usePagedList<Item>(
-  request: ReadRequest,
-  idOf: (item: Item) => string = ownId
+  call: ReadCall<Paged<Item>>,
+  { idOf = ownId, ...options }: ReadOptions & { idOf?: (item: Item) => string } = {}
 ): PagedRead<Item> {
   const userSession = useUserSession();
   const offline = useOffline();
-  const queryKey = keyOf(request);
+  const queryKey = call.key;
   type Page = Stamped<Paged<Item>>;
   const query = useInfiniteQuery<Page, ServerError, CachedPages<Item>, ReadKey, string>({
     queryKey,
     initialPageParam: "",
     // Later pages are large, because every page that has been loaded is fetched again on a change.
     queryFn: ({ pageParam: after }) =>
-      ask(userSession, queryKey, after ? { after, limit: String(LIMITS.page) } : {}),
+      ask(userSession, call, after ? { after, limit: String(LIMITS.page) } : {}),
     getNextPageParam: page => page.answer.next,
     placeholderData: (rows, last) =>
       last && withoutSearch(last.queryKey) === withoutSearch(queryKey) ? rows : undefined,
-    enabled: request.enabled,
-    meta: { saved: request.saved ?? true },
+    enabled: options.enabled,
+    meta: { saved: options.saved ?? true },
   });
 
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;

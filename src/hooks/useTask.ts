@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import type { AuditEntry } from "../../domain/schemas/audit";
 import type { Task } from "../../domain/schemas/tasks";
 import { ServerError, isRejection } from "../api/serverError";
+import { taskCalls } from "../api/tasks";
 import { knownTasks } from "../store/cache/knownTasks";
 import { useUserSession } from "../store/session/signIn";
 import { type TaskEntry, withEdits } from "../store/outbox/taskOverlay";
@@ -10,10 +11,6 @@ import { type PagedRead, type Read, usePagedList, useServerData } from "./useSer
 
 const DELETED = new ServerError(404, { code: "not_found", message: "This task was deleted." });
 
-function taskPath(id: string): string {
-  return `/tasks/${encodeURIComponent(id)}`;
-}
-
 /**
  * One task with the viewer's edits applied. It shows at once if any list or the viewer's own copy
  * holds it. One that is deleted or out of sight has no `data`, and an `error` with status 404.
@@ -21,7 +18,7 @@ function taskPath(id: string): string {
 export function useTask(id: string): Read<Task> {
   const { queries } = useUserSession().cache;
   const enabled = !useIsUnsent(id);
-  const read = useServerData<Task>({ topic: "tasks", path: taskPath(id), enabled });
+  const read = useServerData(taskCalls.one({ id }), { enabled });
   const edits = useOutboxEntries(entry => entry.kind === "task" && entry.about.includes(id));
   const refused = enabled && isRejection(read.error);
   const { dataUpdatedAt } = read;
@@ -43,7 +40,6 @@ const NO_ENTRIES: never[] = [];
 /** A task's audit entries, newest first. Empty while the task itself waits to be sent. */
 export function useTaskHistory(id: string): PagedRead<AuditEntry> {
   const unsent = useIsUnsent(id);
-  const path = `${taskPath(id)}/history`;
-  const read = usePagedList<AuditEntry>({ topic: "tasks", path, enabled: !unsent });
+  const read = usePagedList(taskCalls.history({ id }), { enabled: !unsent });
   return unsent ? { ...read, data: NO_ENTRIES } : read;
 }

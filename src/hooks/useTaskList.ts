@@ -9,12 +9,13 @@ import {
   conditionsOf,
   holdsOnlyUnfinished,
 } from "../../domain/taskFilter";
+import { taskCalls } from "../api/tasks";
 import { ownTasksIn } from "../store/cache/knownTasks";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { taskListView } from "../store/cache/taskListView";
 import { useCalendar } from "./useNow";
 import { useEditsOver } from "./useOutbox";
-import { type PagedRead, keyOf, usePagedList } from "./useServerData";
+import { type PagedRead, usePagedList } from "./useServerData";
 
 export interface TaskListRead extends PagedRead<Task> {
   /** Offline, and this list was never fetched: it holds only the tasks that are on this device. */
@@ -37,7 +38,7 @@ export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskList
   const { personId: viewerId, cache } = useUserSession();
   const { queries } = cache;
   const calendar = useCalendar();
-  const read = usePagedList<Task>({ topic: "tasks", path: "/tasks", params: { ...given, sort } });
+  const read = usePagedList(taskCalls.list({ ...given, sort }));
   const edits = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
   const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore } = read;
   const allOwn = isAllOwn(given, useViewer());
@@ -81,9 +82,9 @@ export function useMatchingTaskIds(): (
       let after: string | null = null;
       do {
         const limit = Math.min(LIMITS.page, LIMITS.tasksPerMove - ids.size);
-        const request = { path: "/tasks", params: { ...filter, sort, limit, after } };
-        const [, path, params] = keyOf({ topic: "tasks", ...request });
-        const page: Paged<Task> = await server.call({ path, params });
+        const page: Paged<Task> = await server.call(
+          taskCalls.list({ ...filter, sort, limit, after })
+        );
         for (const task of page.items) ids.add(task.id);
         after = page.next;
       } while (after !== null && ids.size < LIMITS.tasksPerMove);

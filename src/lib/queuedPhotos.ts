@@ -1,5 +1,4 @@
 import { File, Paths } from "expo-file-system";
-import { photoGone } from "../api/serverError";
 
 function fileOf(photoId: string): File {
   return new File(Paths.document, `queued-${photoId}.jpg`);
@@ -15,8 +14,9 @@ export async function keptPhotoUri(photoId: string): Promise<string> {
   return fileOf(photoId).uri;
 }
 
-export async function keptPhotoForm(photoId: string): Promise<FormData> {
-  if (!fileOf(photoId).exists) throw photoGone();
+/** The upload's body, or nothing if the photo is no longer on this device. */
+export async function keptPhotoForm(photoId: string): Promise<FormData | undefined> {
+  if (!fileOf(photoId).exists) return undefined;
   const form = new FormData();
   // React Native's FormData streams a file from this description of it.
   const part = { uri: fileOf(photoId).uri, name: `${photoId}.jpg`, type: "image/jpeg" };

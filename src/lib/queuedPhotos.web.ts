@@ -1,5 +1,3 @@
-import { photoGone } from "../api/serverError";
-
 // A blob: address dies with its page and localStorage is too small, so photos wait in IndexedDB.
 const PHOTOS = "photos";
 
@@ -20,10 +18,8 @@ async function withPhotos<Result>(
   }).finally(() => database.close());
 }
 
-async function blobOf(photoId: string): Promise<Blob> {
-  const blob = await withPhotos<Blob | undefined>(photos => photos.get(photoId));
-  if (!blob) throw photoGone();
-  return blob;
+function blobOf(photoId: string): Promise<Blob | undefined> {
+  return withPhotos<Blob | undefined>(photos => photos.get(photoId));
 }
 
 export async function keepPhoto(photoId: string, uri: string): Promise<void> {
@@ -32,12 +28,16 @@ export async function keepPhoto(photoId: string, uri: string): Promise<void> {
 }
 
 export async function keptPhotoUri(photoId: string): Promise<string> {
-  return URL.createObjectURL(await blobOf(photoId));
+  const blob = await blobOf(photoId);
+  if (!blob) throw new Error("The photo is no longer on this device.");
+  return URL.createObjectURL(blob);
 }
 
-export async function keptPhotoForm(photoId: string): Promise<FormData> {
+export async function keptPhotoForm(photoId: string): Promise<FormData | undefined> {
+  const blob = await blobOf(photoId);
+  if (!blob) return undefined;
   const form = new FormData();
-  form.append("photo", await blobOf(photoId), `${photoId}.jpg`);
+  form.append("photo", blob, `${photoId}.jpg`);
   return form;
 }
 

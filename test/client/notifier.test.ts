@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createLocalPushGateway } from "../../src/lib/pushGateway";
+import { createLocalPushGateway } from "../../src/store/notifications/pushGateway";
 import { createNotifier } from "../../src/store/notifications/notifier";
 import { storedMapOf } from "../../src/lib/storedMap";
 import { memoryDisk } from "./handheld";

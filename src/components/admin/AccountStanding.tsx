@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Account } from "../../../domain/schemas/people";
 import { countOf } from "../../../domain/text";
+import { peopleCalls } from "../../api/people";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useViewer } from "../../store/session/signIn";
 import { taskListHref } from "../taskList/taskListHref";
@@ -21,8 +22,7 @@ export function AccountStanding({ account }: { account: Account }): ReactElement
   const who = useViewer().id === id ? "You" : "They";
   const unfinished = countOf(unfinishedTasks, "unfinished task");
   const change = useMutation({
-    mutationFn: (body: { active: boolean }) =>
-      write({ method: "PATCH", path: `/admin/users/${id}`, body }),
+    mutationFn: (body: { active: boolean }) => write(peopleCalls.edit(id, body)),
   });
 
   async function deactivate(): Promise<void> {

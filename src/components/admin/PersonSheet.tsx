@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";
-import { type UserFilter, useUserList } from "../../hooks/useAdmin";
+import type { UserFilter } from "../../api/people";
+import { useUserList } from "../../hooks/useAdmin";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
 import { personRow } from "./personRow";

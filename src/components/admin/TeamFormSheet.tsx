@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { type Team, newTeamSchema } from "../../../domain/schemas/people";
+import { teamCalls } from "../../api/teams";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useServerForm } from "../../hooks/useServerForm";
 import { showToast } from "../../store/toasts";
@@ -23,9 +24,7 @@ export function TeamFormSheet({ team, onClose }: TeamFormSheetProps): ReactEleme
     defaultValues: { name: team?.name ?? "", leadUserId: team?.leadUserId ?? null },
     async send(body) {
       await write(
-        team
-          ? { method: "PATCH", path: `/admin/teams/${team.id}`, body: changedFields(body, team) }
-          : { method: "POST", path: "/admin/teams", body }
+        team ? teamCalls.edit(team.id, changedFields(body, team)) : teamCalls.create(body)
       );
       onClose();
       showToast({ tone: "good", message: `${body.name} was saved` });

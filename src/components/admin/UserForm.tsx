@@ -2,7 +2,13 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { ROLES, ROLE_NAMES, Role } from "../../../domain/roles";
-import { type User, newPasswordSchema, newUserSchema } from "../../../domain/schemas/people";
+import {
+  type NewUser,
+  type User,
+  newPasswordSchema,
+  newUserSchema,
+} from "../../../domain/schemas/people";
+import { peopleCalls } from "../../api/people";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useLeaving } from "../../hooks/useLeaving";
 import { useServerForm } from "../../hooks/useServerForm";
@@ -44,14 +50,10 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
     async send(fields) {
       // Nobody outranks a Superadmin.
       const body = fields.role === Role.Superadmin ? { ...fields, managerId: null } : fields;
-      const saved = await write<User>(
+      const saved = await write(
         opened
-          ? {
-              method: "PATCH",
-              path: `/admin/users/${opened.id}`,
-              body: changedFields(body, opened),
-            }
-          : { method: "POST", path: "/admin/users", body }
+          ? peopleCalls.edit(opened.id, changedFields(body, opened))
+          : peopleCalls.create(body as NewUser)
       );
       const news = opened ? "was saved" : "can now sign in";
       showToast({ tone: "good", message: `${saved.displayName} ${news}` });

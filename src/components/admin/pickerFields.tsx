@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import type { ControllerFieldState } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
-import type { UserFilter } from "../../hooks/useAdmin";
+import type { UserFilter } from "../../api/people";
 import { TeamSheet } from "../issues/TeamSheet";
 import { ActionButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
@@ -92,7 +92,6 @@ export function TeamField(props: PickerFieldProps): ReactElement {
       {open && (
         <TeamSheet
           title="Team"
-          path="/teams"
           chosen={id ? [{ id }] : []}
           onChoose={team => choose(team.id, team.name)}
           onClose={close}

@@ -37,7 +37,6 @@ function BringInTeam({ issue }: { issue: Issue }): ReactElement {
       {choosing && (
         <TeamSheet
           title="Bring in a team"
-          path="/teams"
           chosen={issue.teams}
           onChoose={team => void bringIn(team)}
           onClose={() => setChoosing(false)}

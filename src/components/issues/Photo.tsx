@@ -1,9 +1,9 @@
 import { Image, type ImageSource } from "expo-image";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { photoUrl } from "../../api/issues";
 import type { IssuePhoto } from "../../hooks/useIssues";
 import { keptPhotoUri } from "../../lib/queuedPhotos";
-import { serverUrl } from "../../lib/serverUrl";
 import { useOffline } from "../../lib/connection";
 import { useAccessToken } from "../../store/session/signIn";
 import { RADIUS, SPACE } from "../../theme";
@@ -29,7 +29,7 @@ function useSource({ id, place }: IssuePhoto, size: PhotoProps["size"]): ImageSo
 
   return useMemo(() => {
     if (!sent) return keptUri ? { uri: keptUri } : undefined;
-    const uri = `${serverUrl()}/media/${id}${size === "thumb" ? "?size=thumb" : ""}`;
+    const uri = photoUrl(id, size);
     return { uri, headers: { Authorization: `Bearer ${token}` } };
   }, [keptUri, sent, id, size, token]);
 }

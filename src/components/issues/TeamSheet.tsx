@@ -1,26 +1,32 @@
 import { type ReactElement, useState } from "react";
 import type { Team } from "../../../domain/schemas/people";
+import { teamCalls } from "../../api/teams";
 import { usePagedList } from "../../hooks/useServerData";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
 
 interface TeamSheetProps {
   title: string;
-  /** Every team, or those that the viewer may broadcast to. */
-  path: "/teams" | "/broadcasts/teams";
+  /** Which teams to offer. Left out, it is all of them. */
+  among?: typeof teamCalls.list;
   chosen: Pick<Team, "id">[];
   onChoose: (team: Pick<Team, "id" | "name">) => void;
   onClose: () => void;
 }
 
-export function TeamSheet({ path, chosen, onChoose, ...sheet }: TeamSheetProps): ReactElement {
+export function TeamSheet({
+  among = teamCalls.list,
+  chosen,
+  onChoose,
+  ...sheet
+}: TeamSheetProps): ReactElement {
   const [q, setQ] = useState("");
   return (
     <PickerSheet
       {...sheet}
       searchLabel="Search teams"
       onSearch={setQ}
-      query={usePagedList<Team>({ topic: "people", path, params: { q } })}
+      query={usePagedList(among({ q }))}
       renderItem={({ id, name, lead }) => (
         <OptionRow
           icon="users"

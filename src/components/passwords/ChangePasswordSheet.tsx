@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { passwordChangeSchema } from "../../../domain/schemas/auth";
+import { authCalls } from "../../api/auth";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useServerForm } from "../../hooks/useServerForm";
 import { showToast } from "../../store/toasts";
@@ -15,7 +16,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: "", password: "" },
     async send(body) {
-      await write({ method: "POST", path: "/me/password", body });
+      await write(authCalls.changePassword(body));
       onClose();
       showToast({ tone: "good", message: "Password changed. Your other devices are signed out." });
     },

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { forgotSchema } from "../../../domain/schemas/auth";
+import { authCalls } from "../../api/auth";
 import { callSignedOut } from "../../api/server";
 import { useServerForm } from "../../hooks/useServerForm";
 import { useSignInOptions } from "../../hooks/useSignInOptions";
@@ -19,7 +20,7 @@ function LinkRequest(): ReactElement {
     schema: forgotSchema,
     defaultValues: { email: "" },
     async send(body) {
-      await callSignedOut({ method: "POST", path: "/auth/forgot", body });
+      await callSignedOut(authCalls.mailResetLink(body));
       setSentTo(body.email);
     },
   });

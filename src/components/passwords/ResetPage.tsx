@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { resetSchema } from "../../../domain/schemas/auth";
+import { authCalls } from "../../api/auth";
 import { callSignedOut } from "../../api/server";
 import { useServerForm } from "../../hooks/useServerForm";
 import { SignOutButton } from "../profile/SignOutButton";
@@ -18,7 +19,7 @@ export function ResetPage({ token }: { token: string }): ReactElement {
     schema: resetSchema,
     defaultValues: { token, password: "" },
     async send(body) {
-      await callSignedOut({ method: "POST", path: "/auth/reset", body });
+      await callSignedOut(authCalls.resetPassword(body));
       setChanged(true);
     },
   });

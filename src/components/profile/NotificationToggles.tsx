@@ -1,6 +1,7 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { ProfilePatch, User } from "../../../domain/schemas/people";
+import { peopleCalls } from "../../api/people";
 import { replaceViewer, useUserSession, useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { Rule } from "../ui/layout";
@@ -16,10 +17,10 @@ function useToggles(): [User, (patch: ProfilePatch) => void] {
     mutationKey,
     // One at a time, so that the last tap wins.
     scope: { id: "notification toggles" },
-    mutationFn: (body: ProfilePatch) => server.call<User>({ method: "PATCH", path: "/me", body }),
+    mutationFn: (body: ProfilePatch) => server.call(peopleCalls.editMe(body)),
     async onSuccess(user) {
       // A read that began before the tap would move the toggle back.
-      await cache.queries.cancelQueries({ queryKey: ["people", "/me"] });
+      await cache.queries.cancelQueries({ queryKey: peopleCalls.me().key });
       replaceViewer(user);
       cache.refresh("people");
     },

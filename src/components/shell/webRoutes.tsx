@@ -12,7 +12,7 @@ import {
   useEffect,
 } from "react";
 import { create } from "zustand";
-import { callSignedOut } from "../../api/server";
+import { checkHealth } from "../../api/server";
 import { useOffline } from "../../lib/connection";
 import { NotLoaded } from "../ui/Loaded";
 import { FormPage } from "./pages";
@@ -61,8 +61,7 @@ function LaterRoute({ name }: { name: string }): ReactElement {
           data: undefined,
           error,
           // Only a reload gets past a portal's page that stood in for the script, or an upgrade.
-          refetch: () =>
-            callSignedOut({ path: "/health" }).then(() => location.reload(), fetchLaterRoutes),
+          refetch: () => checkHealth().then(() => location.reload(), fetchLaterRoutes),
           dataUpdatedAt: 0,
           fetchStatus: "idle",
         }}

@@ -5,6 +5,7 @@ import { leadsPeople } from "../../../domain/roles";
 import type { TaskCount } from "../../../domain/schemas/tasks";
 import { type TaskFilter, type TaskSort, holdsOnlyUnfinished } from "../../../domain/taskFilter";
 import { countOf } from "../../../domain/text";
+import { taskCalls } from "../../api/tasks";
 import { useServerData } from "../../hooks/useServerData";
 import type { TaskListRead } from "../../hooks/useTaskList";
 import { useViewer } from "../../store/session/signIn";
@@ -34,10 +35,7 @@ export function ListSummary({
   sort,
 }: ListSummaryProps): ReactElement | null {
   const mayMove = leadsPeople(useViewer()) && sort === "due";
-  const { data: counted } = useServerData<TaskCount>({
-    topic: "tasks",
-    path: "/tasks/count",
-    params: { ...filter },
+  const { data: counted } = useServerData(taskCalls.count(filter), {
     // Finished tasks are not counted, since years of them would have to be gone through.
     enabled: list.hasNextPage && holdsOnlyUnfinished(filter),
   });

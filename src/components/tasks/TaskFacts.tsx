@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";
 import type { PersonRef } from "../../../domain/schemas/common";
-import type { Team } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isUnfinished } from "../../../domain/tasks";
+import { teamCalls } from "../../api/teams";
 import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useServerData } from "../../hooks/useServerData";
@@ -97,7 +97,7 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
 }
 
 function TeamRow({ id }: { id: string }): ReactElement | null {
-  const { data, fetchStatus } = useServerData<Team>({ topic: "people", path: `/teams/${id}` });
+  const { data, fetchStatus } = useServerData(teamCalls.one({ id }));
   if (!data && fetchStatus !== "fetching") return null;
   return (
     <DetailRow icon="users" label="Team">

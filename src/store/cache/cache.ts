@@ -10,8 +10,6 @@ const CLOSED_READS_KEPT = 60;
 
 export const ALL_TOPICS: Topic[] = ["tasks", "people", "issues", "broadcasts"];
 
-export type ReadKey = readonly [topic: Topic, path: string, params: Record<string, string>];
-
 /** An answer as it is cached, with how many edits had been sent when it was asked for. */
 export interface Stamped<Answer> {
   answer: Answer;

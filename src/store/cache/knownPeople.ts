@@ -4,19 +4,20 @@ import type { Colleague } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { Candidate, Overview } from "../../../domain/schemas/team";
 import type { FilterContext } from "../../../domain/taskFilter";
+import { overviewCalls } from "../../api/overview";
 import type { CachedPages, CachedRecord } from "./cache";
 
 /** Everyone in any cached list of assignees. */
 export function knownAssignees(queries: QueryClient): Candidate[] {
   const people = queries
-    .getQueriesData<CachedPages<Candidate>>({ queryKey: ["tasks", "/assignees"] })
+    .getQueriesData<CachedPages<Candidate>>({ queryKey: overviewCalls.assignees.keyPrefix })
     .flatMap(([, data]) => data?.pages.flatMap(page => page.answer.items) ?? []);
   return [...new Map(people.map(person => [person.id, person])).values()];
 }
 
 function peopleInOverviews(queries: QueryClient): Colleague[] {
   return queries
-    .getQueriesData<CachedRecord<Overview>>({ queryKey: ["tasks", "/team/overview"] })
+    .getQueriesData<CachedRecord<Overview>>({ queryKey: overviewCalls.overview.keyPrefix })
     .flatMap(([, data]) => data?.answer ?? [])
     .flatMap(({ trail, reports }) => [...trail, ...reports.map(report => report.user)]);
 }

@@ -1,10 +1,10 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { Task } from "../../../domain/schemas/tasks";
+import type { ReadKey } from "../../api/call";
+import { taskCalls } from "../../api/tasks";
 import type { CachedPages, CachedRecord, Stamped } from "./cache";
 import { OWN_TASKS_KEY, type OwnTasks, isOwnTasksKey } from "./ownTasks";
 import type { TaskCopy } from "../outbox/taskOverlay";
-
-const ONE_TASK = /^\/tasks\/([\da-f-]{36})$/;
 
 function isNewer(copy: TaskCopy, other: TaskCopy | undefined): boolean {
   if (!other) return true;
@@ -25,15 +25,15 @@ export function knownTasks(queries: QueryClient): Map<string, TaskCopy> {
         if (isNewer(copy, known.get(task.id))) known.set(task.id, copy);
       }
     };
-    const openedId = ONE_TASK.exec(String(queryKey[1]))?.[1];
+    const [, name, { id: openedId }] = queryKey as ReadKey;
 
-    if (queryKey[1] === "/tasks") {
+    if (name === taskCalls.list.keyPrefix[1]) {
       for (const page of (data as CachedPages<Task>).pages)
         learn(page.answer.items, page.editsSent);
     } else if (isOwnTasksKey(queryKey)) {
       const { answer, editsSent } = data as Stamped<OwnTasks>;
       learn(answer.tasks, editsSent);
-    } else if (openedId) {
+    } else if (name === taskCalls.one.keyPrefix[1] && openedId) {
       const { answer, editsSent } = data as CachedRecord<Task>;
       if (answer) learn([answer], editsSent);
       else refusedAt.set(openedId, fetchedAt);

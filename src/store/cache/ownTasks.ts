@@ -1,9 +1,9 @@
 import type { QueryKey } from "@tanstack/react-query";
 import { LIMITS } from "../../../domain/limits";
-import type { Task, TaskFeed } from "../../../domain/schemas/tasks";
+import type { Task } from "../../../domain/schemas/tasks";
 import { TASK_ORDERS } from "../../../domain/taskFilter";
-import type { Caller } from "../../api/http";
-import type { ReadKey } from "./cache";
+import type { ReadKey, Send } from "../../api/call";
+import { taskCalls } from "../../api/tasks";
 
 /** The device's copy of the person's unfinished tasks, and where the change feed left off. */
 export interface OwnTasks {
@@ -31,7 +31,7 @@ export function cutToFit(copy: OwnTasks, characters: number): OwnTasks {
 /** Applies the change feed to the copy. `onReset` is told when the person's scope has changed. */
 export async function catchUp(
   copy: OwnTasks | undefined,
-  { call, personId, onReset }: { call: Caller; personId: string; onReset: () => void }
+  { call, personId, onReset }: { call: Send; personId: string; onReset: () => void }
 ): Promise<OwnTasks> {
   const tasks = new Map(copy?.tasks.map(task => [task.id, task]));
   let since = copy?.cursor ?? FROM_THE_START;
@@ -40,8 +40,9 @@ export async function catchUp(
       tasks.clear();
       if (copy) onReset();
     }
-    const params = { since, assigneeId: personId, view: "unfinished", limit: String(LIMITS.page) };
-    const feed = await call<TaskFeed>({ path: "/tasks", params });
+    const feed = await call(
+      taskCalls.changes({ since, assigneeId: personId, view: "unfinished", limit: LIMITS.page })
+    );
     for (const id of feed.removed) tasks.delete(id);
     for (const task of feed.items) tasks.set(task.id, task);
     since = feed.reset ? FROM_THE_START : feed.cursor;

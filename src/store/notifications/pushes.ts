@@ -5,7 +5,7 @@ import { alertTray } from "../../lib/alertTray";
 import type { PhoneAlert } from "../../lib/alertTray.types";
 import { reportCrash } from "../../lib/crashReports";
 import { newId } from "../../lib/newId";
-import { createLivePushGateway } from "../../lib/pushGateway";
+import { createLivePushGateway } from "./pushGateway";
 import { ASSIGNED_TO_ME, type Notifier, createNotifier } from "./notifier";
 import type { StoredMap } from "../../lib/storedMap";
 import { isShowing, showToast } from "../toasts";

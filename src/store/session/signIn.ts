@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { ACCOUNT_DISABLED_MESSAGE, ErrorCode } from "../../../domain/errors";
 import type { Credentials, Session } from "../../../domain/schemas/auth";
 import type { User } from "../../../domain/schemas/people";
+import { authCalls } from "../../api/auth";
 import { callSignedOut } from "../../api/server";
 import type { ServerError } from "../../api/serverError";
 import { reportCrashesAs } from "../../lib/crashReports";
@@ -81,8 +82,7 @@ export async function restoreSignIn(): Promise<void> {
 /** Throws a ServerError if it fails. On success the root layout moves on from the sign-in screen. */
 export async function signIn(credentials: Credentials): Promise<void> {
   useSignIn.setState({ notice: null });
-  const login = { method: "POST", path: "/auth/login", body: credentials } as const;
-  const session = await callSignedOut<Session>(login);
+  const session = await callSignedOut(authCalls.signIn(credentials));
   await begin(session).catch(() => Promise.reject(new Error(UNREADABLE)));
 }
 
@@ -91,9 +91,9 @@ export async function signOut(): Promise<void> {
   const { current } = useSignIn.getState();
   if (!current) return;
   await leave(null);
-  const body = { refreshToken: current.userSession.server.session().refreshToken };
+  const { refreshToken } = current.userSession.server.session();
   // The tokens have left this device, so there is nothing more to do if the server is out of reach.
-  callSignedOut({ method: "POST", path: "/auth/logout", body }).catch(() => {});
+  callSignedOut(authCalls.signOut(refreshToken)).catch(() => {});
 }
 
 /** Takes the server's newer copy of the signed-in person, such as the answer to PATCH /me. */

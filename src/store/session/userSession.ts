@@ -3,12 +3,13 @@ import { focusManager } from "@tanstack/react-query";
 import type { Session } from "../../../domain/schemas/auth";
 import { openLiveLink } from "../../api/liveLink";
 import { callSignedOut, probeServer } from "../../api/server";
+import { photoGone } from "../../api/serverError";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../../api/signedIn";
 import { coalesce } from "../../lib/coalesce";
 import { newId } from "../../lib/newId";
 import { watchOtherTabs } from "../../lib/otherTabs";
 import { discardPhoto, keptPhotoForm } from "../../lib/queuedPhotos";
-import { serverUrl } from "../../lib/serverUrl";
+import { serverUrl } from "../../api/serverUrl";
 import { ALL_TOPICS, type ReadCache, createReadCache } from "../cache/cache";
 import { useConnection } from "../../lib/connection";
 import { type Drafts, openDrafts } from "./drafts";
@@ -51,6 +52,12 @@ function personalMap<Row>(name: string, personId: string): StoredMap<Row> {
   });
 }
 
+async function photoBody(photoId: string): Promise<FormData> {
+  const form = await keptPhotoForm(photoId);
+  if (!form) throw photoGone();
+  return form;
+}
+
 function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<Outbox> {
   return openOutbox({
     saved: personalMap("outbox", server.session().user.id),
@@ -59,7 +66,7 @@ function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<O
     send: async ({ call, key, photoId }) =>
       server.call({
         ...call,
-        ...(photoId && { body: await keptPhotoForm(photoId) }),
+        ...(photoId && { body: await photoBody(photoId) }),
         headers: { "Idempotency-Key": key },
       }),
     onAnswered({ topics, state, summary, problem }) {

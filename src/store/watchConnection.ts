@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { probeServer } from "../api/server";
-import { noteReach, useConnection } from "./connection";
+import { noteReach, useConnection } from "../lib/connection";
 
 const PROBE_EVERY_MS = 3000;
 

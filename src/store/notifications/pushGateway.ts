@@ -1,5 +1,5 @@
-import type { Notification } from "../../domain/schemas/notifications";
-import type { LiveLink } from "../api/liveLink";
+import type { Notification } from "../../../domain/schemas/notifications";
+import type { LiveLink } from "../../api/liveLink";
 
 /** A message counts as delivered once every handler has finished with it. */
 type PushHandler = (message: Notification) => void | Promise<void>;

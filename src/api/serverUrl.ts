@@ -1,4 +1,4 @@
-import { noAnswer } from "../api/serverError";
+import { noAnswer } from "./serverError";
 
 /** The server's address, with no slash at its end. */
 export function serverUrl(): string {

@@ -1,0 +1,38 @@
+import type { AuditEntry } from "../../domain/schemas/audit";
+import type { Paged } from "../../domain/schemas/common";
+import type {
+  Dashboard,
+  NewTask,
+  Reassignment,
+  Task,
+  TaskCount,
+  TaskFeed,
+  TaskPatch,
+} from "../../domain/schemas/tasks";
+import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
+import { type ById, type Call, type PageArgs, defineRead, queryParams } from "./call";
+
+type ListArgs = TaskFilter & PageArgs & { sort?: TaskSort };
+type FeedArgs = Pick<ListArgs, "assigneeId" | "view" | "limit"> & { since: string };
+
+export const taskCalls = {
+  dashboard: defineRead<Dashboard>("tasks", "dashboard", "/dashboard"),
+  list: defineRead<Paged<Task>, ListArgs>("tasks", "list", "/tasks"),
+  count: defineRead<TaskCount, TaskFilter>("tasks", "count", "/tasks/count"),
+  one: defineRead<Task, ById>("tasks", "one", "/tasks/:id"),
+  history: defineRead<Paged<AuditEntry>, ById>("tasks", "history", "/tasks/:id/history"),
+  changes: (args: FeedArgs): Call<TaskFeed> => ({ path: "/tasks", params: queryParams(args) }),
+
+  create: (body: NewTask): Call<Task> => ({ method: "POST", path: "/tasks", body }),
+  edit: (id: string, body: TaskPatch): Call<Task> => ({
+    method: "PATCH",
+    path: `/tasks/${id}`,
+    body,
+  }),
+  reassign: (body: Reassignment): Call<{ items: Task[] }> => ({
+    method: "POST",
+    path: "/tasks/reassign",
+    body,
+  }),
+  remove: (id: string): Call => ({ method: "DELETE", path: `/tasks/${id}` }),
+};
