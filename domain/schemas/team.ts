@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { idSchema, instantSchema, personRefSchema } from "./common";
 import { colleagueSchema, nameSearchSchema, userSchema } from "./people";
-import { freshnessSchema } from "./tasks";
+import { freshnessSchema } from "./taskLists";
 
 /** Here `open` means unfinished: not started, in progress or blocked. */
 const loadSchema = z.object({ open: z.number(), overdue: z.number(), dueToday: z.number() });

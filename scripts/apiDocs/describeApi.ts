@@ -20,7 +20,8 @@ import {
   teamSchema,
   userSchema,
 } from "../../domain/schemas/people";
-import { dashboardSchema, taskFeedSchema, taskSchema } from "../../domain/schemas/tasks";
+import { dashboardSchema, taskFeedSchema } from "../../domain/schemas/taskLists";
+import { taskSchema } from "../../domain/schemas/tasks";
 import { candidateSchema, overviewSchema, reportSchema } from "../../domain/schemas/team";
 import { version } from "../../package.json";
 import { buildApp } from "../../server/http/app";

@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit/math";
 import { isSuperadmin } from "../../domain/roles";
-import type { Dashboard } from "../../domain/schemas/tasks";
+import type { Dashboard } from "../../domain/schemas/taskLists";
 import { sumLoads } from "../../domain/workload";
 import type { Viewer } from "../http/routes";
 import { type Board, holdersSeenBy } from "./board";

@@ -1,5 +1,5 @@
 import { type Calendar, UNDATED } from "../../domain/calendar";
-import type { Dashboard } from "../../domain/schemas/tasks";
+import type { Dashboard } from "../../domain/schemas/taskLists";
 import type { Load } from "../../domain/schemas/team";
 import {
   type Countable,

@@ -32,6 +32,10 @@ export interface UserRow {
   pushReminders: Flag;
   /** The zone that their device last reported. */
   timeZone: string | null;
+  /** They are away while this is in the future. */
+  awayUntil: number | null;
+  /** When one of their devices last reached the server, rounded down to five minutes. */
+  lastSeenAt: number | null;
   /** How many people are under them. */
   reach: number;
   /** A new one makes their change feed start again. */

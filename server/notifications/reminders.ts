@@ -7,13 +7,12 @@ import { UNDATED } from "../../domain/calendar";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Reminder } from "../../domain/schemas/notifications";
 import type { SignedIn } from "../auth/sessions";
-import { currentBoard } from "../counts/board";
 import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { isoTime } from "../db/isoTime";
 import { type Sorting, onePage, sorted, toPage } from "../db/paging";
 import { prepared } from "../db/prepared";
-import { isAmong } from "../db/sqlParts";
+import { isAmong, through } from "../db/sqlParts";
 import { type ReminderRow, Stage, type TaskRow } from "../db/tables";
 import type { ChangeEvent } from "../db/changeEvents";
 import type { ServerContext } from "../db/context";
@@ -121,14 +120,20 @@ export async function followZone(
   userId: string,
   timeZone: string
 ): Promise<void> {
-  // In a transaction, so that any task assigned under the old zone is on the board after it.
+  // In a transaction, so that any task assigned under the old zone is found below.
   await context.store.transact(tx =>
     tx.updateTable("users").set({ timeZone }).where("id", "=", userId).execute()
   );
-  const { slips } = (await currentBoard(context)).piles.assignedTo(userId);
-  const coming = [...slips].filter(({ dueTime }) => dueTime > context.clock() && dueTime < UNDATED);
+  const coming = await context.db
+    .selectFrom(through("tasks", "unfinished_by_assignee_due"))
+    .select("number")
+    .where("stage", "=", sql.lit(Stage.Unfinished))
+    .where("assigneeId", "=", userId)
+    .where("dueAt", ">", context.clock())
+    .where("dueAt", "<", UNDATED)
+    .execute();
   for (const numbers of chunk(
-    coming.map(slip => slip.number),
+    coming.map(task => task.number),
     PER_BATCH
   )) {
     await retime(context, userId, timeZone, numbers);

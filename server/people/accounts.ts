@@ -67,6 +67,8 @@ export async function createUser(
       pushEnabled: 1,
       pushAssignments: 1,
       pushReminders: 1,
+      awayUntil: null,
+      lastSeenAt: null,
       reach: 0,
       scopeVersion: randomUUID(),
       createdAt: change.now,

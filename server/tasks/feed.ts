@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { isSuperadmin } from "../../domain/roles";
-import type { TaskFeed, TaskQuery } from "../../domain/schemas/tasks";
+import type { TaskFeed, TaskQuery } from "../../domain/schemas/taskLists";
 import { type TaskFilter, conditionsOf } from "../../domain/taskFilter";
 import { latestEntry } from "../db/change";
 import { type Sorting, decodeCursor, encodeCursor } from "../db/paging";

@@ -7,8 +7,8 @@ import {
   taskFeedSchema,
   taskFilterSchema,
   taskQuerySchema,
-  taskSchema,
-} from "../../domain/schemas/tasks";
+} from "../../domain/schemas/taskLists";
+import { taskSchema } from "../../domain/schemas/tasks";
 import { conditionsOf } from "../../domain/taskFilter";
 import { listEntries } from "../audit/entries";
 import { currentBoard } from "../counts/board";

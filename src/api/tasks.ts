@@ -1,14 +1,7 @@
 import type { AuditEntry } from "../../domain/schemas/audit";
 import type { Paged } from "../../domain/schemas/common";
-import type {
-  Dashboard,
-  NewTask,
-  Reassignment,
-  Task,
-  TaskCount,
-  TaskFeed,
-  TaskPatch,
-} from "../../domain/schemas/tasks";
+import type { Dashboard, TaskCount, TaskFeed } from "../../domain/schemas/taskLists";
+import type { NewTask, Reassignment, Task, TaskPatch } from "../../domain/schemas/tasks";
 import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
 import { type ById, type Call, type PageArgs, defineRead, queryParams } from "./call";
 

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import type { Dashboard } from "../../domain/schemas/tasks";
+import type { Dashboard } from "../../domain/schemas/taskLists";
 import type { Overview } from "../../domain/schemas/team";
 import type { ReadCall } from "../api/call";
 import { overviewCalls } from "../api/overview";

@@ -5,6 +5,8 @@ import { createIssueTables } from "./001/issues";
 import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
+import { addListIndexes } from "./002/listIndexes";
+import { addPresence } from "./002/presence";
 import { addTaskTimes } from "./002/taskTimes";
 import { type Ddl, ddlFor } from "./ddl";
 import type { Store } from "../store";
@@ -21,6 +23,8 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
   "002": [
     // Later steps may index the columns that this one adds and fills.
     addTaskTimes,
+    addPresence,
+    addListIndexes,
   ],
 };
 

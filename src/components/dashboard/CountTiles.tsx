@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Dashboard } from "../../../domain/schemas/tasks";
+import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { inThousands } from "../../../domain/text";
 import { useViewer } from "../../store/session/signIn";
 import { SPACE, TARGET } from "../../theme";

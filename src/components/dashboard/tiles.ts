@@ -1,4 +1,4 @@
-import type { Dashboard } from "../../../domain/schemas/tasks";
+import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { type TaskFilter, type TaskView, viewConditions } from "../../../domain/taskFilter";
 import { UNDER_WAY } from "../../../domain/tasks";
 import type { Tone } from "../../theme";

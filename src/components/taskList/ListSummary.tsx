@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { LIMITS } from "../../../domain/limits";
 import { leadsPeople } from "../../../domain/roles";
-import type { TaskCount } from "../../../domain/schemas/tasks";
+import type { TaskCount } from "../../../domain/schemas/taskLists";
 import { type TaskFilter, type TaskSort, holdsOnlyUnfinished } from "../../../domain/taskFilter";
 import { countOf } from "../../../domain/text";
 import { taskCalls } from "../../api/tasks";

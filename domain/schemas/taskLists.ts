@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { DUE_PERIODS } from "../calendar";
+import { TASK_SORTS, TASK_VIEWS } from "../taskFilter";
+import { idSchema, instantSchema, pagingSchema, searchSchema } from "./common";
+import { prioritySchema, statusSchema, taskSchema } from "./tasks";
+
+const commaSeparated = z
+  .string()
+  .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))]);
+
+export const taskFilterSchema = z.strictObject({
+  view: z.enum(TASK_VIEWS).optional(),
+  status: commaSeparated.pipe(z.array(statusSchema)).optional(),
+  priority: commaSeparated.pipe(z.array(prioritySchema)).optional(),
+  assigneeId: z
+    .union([z.enum(["none", "inactive"]), idSchema], "Must be an id, none or inactive")
+    .optional(),
+  due: z.enum(DUE_PERIODS).optional(),
+  under: idSchema.optional(),
+  q: searchSchema.optional(),
+});
+
+export const taskQuerySchema = pagingSchema.extend({
+  ...taskFilterSchema.shape,
+  sort: z.enum(TASK_SORTS).optional(),
+  since: z.string().max(1000).optional(),
+});
+export type TaskQuery = z.infer<typeof taskQuerySchema>;
+
+export const taskCountSchema = z.object({ unfinished: z.number() });
+export type TaskCount = z.infer<typeof taskCountSchema>;
+
+export const taskFeedSchema = z.object({
+  items: z.array(taskSchema),
+  removed: z.array(idSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+  reset: z.boolean(),
+});
+export type TaskFeed = z.infer<typeof taskFeedSchema>;
+
+/** Counts hold from `asOf` until `nextChangeAt`: the next due time, or midnight. */
+export const freshnessSchema = z.object({ asOf: instantSchema, nextChangeAt: instantSchema });
+
+export const dashboardSchema = freshnessSchema.extend({
+  overdue: z.number(),
+  dueToday: z.number(),
+  highPriority: z.number(),
+  highPriorityUnderWay: z.number(),
+  myTasks: z.number(),
+  myTasksUnderWay: z.number(),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
