@@ -1,4 +1,5 @@
 import type { Load, Report } from "./schemas/team";
+import { compareText } from "./text";
 
 export function sumLoads(loads: readonly Load[]): Load {
   const total: Load = { open: 0, overdue: 0, dueToday: 0 };
@@ -19,7 +20,7 @@ export const REPORT_SORTS = ["worst", "open", "name"] as const;
 export type ReportSort = (typeof REPORT_SORTS)[number];
 
 function byName(a: Report, b: Report): number {
-  return a.user.displayName.localeCompare(b.user.displayName) || a.user.id.localeCompare(b.user.id);
+  return compareText(a.user.displayName, b.user.displayName) || a.user.id.localeCompare(b.user.id);
 }
 
 function mostFirst(...counts: (keyof Load)[]): (a: Report, b: Report) => number {

@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit/function";
 import { sql } from "kysely";
-import { countOf } from "../../domain/text";
+import { pluralize } from "../../domain/text";
 import type { Db } from "../db/store";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
@@ -25,7 +25,7 @@ async function countAttempt({ db, clock }: ServerContext, subject: string): Prom
     .returningAll()
     .executeTakeFirstOrThrow();
   if (count > MOST_ATTEMPTS) {
-    const wait = countOf(Math.ceil((expiresAt - now) / 60_000), "minute");
+    const wait = pluralize(Math.ceil((expiresAt - now) / 60_000), "minute");
     throw new Refusal(429, "too_often", `Too many attempts. Try again in ${wait}.`);
   }
 }

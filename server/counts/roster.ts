@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from "es-toolkit/array";
 import { sql } from "kysely";
 import type { Colleague } from "../../domain/schemas/people";
-import { foldText } from "../../domain/text";
+import { holdsWords, searchWords } from "../../domain/text";
 import type { Db } from "../db/store";
 import { toColleague } from "../people/users";
 
@@ -56,8 +56,8 @@ export class Roster {
 
   /** Those whose names hold the typed text, in order of name. */
   named(typed: string = ""): Member[] {
-    const text = foldText(typed);
-    return [...this.members.values()].filter(member => !text || member.nameKey.includes(text));
+    const words = searchWords(typed);
+    return [...this.members.values()].filter(member => holdsWords(member.nameKey, words));
   }
 
   isUnderOrSelf(personId: string | null, managerId: string): boolean {

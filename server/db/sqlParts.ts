@@ -1,5 +1,5 @@
 import { type Expression, type RawBuilder, type SqlBool, sql } from "kysely";
-import { foldText } from "../../domain/text";
+import { searchWords } from "../../domain/text";
 import type { Tables } from "./tables";
 
 export type Condition = Expression<SqlBool>;
@@ -14,11 +14,13 @@ export function isAmong(column: string, values: string[] | number[]): Condition 
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** The typed text, taken literally, anywhere in a column of folded text. */
+/** Every typed word, taken literally, anywhere in a column of folded text. */
 export function contains(column: string, typed: string): Condition {
-  const literal = foldText(typed).replace(/[\\%_]/g, "\\$&");
+  const literals = searchWords(typed).map(word => word.replace(/[\\%_]/g, "\\$&"));
   // Joined in SQL, because SQLite plans again for each new pattern that is bound whole.
-  return sql`${sql.ref(column)} like '%' || ${literal} || '%' escape '\\'`;
+  return allOf(
+    literals.map(word => sql`${sql.ref(column)} like '%' || ${word} || '%' escape '\\'`)
+  );
 }
 
 /**

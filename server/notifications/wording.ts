@@ -1,5 +1,5 @@
 import type { Notification } from "../../domain/schemas/notifications";
-import { countOf } from "../../domain/text";
+import { pluralize } from "../../domain/text";
 import { isoTime } from "../db/isoTime";
 import type { TaskRow } from "../db/tables";
 import { wallClock } from "../common/zones";
@@ -15,7 +15,7 @@ export function reminderWording(task: Subject, zone: string): Wording {
 export function assignmentWording(first: Subject, count: number, senderName: string): Wording {
   if (count === 1) return { title: `New task from ${senderName}`, body: first.title };
   return {
-    title: `${countOf(count, "new task")} from ${senderName}`,
+    title: `${pluralize(count, "new task")} from ${senderName}`,
     body: `${first.title} and ${count - 1} more`,
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { NotionConfig } from "../../domain/schemas/notion";
-import { countOf } from "../../domain/text";
+import { pluralize } from "../../domain/text";
 import type { Condition } from "../db/sqlParts";
 import { isoTime } from "../db/isoTime";
 import type { ServerContext } from "../db/context";
@@ -20,7 +20,7 @@ function attentionWords(count: number, listed: NotionConfig["problems"]): string
   if (count === 0) return null;
   const names = listed.slice(0, MOST_NAMED).map(({ name }) => `“${name}”`);
   const rest = count > names.length ? ` and ${count - names.length} more` : "";
-  return `${countOf(count, "row needs", "rows need")} attention: ${names.join(", ")}${rest}.`;
+  return `${pluralize(count, "row needs", "rows need")} attention: ${names.join(", ")}${rest}.`;
 }
 
 export async function readStatus(context: ServerContext): Promise<NotionConfig> {

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit/math";
 import { sql } from "kysely";
-import { foldText } from "../../domain/text";
+import { searchWords } from "../../domain/text";
 import { prepared } from "../db/prepared";
 import type { ServerContext } from "../db/context";
 import { type TaskSource, tasksNumbered } from "./merging";
@@ -29,9 +29,10 @@ export async function titledLike(
   typed: string,
   most: number
 ): Promise<TaskSource | undefined> {
-  const letters = [...foldText(typed)];
-  if (store.dialect !== "sqlite" || letters.length < 3) return undefined;
-  const terms = trigramsOf(letters).map(trigram => `"${trigram.replaceAll('"', '""')}"`);
+  const words = searchWords(typed).map(word => [...word]);
+  const trigrams = words.filter(letters => letters.length >= 3).flatMap(trigramsOf);
+  if (store.dialect !== "sqlite" || trigrams.length === 0) return undefined;
+  const terms = trigrams.map(trigram => `"${trigram.replaceAll('"', '""')}"`);
   const [found] = await findTitles(db, { terms: terms.join(" "), limit: most + 1 });
   if (!found || found.count > most) return undefined;
   return tasksNumbered(db, sql`(select value as number from json_each(${found.numbers}))`);

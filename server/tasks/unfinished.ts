@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit/math";
 import { boundsOf } from "../../domain/calendar";
 import { isSuperadmin } from "../../domain/roles";
 import { type TaskConditions, testFor } from "../../domain/taskFilter";
-import { foldText } from "../../domain/text";
+import { holdsWords, searchWords } from "../../domain/text";
 import { type Board, holdersSeenBy } from "../counts/board";
 import { counterFor } from "../counts/packed";
 import type { Pile } from "../counts/piles";
@@ -20,7 +20,7 @@ interface Search {
   viewer: Viewer;
   all: TaskConditions[];
   /** Folded. */
-  text: string;
+  words: string[];
   fitsHolder(holder: string | null): boolean;
   matches(slip: Slip): boolean;
 }
@@ -53,23 +53,25 @@ function walkInOrder({ board, viewer, all, matches }: Search, shortlist: Shortli
 }
 
 /** The piles that could hold a match: what the viewer's people hold, and what the viewer made. */
-function likelyPiles({ board, viewer, text, fitsHolder }: Search): Pile[] {
+function likelyPiles({ board, viewer, words, fitsHolder }: Search): Pile[] {
   const held = holdersSeenBy(board, viewer)
     .filter(fitsHolder)
     .map(holder => board.piles.assignedTo(holder));
-  return [...held, board.piles.createdBy(viewer.id)].filter(pile => !text || pile.mentions(text));
+  return [...held, board.piles.createdBy(viewer.id)].filter(pile =>
+    words.every(word => pile.mentions(word))
+  );
 }
 
 function searchFor(board: Board, viewer: Viewer, all: TaskConditions[]): Search {
-  const text = foldText(all[0]?.q ?? "");
+  const words = searchWords(all[0]?.q ?? "");
   const tests = all.map(conditions => testFor(conditions, viewer.calendar));
   const fitsHolder = (holder: string | null): boolean =>
     all.every(conditions => isHeldAs(board.roster, conditions, holder));
   const matches = (slip: Slip): boolean =>
-    (!text || slip.titleKey.includes(text)) &&
+    holdsWords(slip.titleKey, words) &&
     tests.every(test => test(slip)) &&
     fitsHolder(slip.assigneeId);
-  return { board, viewer, all, text, fitsHolder, matches };
+  return { board, viewer, all, words, fitsHolder, matches };
 }
 
 /** Counts the unfinished tasks that the viewer sees and that meet all of the conditions. */
@@ -80,7 +82,7 @@ export function countUnfinished(board: Board, viewer: Viewer, all: TaskCondition
     !isSuperadmin(viewer) && !board.roster.isUnderOrSelf(assigneeId, viewer.id);
   const countPacked = counterFor(all, viewer.calendar);
   return sumBy(likelyPiles(search), pile => {
-    if (pile !== made && !search.text) return countPacked(pile.packed());
+    if (pile !== made && search.words.length === 0) return countPacked(pile.packed());
     let count = 0;
     for (const slip of pile.slips) {
       if ((pile !== made || isHandedOut(slip)) && search.matches(slip)) count++;
@@ -97,9 +99,9 @@ export function offerUnfinished(
   shortlist: Shortlist
 ): void {
   const search = searchFor(board, viewer, all);
-  const { text, matches } = search;
+  const { words, matches } = search;
   // A few piles are soon sifted. Among many, a walk in order usually fills the page sooner.
-  const isNarrow = text !== "" || all.some(conditions => conditions.assigneeId);
+  const isNarrow = words.length > 0 || all.some(conditions => conditions.assigneeId);
   const piles = isNarrow ? likelyPiles(search) : undefined;
   const areFew = piles && sumBy(piles, pile => pile.slips.size) <= MOST_STEPS;
   if (!areFew && walkInOrder(search, shortlist)) return;

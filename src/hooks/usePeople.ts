@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import type { Candidate, Report } from "../../domain/schemas/team";
-import { containsText } from "../../domain/text";
+import { compareText, containsText } from "../../domain/text";
 import { type AssigneeFilter, overviewCalls } from "../api/overview";
 import { knownAssignees } from "../store/cache/knownPeople";
 import { useUserSession } from "../store/session/signIn";
@@ -34,7 +34,7 @@ export function useAssignees(search: AssigneeFilter = {}): PagedRead<Candidate> 
       .sort(
         (a, b) =>
           (sort === "load" ? a.load.open - b.load.open : 0) ||
-          a.displayName.localeCompare(b.displayName)
+          compareText(a.displayName, b.displayName)
       );
   }, [stranded, queries, q, sort, managerId]);
 

@@ -88,7 +88,13 @@ export class NaiveCompany {
         task => !assigneeId || (holders[assigneeId]?.(task) ?? task.assigneeId === assigneeId)
       )
       .filter(task => !under || this.isUnder(task.assigneeId, under))
-      .filter(task => !q || plain(task.title).includes(plain(q)))
+      .filter(
+        task =>
+          !q ||
+          plain(q)
+            .split(" ")
+            .every(word => plain(task.title).includes(word))
+      )
       .sort((a, b) => due(a) - due(b) || 0);
   }
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Account } from "../../../domain/schemas/people";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { peopleCalls } from "../../api/people";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
 import { useViewer } from "../../store/session/signIn";
@@ -20,7 +20,7 @@ export function AccountStanding({ account }: { account: Account }): ReactElement
   const { id, displayName, active, unfinishedTasks } = account;
   const write = useDirectWrite();
   const who = useViewer().id === id ? "You" : "They";
-  const unfinished = countOf(unfinishedTasks, "unfinished task");
+  const unfinished = pluralize(unfinishedTasks, "unfinished task");
   const change = useMutation({
     mutationFn: (body: { active: boolean }) => write(peopleCalls.edit(id, body)),
   });

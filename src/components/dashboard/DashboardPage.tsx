@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { isSuperadmin } from "../../../domain/roles";
 import { mayCreateTasks } from "../../../domain/tasks";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useDashboard } from "../../hooks/useCounts";
 import { useNow } from "../../hooks/useNow";
 import { useUncountedEdits } from "../../hooks/useOutbox";
@@ -38,7 +38,7 @@ export function DashboardPage(): ReactElement {
               {uncounted > 0 && (
                 <Notice
                   icon="upload-cloud"
-                  message={`${countOf(uncounted, "waiting change")} not counted yet`}
+                  message={`${pluralize(uncounted, "waiting change")} not counted yet`}
                 />
               )}
               <CountTiles counts={counts} />

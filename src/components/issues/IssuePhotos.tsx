@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import type { IssuePhoto } from "../../hooks/useIssues";
 import { isWaiting } from "../../store/outbox/edits";
 import { useUserSession } from "../../store/session/signIn";
@@ -18,7 +18,7 @@ function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
   const { outbox } = useUserSession();
   const unsent = photos.filter(photo => photo.place !== "sent");
   if (unsent.length === 0) return null;
-  const count = countOf(unsent.length, "photo");
+  const count = pluralize(unsent.length, "photo");
   if (unsent.every(photo => photo.place === "waiting")) {
     return <Notice icon="upload-cloud" message={`${count} waiting to upload`} />;
   }

@@ -3,7 +3,7 @@ import { type ReactElement, memo } from "react";
 import { StyleSheet } from "react-native";
 import { CATEGORY_NAMES, ISSUE_STATUS_NAMES, SEVERITY_NAMES } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useIssuePhotos } from "../../hooks/useIssues";
 import { useNow } from "../../hooks/useNow";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
@@ -35,7 +35,7 @@ export const IssueRow = memo(function IssueRow({ issue, editsSent }: IssueRowPro
     `${SEVERITY_NAMES[issue.severity]} severity`,
     CATEGORY_NAMES[category],
     ...facts,
-    photos.length > 0 && countOf(photos.length, "photo"),
+    photos.length > 0 && pluralize(photos.length, "photo"),
     failed ? "upload failed" : waiting && "waiting to sync",
   ];
   return (

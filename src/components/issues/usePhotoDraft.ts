@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { PHOTO_LIMITS } from "../../../domain/issues";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useDraft } from "../../hooks/useDraft";
 import { keepAsJpeg, mayUseCamera, pickPhotos, strandedPhotos } from "../../lib/photoPicker";
 import { discardPhoto } from "../../lib/queuedPhotos";
@@ -21,9 +21,9 @@ export interface PhotoDraft {
 
 function problemWords(unusable: number, surplus: number): string {
   return [
-    unusable > 0 && `${countOf(unusable, "file")} could not be read or saved as a photo.`,
+    unusable > 0 && `${pluralize(unusable, "file")} could not be read or saved as a photo.`,
     surplus > 0 &&
-      `An issue holds ${PHOTO_LIMITS.perIssue} photos, so ${countOf(surplus, "was", "were")} left out.`,
+      `An issue holds ${PHOTO_LIMITS.perIssue} photos, so ${pluralize(surplus, "was", "were")} left out.`,
   ]
     .filter(Boolean)
     .join(" ");

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import type { NotionConfig } from "../../../domain/schemas/notion";
-import { countOf, inThousands } from "../../../domain/text";
+import { pluralize, inThousands } from "../../../domain/text";
 import type { Syncing } from "../../hooks/useNotion";
 import { useNow } from "../../hooks/useNow";
 import { AppText, SectionLabel } from "../ui/AppText";
@@ -14,7 +14,7 @@ import { momentWords } from "../ui/timeWords";
 
 function askAboutHeld(held: number): Promise<boolean> {
   return askToConfirm({
-    title: `Treat ${countOf(held, "page")} as deleted?`,
+    title: `Treat ${pluralize(held, "page")} as deleted?`,
     message:
       "Their unfinished tasks will be cancelled, which cannot be undone. If the pages are only unshared, share them again instead.",
     confirmLabel: "Treat as deleted",
@@ -33,7 +33,7 @@ export function SyncCard({
   const { pausedUntil, lastSyncAt, lastError, failing, linked, waiting, held } = config;
   const paused = pausedUntil !== null && Date.parse(pausedUntil) > now;
   const running = config.running || syncing.isPending;
-  const progress = `${countOf(linked, "record")} linked${waiting > 0 ? `, ${inThousands(waiting)} waiting` : ""}`;
+  const progress = `${pluralize(linked, "record")} linked${waiting > 0 ? `, ${inThousands(waiting)} waiting` : ""}`;
   return (
     <RaisedCard>
       {paused ? (
@@ -67,7 +67,7 @@ export function SyncCard({
       {held > 0 && (
         <ActionButton
           kind="danger"
-          label={`Treat ${countOf(held, "missing page")} as deleted`}
+          label={`Treat ${pluralize(held, "missing page")} as deleted`}
           disabled={syncing.isPending}
           onPress={async () => (await askAboutHeld(held)) && syncing.mutate("confirm-deleted")}
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useWaitingCount } from "../../hooks/useOutbox";
 import { signOut } from "../../store/session/signIn";
 import { ActionButton } from "../ui/buttons";
@@ -12,7 +12,7 @@ export function SignOutButton(): ReactElement {
     const agreed =
       unsent === 0 ||
       (await askToConfirm({
-        title: `${countOf(unsent, "change has", "changes have")} not been sent`,
+        title: `${pluralize(unsent, "change has", "changes have")} not been sent`,
         message: "Unsent work waits on this device until you next sign in on it.",
         confirmLabel: "Sign out anyway",
         cancelLabel: "Stay signed in",

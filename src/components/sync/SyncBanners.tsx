@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useOutboxEntries, useWaitingCount } from "../../hooks/useOutbox";
 import { useOffline } from "../../lib/connection";
 import type { OutboxEntry } from "../../store/outbox/edits";
@@ -69,7 +69,7 @@ function WaitingStrip(): ReactElement | null {
       <Row style={!offline && styles.ownLine}>
         {waiting > 0 && (
           <AppText kind="small" tone="warning" style={styles.words}>
-            {countOf(waiting, "edit")} waiting
+            {pluralize(waiting, "edit")} waiting
           </AppText>
         )}
         {!offline && (
@@ -87,7 +87,7 @@ function RejectedStrip({ entries }: { entries: OutboxEntry[] }): ReactElement {
       <Strip
         tone="danger"
         icon="alert-triangle"
-        message={`${countOf(entries.length, "edit was", "edits were")} not saved`}
+        message={`${pluralize(entries.length, "edit was", "edits were")} not saved`}
       >
         <ActionButton kind="plain" label="Review" onPress={() => setReviewing(true)} />
       </Strip>

@@ -4,7 +4,7 @@ import { LIMITS } from "../../../domain/limits";
 import { leadsPeople } from "../../../domain/roles";
 import type { TaskCount } from "../../../domain/schemas/taskLists";
 import { type TaskFilter, type TaskSort, holdsOnlyUnfinished } from "../../../domain/taskFilter";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { taskCalls } from "../../api/tasks";
 import { useServerData } from "../../hooks/useServerData";
 import type { TaskListRead } from "../../hooks/useTaskList";
@@ -23,8 +23,8 @@ interface ListSummaryProps {
 }
 
 function lengthWords(loaded: number, hasMore: boolean, counted: TaskCount | undefined): string {
-  if (!hasMore) return countOf(loaded, "task");
-  return counted ? countOf(counted.unfinished, "task") : `Over ${countOf(loaded, "task")}`;
+  if (!hasMore) return pluralize(loaded, "task");
+  return counted ? pluralize(counted.unfinished, "task") : `Over ${pluralize(loaded, "task")}`;
 }
 
 /** How long the list is, and the way into moving it. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Task } from "../../../domain/schemas/tasks";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useTeamOverview } from "../../hooks/useCounts";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { showToast } from "../../store/toasts";
@@ -29,7 +29,7 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
   const findingTeam =
     !!holderId && !trail && overview.fetchStatus === "fetching" && !overview.error;
   const nearbyManager = holderId ? (trail?.at(-2) ?? trail?.[0]) : undefined;
-  const tasks = countOf(ids.size, "task");
+  const tasks = pluralize(ids.size, "task");
 
   function moveTo(assignee: PersonRef): void {
     onDone();

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Candidate } from "../../../domain/schemas/team";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
 import { LOAD_WORDS, figureWords, loadTone, loadWords } from "../team/reportWords";
@@ -78,7 +78,7 @@ export function MoveSheet({
 
   return (
     <PickerSheet
-      title={`Move ${countOf(count, "task")} to`}
+      title={`Move ${pluralize(count, "task")} to`}
       searchLabel="Search people"
       onSearch={setQ}
       onClose={onClose}

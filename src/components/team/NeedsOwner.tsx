@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { RADIUS, SPACE } from "../../theme";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -14,7 +14,7 @@ function Pile({ link, flag }: { link: CountLink; flag: string }): ReactElement |
   const styles = useStyles();
   const flexBasis = 150 * useTextScale();
   if (link.count === 0) return null;
-  const tasks = countOf(link.count, "task");
+  const tasks = pluralize(link.count, "task");
   return (
     <Tappable
       aria-label={`Needs an owner: ${tasks}, ${flag}`}

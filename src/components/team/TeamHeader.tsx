@@ -2,7 +2,7 @@ import { type ReactElement, memo } from "react";
 import { StyleSheet } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Overview } from "../../../domain/schemas/team";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import { RADIUS, SPACE } from "../../theme";
 import { PageHeading, goBack } from "../shell/PageHeading";
 import { GradientHeader } from "../ui/GradientHeader";
@@ -17,7 +17,7 @@ const OVERLAP = 44;
 
 function sizeWords({ reports }: Overview): string {
   const below = reports.reduce((people, report) => people + (report.below?.people ?? 0), 0);
-  const direct = countOf(reports.length, "direct report");
+  const direct = pluralize(reports.length, "direct report");
   return below > 0 ? `${direct} · ${peopleWords(reports.length + below)}` : direct;
 }
 

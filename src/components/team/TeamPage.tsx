@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isSuperadmin, leadsPeople } from "../../../domain/roles";
-import { containsText, countOf } from "../../../domain/text";
+import { containsText, pluralize } from "../../../domain/text";
 import type { ReportSort } from "../../../domain/workload";
 import { useTeamOverview } from "../../hooks/useCounts";
 import { useUncountedEdits } from "../../hooks/useOutbox";
@@ -93,7 +93,7 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
                 {uncounted > 0 && (
                   <Notice
                     icon="upload-cloud"
-                    message={`${countOf(uncounted, "waiting change")} not counted yet`}
+                    message={`${pluralize(uncounted, "waiting change")} not counted yet`}
                   />
                 )}
                 {highlighted && <TeamHighlights team={highlighted} />}

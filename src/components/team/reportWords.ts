@@ -1,6 +1,6 @@
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Load, OwnLoad, Report } from "../../../domain/schemas/team";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import type { Tone } from "../../theme";
 import { dueTimeWords, lateWords } from "../taskList/dueWords";
 import type { Glyph } from "../ui/Icon";
@@ -21,11 +21,11 @@ export const STAGES = ["notStarted", "inProgress", "blocked"] as const;
 
 /** "1,200 overdue" */
 export function figureWords(count: number, words: string): string {
-  return countOf(count, words, words);
+  return pluralize(count, words, words);
 }
 
 export function peopleWords(count: number): string {
-  return countOf(count, "person", "people");
+  return pluralize(count, "person", "people");
 }
 
 /** "4 open, 1 overdue, 2 due today" */

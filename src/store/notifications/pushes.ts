@@ -1,5 +1,5 @@
 import { type Href, router } from "expo-router";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import type { LiveLink } from "../../api/liveLink";
 import { alertTray } from "../../lib/alertTray";
 import type { PhoneAlert } from "../../lib/alertTray.types";
@@ -27,7 +27,7 @@ function mergingToasts(): (alert: PhoneAlert) => void {
     const list = href.startsWith("/issue") ? "/issues" : ASSIGNED_TO_ME;
     const earlier = isShowing(list) ? (counts.get(list) ?? 0) : 0;
     counts.set(list, earlier + 1);
-    const others = earlier > 0 ? `\n+ ${countOf(earlier, "more notification")}` : "";
+    const others = earlier > 0 ? `\n+ ${pluralize(earlier, "more notification")}` : "";
     showToast({
       tone: "info",
       slot: list,

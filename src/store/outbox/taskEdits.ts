@@ -1,7 +1,7 @@
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Task } from "../../../domain/schemas/tasks";
 import { TASK_STATUS_NAMES, type TaskStatus } from "../../../domain/tasks";
-import { countOf } from "../../../domain/text";
+import { pluralize } from "../../../domain/text";
 import type { Edit } from "./edits";
 
 /** What Task edit holds. The assignee comes with a name, to show before the server has answered. */
@@ -103,7 +103,7 @@ export function reassignment(taskIds: string[], assignee: PersonRef | null): Tas
     shown,
     call: { method: "POST", path: "/tasks/reassign", body },
     about: taskIds,
-    summary: `Move of ${countOf(taskIds.length, "task")} to ${assignee?.displayName ?? "nobody"}`,
+    summary: `Move of ${pluralize(taskIds.length, "task")} to ${assignee?.displayName ?? "nobody"}`,
   });
 }
 
