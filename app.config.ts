@@ -10,7 +10,14 @@ const config: ExpoConfig = {
   scheme: "teamtasks",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: "com.example.teamtasks", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "com.example.teamtasks",
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Team Tasks connects to your company's server on this network.",
+    },
+  },
   android: {
     package: "com.example.teamtasks",
     adaptiveIcon: {
@@ -18,8 +25,11 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/mark.png",
       backgroundColor: "#4a5c78",
     },
-    // Without it, Android may ring a reminder many minutes late.
-    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    // A backup would take the text of scheduled reminders off a shared handheld.
+    allowBackup: false,
+    // Without them a reminder may ring an hour late. Android 12 grants the first at install, and
+    // later versions the second.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.USE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -28,6 +38,16 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
   plugins: [
+    // A plugin sees the changes of those listed after it, so ours come first.
+    "./plugins/withConnectionService.ts",
+    "./plugins/withServerDependenciesOnly.ts",
+    "./plugins/withoutForcedDark.ts",
+    "./plugins/withoutRemotePush.ts",
+    // Built with Xcode 27, an app without scenes crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "expo-background-task",
+    // The app's own theme shows behind the buttons, in place of a scrim in the system's.
+    ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-router", { sitemap: false }],
     // Uploads a release build's source maps, without which a crash's stack cannot be read.
     ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),

@@ -10,6 +10,7 @@ const SUITES = {
     exclude: ["test/server/{backup,formats,limits,package}.test.ts"],
     globalSetup: [BUILD, "test/support/providePostgres.ts"],
   },
+  prebuild: { include: ["test/prebuild/**/*.test.ts"] },
   install: { include: ["test/install/**/*.test.ts"] },
 };
 
