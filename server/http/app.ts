@@ -90,7 +90,16 @@ export async function buildApp(context: ServerContext, extend?: Routes): Promise
   );
 
   // No cookies are used, so another origin gains nothing without a token.
-  await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 86_400 });
+  await app.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: ["Server-Time"],
+    maxAge: 86_400,
+  });
+  // The app sets its clock by this. `Date` has only seconds, and a proxy may replace it.
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("Server-Time", context.clock());
+    done();
+  });
   await requireSignIn(app, context);
   await limitRates(app);
   // Node hands over the socket of any request that asks for an upgrade, and never closes it.

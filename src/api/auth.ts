@@ -8,6 +8,7 @@ import type {
 import type { Call } from "./call";
 
 export const authCalls = {
+  health: (): Call => ({ path: "/health" }),
   options: (): Call<SignInOptions> => ({ path: "/auth/options" }),
   signIn: (body: Credentials): Call<Session> => ({ method: "POST", path: "/auth/login", body }),
   refresh: (refreshToken: string): Call<Session> => ({

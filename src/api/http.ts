@@ -1,5 +1,6 @@
 import axios, { type AxiosResponse } from "axios";
 import type { ErrorAnswer } from "../../domain/schemas/common";
+import { type Clock, clock as appClock } from "../lib/clock";
 import { ServerError, noAnswer } from "./serverError";
 
 const CALL_PATIENCE_MS = 10_000;
@@ -40,13 +41,15 @@ function deviceZone(): string {
 
 export function createCaller(
   serverUrl: () => string,
-  noteReach: (reached: boolean) => void
+  noteReach: (reached: boolean) => void,
+  clock: Clock = appClock
 ): Caller {
   // No cookies are used, and looking for one would delay each call.
   const http = axios.create({ validateStatus: null, withXSRFToken: false });
 
   return async <Answer>({ method, path, params, body, headers, timeoutMs }: ServerCall) => {
     const isUpload = body instanceof FormData;
+    const tellTime = clock.ask();
     const answer = await http
       .request({
         baseURL: serverUrl(),
@@ -70,6 +73,8 @@ export function createCaller(
       if (!isUpload) noteReach(false);
       throw noAnswer();
     }
+    const serverTime = Number(answer.headers["server-time"]);
+    if (serverTime) tellTime(serverTime);
     noteReach(true);
     if (answer.status >= 300) throw new ServerError(answer.status, answer.data as ErrorAnswer);
     return answer.data as Answer;

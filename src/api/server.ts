@@ -1,3 +1,4 @@
+import { authCalls } from "./auth";
 import { noteReach } from "../lib/connection";
 import type { Send } from "./call";
 import { createCaller } from "./http";
@@ -7,7 +8,7 @@ import { serverUrl } from "./serverUrl";
 export const callSignedOut: Send = createCaller(serverUrl, noteReach);
 
 export function checkHealth(): Promise<void> {
-  return callSignedOut({ path: "/health" });
+  return callSignedOut(authCalls.health());
 }
 
 /** Every call notes whether the server is within reach, so this one only has to ask. */

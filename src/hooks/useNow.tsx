@@ -9,27 +9,30 @@ import {
 } from "react";
 import { create } from "zustand";
 import { type Calendar, calendarAt } from "../../domain/calendar";
+import { clock } from "../lib/clock";
 
 const MINUTE_MS = 60_000;
 
-const useClock = create<Calendar>(() => calendarAt(Date.now()));
+const useClock = create<Calendar>(() => calendarAt(clock.now()));
 
 export function tickClock(): void {
-  useClock.setState(calendarAt(Date.now()));
+  useClock.setState(calendarAt(clock.now()));
 }
 
-/** Ticks just after each whole minute, which covers midnight, and on waking. Returns how to stop. */
+/** Ticks just after each whole minute, on waking, and when the clock is corrected. Returns how to stop. */
 function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tickAndWait(): void {
     tickClock();
     clearTimeout(timer);
-    timer = setTimeout(tickAndWait, MINUTE_MS + 1 - (Date.now() % MINUTE_MS));
+    timer = setTimeout(tickAndWait, MINUTE_MS + 1 - (clock.now() % MINUTE_MS));
   }
   tickAndWait();
   const stopWaking = focusManager.subscribe(tickAndWait);
+  const stopFollowing = clock.subscribe(tickAndWait);
   return () => {
     stopWaking();
+    stopFollowing();
     clearTimeout(timer);
   };
 }

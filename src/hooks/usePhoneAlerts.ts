@@ -1,9 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { Platform } from "react-native";
 import type { Task } from "../../domain/schemas/tasks";
 import { isUnfinished } from "../../domain/tasks";
 import { notificationCalls } from "../api/notifications";
 import { alertTray } from "../lib/alertTray";
+import { clock } from "../lib/clock";
 import { openAlert } from "../store/notifications/pushes";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { useEditsOver } from "./useOutbox";
@@ -26,6 +27,7 @@ export function usePhoneAlerts(): void {
   const edits = useEditsOver<Partial<Task>>(read, "task");
   const { data: reminders, dataUpdatedAt } = read;
   const wanted = pushEnabled && pushReminders;
+  const skew = useSyncExternalStore(clock.subscribe, clock.skew);
 
   useEffect(() => {
     if (!reminders) return;
@@ -36,7 +38,7 @@ export function usePhoneAlerts(): void {
         .flatMap(edit => edit.about)
     );
     void pushes.scheduleReminders(reminders.filter(({ taskId }) => wanted && !ended.has(taskId)));
-  }, [reminders, dataUpdatedAt, edits, wanted, pushes, personId]);
+  }, [reminders, dataUpdatedAt, edits, wanted, skew, pushes, personId]);
 
   useEffect(() => alertTray.onTap(openAlert), []);
 }

@@ -4,6 +4,8 @@ import { createCaller } from "../../src/api/http";
 import { signedInAs } from "../../src/api/signedIn";
 import { isWaiting } from "../../src/store/outbox/edits";
 import { openOutbox } from "../../src/store/outbox/outbox";
+import { sendEntry } from "../../src/store/outbox/sendEntry";
+import { createClock } from "../../src/lib/clock";
 import { storedMapOf } from "../../src/lib/storedMap";
 import { creation } from "../../src/store/outbox/taskEdits";
 
@@ -21,6 +23,8 @@ export function memoryDisk() {
 /** The app's real client and outbox, on a disk in memory. `restart` keeps only what was saved. */
 export async function startHandheld(url, session, { disk = memoryDisk(), restMs = () => 2 } = {}) {
   let powered;
+  let savedClock;
+  const deviceId = randomUUID();
   const handheld = {
     disk,
     session,
@@ -29,6 +33,8 @@ export async function startHandheld(url, session, { disk = memoryDisk(), restMs 
     released: [],
     storageFailures: 0,
     reached: true,
+    /** How far ahead the device's own clock is set. */
+    fastBy: 0,
     entries: () => handheld.outbox.store.getState().entries,
     rejected: () => handheld.entries().filter(entry => entry.state === "rejected"),
     drained: () =>
@@ -52,9 +58,16 @@ export async function startHandheld(url, session, { disk = memoryDisk(), restMs 
       if (powered) handheld.stop();
       const power = (powered = { on: true });
       const whileOn = write => async rows => (power.on ? write(rows) : undefined);
+      const clock = createClock({
+        wall: () => Date.now() + handheld.fastBy,
+        uptime: () => performance.now(),
+      });
+      clock.resume(savedClock, state => power.on && (savedClock = structuredClone(state)));
+      handheld.clock = clock;
       const caller = createCaller(
         () => url,
-        reached => (handheld.reached = reached)
+        reached => (handheld.reached = reached),
+        clock
       );
       const server = signedInAs(handheld.session, caller, {
         onRenewed: renewed => (handheld.session = renewed),
@@ -72,9 +85,10 @@ export async function startHandheld(url, session, { disk = memoryDisk(), restMs 
           makeRoom: async () => {},
           onFailure: () => handheld.storageFailures++,
         }),
+        clock,
         newKey: randomUUID,
         restMs,
-        send: ({ call, key }) => server.call({ ...call, headers: { "Idempotency-Key": key } }),
+        send: entry => sendEntry({ call: server.call, clock, deviceId }, entry),
         onAnswered: entry => handheld.answered.push(entry),
         onReleased: entry => handheld.released.push(entry),
       });

@@ -40,6 +40,9 @@ export async function startWifi(serverUrl) {
     forward({ host, port, method, path: url, headers }, answer => {
       seen.status = answer.statusCode;
       if (fault === "lose") return answer.resume().on("end", () => request.socket.destroy());
+      answer.headers["server-time"] = String(
+        Number(answer.headers["server-time"]) + wifi.timeAhead
+      );
       answer.pipe(reply.writeHead(answer.statusCode, answer.headers));
     })
       .on("error", () => request.socket.destroy())
@@ -63,6 +66,8 @@ export async function startWifi(serverUrl) {
     fault: _request => undefined,
     down: false,
     carriesSockets: true,
+    /** Moves on the time that the server tells, for a test in which hours go by. */
+    timeAhead: 0,
     /** The requests so far whose "METHOD /path" matches. */
     sent: pattern => wifi.requests.filter(({ method, url }) => pattern.test(`${method} ${url}`)),
     /** Gives each of the next matching requests one of these faults, in turn. */
@@ -74,7 +79,12 @@ export async function startWifi(serverUrl) {
       for (const socket of sockets) socket.destroy();
     },
     mend() {
-      Object.assign(wifi, { down: false, carriesSockets: true, fault: () => undefined });
+      Object.assign(wifi, {
+        down: false,
+        carriesSockets: true,
+        timeAhead: 0,
+        fault: () => undefined,
+      });
     },
     async close() {
       wifi.cut();

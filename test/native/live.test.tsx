@@ -60,6 +60,7 @@ test("a phone woken the next day shows that day's calendar and fresh counts", as
   await assign(picker, "Overnight");
   const [trueNow, slept] = [Date.now, tomorrow - Date.now()];
   jest.spyOn(Date, "now").mockImplementation(() => trueNow() + slept);
+  site.wifi.timeAhead = slept;
   act(() => phone.setAppState("active"));
   expect(probe.now.day.today).toBe(tomorrow);
   await waitFor(() => expect(probe.now.counts.data.myTasks).toBe(1), BEFORE_THE_POLL);
@@ -73,6 +74,7 @@ test("a phone left open moves to the new day at midnight and fetches its counts"
   await killApp();
 
   const ahead = midnight - 3000 - trueNow();
+  site.wifi.timeAhead = ahead;
   jest.spyOn(Date, "now").mockImplementation(() => trueNow() + ahead);
   const probe = await openProbe(() => ({ counts: useDashboard(), day: useCalendar() }));
   await waitFor(() => {

@@ -3,6 +3,7 @@ import { ActionButton } from "./buttons";
 import { BlankState, LoadingCards, Notice } from "./states";
 import { momentWords } from "./timeWords";
 import { useNow } from "../../hooks/useNow";
+import { clock } from "../../lib/clock";
 
 /** The part of a TanStack query that says how its load went. */
 export interface Loadable<Data> {
@@ -66,7 +67,7 @@ export function AsOf({ query }: { query: Loadable<unknown> }): ReactElement | nu
     <Notice
       tone="warning"
       icon="clock"
-      message={`${shown}, as of ${momentWords(query.dataUpdatedAt, now)}`}
+      message={`${shown}, as of ${momentWords(query.dataUpdatedAt + clock.skew(), now)}`}
     >
       <ActionButton kind="plain" label="Refresh" onPress={() => void query.refetch()} />
     </Notice>

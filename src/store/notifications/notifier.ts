@@ -1,5 +1,6 @@
 import type { Notification, Reminder } from "../../../domain/schemas/notifications";
 import type { AlertTray, PhoneAlert } from "../../lib/alertTray.types";
+import { clock } from "../../lib/clock";
 import type { StoredMap } from "../../lib/storedMap";
 
 const IDS_REMEMBERED = 500;
@@ -78,9 +79,11 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
           if (!wanted.some(reminder => reminder.id === id)) await withdraw(id);
         }
         for (const { taskId, ...reminder } of wanted) {
-          const alert = { ...reminder, href: hrefOf({ issueId: null, taskIds: [taskId] }) };
+          // The phone rings by its own clock, however wrong that is.
+          const fireAt = new Date(Date.parse(reminder.fireAt) - clock.skew()).toISOString();
+          const alert = { ...reminder, fireAt, href: hrefOf({ issueId: null, taskIds: [taskId] }) };
           const hasRung = handed.has(alert.id) && !pending.has(alert.id);
-          const isPast = Date.parse(alert.fireAt) <= Date.now();
+          const isPast = Date.parse(reminder.fireAt) <= clock.now();
           if (hasRung || isPast || isSame(setSinceLaunch.get(alert.id), alert)) continue;
           await tray.post(alert);
           setSinceLaunch.set(alert.id, alert);

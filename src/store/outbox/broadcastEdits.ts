@@ -1,5 +1,6 @@
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
 import type { PersonRef } from "../../../domain/schemas/common";
+import { isoNow } from "../../lib/clock";
 import type { Edit, OutboxEntry } from "./edits";
 
 export type BroadcastFields = Pick<Broadcast, "title" | "body" | "team">;
@@ -18,7 +19,7 @@ export function announcement(
     team,
     authorId: author.id,
     author: { id: author.id, displayName: author.displayName },
-    createdAt: new Date().toISOString(),
+    createdAt: isoNow(),
     read: false,
   };
   return {

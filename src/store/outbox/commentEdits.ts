@@ -1,5 +1,6 @@
 import type { Comment } from "../../../domain/schemas/comments";
 import type { PersonRef } from "../../../domain/schemas/common";
+import { isoNow } from "../../lib/clock";
 import type { Edit } from "./edits";
 
 export interface CommentParent {
@@ -28,7 +29,7 @@ export function newComment(
       parentId: parent.id,
       authorId: author.id,
       author: { id: author.id, displayName: author.displayName },
-      createdAt: new Date().toISOString(),
+      createdAt: isoNow(),
     },
     call: { method: "POST", path, body: { id, body } },
     topics: [topic],

@@ -28,7 +28,10 @@ export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {
   /** Its Idempotency-Key. */
   key: string;
   position: number;
+  /** When it was made, to show. */
   queuedAt: string;
+  /** The same moment as the clock stamped it, to tell the server how long it has waited. */
+  stamp: number;
   /** A sent edit is kept a while, to lay over whatever was fetched before it. */
   state: "waiting" | "sent" | "rejected";
   /** It was the nth edit to be sent. */

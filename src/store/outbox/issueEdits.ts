@@ -1,6 +1,7 @@
 import { ISSUE_STATUS_NAMES, type IssueStatus } from "../../../domain/issues";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Issue, NewIssue } from "../../../domain/schemas/issues";
+import { isoNow } from "../../lib/clock";
 import type { Edit, OutboxEntry } from "./edits";
 import type { RecordEdit } from "./recordOverlay";
 import { type TaskEdit, type TaskFields, creation } from "./taskEdits";
@@ -14,7 +15,7 @@ function issueEdit({ id }: Named, edit: Omit<IssueEdit, "kind" | "topics" | "abo
 
 export function issueReport(fields: NewIssue & Named, reporter: PersonRef): IssueEdit {
   const { id, title, description, locationText } = fields;
-  const now = new Date().toISOString();
+  const now = isoNow();
   const shown: Issue = {
     ...fields,
     description: description ?? "",

@@ -4,6 +4,7 @@ import { ServerError, isRejection } from "../../api/serverError";
 import { type Edit, type OutboxEntry, isWaiting, touches } from "./edits";
 import { createRetryQueue } from "./retryQueue";
 import { type OutboxState, openEntryList } from "./outboxEntries";
+import type { Clock } from "../../lib/clock";
 import type { StoredMap } from "../../lib/storedMap";
 
 const SENT_EDITS_KEPT = 300;
@@ -41,6 +42,7 @@ export interface Outbox {
 
 export interface OutboxOptions {
   saved: StoredMap<OutboxEntry>;
+  clock: Clock;
   newKey: () => string;
   restMs: (failuresInARow: number) => number;
   send: (entry: OutboxEntry) => Promise<unknown>;
@@ -52,7 +54,7 @@ export interface OutboxOptions {
 
 /** One person's unsent edits. It exists only once they have been read, so none can be overtaken. */
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
-  const { saved, newKey, restMs, send, onAnswered, onReleased } = options;
+  const { saved, clock, newKey, restMs, send, onAnswered, onReleased } = options;
   const list = await openEntryList(saved);
   const { store, entries, remove } = list;
   const failedUploads = new Map<string, number>();
@@ -184,7 +186,8 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
         ...edit,
         key: newKey(),
         position: (entries().at(-1)?.position ?? 0) + 1,
-        queuedAt: new Date().toISOString(),
+        queuedAt: new Date(clock.now()).toISOString(),
+        stamp: clock.stamp(),
         state: "waiting",
       };
       const saving = list.append(entry);

@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 import { type OutboxEntry, isWaiting } from "./edits";
 import type { StoredMap } from "../../lib/storedMap";
+import { upgradeEntry } from "./upgrade";
 
 const NOTICEABLE_WAIT_MS = 1000;
 const REPLAY_SHOWN_EVERY_MS = 3000;
@@ -28,7 +29,9 @@ export interface EntryList {
 }
 
 export async function openEntryList(saved: StoredMap<OutboxEntry>): Promise<EntryList> {
-  let entries = Object.values(await saved.readAll()).sort((a, b) => a.position - b.position);
+  let entries = Object.values(await saved.readAll())
+    .map(upgradeEntry)
+    .sort((a, b) => a.position - b.position);
   const store = createStore<OutboxState>(() => ({ entries, delayed: false, flow: "idle" }));
   let progress: ReturnType<typeof setTimeout> | undefined;
   let noticing: ReturnType<typeof setTimeout> | undefined;

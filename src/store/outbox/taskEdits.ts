@@ -2,6 +2,7 @@ import type { PersonRef } from "../../../domain/schemas/common";
 import type { Task } from "../../../domain/schemas/tasks";
 import { TASK_STATUS_NAMES, type TaskStatus } from "../../../domain/tasks";
 import { pluralize } from "../../../domain/text";
+import { isoNow } from "../../lib/clock";
 import type { Edit } from "./edits";
 
 /** What Task edit holds. The assignee comes with a name, to show before the server has answered. */
@@ -32,7 +33,7 @@ function taskEdit(edit: Omit<TaskEdit, "kind" | "topics">): TaskEdit {
 export function creation(id: string, fields: TaskFields, creator: PersonRef): TaskEdit {
   const { title, description, priority, dueAt, assignee } = fields;
   const given = { id, title, description, priority, dueAt };
-  const now = new Date().toISOString();
+  const now = isoNow();
   const task: Task = {
     ...given,
     ...assignedTo(assignee),

@@ -6,6 +6,7 @@ import { authCalls } from "../../api/auth";
 import { callSignedOut } from "../../api/server";
 import type { ServerError } from "../../api/serverError";
 import { reportCrashesAs } from "../../lib/crashReports";
+import { restoreDevice } from "../../lib/device";
 import { tokenStore } from "../../lib/tokenStore";
 import { type UserSession, startUserSession, warnOfStorage } from "./userSession";
 import { clearToasts } from "../toasts";
@@ -71,6 +72,7 @@ function begin(session: Session): Promise<void> {
 export async function restoreSignIn(): Promise<void> {
   if (useSignIn.getState().ready) return;
   try {
+    await restoreDevice();
     const saved = tokenStore.read();
     if (saved) await begin(JSON.parse(saved) as Session);
   } catch {

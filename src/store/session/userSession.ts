@@ -5,7 +5,9 @@ import { openLiveLink } from "../../api/liveLink";
 import { callSignedOut, probeServer } from "../../api/server";
 import { photoGone } from "../../api/serverError";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../../api/signedIn";
+import { clock } from "../../lib/clock";
 import { coalesce } from "../../lib/coalesce";
+import { deviceId } from "../../lib/device";
 import { newId } from "../../lib/newId";
 import { watchOtherTabs } from "../../lib/otherTabs";
 import { discardPhoto, keptPhotoForm } from "../../lib/queuedPhotos";
@@ -15,6 +17,7 @@ import { useConnection } from "../../lib/connection";
 import { type Drafts, openDrafts } from "./drafts";
 import { backoffMs } from "../outbox/retryQueue";
 import { type Outbox, openOutbox } from "../outbox/outbox";
+import { sendEntry } from "../outbox/sendEntry";
 import { type Pushes, startPushes } from "../notifications/pushes";
 import { eraseSavedCaches, keepCacheSaved } from "../cache/savedCache";
 import { type StoredMap, storedMapOf } from "../../lib/storedMap";
@@ -61,14 +64,14 @@ async function photoBody(photoId: string): Promise<FormData> {
 function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<Outbox> {
   return openOutbox({
     saved: personalMap("outbox", server.session().user.id),
+    clock,
     newKey: newId,
     restMs: backoffMs,
-    send: async ({ call, key, photoId }) =>
-      server.call({
-        ...call,
-        ...(photoId && { body: await photoBody(photoId) }),
-        headers: { "Idempotency-Key": key },
-      }),
+    async send(entry) {
+      const body = entry.photoId ? await photoBody(entry.photoId) : entry.call.body;
+      const sender = { call: server.call, clock, deviceId: deviceId() };
+      return sendEntry(sender, { ...entry, call: { ...entry.call, body } });
+    },
     onAnswered({ topics, state, summary, problem }) {
       cache.refresh(...topics);
       if (state === "rejected") {
