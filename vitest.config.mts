@@ -7,7 +7,7 @@ const SUITES = {
   postgres: {
     include: ["test/{server,postgres}/**/*.test.ts"],
     // These do not depend on the kind of store, or are about the embedded one.
-    exclude: ["test/server/{backup,formats,limits,package}.test.ts"],
+    exclude: ["test/server/{backup,formats,limits,movedStore,package}.test.ts"],
     globalSetup: [BUILD, "test/support/providePostgres.ts"],
   },
   prebuild: { include: ["test/prebuild/**/*.test.ts"] },

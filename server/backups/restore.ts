@@ -1,12 +1,13 @@
 import { chmodSync, copyFileSync, existsSync, readFileSync, renameSync, rmSync } from "node:fs";
 import { openContext } from "../db/open";
+import { checkNotServed, lockFile } from "../db/serverLock";
 import { sqliteFile } from "../db/sqlite";
 import { checkFormat, holdsCompany, peek } from "../db/storeFile";
 import { resetScopes } from "../people/lines";
 import type { Settings } from "../common/settings";
 import { checksumFile, checksumOf, withDraftIn } from "./backupFiles";
 
-function checkEmpty(dataDir: string): void {
+async function checkVacant(dataDir: string): Promise<void> {
   const notEmpty = `the store in ${dataDir} is not empty. Stop the server and move that folder aside`;
   let occupied = true;
   try {
@@ -15,6 +16,7 @@ function checkEmpty(dataDir: string): void {
     // A store that cannot be read may still be worth saving.
   }
   if (occupied) throw new Error(notEmpty);
+  await checkNotServed(dataDir);
 }
 
 async function checkSound(draft: string, checksum: string): Promise<void> {
@@ -44,7 +46,7 @@ export async function restore(settings: Settings, folder: string): Promise<void>
   if (![sqliteFile(folder), checksumFile(folder)].every(existsSync)) {
     throw new Error("it holds no complete backup made by `team-tasks backup`");
   }
-  checkEmpty(dataDir);
+  await checkVacant(dataDir);
   await withDraftIn(dataDir, async draft => {
     copyFileSync(sqliteFile(folder), sqliteFile(draft));
     chmodSync(sqliteFile(draft), 0o600);
@@ -52,9 +54,10 @@ export async function restore(settings: Settings, folder: string): Promise<void>
     await resetEveryFeed({ ...settings, DATA_DIR: draft });
 
     // A server may have been started meanwhile.
-    checkEmpty(dataDir);
+    await checkVacant(dataDir);
     // SQLite would replay the log of a deleted store over the restored one.
     for (const log of ["-wal", "-shm"]) rmSync(sqliteFile(dataDir) + log, { force: true });
+    rmSync(lockFile(dataDir), { force: true });
     renameSync(sqliteFile(draft), sqliteFile(dataDir));
   });
 }

@@ -8,7 +8,7 @@ import { version } from "../../package.json";
 import { replacePassword } from "../auth/lockedOut";
 import { backUp } from "../backups/backUp";
 import { restore } from "../backups/restore";
-import { openContext, storeName } from "../db/open";
+import { claimStore, openContext, storeName } from "../db/open";
 import { holdsCompany } from "../db/storeFile";
 import { ensureFirstSuperadmin } from "../people/firstSuperadmin";
 import { FINISH_WITHIN_MS, type Serving, checkPortIsFree, serve } from "./serve";
@@ -54,6 +54,7 @@ program
   .action(async () => {
     const settings = { ...readSettings(process.env), webRoot: builtWebApp("web") };
     await checkPortIsFree(settings);
+    await claimStore(settings);
     const context = await openContext(settings);
     const first = await ensureFirstSuperadmin(context);
     if (first && !settings.ADMIN_PASSWORD) {

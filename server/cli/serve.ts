@@ -7,6 +7,9 @@ import type { ServerContext } from "../db/context";
 
 export const FINISH_WITHIN_MS = 20_000;
 
+/** After a Wi-Fi outage every device connects at once, and Node would let only 511 wait. */
+const LISTEN_BACKLOG = 16_384;
+
 export interface Serving {
   app: Api;
   url: string;
@@ -49,7 +52,7 @@ export async function serve(context: ServerContext, extend?: Routes): Promise<Se
   const { HOST: host, PORT: port } = context.settings;
   const app = await buildApp(context, extend);
   const sockets = openSockets(app);
-  await app.listen({ host, port });
+  await app.listen({ host, port, backlog: LISTEN_BACKLOG });
   const shownHost = ["0.0.0.0", "::"].includes(host)
     ? "localhost"
     : host.includes(":")

@@ -18,6 +18,9 @@ function serviceAddress(protocol: RegExp, start: string): z.ZodURL {
 
 const BAD_PORT = "must be a whole number from 0 to 65535";
 
+const NO_PATH =
+  "must have no path, as in https://tasks.example.com. Team Tasks needs a host of its own";
+
 const settingsSchema = z
   .object({
     PORT: z.coerce
@@ -37,7 +40,7 @@ const settingsSchema = z
       .overwrite(url => url.replace(/^([^/]*\/\/[^/]*@)\//, "$1localhost/"))
       .pipe(serviceAddress(/^postgres(ql)?$/, "postgres://"))
       .optional(),
-    PUBLIC_URL: webAddress.optional(),
+    PUBLIC_URL: webAddress.refine(url => !/\/\/[^/?#]*[/?#]/.test(url), NO_PATH).optional(),
     SITE_TIME_ZONE: z
       .string()
       .transform(canonicalZone)

@@ -3,6 +3,7 @@ import { smtpSender } from "../common/mail";
 import type { Settings } from "../common/settings";
 import type { ServerContext } from "./context";
 import { migrate } from "./migrations/migrate";
+import { lockForServing } from "./serverLock";
 import { openSqlite } from "./sqlite";
 import { checkFormat } from "./storeFile";
 import type { Db, Store } from "./store";
@@ -31,6 +32,21 @@ export function storeName({ DATABASE_URL, DATA_DIR }: Settings): string {
   return `the database at ${host}${pathname} (DATABASE_URL)`;
 }
 
+function cannotOpen(settings: Settings, cause: unknown): Error {
+  // A host with two addresses fails with one error for each, and no message of its own.
+  const { message } = (cause instanceof AggregateError ? cause.errors[0] : cause) as Error;
+  return new Error(`Cannot open ${storeName(settings)}: ${message}`, { cause });
+}
+
+/** Keeps other servers off the embedded store until this process ends. PostgreSQL takes several. */
+export async function claimStore(settings: Settings): Promise<void> {
+  if (settings.DATABASE_URL) return;
+  const release = await lockForServing(settings.DATA_DIR).catch((cause: unknown) => {
+    throw cannotOpen(settings, cause);
+  });
+  process.once("exit", release);
+}
+
 export async function openContext(
   settings: Settings,
   clock: () => number = Date.now
@@ -43,8 +59,6 @@ export async function openContext(
     return { settings, store, db: store.db, clock, secret, sendMail: smtpSender(settings) };
   } catch (cause) {
     await store?.close();
-    // A host with two addresses fails with one error for each, and no message of its own.
-    const { message } = (cause instanceof AggregateError ? cause.errors[0] : cause) as Error;
-    throw new Error(`Cannot open ${storeName(settings)}: ${message}`, { cause });
+    throw cannotOpen(settings, cause);
   }
 }

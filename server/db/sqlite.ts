@@ -4,9 +4,13 @@ import { join } from "node:path";
 import Database from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
+import { CATCH_UP, type ChangeEvent } from "./changeEvents";
 import { checkpointsFor } from "./checkpoints";
 import type { Store } from "./store";
+import { guardFiles } from "./storeGuard";
 import type { Tables } from "./tables";
+
+const OUTSIDE_WRITES_EVERY_MS = 1000;
 
 export function sqliteFile(dataDir: string): string {
   return join(dataDir, "team-tasks.db");
@@ -19,7 +23,7 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-function inSqliteWords(statement: string): string {
+function toSqliteSyntax(statement: string): string {
   // A deferred transaction fails, instead of waiting, when another process is writing.
   if (statement === "begin") return "begin immediate";
   return statement
@@ -31,9 +35,12 @@ function withListsAsJson(parameters: readonly unknown[]): unknown[] {
   return parameters.map(value => (Array.isArray(value) ? JSON.stringify(value) : value));
 }
 
+type AroundWrite = <Result>(write: () => Result) => Result;
+
 /** The driver builds row objects slowly, so rows are fetched as arrays and named here. */
-function forKysely(statement: Database.Statement, afterWrite: () => void): SqliteStatement {
+function forKysely(statement: Database.Statement, aroundWrite: AroundWrite): SqliteStatement {
   const { reader } = statement;
+  const writes = !statement.readonly && !statement.source.trim().startsWith("pragma");
   const columns = reader ? statement.raw().columns() : [];
   const names = columns.map(column => column.name);
   const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
@@ -46,14 +53,26 @@ function forKysely(statement: Database.Statement, afterWrite: () => void): Sqlit
     statement.all(withListsAsJson(parameters)).map(named);
   return {
     reader,
-    all,
-    run(parameters) {
-      const outcome = statement.run(withListsAsJson(parameters));
-      afterWrite();
-      return outcome;
-    },
+    all: writes ? parameters => aroundWrite(() => all(parameters)) : all,
+    run: parameters => aroundWrite(() => statement.run(withListsAsJson(parameters))),
     iterate: parameters => all(parameters).values(),
   };
+}
+
+/** A command such as `reset-password` writes from another process, whose events are not heard. */
+function watchOutsideWrites(database: Database.Database, onWrite: () => void): NodeJS.Timeout {
+  const version = database.prepare("pragma data_version").pluck();
+  let seen = version.get();
+  const look = (): void => {
+    try {
+      const previous = seen;
+      seen = version.get();
+      if (seen !== previous) onWrite();
+    } catch {
+      // Requests report a store that cannot be read, and the next look tries again.
+    }
+  };
+  return setInterval(look, OUTSIDE_WRITES_EVERY_MS).unref();
 }
 
 export function openSqlite(dataDir: string): Store {
@@ -73,26 +92,42 @@ export function openSqlite(dataDir: string): Store {
   // In pages. Only for when the checkpoints below do not get their turn.
   database.pragma("wal_autocheckpoint = 3000");
 
-  const afterWrite = (): void => {
-    if (!database.inTransaction) checkpoints.soon();
+  const bus = new EventEmitter();
+  const announce = (events: ChangeEvent[]): void => events.forEach(one => bus.emit("event", one));
+  // Its first read makes the log file, which the guard needs to find.
+  const watch = watchOutsideWrites(database, () => announce(CATCH_UP));
+  const checkInPlace = guardFiles([sqliteFile(dataDir), `${sqliteFile(dataDir)}-wal`]);
+
+  // The first check leaves a moved store untouched. The second catches a move during the write.
+  const aroundWrite: AroundWrite = write => {
+    if (!database.inTransaction) checkInPlace();
+    const result = write();
+    if (!database.inTransaction) {
+      checkInPlace();
+      checkpoints.soon();
+    }
+    return result;
   };
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => forKysely(database.prepare(inSqliteWords(text)), afterWrite),
+    memoMethod: text => forKysely(database.prepare(toSqliteSyntax(text)), aroundWrite),
   });
   const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
   dialect.createAdapter = () => new AtomicMigrations();
 
   const db = new Kysely<Tables>({ dialect });
-  const bus = new EventEmitter();
   const checkpoints = checkpointsFor(db);
   return {
     dialect: "sqlite",
     db,
     transact: work => db.transaction().execute(work),
-    announce: events => events.forEach(event => bus.emit("event", event)),
+    announce,
     onEvent: listener => bus.on("event", listener),
-    close: () => db.destroy().finally(checkpoints.cancel),
+    checkInPlace,
+    close: () => {
+      clearInterval(watch);
+      return db.destroy().finally(checkpoints.cancel);
+    },
   };
 }

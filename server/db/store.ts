@@ -17,5 +17,7 @@ export interface Store {
   /** Tells every server process, this one included. */
   announce(events: ChangeEvent[]): void;
   onEvent(listener: (event: ChangeEvent) => void): void;
+  /** Throws if writes would go to a file that the next start will not find. */
+  checkInPlace?(): void;
   close(): Promise<void>;
 }

@@ -23,12 +23,13 @@ import { taskReadRoutes } from "../tasks/readRoutes";
 import { taskWriteRoutes } from "../tasks/writeRoutes";
 import { teamRoutes } from "../team/routes";
 
-const healthRoutes: Routes = (app, { db }) => {
+const healthRoutes: Routes = (app, { db, store }) => {
   const schema = {
     summary: "Is the server ready?",
     response: { 200: z.object({ ok: z.boolean() }) },
   };
   app.get("/health", { config: { access: "public" }, schema }, async () => {
+    store.checkInPlace?.();
     await latestEntry(db);
     return { ok: true };
   });

@@ -3,6 +3,7 @@ import type { Socket } from "node:net";
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { ZodType, core } from "zod";
 import { Refusal } from "../common/refusal";
+import { STORE_MOVED } from "../db/storeGuard";
 
 export const LARGEST_BODY = 128 * 1024;
 const MOST_FIELDS_NAMED = 10;
@@ -68,7 +69,10 @@ export function answerError(
     return;
   }
   request.log.error({ err: error, route: request.routeOptions.url }, "Request failed");
-  if (STORE_TROUBLE.some(sign => sign.test(error.code ?? "") || sign.test(error.message))) {
+  if (error.code === STORE_MOVED) {
+    const message = "The server's store was moved or replaced. Ask for the server to be restarted.";
+    reply.code(503).send({ code: "store_unavailable", message });
+  } else if (STORE_TROUBLE.some(sign => sign.test(error.code ?? "") || sign.test(error.message))) {
     const message = "The server's database is unavailable or full. Try again in a moment.";
     reply.code(503).send({ code: "store_unavailable", message });
   } else {

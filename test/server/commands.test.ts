@@ -7,6 +7,7 @@ import { text } from "node:stream/consumers";
 import { sql } from "kysely";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
+import { CLOSED_SIGNED_OUT } from "../../domain/live";
 import { openContext } from "../../server/db/open";
 import { FINISH_WITHIN_MS } from "../../server/cli/serve";
 import { readSettings } from "../../server/common/settings";
@@ -28,6 +29,7 @@ test.for([
   [{ SITE_TIME_ZONE: "Mars/Olympus" }, /SITE_TIME_ZONE: must be an IANA time zone/],
   [{ DATABASE_URL: "mysql://127.0.0.1/tasks" }, /DATABASE_URL: must start with postgres/],
   [{ DATABASE_URL: "postgres://tasks:a#b@127.0.0.1/tasks" }, /password percent-encoded/],
+  [{ PUBLIC_URL: "https://example.test/tasks/" }, /PUBLIC_URL: must have no path/],
   [{ ADMIN_PASSWORD: "short" }, /ADMIN_PASSWORD: Password needs at least 8/],
 ])("the setting %j gets one clear line, and makes no store", async ([setting, saying]) => {
   const DATA_DIR = scratchFolder();
@@ -131,6 +133,7 @@ test("reset-password lets a locked-out Superadmin back in, ends their sign-ins a
   const store = await scratchStore();
   const { url } = await serving(store);
   const before = await signIn(url, ADMIN);
+  const live = await openLive(url, before);
   const attempt = async password =>
     (await connect(url).send("POST", "/auth/login", { ...ADMIN, password })).status;
   while ((await attempt("a guess")) !== 429);
@@ -141,6 +144,7 @@ test("reset-password lets a locked-out Superadmin back in, ends their sign-ins a
   expect([await attempt(ADMIN.password), (await before.send("GET", "/me")).status]).toEqual([
     401, 401,
   ]);
+  await eventually(() => expect(live.closedWith).toBe(CLOSED_SIGNED_OUT));
   const admin = await signIn(url, { ...ADMIN, password });
   const entries = await admin.all("/audit");
   expect(entries[1]).toMatchObject({
