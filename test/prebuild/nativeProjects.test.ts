@@ -138,7 +138,7 @@ describe.each(["android", "ios"])("native dependencies on %s", platform => {
     ]);
   });
 
-  test("each is linked", () => {
+  test("each is linked, but for those that only Android has", () => {
     const linked = [
       ...expoModules.modules.map(module => module.packageName),
       ...Object.keys(libraries.dependencies),
@@ -146,7 +146,7 @@ describe.each(["android", "ios"])("native dependencies on %s", platform => {
     const native = Object.keys(devDependencies).filter(name => ships(name, "android/build.gradle"));
     expect(native).toContain("expo-notifications");
     expect(native.filter(name => !linked.includes(name))).toEqual(
-      platform === "ios" ? ["expo-navigation-bar", SERVICE_LIBRARY] : []
+      platform === "ios" ? ["expo-navigation-bar", "expo-status-bar", SERVICE_LIBRARY] : []
     );
   });
 
