@@ -101,6 +101,10 @@ async function changes(
 /** Undefined if the copy that this cursor belongs to can no longer be brought up to date. */
 async function placeAt(db: Db, viewer: Viewer, cursor: string): Promise<Place | undefined> {
   if (cursor === "0") return { position: 0, base: await latestEntry(db) };
+  if (cursor === "now") {
+    const head = await latestEntry(db);
+    return { position: head.seq, base: head };
+  }
   const kinds = ["number", "number", "text", "text"] as const;
   const [position, seq, id, scopeVersion] = decodeCursor("since", cursor, [...kinds]);
   // A store restored to an earlier day has another entry at the base, or none.

@@ -83,3 +83,14 @@ test("a new name reaches finished tasks, their creator's copy and their assignee
   expect(await after(lead, { teamId: null })).toEqual([false, false, false, false]);
   expect(await after(picker, { email: "pia@example.test" })).toEqual([false, false, false, false]);
 });
+
+test("a feed started from now gives only what changes afterwards", async () => {
+  const { lead } = await startCompany();
+  await lead.post("/tasks", { title: "Before" });
+  const start = await lead.get("/tasks?since=now&view=unfinished");
+  expect(start).toMatchObject({ items: [], removed: [], more: false, reset: false });
+
+  const after = await lead.post("/tasks", { title: "After" });
+  const next = await lead.get(`/tasks?since=${start.cursor}&view=unfinished`);
+  expect(next).toMatchObject({ items: [after], more: false, reset: false });
+});
