@@ -8,7 +8,7 @@ import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { SessionWatch } from "../src/components/sync/SessionWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
 import { SyncBanners } from "../src/components/sync/SyncBanners";
-import { RunningClock } from "../src/hooks/useNow";
+import { RunningClock } from "../src/hooks/useClock";
 import { isOpenToVisitors, useSignInRouting } from "../src/hooks/useSignInRouting";
 import { startCrashReports } from "../src/lib/crashReports";
 import { watchConnection } from "../src/store/watchConnection";

@@ -5,7 +5,7 @@ import type { ReadCall } from "../api/call";
 import { overviewCalls } from "../api/overview";
 import { taskCalls } from "../api/tasks";
 import { useUserSession } from "../store/session/signIn";
-import { tickClock } from "./useNow";
+import { tickClock } from "./useClock";
 import { type Read, useServerData } from "./useServerData";
 
 /** A task is overdue only once its due time has passed, not at it. */

@@ -4,7 +4,7 @@ import { peopleCalls } from "../api/people";
 import type { Stamped } from "../store/cache/cache";
 import { OWN_TASKS_KEY, type OwnTasks, catchUp } from "../store/cache/ownTasks";
 import { replaceViewer, useUserSession } from "../store/session/signIn";
-import { useCalendar } from "./useNow";
+import { useCalendar } from "./useClock";
 import { useServerData } from "./useServerData";
 
 function useOwnTasksCopy(): void {

@@ -103,7 +103,7 @@ function withoutSearch([topic, name, { q: _q, ...args }]: ReadKey): string {
 }
 
 /** A row that moves between two fetches can arrive on two pages. */
-function rowsOf<Item>(pages: Stamped<Paged<Item>>[], idOf: (item: Item) => string): Item[] {
+function uniqueRows<Item>(pages: Stamped<Paged<Item>>[], idOf: (item: Item) => string): Item[] {
   const rows = pages.flatMap(page => page.answer.items);
   return [...new Map(rows.map(row => [idOf(row), row])).values()];
 }
@@ -141,7 +141,7 @@ export function usePagedList<Item>(
   const pages = offline && query.isPlaceholderData ? undefined : query.data?.pages;
   return {
     ...useProgress(query),
-    data: useMemo(() => pages && rowsOf(pages, idOf), [pages, idOf]),
+    data: useMemo(() => pages && uniqueRows(pages, idOf), [pages, idOf]),
     editsSent: pages?.[0]?.editsSent ?? 0,
     hasNextPage,
     isFetchingNextPage,

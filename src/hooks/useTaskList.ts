@@ -13,7 +13,7 @@ import { taskCalls } from "../api/tasks";
 import { ownTasksIn } from "../store/cache/knownTasks";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { taskListView } from "../store/cache/taskListView";
-import { useCalendar } from "./useNow";
+import { useCalendar } from "./useClock";
 import { useEditsOver } from "./useOutbox";
 import { type PagedRead, usePagedList } from "./useServerData";
 

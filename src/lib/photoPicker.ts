@@ -8,7 +8,7 @@ import {
 import { Platform } from "react-native";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { newId } from "./newId";
-import { keepPhoto } from "./queuedPhotos";
+import { storeQueuedPhoto } from "./queuedPhotos";
 import { dropScratch, scratchSize } from "./scratchFiles";
 
 const QUALITIES = [0.8, 0.5, 0.2];
@@ -64,7 +64,7 @@ export async function keepAsJpeg(pickedUri: string): Promise<string> {
       copies.push(uri);
       if ((await scratchSize(uri)) > PHOTO_LIMITS.bytes) continue;
       const id = newId();
-      await keepPhoto(id, uri);
+      await storeQueuedPhoto(id, uri);
       return id;
     }
     throw new Error("The photo stays over the size limit");

@@ -5,7 +5,7 @@ function fileOf(photoId: string): File {
 }
 
 /** Copies a photo out of the cache folder, which the system may clear before the photo is sent. */
-export async function keepPhoto(photoId: string, uri: string): Promise<void> {
+export async function storeQueuedPhoto(photoId: string, uri: string): Promise<void> {
   await new File(uri).copy(fileOf(photoId));
 }
 

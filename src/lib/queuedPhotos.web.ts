@@ -22,7 +22,7 @@ function blobOf(photoId: string): Promise<Blob | undefined> {
   return withPhotos<Blob | undefined>(photos => photos.get(photoId));
 }
 
-export async function keepPhoto(photoId: string, uri: string): Promise<void> {
+export async function storeQueuedPhoto(photoId: string, uri: string): Promise<void> {
   const blob = await (await fetch(uri)).blob();
   await withPhotos(photos => photos.put(blob, photoId));
 }

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { useDashboard, useTeamOverview } from "../../src/hooks/useCounts";
-import { useCalendar } from "../../src/hooks/useNow";
+import { useCalendar } from "../../src/hooks/useClock";
 import { useTask } from "../../src/hooks/useTask";
 import { useMatchingTaskIds, useTaskList } from "../../src/hooks/useTaskList";
 import { useViewer } from "../../src/store/session/signIn";

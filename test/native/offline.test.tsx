@@ -8,7 +8,7 @@ import { useTask } from "../../src/hooks/useTask";
 import { useTaskActions } from "../../src/hooks/useTaskActions";
 import { useTaskList } from "../../src/hooks/useTaskList";
 import { newId } from "../../src/lib/newId";
-import { keepPhoto } from "../../src/lib/queuedPhotos";
+import { storeQueuedPhoto } from "../../src/lib/queuedPhotos";
 import { hire } from "../support/client";
 import { currentUserSession, killApp, outboxDrained, phone, setUpSite } from "./support/app";
 import { openProbe, titlesOf } from "./support/probe";
@@ -164,7 +164,7 @@ test("a draft and a queued photo survive the app being killed, and a refetch lea
 
   site.wifi.cut();
   phone.files.set("file:///cache/shot.jpg", Buffer.from("jpeg bytes"));
-  await keepPhoto("shot", "file:///cache/shot.jpg");
+  await storeQueuedPhoto("shot", "file:///cache/shot.jpg");
   const call = { method: "POST", path: "/issues/none/photos" };
   const upload = { kind: "photo", shown: null, topics: [], about: [], summary: "Photo", call };
   await act(() => currentUserSession().outbox.add({ ...upload, photoId: "shot" }));

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { auditWording } from "../../../domain/auditWording";
 import type { AuditEntry } from "../../../domain/schemas/audit";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { SPACE } from "../../theme";
 import { dueTimeWords } from "../taskList/dueWords";
 import { AppText } from "../ui/AppText";
@@ -17,7 +17,7 @@ interface AuditCardProps {
 }
 
 export function AuditCard({ entry, onFollow }: AuditCardProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const time = (instant: string): string => dueTimeWords(instant, now);
   const { sentence, changes } = auditWording(entry, { time });
   const earlier = entry.action === "sync.conflict" ? "Lost" : "Was";

@@ -1,7 +1,7 @@
 import { subDays } from "date-fns/subDays";
 import { type ReactElement, useState } from "react";
 import type { Calendar } from "../../../domain/calendar";
-import { useCalendar } from "../../hooks/useNow";
+import { useCalendar } from "../../hooks/useClock";
 import { DueInput } from "../tasks/DueInput";
 import { ActionButton } from "../ui/buttons";
 import { Chip, ChoiceGroup } from "../ui/chips";

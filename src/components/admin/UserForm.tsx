@@ -10,7 +10,7 @@ import {
 } from "../../../domain/schemas/people";
 import { peopleCalls } from "../../api/people";
 import { useDirectWrite } from "../../hooks/useDirectWrite";
-import { useLeaving } from "../../hooks/useLeaving";
+import { useLeaving } from "../ui/useLeaving";
 import { useServerForm } from "../../hooks/useServerForm";
 import { replaceViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";

@@ -1,7 +1,7 @@
 import { upperFirst } from "es-toolkit/string";
 import type { ReactElement } from "react";
 import { useOpenedBroadcast } from "../../hooks/useBroadcasts";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useIsUnsent } from "../../hooks/useOutbox";
 import { MissingPage } from "../shell/MissingPage";
 import { FormPage } from "../shell/pages";
@@ -13,7 +13,7 @@ import { Column, RaisedCard, Row, Rule } from "../ui/layout";
 import { AudiencePill } from "./BroadcastRow";
 
 export function BroadcastPage({ id }: { id: string }): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const unsent = useIsUnsent(id);
   const read = useOpenedBroadcast(id);
   if (!read.data) {

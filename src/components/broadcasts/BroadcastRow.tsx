@@ -3,7 +3,7 @@ import { type ReactElement, memo } from "react";
 import { StyleSheet } from "react-native";
 import { AUDIENCE_NAMES } from "../../../domain/broadcasts";
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useIsUnsent } from "../../hooks/useOutbox";
 import { SPACE } from "../../theme";
 import { WaitingPill } from "../taskList/taskPills";
@@ -29,7 +29,7 @@ export const BroadcastRow = memo(function BroadcastRow({
   broadcast,
 }: BroadcastProps): ReactElement {
   const { id, title, body, author, createdAt, read } = broadcast;
-  const sent = `${author.displayName} · ${momentWords(createdAt, useNow())}`;
+  const sent = `${author.displayName} · ${momentWords(createdAt, useCurrentTime())}`;
   const unsent = useIsUnsent(id);
   const state = unsent ? "waiting to sync" : read ? "read" : "unread";
   return (

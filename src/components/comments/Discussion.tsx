@@ -1,7 +1,7 @@
 import { type ReactElement, memo } from "react";
 import type { Comment } from "../../../domain/schemas/comments";
 import { useComments } from "../../hooks/useComments";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { CommentParent } from "../../store/outbox/commentEdits";
 import { WaitingPill } from "../taskList/taskPills";
@@ -20,7 +20,10 @@ function CommentRow({ comment }: { comment: Comment }): ReactElement {
       <Column gap="hair" grow>
         <AppText kind="smallStrong">
           {author.displayName}
-          <AppText kind="small" tone="quiet">{` · ${momentWords(createdAt, useNow())}`}</AppText>
+          <AppText
+            kind="small"
+            tone="quiet"
+          >{` · ${momentWords(createdAt, useCurrentTime())}`}</AppText>
         </AppText>
         <AppText selectable>{body}</AppText>
         {useHasWaitingEdits(id) && <WaitingPill />}

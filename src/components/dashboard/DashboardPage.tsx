@@ -3,7 +3,7 @@ import { isSuperadmin } from "../../../domain/roles";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { pluralize } from "../../../domain/text";
 import { useDashboard } from "../../hooks/useCounts";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useUncountedEdits } from "../../hooks/useOutbox";
 import { useUserSession, useViewer } from "../../store/session/signIn";
 import { AddPeople } from "../admin/AddPeople";
@@ -22,7 +22,7 @@ import { NextUp } from "./NextUp";
 export function DashboardPage(): ReactElement {
   const viewer = useViewer();
   const { queries } = useUserSession().cache;
-  const now = useNow();
+  const now = useCurrentTime();
   const dashboard = useDashboard();
   const uncounted = useUncountedEdits();
   return (

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { CATEGORY_NAMES } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { teamInvitation } from "../../store/outbox/issueEdits";
 import { useUserSession } from "../../store/session/signIn";
 import { dueTimeWords } from "../taskList/dueWords";
@@ -59,7 +59,7 @@ export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
         </DetailRow>
       )}
       <DetailRow icon="user" label="Reported by">
-        {`${reporter.displayName}, ${dueTimeWords(createdAt, useNow())}`}
+        {`${reporter.displayName}, ${dueTimeWords(createdAt, useCurrentTime())}`}
       </DetailRow>
       {teams.length > 0 && (
         <DetailRow icon="users" label="Teams brought in">

@@ -5,7 +5,7 @@ import { CATEGORY_NAMES, ISSUE_STATUS_NAMES, SEVERITY_NAMES } from "../../../dom
 import type { Issue } from "../../../domain/schemas/issues";
 import { pluralize } from "../../../domain/text";
 import { useIssuePhotos } from "../../hooks/useIssues";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { SPACE } from "../../theme";
 import { WaitingPill } from "../taskList/taskPills";
@@ -28,7 +28,7 @@ export const IssueRow = memo(function IssueRow({ issue, editsSent }: IssueRowPro
   const photos = useIssuePhotos(issue, editsSent);
   const waiting = useHasWaitingEdits(id);
   const failed = photos.some(photo => photo.place === "failed");
-  const facts = [locationText, reporter.displayName, momentWords(createdAt, useNow())];
+  const facts = [locationText, reporter.displayName, momentWords(createdAt, useCurrentTime())];
   const spoken = [
     title,
     ISSUE_STATUS_NAMES[issue.status],

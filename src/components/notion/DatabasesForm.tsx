@@ -6,7 +6,7 @@ import {
   type Proposals,
   notionDatabasesSchema,
 } from "../../../domain/schemas/notion";
-import { askToDiscard, useLeaving } from "../../hooks/useLeaving";
+import { askToDiscard, useLeaving } from "../ui/useLeaving";
 import { useProposeMapping, useSaveNotion } from "../../hooks/useNotion";
 import { useServerForm } from "../../hooks/useServerForm";
 import { SaveButton } from "../admin/SaveButton";

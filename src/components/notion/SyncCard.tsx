@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import type { NotionConfig } from "../../../domain/schemas/notion";
 import { pluralize, inThousands } from "../../../domain/text";
 import type { Syncing } from "../../hooks/useNotion";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
@@ -29,7 +29,7 @@ export function SyncCard({
   config: NotionConfig;
   syncing: Syncing;
 }): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const { pausedUntil, lastSyncAt, lastError, failing, linked, waiting, held } = config;
   const paused = pausedUntil !== null && Date.parse(pausedUntil) > now;
   const running = config.running || syncing.isPending;

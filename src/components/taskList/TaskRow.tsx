@@ -3,7 +3,7 @@ import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import type { Task } from "../../../domain/schemas/tasks";
 import { PRIORITY_NAMES, TASK_STATUS_NAMES, isStatusMove } from "../../../domain/tasks";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useViewer } from "../../store/session/signIn";
 import { RADIUS, SPACE, tintOf } from "../../theme";
@@ -52,7 +52,7 @@ export const TaskRow = memo(function TaskRow({ task, ticked, onTick }: TaskRowPr
   const styles = useStyles();
   const viewer = useViewer();
   const waiting = useHasWaitingEdits(task.id);
-  const due = dueWords(task, useNow());
+  const due = dueWords(task, useCurrentTime());
   const holder = holderWords(task, viewer.id);
   const finishable = !onTick && task.assigneeId === viewer.id && isStatusMove(task.status, "done");
   const spoken = [

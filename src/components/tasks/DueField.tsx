@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { ChoiceGroup } from "../ui/chips";
 import { Column } from "../ui/layout";
 import { DueInput } from "./DueInput";
@@ -11,7 +11,7 @@ export function DueField({
   error,
   onChange,
 }: Pick<DueInputProps, "value" | "error" | "onChange">): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   return (
     <Column gap="sm">
       <ChoiceGroup label="Due" choices={quickDues(now)} value={value} onChange={onChange} />

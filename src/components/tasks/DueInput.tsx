@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { type ReactElement, useContext, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { upperFirst } from "es-toolkit/string";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { dueTimeWords } from "../taskList/dueWords";
 import { ActionButton } from "../ui/buttons";
 import { SelectField } from "../ui/SelectField";
@@ -28,7 +28,7 @@ function askInTwoSteps(start: Date, onPicked: (moment: Date) => void): void {
 
 /** The phone's own date and time picker. */
 export function DueInput({ value, onChange, ...words }: DueInputProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
   const [picking, setPicking] = useState<Date>();

@@ -6,7 +6,7 @@ import type { PersonRef } from "../../../domain/schemas/common";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isUnfinished } from "../../../domain/tasks";
 import { teamCalls } from "../../api/teams";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
@@ -43,7 +43,7 @@ export function TaskSummary({ task }: TaskProps): ReactElement {
 }
 
 function DueRow({ task }: TaskProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const { label, tone } = dueWords(task, now);
   const when = task.dueAt === null ? label : upperFirst(dueTimeWords(task.dueAt, now));
   return (
@@ -107,7 +107,7 @@ function TeamRow({ id }: { id: string }): ReactElement | null {
 }
 
 export function TaskFacts({ task }: TaskProps): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const { creator, createdAt, notionSyncedAt, sourceIssueId, teamId } = task;
   return (
     <RaisedCard>

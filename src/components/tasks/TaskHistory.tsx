@@ -2,7 +2,7 @@ import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { type FieldChange, auditWording } from "../../../domain/auditWording";
 import type { AuditEntry } from "../../../domain/schemas/audit";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useTaskHistory } from "../../hooks/useTask";
 import { SPACE } from "../../theme";
 import { CardList } from "../comments/CardList";
@@ -17,7 +17,7 @@ function changeWords({ label, before, after }: FieldChange): string {
 }
 
 const HistoryRow = memo(function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const time = (instant: string): string => dueTimeWords(instant, now);
   const { sentence, changes } = auditWording(entry, { time, onItsPage: true });
   // The page above already shows what a creation set, and what a comment said.

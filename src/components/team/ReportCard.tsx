@@ -10,7 +10,7 @@ import { Icon } from "../ui/Icon";
 import { Column, RaisedCard, Row, Rule } from "../ui/layout";
 import { Pill } from "../ui/Pill";
 import { Tappable } from "../ui/Tappable";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useLargeText } from "../ui/useLargeText";
 import { CellAction, CountCells } from "./CountCells";
 import { ownLinks, teamLinks } from "./countLinks";
@@ -45,7 +45,7 @@ function TeamStanding({ overdue }: { overdue: number }): ReactElement {
 
 function Person({ report, barScale, namesManager }: ReportCardProps): ReactElement {
   const { user, manager, own, below, flag } = report;
-  const now = useNow();
+  const now = useCurrentTime();
   const standing = standingOf(report, now);
   const largeText = useLargeText();
   const hasRoomForAvatar = useWindowDimensions().width >= AVATAR_FROM_WIDTH && !largeText;

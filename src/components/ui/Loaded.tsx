@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActionButton } from "./buttons";
 import { BlankState, LoadingCards, Notice } from "./states";
 import { momentWords } from "./timeWords";
-import { useNow } from "../../hooks/useNow";
+import { useCurrentTime } from "../../hooks/useClock";
 import { clock } from "../../lib/clock";
 
 /** The part of a TanStack query that says how its load went. */
@@ -59,7 +59,7 @@ export function NotLoaded({
 
 /** "Saved copy, as of 14:02", when what is shown could not be refreshed. */
 export function AsOf({ query }: { query: Loadable<unknown> }): ReactElement | null {
-  const now = useNow();
+  const now = useCurrentTime();
   const stale = query.fetchStatus === "paused" || query.error !== null;
   if (!stale || query.data === undefined || !query.dataUpdatedAt) return null;
   const shown = query.partial ? "Only what this device holds" : "Saved copy";

@@ -8,7 +8,7 @@ export interface Edit<Shown = unknown> {
   /** What a screen needs to show the edit before the server does. */
   shown: Shown;
   call: Pick<ServerCall, "method" | "path" | "body">;
-  /** Makes the call an upload of this photo, which `keepPhoto` has put away. */
+  /** Makes the call an upload of this photo, which `storeQueuedPhoto` has put away. */
   photoId?: string;
   /** What to fetch again once the server has answered. */
   topics: Topic[];

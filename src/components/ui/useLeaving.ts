@@ -2,8 +2,8 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { Platform } from "react-native";
-import { goBack } from "../components/shell/PageHeading";
-import { askToConfirm } from "../components/ui/dialogs";
+import { goBack } from "../shell/PageHeading";
+import { askToConfirm } from "./dialogs";
 
 export function askToDiscard(): Promise<boolean> {
   return askToConfirm({

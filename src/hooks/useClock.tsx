@@ -13,10 +13,10 @@ import { clock } from "../lib/clock";
 
 const MINUTE_MS = 60_000;
 
-const useClock = create<Calendar>(() => calendarAt(clock.now()));
+const useTicks = create<Calendar>(() => calendarAt(clock.now()));
 
 export function tickClock(): void {
-  useClock.setState(calendarAt(clock.now()));
+  useTicks.setState(calendarAt(clock.now()));
 }
 
 /** Ticks just after each whole minute, on waking, and when the clock is corrected. Returns how to stop. */
@@ -37,12 +37,12 @@ function runClock(): () => void {
   };
 }
 
-const ShownTime = createContext(useClock.getState());
+const ShownTime = createContext(useTicks.getState());
 
 /** A tick redraws every row, so it is deferred, and gives way to a tap. */
 export function RunningClock({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => runClock(), []);
-  return <ShownTime value={useDeferredValue(useClock())}>{children}</ShownTime>;
+  return <ShownTime value={useDeferredValue(useTicks())}>{children}</ShownTime>;
 }
 
 /** This moment and the device's midnights around it. It moves each minute and when a task falls due. */
@@ -51,6 +51,6 @@ export function useCalendar(): Calendar {
 }
 
 /** `useCalendar().now`, in epoch milliseconds. */
-export function useNow(): number {
+export function useCurrentTime(): number {
   return useCalendar().now;
 }
