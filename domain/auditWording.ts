@@ -14,7 +14,11 @@ export interface AuditWording {
   /** "Priya Shah created the task “Count aisle 4”" */
   sentence: string;
   changes: FieldChange[];
+  /** "Received 17:20", if the change reached the server over five minutes after it was made. */
+  arrival?: string;
 }
+
+const NOTABLE_DELAY_MS = 5 * 60_000;
 
 interface Voice {
   /** Words a moment in the reader's zone. */
@@ -35,6 +39,7 @@ const DEEDS: Record<string, string> = {
   "user.deactivate": "deactivated %",
   "user.reactivate": "reactivated %",
   "user.password_change": "set a new password for %",
+  "task.done_after_move": "marked % done, but it had been given to someone else",
   "issue.create": "reported %",
   "issue.photo_add": "added a photo to %",
   "issue.team_add": "brought a team in on %",
@@ -45,6 +50,7 @@ const DEEDS: Record<string, string> = {
 
 const LABELS: Record<string, string> = {
   dueAt: "Due",
+  blockedReason: "Reason",
   displayName: "Name",
   locationText: "Location",
   body: "Text",
@@ -123,8 +129,10 @@ function doerOf({ action, actor, source }: AuditEntry): string {
 export function auditWording(entry: AuditEntry, voice: Voice): AuditWording {
   const verb = entry.action.replace(/.*\./, "");
   const deed = DEEDS[entry.action] ?? DEEDS[verb] ?? `recorded “${lowerCase(verb)}” for %`;
+  const delayed = Date.parse(entry.at) - Date.parse(entry.madeAt) > NOTABLE_DELAY_MS;
   return {
     sentence: `${doerOf(entry)} ${deed.split("%").join(recordWords(entry, voice))}`,
     changes: changesIn(entry, voice),
+    ...(delayed && { arrival: `Received ${voice.time(entry.at)}` }),
   };
 }

@@ -8,10 +8,10 @@ export const FIELD_NAMES: Record<EditableField, string> = {
   title: "title",
   description: "description",
   priority: "priority",
-  dueAt: "due time",
-  assigneeId: "assignee",
   status: "status",
   blockedReason: "reason for the block",
+  dueAt: "due time",
+  assigneeId: "assignee",
 };
 
 export const EDITABLE_FIELDS = Object.keys(FIELD_NAMES) as EditableField[];

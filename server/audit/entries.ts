@@ -8,6 +8,9 @@ import { isoTime } from "../db/isoTime";
 
 const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 
+/** A record's own entries are few, and keep their order even if the clock has stepped back. */
+const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
+
 function parseFields(json: string | null): AuditFields | null {
   return json === null ? null : (JSON.parse(json) as AuditFields);
 }
@@ -34,7 +37,8 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));
 
-  return readPage(query, NEWEST_FIRST, filter, ({ seq, deviceId, displayName, ...row }) => ({
+  const sorting = filter.entityId ? LAST_WRITTEN_FIRST : NEWEST_FIRST;
+  return readPage(query, sorting, filter, ({ seq, deviceId, displayName, ...row }) => ({
     ...row,
     actor: { id: row.actorId, displayName: displayName ?? "" },
     before: parseFields(row.before),

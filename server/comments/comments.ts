@@ -3,15 +3,21 @@ import type { SelectQueryBuilder } from "kysely";
 import type { Actor } from "../../domain/roles";
 import type { Comment, NewComment } from "../../domain/schemas/comments";
 import type { Paged, Paging } from "../../domain/schemas/common";
-import type { Change } from "../db/change";
+import { type Change, madeNoEarlierThan } from "../db/change";
 import { readPage } from "../db/paging";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables } from "../db/tables";
 import { conflict } from "../common/refusal";
 
+export interface CommentParent {
+  id: string;
+  title: string;
+  createdAt: number;
+}
+
 /** A kind of record that can be commented on. */
-export interface Commentable<Parent extends { id: string; title: string }> {
+export interface Commentable<Parent extends CommentParent> {
   type: Comment["parentType"];
   /** Refuses with 404 what the actor cannot see. */
   read(db: Db, actor: Actor, id: string): Promise<Parent>;
@@ -38,23 +44,25 @@ export async function readComment(db: Db, id: string): Promise<Comment> {
   );
 }
 
-export async function addComment<Parent extends { id: string; title: string }>(
+export async function addComment<Parent extends CommentParent>(
   change: Change,
   kind: Commentable<Parent>,
   parentId: string,
   { id = randomUUID(), body }: NewComment
 ): Promise<Comment> {
-  const { tx, actor, now } = change;
+  const { tx, actor } = change;
   const parent = await kind.read(tx, actor, parentId);
+  const createdAt = madeNoEarlierThan(change, parent.createdAt);
   const seq = change.audit({
     action: `${kind.type}.comment`,
     entityId: parentId,
     entityName: parent.title,
     after: { commentId: id, body },
+    madeAt: createdAt,
   });
   const added = await tx
     .insertInto("comments")
-    .values({ seq, id, parentType: kind.type, parentId, authorId: actor.id, body, createdAt: now })
+    .values({ seq, id, parentType: kind.type, parentId, authorId: actor.id, body, createdAt })
     .onConflict(clash => clash.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A comment with this id already exists");

@@ -3,9 +3,15 @@ import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
 import type { Api } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import type { ServerContext } from "../db/context";
-import { type Commentable, addComment, listComments, readComment } from "./comments";
+import {
+  type CommentParent,
+  type Commentable,
+  addComment,
+  listComments,
+  readComment,
+} from "./comments";
 
-export function commentRoutes<Parent extends { id: string; title: string }>(
+export function commentRoutes<Parent extends CommentParent>(
   app: Api,
   context: ServerContext,
   kind: Commentable<Parent>

@@ -6,7 +6,9 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly fields?: Record<string, string>
+    readonly fields?: Record<string, string>,
+    /** More members of the answer, which the route declares in its schema. */
+    readonly details?: object
   ) {
     super(message);
   }

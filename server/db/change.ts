@@ -17,6 +17,14 @@ export interface AuditEvent {
   entityName: string;
   before?: AuditFields;
   after?: AuditFields;
+  /** Defaults to that of the change. */
+  madeAt?: number;
+}
+
+/** When and where a change was made, as far as its sender says. */
+export interface Origin {
+  madeAt?: number;
+  deviceId?: string;
 }
 
 /** One write transaction, and who it is for. */
@@ -24,6 +32,9 @@ export interface Change {
   context: ServerContext;
   tx: Db;
   now: number;
+  /** Earlier than `now` for a change that waited offline or was made in Notion. */
+  madeAt: number;
+  deviceId?: string;
   actor: Actor;
   source: AuditEntry["source"];
   /** Adds an audit entry to this transaction, and returns its `seq`. */
@@ -44,49 +55,56 @@ export async function latestEntry(db: Db): Promise<{ seq: number; id: string }> 
   return (await lastEntry(db, {}))[0] ?? { seq: 0, id: "" };
 }
 
+/** When a change was made, given that it cannot be older than what it changes. */
+export function madeNoEarlierThan({ madeAt, now }: Change, earliest: number): number {
+  return Math.min(now, Math.max(madeAt, earliest));
+}
+
 /** The one way to change the company's records: the change and its audit entries commit together. */
 export async function write<Result>(
   context: ServerContext,
   actor: Actor,
   work: (change: Change) => Promise<Result>,
-  source: AuditEntry["source"] = "app"
+  source: AuditEntry["source"] = "app",
+  origin: Origin = {}
 ): Promise<Result> {
   const events: ChangeEvent[] = [];
   const result = await context.store.transact(async tx => {
     const now = context.clock();
+    const madeAt = Math.min(now, origin.madeAt ?? now);
+    const { deviceId } = origin;
     const entries: AuditRow[] = [];
     let { seq } = await latestEntry(tx);
-    const audit = ({
-      action,
-      entityType,
-      entityId,
-      entityName,
-      before,
-      after,
-    }: AuditEvent): number => {
+    const audit = (event: AuditEvent): number => {
+      const { action, entityId, entityName, before, after } = event;
       entries.push({
         seq: ++seq,
         id: randomUUID(),
         actorId: actor.id,
         action,
-        entityType: entityType ?? action.replace(/\..*/, ""),
+        entityType: event.entityType ?? action.replace(/\..*/, ""),
         entityId,
         entityName,
         before: before ? JSON.stringify(before) : null,
         after: after ? JSON.stringify(after) : null,
         source,
         at: now,
+        madeAt: event.madeAt ?? madeAt,
+        deviceId: deviceId ?? null,
       });
       return seq;
     };
+    const announce = (event: ChangeEvent): void => void events.push(event);
     const outcome = await work({
       context,
       tx,
       now,
+      madeAt,
+      deviceId,
       actor,
       source,
       audit,
-      announce: one => events.push(one),
+      announce,
     });
     await insertAll(tx, "audit", entries);
     return outcome;

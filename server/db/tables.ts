@@ -88,7 +88,7 @@ export interface AuditRow {
   source: AuditEntry["source"];
   /** When the change reached the server. */
   at: number;
-  /** When it was made, if that was earlier. */
+  /** When it was made. An entry of format 001 has none. */
   madeAt?: number | null;
   deviceId?: string | null;
 }

@@ -64,8 +64,8 @@ export function answerError(
 ): void {
   const refusal = asRefusal(error);
   if (refusal) {
-    const { status, code, message, fields } = refusal;
-    reply.code(status).send({ code, message, fields });
+    const { status, code, message, fields, details } = refusal;
+    reply.code(status).send({ code, message, fields, ...details });
     return;
   }
   request.log.error({ err: error, route: request.routeOptions.url }, "Request failed");

@@ -55,7 +55,7 @@ export async function createIssue(
       reporterId: actor.id,
       photoKeys: "[]",
       notionPageId: null,
-      createdAt: now,
+      createdAt: change.madeAt,
       updatedAt: now,
     })
     .onConflict(clash => clash.column("id").doNothing())

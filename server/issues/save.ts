@@ -1,5 +1,5 @@
 import { compact, uniq } from "es-toolkit/array";
-import type { Change, AuditEvent } from "../db/change";
+import { type AuditEvent, type Change, madeNoEarlierThan } from "../db/change";
 import { MADE_FROM_ISSUE } from "./scope";
 import type { IssueRow } from "../db/tables/issues";
 
@@ -37,7 +37,8 @@ export async function reviseIssue(
   columns: Partial<IssueRow> = {}
 ): Promise<void> {
   const entityName = columns.title ?? issue.title;
-  const revision = change.audit({ ...event, entityId: issue.id, entityName });
+  const madeAt = madeNoEarlierThan(change, issue.createdAt);
+  const revision = change.audit({ ...event, entityId: issue.id, entityName, madeAt });
   await change.tx
     .updateTable("issues")
     .set({ ...columns, revision, updatedAt: change.now })

@@ -18,6 +18,7 @@ import { Stage, type TaskRow } from "../db/tables";
 import { createIssue, updateIssue } from "../issues/operations";
 import type { IssueRow } from "../db/tables/issues";
 import { createTask, updateTask } from "../tasks/operations";
+import { saveNotionLink } from "../tasks/save";
 
 // All that the sync needs to know about tasks and issues, and all that differs between them.
 
@@ -89,12 +90,7 @@ const TASKS: Kind = {
   create: (change, { status, ...fields }) =>
     createTask(change, fields as NewTask, { status: (status ?? "open") as TaskStatus }),
   update: (change, id, values) => updateTask(change, id, values as TaskPatch),
-  notePage: (tx, ids, notionPageId, now) =>
-    tx
-      .updateTable("tasks")
-      .set({ notionPageId, notionSyncedAt: notionPageId === null ? null : now })
-      .where("id", "in", ids)
-      .execute(),
+  notePage: saveNotionLink,
   async losePage(change, { id, values }) {
     // Tidying Notion must not rewrite the record of finished work.
     if (values.status === "done") return false;

@@ -61,7 +61,7 @@ async function notionIsNewer(
   if (page.in_trash) return false;
   const edit = await context.db
     .selectFrom("audit")
-    .select("at")
+    .select(eb => eb.fn.max(eb.fn.coalesce("madeAt", "at")).as("madeAt"))
     .where("entityId", "=", record.id)
     .where("action", "in", [`${source.kind}.create`, `${source.kind}.update`])
     .$if(!rejoined, edits => edits.where("source", "<>", "notion"))
@@ -70,10 +70,8 @@ async function notionIsNewer(
         .where("action", "=", `${source.kind}.update`)
         .where("after", "like", `%"${onlyField}":%`)
     )
-    .orderBy("at", "desc")
-    .limit(1)
     .executeTakeFirst();
-  return Date.parse(page.last_edited_time) > toMinute(edit?.at ?? 0);
+  return Date.parse(page.last_edited_time) > toMinute(edit?.madeAt ?? 0);
 }
 
 /** The app cannot assign a deactivated person, but Notion keeps its record of who did old work. */

@@ -130,6 +130,7 @@ export async function importPage(
       await updateLinks(change.tx, [link], { recordId, agreed });
       return { ...link, recordId, agreed };
     },
-    "notion"
+    "notion",
+    { madeAt: Date.parse(page.last_edited_time) }
   );
 }

@@ -92,7 +92,8 @@ async function mergeBothWays(
       if (latest?.revision !== record.revision) return last;
       return (await applyInApp(pairing, change, link, record, plan)) ? undefined : plan.agreed;
     },
-    "notion"
+    "notion",
+    { madeAt: Date.parse(page.last_edited_time) }
   );
   if (planAgainFrom) return mergeBothWays(pairing, link, page, planAgainFrom);
   if (page.in_trash) return;

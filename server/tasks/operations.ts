@@ -1,67 +1,43 @@
-import { uniq } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
 import { v7 as timeOrderedId } from "uuid";
-import { UNDATED } from "../../domain/calendar";
-import { type Actor, isSuperadmin } from "../../domain/roles";
-import type { NewTask, Reassignment, Task, TaskPatch } from "../../domain/schemas/tasks";
+import { dueTimeOf } from "../../domain/calendar";
+import type { Actor } from "../../domain/roles";
+import type { NewTask, Task, TaskPatch } from "../../domain/schemas/tasks";
+import { BLANK_TASK, EDITABLE_FIELDS, type TaskState, patched } from "../../domain/taskFields";
 import {
   TASK_STATUS_NAMES,
   type TaskStatus,
   isStatusMove,
-  isUnfinished,
   mayDelete,
-  mayUnassign,
   nextStatuses,
 } from "../../domain/tasks";
 import type { Commentable } from "../comments/comments";
+import { conflict, invalid, notAllowed } from "../common/refusal";
 import type { Change } from "../db/change";
+import { isoTime } from "../db/isoTime";
 import { prepared } from "../db/prepared";
-import { Stage } from "../db/tables";
-import { Refusal, conflict, invalid, notAllowed } from "../common/refusal";
-import { type NamedTaskRow, findTaskRows, readTaskRow, toTask } from "./records";
-import { type TaskEdit, announceTaskChange, saveTasks } from "./save";
+import { Stage, type TaskRow } from "../db/tables";
+import { checkedAssignee, findPerson } from "./assignees";
+import { checkClashes, dateOfEdit } from "./crossedEdits";
+import { entriesSince } from "./entriesSince";
+import { type NamedTaskRow, readTaskRow, toTask } from "./records";
+import { type TaskWrite, announceTaskChange, saveTasks } from "./save";
 
-type Holder = Pick<NamedTaskRow, "assigneeId" | "assigneeName" | "assigneeActive" | "teamId">;
-
-const NOBODY: Holder = { assigneeId: null, assigneeName: null, assigneeActive: null, teamId: null };
-
-const findPerson = prepared((db, { id, actorId }: { id: string; actorId: string }) =>
-  db
-    .selectFrom("users")
-    .leftJoin("lines", join =>
-      join.onRef("personId", "=", "id").on("lines.managerId", "=", actorId)
-    )
-    .select(["displayName", "active", "teamId", "depth"])
-    .where("id", "=", id)
-);
+/** For a task that comes from an issue, a routine or Notion. */
+type Provenance = Partial<Pick<TaskRow, "sourceIssueId" | "routineId" | "status">>;
 
 const findTaskId = prepared((db, { id }: { id: string }) =>
   db.selectFrom("tasks").select("id").where("id", "=", id)
 );
 
-/** The chosen assignee, if the actor may give them work. */
-async function holderFor({ tx, actor }: Change, id: string | null): Promise<Holder> {
-  if (id === null) {
-    if (!mayUnassign(actor)) throw notAllowed("Your role cannot leave a task with nobody");
-    return NOBODY;
-  }
-  const [person] = await findPerson(tx, { id, actorId: actor.id });
-  if (!person && isSuperadmin(actor)) throw invalid("assigneeId", "That assignee does not exist");
-  if (!person || (person.depth === null && !isSuperadmin(actor))) {
-    throw notAllowed("You can assign tasks only to yourself and the people under you");
-  }
-  if (!person.active) {
-    throw conflict(`${person.displayName} is deactivated and cannot be given new work`);
-  }
+function columnsOf(state: TaskState): Pick<TaskRow, keyof TaskState> {
+  const { finishedAt, blockedAt } = state;
   return {
-    assigneeId: id,
-    assigneeName: person.displayName,
-    assigneeActive: 1,
-    teamId: person.teamId,
+    ...pick(state, EDITABLE_FIELDS),
+    dueAt: dueTimeOf(state),
+    finishedAt: finishedAt === null ? null : Date.parse(finishedAt),
+    blockedAt: blockedAt === null ? null : Date.parse(blockedAt),
   };
-}
-
-function dueTime(dueAt: string | null | undefined): number {
-  return dueAt ? Date.parse(dueAt) : UNDATED;
 }
 
 function checkStatusMove(actor: Actor, task: NamedTaskRow, status: TaskStatus): void {
@@ -73,67 +49,68 @@ function checkStatusMove(actor: Actor, task: NamedTaskRow, status: TaskStatus): 
   throw conflict(`“${task.title}” is ${from} and cannot be moved to ${to}`);
 }
 
-async function saveOne(change: Change, edit: TaskEdit): Promise<Task> {
-  const [saved = edit.after] = await saveTasks(change, [edit]);
+async function saveOne(change: Change, task: TaskWrite): Promise<Task> {
+  const [saved = task.after] = await saveTasks(change, [task]);
   return toTask(saved);
 }
 
-/** `origin` is for a task that comes from an issue or from Notion. */
+/** A new task, checked and ready for `saveTasks`. */
+export async function draftTask(
+  change: Change,
+  { id = timeOrderedId(), ...fields }: NewTask,
+  { status, sourceIssueId = null, routineId = null }: Provenance = {}
+): Promise<TaskWrite> {
+  const { tx, actor, now, madeAt } = change;
+  const [creator] = await findPerson(tx, { id: actor.id, actorId: actor.id });
+  const after = {
+    id,
+    ...columnsOf(patched(BLANK_TASK, { ...fields, status }, isoTime(madeAt))),
+    ...(await checkedAssignee(change, fields.assigneeId ?? null)),
+    creatorId: actor.id,
+    creatorName: creator?.displayName ?? null,
+    sourceIssueId,
+    routineId,
+    notionPageId: null,
+    notionSyncedAt: null,
+    createdAt: madeAt,
+    // Saving fills in the rest.
+    number: 0,
+    revision: 0,
+    titleKey: "",
+    stage: Stage.Unfinished,
+    updatedAt: now,
+  };
+  return { after, madeAt };
+}
+
 export async function createTask(
   change: Change,
   fields: NewTask,
-  origin: Partial<Pick<NamedTaskRow, "sourceIssueId" | "status">> = {}
+  provenance?: Provenance
 ): Promise<Task> {
-  const { tx, actor, now } = change;
-  if (fields.id && (await findTaskId(tx, { id: fields.id })).length > 0) {
+  if (fields.id && (await findTaskId(change.tx, { id: fields.id })).length > 0) {
     throw conflict("A task with this id already exists");
   }
-  const [creator] = await findPerson(tx, { id: actor.id, actorId: actor.id });
-  const holder = await holderFor(change, fields.assigneeId ?? null);
-  return saveOne(change, {
-    after: {
-      number: 0,
-      revision: 0,
-      id: fields.id ?? timeOrderedId(),
-      title: fields.title,
-      titleKey: "",
-      description: fields.description ?? "",
-      priority: fields.priority ?? "medium",
-      status: "open",
-      stage: Stage.Unfinished,
-      dueAt: dueTime(fields.dueAt),
-      creatorId: actor.id,
-      creatorName: creator?.displayName ?? null,
-      sourceIssueId: null,
-      notionPageId: null,
-      notionSyncedAt: null,
-      routineId: null,
-      blockedReason: null,
-      blockedAt: null,
-      finishedAt: null,
-      createdAt: now,
-      updatedAt: now,
-      ...holder,
-      ...origin,
-    },
-  });
+  return saveOne(change, await draftTask(change, fields, provenance));
 }
 
 export async function updateTask(change: Change, id: string, patch: TaskPatch): Promise<Task> {
   const before = await readTaskRow(change.tx, change.actor, id);
-  const { title = before.title, priority = before.priority, status = before.status } = patch;
-  const { description = before.description, assigneeId = before.assigneeId } = patch;
+  const { seenRevision: revision, status = before.status, assigneeId = before.assigneeId } = patch;
+  const entries = revision === undefined ? {} : await entriesSince(change, { [id]: revision });
+  const seen = { revision, entries: entries[id] };
+  checkClashes(change, before, patch, seen);
   checkStatusMove(change.actor, before, status);
+  if (patch.blockedReason && status !== "blocked") {
+    throw invalid("blockedReason", "Only a blocked task has a blockedReason");
+  }
+  const madeAt = dateOfEdit(change, before, seen);
   const after = {
     ...before,
-    ...(assigneeId !== before.assigneeId && (await holderFor(change, assigneeId))),
-    title,
-    description: description ?? "",
-    priority,
-    status,
-    dueAt: patch.dueAt === undefined ? before.dueAt : dueTime(patch.dueAt),
+    ...columnsOf(patched(toTask(before), patch, isoTime(madeAt))),
+    ...(assigneeId !== before.assigneeId && (await checkedAssignee(change, assigneeId))),
   };
-  return saveOne(change, { before, after });
+  return saveOne(change, { before, after, madeAt });
 }
 
 export async function deleteTask(change: Change, id: string): Promise<void> {
@@ -141,35 +118,8 @@ export async function deleteTask(change: Change, id: string): Promise<void> {
   if (!mayDelete(change.actor, before)) {
     throw notAllowed("Only its creator, or an Area Manager or above, can delete a task");
   }
-  await saveOne(change, { before, after: { ...before, stage: Stage.Deleted } });
-}
-
-/** All move or none does. A refusal names the task by id alone, as its title is out of sight. */
-export async function reassignTasks(change: Change, move: Reassignment): Promise<Task[]> {
-  const ids = uniq(move.taskIds);
-  const found = new Map(
-    (await findTaskRows(change.tx, change.actor, ids)).map(row => [row.id, row])
-  );
-  const tasks = ids.map(id => {
-    const task = found.get(id);
-    if (task) return task;
-    const reason = "does not exist, or you can no longer see it";
-    throw new Refusal(404, "not_found", `Nothing was moved: task ${id} ${reason}`, {
-      [id]: reason,
-    });
-  });
-  const finished = move.onlyUnfinished && tasks.find(task => !isUnfinished(task));
-  if (finished) {
-    const reason = `is already ${TASK_STATUS_NAMES[finished.status].toLowerCase()}`;
-    throw conflict(`Nothing was moved: “${finished.title}” ${reason}`, { [finished.id]: reason });
-  }
-  const staying = tasks.every(task => task.assigneeId === move.assigneeId);
-  const holder = staying ? {} : await holderFor(change, move.assigneeId);
-  const saved = await saveTasks(
-    change,
-    tasks.map(before => ({ before, after: { ...before, ...holder } }))
-  );
-  return saved.map(toTask);
+  const after = { ...before, stage: Stage.Deleted };
+  await saveOne(change, { before, after, madeAt: dateOfEdit(change, before, {}) });
 }
 
 export const TASK_COMMENTS: Commentable<NamedTaskRow> = {

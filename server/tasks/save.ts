@@ -1,13 +1,14 @@
 import { compact, uniq } from "es-toolkit/array";
-import { UNDATED } from "../../domain/calendar";
+import { pick } from "es-toolkit/object";
 import type { AuditFields } from "../../domain/schemas/audit";
+import { EDITABLE_FIELDS } from "../../domain/taskFields";
 import { isUnfinished } from "../../domain/tasks";
 import { foldText } from "../../domain/text";
 import { differences } from "../audit/differences";
 import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
-import { isoTime } from "../db/isoTime";
+import type { Db } from "../db/store";
 import { Stage, type TaskRow } from "../db/tables";
 import { notifyAssignees, withdrawNotices } from "../notifications/send";
 import {
@@ -16,71 +17,65 @@ import {
   withdrawMissedReminders,
 } from "../notifications/reminders";
 import { personRef } from "../people/users";
-import type { NamedTaskRow } from "./records";
+import { type NamedTaskRow, toTask } from "./records";
 
-export interface TaskEdit {
+export interface TaskWrite {
   /** Absent for a new task. */
   before?: NamedTaskRow;
   after: NamedTaskRow;
+  madeAt: number;
 }
 
-function audited(task: NamedTaskRow): AuditFields {
-  const { title, description, priority, status, assigneeId, sourceIssueId } = task;
-  const dueAt = task.dueAt === UNDATED ? null : isoTime(task.dueAt);
-  const assignee = personRef(assigneeId, task.assigneeName);
-  const deleted = task.stage === Stage.Deleted;
-  return {
-    title,
-    description,
-    priority,
-    status,
-    dueAt,
-    assigneeId,
-    assignee,
-    sourceIssueId,
-    deleted,
-  };
+const AUDITED_FIELDS = [...EDITABLE_FIELDS, "sourceIssueId", "deleted"] as const;
+
+const UPDATED_COLUMNS = [
+  ...EDITABLE_FIELDS,
+  ...(["finishedAt", "blockedAt", "revision", "titleKey", "stage", "updatedAt"] as const),
+];
+
+function audited(row: NamedTaskRow): AuditFields {
+  const assignee = personRef(row.assigneeId, row.assigneeName);
+  return { ...pick(toTask(row), AUDITED_FIELDS), assignee };
 }
 
-/** Audits one edit and fills in what follows from it. Undefined if it changes nothing. */
-function stamp({ audit, now }: Change, { before, after }: TaskEdit): TaskEdit | undefined {
+/** Audits one write and fills in the columns that follow from it. Undefined if nothing changes. */
+function withAuditEntry({ audit, now }: Change, task: TaskWrite): TaskWrite | undefined {
+  const { before, after, madeAt } = task;
   const changed = before ? differences(audited(before), audited(after)) : { after: audited(after) };
   if (!changed) return undefined;
   const deleted = after.stage === Stage.Deleted;
   const action = deleted ? "task.delete" : before ? "task.update" : "task.create";
-  const revision = audit({ action, entityId: after.id, entityName: after.title, ...changed });
+  const revision = audit({
+    action,
+    entityId: after.id,
+    entityName: after.title,
+    madeAt,
+    ...changed,
+  });
   const stage = deleted ? Stage.Deleted : isUnfinished(after) ? Stage.Unfinished : Stage.Finished;
   const number = before?.number ?? revision;
   const titleKey = foldText(after.title);
-  return { before, after: { ...after, number, revision, stage, titleKey, updatedAt: now } };
+  return { ...task, after: { ...after, number, revision, stage, titleKey, updatedAt: now } };
 }
 
-const updateRow = prepared((db, row: TaskRow) => {
-  const { revision, title, titleKey, description, priority, status, stage } = row;
-  const { dueAt, assigneeId, updatedAt } = row;
-  return db
+function withoutPeople(task: NamedTaskRow): TaskRow {
+  const { assigneeName, assigneeActive, teamId, creatorName, ...row } = task;
+  return row;
+}
+
+const updateRow = prepared((db, row: TaskRow) =>
+  db
     .updateTable("tasks")
-    .set({
-      revision,
-      title,
-      titleKey,
-      description,
-      priority,
-      status,
-      stage,
-      dueAt,
-      assigneeId,
-      updatedAt,
-    })
-    .where("number", "=", row.number);
-});
+    .set(Object.fromEntries(UPDATED_COLUMNS.map(column => [column, row[column]])))
+    .where("number", "=", row.number)
+);
 
 /** Notifications and reminders follow the assignee, and stop with the task. */
-async function keepAssigneesTold(change: Change, edits: TaskEdit[]): Promise<void> {
-  const changing = (...fields: (keyof TaskRow)[]): TaskEdit[] =>
+async function keepAssigneesTold(change: Change, edits: TaskWrite[]): Promise<void> {
+  const changing = (...fields: (keyof TaskRow)[]): TaskWrite[] =>
     edits.filter(({ before, after }) => fields.some(field => before?.[field] !== after[field]));
-  const were = (some: TaskEdit[]): TaskRow[] => compact(some.map(edit => edit.before));
-  const are = (some: TaskEdit[]): TaskRow[] => some.map(edit => edit.after);
+  const were = (some: TaskWrite[]): TaskRow[] => compact(some.map(edit => edit.before));
+  const are = (some: TaskWrite[]): TaskRow[] => some.map(edit => edit.after);
 
   await withdrawNotices(change, were(changing("assigneeId", "stage")));
   await notifyAssignees(change, are(changing("assigneeId")));
@@ -96,15 +91,14 @@ async function keepAssigneesTold(change: Change, edits: TaskEdit[]): Promise<voi
  * The one place where tasks are written, whoever asks: the rows, their audit entries, handovers,
  * reminders and notifications. The caller has checked that the edits are allowed.
  */
-export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<NamedTaskRow[]> {
+export async function saveTasks(change: Change, wanted: TaskWrite[]): Promise<NamedTaskRow[]> {
   const { tx } = change;
-  const stamped = wanted.map(edit => stamp(change, edit));
-  const edits = compact(stamped);
+  const outcomes = wanted.map(task => withAuditEntry(change, task));
+  const edits = compact(outcomes);
 
-  for (const { before, after } of edits) {
-    const { assigneeName, assigneeActive, teamId, creatorName, ...row } = after;
-    await (before ? updateRow(tx, row) : insertAll(tx, "tasks", [row]));
-  }
+  const created = edits.filter(task => !task.before).map(task => withoutPeople(task.after));
+  await insertAll(tx, "tasks", created);
+  for (const { before, after } of edits) if (before) await updateRow(tx, after);
 
   const reassigned = edits.filter(({ before, after }) => before?.assigneeId !== after.assigneeId);
   const handovers = reassigned.flatMap(({ before, after: { number, revision } }) =>
@@ -118,7 +112,21 @@ export async function saveTasks(change: Change, wanted: TaskEdit[]): Promise<Nam
       change,
       edits.flatMap(({ before, after }) => compact([before, after]))
     );
-  return wanted.map((edit, index) => (stamped[index] ?? edit).after);
+  return wanted.map((edit, index) => (outcomes[index] ?? edit).after);
+}
+
+/** A link to a Notion page is the sync's bookkeeping, so it gets no audit entry or new revision. */
+export async function saveNotionLink(
+  tx: Db,
+  ids: string[],
+  notionPageId: string | null,
+  now: number
+): Promise<void> {
+  await tx
+    .updateTable("tasks")
+    .set({ notionPageId, notionSyncedAt: notionPageId === null ? null : now })
+    .where("id", "in", ids)
+    .execute();
 }
 
 export function announceTaskChange({ announce }: Change, tasks: TaskRow[]): void {

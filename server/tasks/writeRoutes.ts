@@ -1,5 +1,5 @@
-import { sortBy } from "es-toolkit/array";
 import { z } from "zod";
+import { editRefusalSchema } from "../../domain/schemas/clashes";
 import { byIdSchema } from "../../domain/schemas/common";
 import {
   movedTasksSchema,
@@ -11,9 +11,11 @@ import {
 import { mayCreateTasks } from "../../domain/tasks";
 import { commentRoutes } from "../comments/routes";
 import type { Routes } from "../http/routes";
-import { writeOnce } from "../http/writeOnce";
-import { TASK_COMMENTS, createTask, deleteTask, reassignTasks, updateTask } from "./operations";
-import { findTaskRows, readTask, toTask } from "./records";
+import { writeFor, writeOnce } from "../http/writeOnce";
+import { couldFollowMove, givenAway, recordDoneAfterMove } from "./doneAfterMove";
+import { TASK_COMMENTS, createTask, deleteTask, updateTask } from "./operations";
+import { reassignTasks, recallMove } from "./reassign";
+import { readTask } from "./records";
 
 export const taskWriteRoutes: Routes = (app, context) => {
   app.post(
@@ -37,7 +39,7 @@ export const taskWriteRoutes: Routes = (app, context) => {
     "/tasks/reassign",
     {
       schema: {
-        summary: "Move tasks to one assignee: all of them, or none",
+        summary: "Move tasks to one assignee. Without `seenRevisions`, all move or none does",
         body: reassignmentSchema,
         response: { 200: movedTasksSchema },
       },
@@ -47,11 +49,9 @@ export const taskWriteRoutes: Routes = (app, context) => {
       return writeOnce(
         context,
         request,
-        async change => ({ items: await reassignTasks(change, body) }),
-        async tx => {
-          const rows = await findTaskRows(tx, viewer, body.taskIds);
-          return { items: sortBy(rows, [row => body.taskIds.indexOf(row.id)]).map(toTask) };
-        }
+        change => reassignTasks(change, body),
+        (tx, remembered) => recallMove(tx, viewer, body, remembered),
+        ({ skipped }) => (skipped ? JSON.stringify(skipped) : null)
       );
     }
   );
@@ -63,16 +63,28 @@ export const taskWriteRoutes: Routes = (app, context) => {
         summary: "Edit, reassign or change the status of a task",
         params: byIdSchema,
         body: taskPatchSchema,
-        response: { 200: taskSchema },
+        response: { 200: taskSchema, 409: editRefusalSchema },
       },
     },
-    request =>
-      writeOnce(
-        context,
-        request,
-        change => updateTask(change, request.params.id, request.body),
-        (tx, id) => readTask(tx, request.viewer, id)
-      )
+    async request => {
+      const { viewer, params, body } = request;
+      try {
+        return await writeOnce(
+          context,
+          request,
+          change => updateTask(change, params.id, body),
+          (tx, id) => readTask(tx, viewer, id)
+        );
+      } catch (error) {
+        const { status, seenRevision } = body;
+        if (status !== "done" || seenRevision === undefined || !couldFollowMove(error)) throw error;
+        // The refusal has rolled its transaction back, so the record of it needs another.
+        const recorded = await writeFor(context, request, change =>
+          recordDoneAfterMove(change, params.id, seenRevision)
+        );
+        throw recorded && error.status === 404 ? givenAway() : error;
+      }
+    }
   );
 
   app.delete(

@@ -18,7 +18,7 @@ export const DAY = 24 * HOUR;
 function checkAnswers(app) {
   app.addHook("preSerialization", async (request, reply, answer) => {
     const { response, hide } = request.routeOptions.schema ?? {};
-    const schema = reply.statusCode >= 400 ? errorSchema : response?.[reply.statusCode];
+    const schema = response?.[reply.statusCode] ?? (reply.statusCode >= 400 && errorSchema);
     if (hide || request.is404) return answer;
     const size = value => JSON.stringify(value).length;
     if (size(schema.parse(answer)) !== size(answer)) throw new Error("An undeclared field");
