@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { emailSchema, newPasswordSchema, typedPasswordSchema, userSchema } from "./people";
+import { typedEmailSchema, newPasswordSchema, typedPasswordSchema, userSchema } from "./people";
 
 export const credentialsSchema = z.strictObject({
-  email: emailSchema,
+  email: typedEmailSchema,
   password: typedPasswordSchema,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;

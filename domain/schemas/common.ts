@@ -1,15 +1,24 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { withoutInvisible } from "../text";
 
 // NUL and half a surrogate pair cannot be stored; the other control characters cannot be shown.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
-const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
+
+/** Slides and word processors put these on the clipboard for line breaks and their own hyphens. */
+function fromClipboard(text: string): string {
+  return text
+    .replace(/[\v\f\u0085\u2028\u2029]/g, "\n")
+    .replaceAll("\u001e", "-")
+    .replaceAll("\u001f", "");
+}
 
 /** Free text, which may be empty and may have line breaks. */
 export function paragraphs(label: string, longest: number): z.ZodString {
   return z
     .string(`${label} must be text`)
+    .overwrite(fromClipboard)
     .trim()
     .refine(
       text => text.length <= longest || (text.length <= 2 * longest && [...text].length <= longest),
@@ -20,7 +29,7 @@ export function paragraphs(label: string, longest: number): z.ZodString {
 }
 
 export function required(label: string, text: z.ZodString): z.ZodString {
-  return text.refine(value => VISIBLE.test(value), `${label} is required`);
+  return text.refine(value => withoutInvisible(value).trim() !== "", `${label} is required`);
 }
 
 /** One line of text. A pasted line break becomes a space. */

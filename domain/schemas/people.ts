@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalEmail } from "../emails";
 import { LIMITS } from "../limits";
 import { ROLES } from "../roles";
 import {
@@ -13,16 +14,21 @@ import {
 
 export const roleSchema = z.literal(ROLES, "Role must be a number from 1 to 6");
 
-export const emailSchema = z
+const EMAIL = /^[^\s@\p{C}<>,;:"()]+@[^\s@\p{C}<>,;:"()]+$/u;
+
+/** An address by which to find an account. Its spelling is kept: see `accountWith`. */
+export const typedEmailSchema = z
   .string("Email is required")
   .trim()
   .toLowerCase()
   .normalize("NFC")
-  .max(LIMITS.email, `Email can have at most ${LIMITS.email} characters`)
-  .regex(
-    /^[^\s@\p{C}<>,;:"()]+@[^\s@\p{C}<>,;:"()]+$/u,
+  .max(LIMITS.email, { error: `Email can have at most ${LIMITS.email} characters`, abort: true })
+  .refine(
+    text => EMAIL.test(normalEmail(text)),
     "Enter an email address, such as name@company.com"
   );
+
+export const emailSchema = typedEmailSchema.overwrite(normalEmail);
 
 /** Normalised, because keyboards disagree on how an accented letter is encoded. */
 export const typedPasswordSchema = z

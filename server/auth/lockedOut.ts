@@ -3,10 +3,11 @@ import { setPassword } from "../people/accounts";
 import { randomPassword } from "../people/firstSuperadmin";
 import type { ServerContext } from "../db/context";
 import { hashPassword } from "./passwordHash";
+import { accountWith } from "../people/accountWith";
 
 /** For whoever runs the server: sets a random password, and returns it. */
 export async function replacePassword(context: ServerContext, email: string): Promise<string> {
-  const account = context.db.selectFrom("users").selectAll().where("email", "=", email);
+  const account = accountWith(context.db, email);
   const user = await account.executeTakeFirst();
   if (!user) throw new Error(`No account has the address ${email}`);
   if (!user.active) throw new Error(`${email} is deactivated. A Superadmin can reactivate it`);

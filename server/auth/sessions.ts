@@ -1,4 +1,5 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
+import { normalEmail } from "../../domain/emails";
 import type { Actor } from "../../domain/roles";
 import type { Credentials } from "../../domain/schemas/auth";
 import { type Change, write } from "../db/change";
@@ -7,6 +8,7 @@ import { Refusal, accountDisabled, notSignedIn } from "../common/refusal";
 import type { ServerContext } from "../db/context";
 import { limitGuesses } from "./attempts";
 import { isPassword } from "./passwordHash";
+import { accountWith } from "../people/accountWith";
 
 const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
 
@@ -63,9 +65,11 @@ export async function signIn(
   context: ServerContext,
   { email, password }: Credentials
 ): Promise<Grant> {
-  const account = context.db.selectFrom("users").selectAll().where("email", "=", email);
+  const account = accountWith(context.db, email);
   const user = await account.executeTakeFirst();
-  const known = await limitGuesses(context, email, () => isPassword(user?.passwordHash, password));
+  const known = await limitGuesses(context, user?.email ?? normalEmail(email), () =>
+    isPassword(user?.passwordHash, password)
+  );
   if (!known || !user) throw wrongCredentials();
 
   return write(context, user, async ({ tx, now, audit }) => {

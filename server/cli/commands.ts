@@ -3,7 +3,7 @@ import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { program } from "commander";
 import { once } from "es-toolkit/function";
-import { emailSchema } from "../../domain/schemas/people";
+import { typedEmailSchema } from "../../domain/schemas/people";
 import { version } from "../../package.json";
 import { replacePassword } from "../auth/lockedOut";
 import { backUp } from "../backups/backUp";
@@ -102,7 +102,8 @@ program
   .argument("<EMAIL>")
   .description("give an account a new random password, and sign it out everywhere")
   .action(async (typed: string) => {
-    const email = emailSchema.safeParse(typed).data ?? fail(`${typed} is not an email address`);
+    const email =
+      typedEmailSchema.safeParse(typed).data ?? fail(`${typed} is not an email address`);
     const settings = readSettings(process.env);
     if (!settings.DATABASE_URL && !holdsCompany(settings.DATA_DIR)) {
       fail(`There are no accounts in ${storeName(settings)}`);

@@ -14,13 +14,12 @@ export function isAmong(column: string, values: string[] | number[]): Condition 
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Every typed word, taken literally, anywhere in a column of folded text. */
-export function contains(column: string, typed: string): Condition {
+/** Every typed word, taken literally, anywhere in a column of folded text, or in any of several. */
+export function contains(columns: string | string[], typed: string): Condition {
+  const text = sql.join([columns].flat().map(sql.ref), sql` || ' ' || `);
   const literals = searchWords(typed).map(word => word.replace(/[\\%_]/g, "\\$&"));
   // Joined in SQL, because SQLite plans again for each new pattern that is bound whole.
-  return allOf(
-    literals.map(word => sql`${sql.ref(column)} like '%' || ${word} || '%' escape '\\'`)
-  );
+  return allOf(literals.map(word => sql`${text} like '%' || ${word} || '%' escape '\\'`));
 }
 
 /**

@@ -22,6 +22,8 @@ export interface UserRow {
   email: string;
   displayName: string;
   nameKey: string;
+  sortKey: string;
+  emailKey: string;
   role: Role;
   managerId: string | null;
   teamId: string | null;
@@ -120,7 +122,7 @@ export interface ReminderRow {
 export interface Tables extends IssueTables, BroadcastTables, PasswordTables, NotionTables {
   secrets: { name: string; value: string };
   users: UserRow;
-  teams: { id: string; name: string; nameKey: string; leadUserId: string | null };
+  teams: { id: string; name: string; nameKey: string; sortKey: string; leadUserId: string | null };
   /**
    * One row for each person and each manager above them, and one at depth 0 for the person alone.
    * Every Superadmin is above everyone who is not one.

@@ -51,7 +51,7 @@ async function toIssues(db: Db, rows: SeenIssueRow[]): Promise<Issue[]> {
     .innerJoin("teams", "teams.id", "teamId")
     .select(["issueNumber", "id", "name"])
     .where("issueNumber", "in", numbers)
-    .orderBy("nameKey")
+    .orderBy("sortKey")
     .execute();
   const teamsByIssue = groupBy(broughtIn, team => team.issueNumber);
   return rows.map(row => ({

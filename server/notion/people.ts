@@ -3,6 +3,7 @@ import type { PersonRef } from "../../domain/schemas/common";
 import type { Db } from "../db/store";
 import { personRef } from "../people/users";
 import { type Notion, unless } from "./connection";
+import { normalEmail } from "../../domain/emails";
 
 /** Matches Notion's people with the app's, by email. */
 export interface People {
@@ -21,7 +22,8 @@ export const PEOPLE_HIDDEN =
 const unlessRefused = unless(400, 403, 404);
 
 function emailOf(person: Partial<UserObjectResponse>): string | undefined {
-  return person.type === "person" ? person.person?.email?.toLowerCase() : undefined;
+  const email = person.type === "person" ? person.person?.email : undefined;
+  return email && normalEmail(email);
 }
 
 export async function matchPeople(db: Db, notion: Notion, onHidden: () => void): Promise<People> {

@@ -3,6 +3,7 @@ import type { Letter, SendMail } from "../common/mail";
 import type { Settings } from "../common/settings";
 import type { ServerContext } from "../db/context";
 import { issueLink, withdrawLink } from "./resetLinks";
+import { accountWith } from "../people/accountWith";
 
 /** The token follows a `#`, which a browser never sends, so no server or proxy can log it. */
 function letterTo(
@@ -32,11 +33,7 @@ export async function mailResetLink(
   email: string
 ): Promise<void> {
   const { db, store, settings, clock } = context;
-  const account = db
-    .selectFrom("users")
-    .select(["id", "email", "displayName"])
-    .where("email", "=", email)
-    .where("active", "=", 1);
+  const account = accountWith(db, email).where("active", "=", 1);
   const person = await account.executeTakeFirst();
   if (!person) return;
   const token = await store.transact(async tx => {

@@ -4,7 +4,6 @@ import { pick } from "es-toolkit/object";
 import { isSuperadmin } from "../../domain/roles";
 import type { AuditFields } from "../../domain/schemas/audit";
 import type { NewUser, ProfilePatch, User, UserPatch } from "../../domain/schemas/people";
-import { foldText } from "../../domain/text";
 import { differences } from "../audit/differences";
 import { forgetAttempts } from "../auth/attempts";
 import { signOutEverywhere } from "../auth/sessions";
@@ -19,6 +18,7 @@ import { redrawLines, resetScopes } from "./lines";
 import { checkPlace } from "./reportingRules";
 import { findTeam } from "./teams";
 import { findUser, readUser } from "./users";
+import { personKeys } from "./textKeys";
 
 /** Hashing is slow, so callers do it before the transaction opens. */
 type Hashed<Fields> = Omit<Fields, "password"> & { passwordHash?: string };
@@ -61,7 +61,7 @@ export async function createUser(
     .insertInto("users")
     .values({
       ...person,
-      nameKey: foldText(person.displayName),
+      ...personKeys(person),
       active: 1,
       passwordHash: fields.passwordHash,
       pushEnabled: 1,
@@ -130,7 +130,7 @@ export async function updateUser(
     .updateTable("users")
     .set({
       ...pick(wanted, ["email", "displayName", "role", "managerId", "teamId"]),
-      nameKey: foldText(wanted.displayName),
+      ...personKeys(wanted),
       active: flag(wanted.active),
       pushEnabled: flag(wanted.pushEnabled),
       pushAssignments: flag(wanted.pushAssignments),

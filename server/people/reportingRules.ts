@@ -31,7 +31,7 @@ async function checkReports(tx: Db, person: Colleague): Promise<void> {
     .select(["displayName", "role"])
     .where("managerId", "=", person.id)
     .where("role", "<=", person.role)
-    .orderBy("nameKey")
+    .orderBy("sortKey")
     .execute();
   if (inTheWay.length === 0) return;
   const names = inTheWay.slice(0, MOST_NAMES).map(withRole).join(", ");

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import type { SelectQueryBuilder } from "kysely";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { NewTeam, Team, TeamPatch } from "../../domain/schemas/people";
-import { foldText } from "../../domain/text";
 import { differences } from "../audit/differences";
 import type { Change } from "../db/change";
 import { readPage } from "../db/paging";
@@ -11,6 +10,7 @@ import type { Db } from "../db/store";
 import type { Tables } from "../db/tables";
 import { conflict, invalid, notFound } from "../common/refusal";
 import { findUser, personRef } from "./users";
+import { nameKeys } from "./textKeys";
 
 type TeamRow = Tables["teams"] & { leadName: string | null };
 
@@ -48,15 +48,17 @@ export function listTeams(
   only?: Condition
 ): Promise<Paged<Team>> {
   const query = selectTeams(db).where(allOf([only, search.q && contains("nameKey", search.q)]));
-  return readPage(query, { by: { nameKey: "text" } }, search, toTeam);
+  return readPage(query, { by: { sortKey: "text", id: "text" } }, search, toTeam);
 }
 
 async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Team): Promise<Team> {
   const { tx } = change;
   const { id, name, leadUserId } = wanted;
-  const nameKey = foldText(name);
-  const namesake = selectTeams(tx).where("nameKey", "=", nameKey).where("id", "!=", id);
-  if (await namesake.executeTakeFirst()) {
+  const keys = nameKeys(name);
+  // Two teams from version 0.1.0 can have names that now count as the same, and may keep them.
+  const naming = name !== before?.name && { name, ...keys };
+  const namesake = selectTeams(tx).where("nameKey", "=", keys.nameKey).where("id", "!=", id);
+  if (naming && (await namesake.executeTakeFirst())) {
     const message = `There is already a team called ${name}`;
     throw conflict(message, { name: message });
   }
@@ -69,11 +71,14 @@ async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Tea
     }
   }
 
-  await tx
-    .insertInto("teams")
-    .values({ id, name, nameKey, leadUserId })
-    .onConflict(clash => clash.column("id").doUpdateSet({ name, nameKey, leadUserId }))
-    .execute();
+  await (
+    before
+      ? tx
+          .updateTable("teams")
+          .set({ ...naming, leadUserId })
+          .where("id", "=", id)
+      : tx.insertInto("teams").values({ id, name, ...keys, leadUserId })
+  ).execute();
   const team = await readTeam(tx, id);
   const changed = before
     ? differences(before, team)

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 import type { Paged, PersonRef } from "../../domain/schemas/common";
 import type { Colleague, User, UserSearch } from "../../domain/schemas/people";
 import { type Sorting, readPage } from "../db/paging";
@@ -8,7 +8,7 @@ import { isoTime } from "../db/isoTime";
 import type { Tables, UserRow } from "../db/tables";
 import { notFound } from "../common/refusal";
 
-export const BY_NAME: Sorting = { by: { "users.nameKey": "text", "users.id": "text" } };
+export const BY_NAME: Sorting = { by: { "users.sortKey": "text", "users.id": "text" } };
 
 export type NamedUserRow = UserRow & { managerName: string | null; teamName: string | null };
 
@@ -65,11 +65,7 @@ export async function readUser(db: Db, id: string): Promise<User> {
 export function listUsers(db: Db, search: UserSearch): Promise<Paged<User>> {
   const { q, outranks, active } = search;
   let query = selectUsers(db);
-  if (q) {
-    // An address is stored with its accents, so it is not searched as folded text.
-    const inEmail = sql<boolean>`replace(email, ${q.toLowerCase().normalize()}, '') <> email`;
-    query = query.where(eb => eb.or([contains("nameKey", q), inEmail]));
-  }
+  if (q) query = query.where(contains(["nameKey", "emailKey"], q));
   if (outranks) query = query.where("role", "<", outranks);
   if (active !== undefined) query = query.where("active", "=", active ? 1 : 0);
   return readPage(query, BY_NAME, search, toUser);

@@ -8,6 +8,7 @@ import { createCoreTables } from "./001/core";
 import { addListIndexes } from "./002/listIndexes";
 import { addPresence } from "./002/presence";
 import { addTaskTimes } from "./002/taskTimes";
+import { rewriteTextKeys } from "./002/textKeys";
 import { type Ddl, ddlFor } from "./ddl";
 import type { Store } from "../store";
 
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     // Later steps may index the columns that this one adds and fills.
     addTaskTimes,
     addPresence,
+    rewriteTextKeys,
     addListIndexes,
   ],
 };
