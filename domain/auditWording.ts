@@ -38,6 +38,8 @@ const DEEDS: Record<string, string> = {
   "user.role_change": "changed the role on %",
   "user.deactivate": "deactivated %",
   "user.reactivate": "reactivated %",
+  "user.lock": "locked % for 15 minutes, after too many wrong passwords",
+  "user.unlock": "lifted the lock on %",
   "user.password_change": "set a new password for %",
   "task.done_after_move": "marked % done, but it had been given to someone else",
   "issue.create": "reported %",

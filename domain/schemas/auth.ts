@@ -28,6 +28,12 @@ export const resetSchema = z.strictObject({
 });
 export type PasswordReset = z.infer<typeof resetSchema>;
 
+export const resetLinkSchema = resetSchema.pick({ token: true });
+
+/** The account whose password a reset link would set. */
+export const resetAccountSchema = userSchema.pick({ email: true, displayName: true });
+export type ResetAccount = z.infer<typeof resetAccountSchema>;
+
 export const passwordChangeSchema = z.strictObject({
   currentPassword: typedPasswordSchema,
   password: newPasswordSchema,

@@ -37,10 +37,9 @@ export const typedPasswordSchema = z
   .min(1, "Password is required")
   .max(LIMITS.longestPassword, `Password can have at most ${LIMITS.longestPassword} characters`);
 
-export const newPasswordSchema = typedPasswordSchema.min(
-  LIMITS.shortestPassword,
-  `Password needs at least ${LIMITS.shortestPassword} characters`
-);
+export const newPasswordSchema = typedPasswordSchema
+  .min(LIMITS.shortestPassword, `Password needs at least ${LIMITS.shortestPassword} characters`)
+  .regex(/^$|[^\s\p{C}]/u, "Password cannot be only spaces");
 
 /** A person as their managers see them. */
 export const colleagueSchema = personRefSchema.extend({
@@ -57,17 +56,28 @@ const togglesSchema = z.strictObject({
   pushReminders: z.boolean(),
 });
 
+const teamRefSchema = z.object({ id: idSchema, name: z.string() });
+
 export const userSchema = colleagueSchema.extend({
   ...togglesSchema.shape,
   email: z.string(),
   manager: personRefSchema.nullable(),
-  team: z.object({ id: idSchema, name: z.string() }).nullable(),
+  team: teamRefSchema.nullable(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
 /** One person as an administrator opens them. */
-export const accountSchema = userSchema.extend({ unfinishedTasks: z.number() });
+export const accountSchema = userSchema.extend({
+  unfinishedTasks: z.number(),
+  /** Unfinished tasks that they made and gave to nobody, which only they and Superadmins see. */
+  unassignedTasks: z.number(),
+  /** Active people whose manager they are. */
+  reports: z.number(),
+  teamsLed: z.array(teamRefSchema),
+  /** Set while too many wrong passwords keep them from signing in. */
+  lockedUntil: instantSchema.nullable(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 export const profilePatchSchema = togglesSchema.partial();
@@ -96,6 +106,8 @@ export const userSearchSchema = nameSearchSchema.extend({
   /** Only people who outrank this role, and so could manage someone who has it. */
   outranks: z.coerce.number().pipe(roleSchema).optional(),
   active: z.stringbool().optional(),
+  teamId: idSchema.optional(),
+  managerId: idSchema.optional(),
 });
 export type UserSearch = z.infer<typeof userSearchSchema>;
 
@@ -104,6 +116,7 @@ export const teamSchema = z.object({
   name: z.string(),
   leadUserId: idSchema.nullable(),
   lead: personRefSchema.nullable(),
+  leadDeactivated: z.boolean(),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -7,6 +7,8 @@ import { calendarIn, canonicalZone } from "../common/zones";
 import { type Grant, type SignedIn, whoHolds } from "./sessions";
 
 const ACCESS_LIFE_SECONDS = 15 * 60;
+/** A token with more time left than this was signed while the clock was far ahead. */
+const LONGEST_CREDIBLE_LIFE_SECONDS = 24 * 3600;
 
 interface Claims {
   sid: string;
@@ -30,7 +32,10 @@ export async function bearerOf(
   } catch {
     return undefined;
   }
-  return claims.exp * 1000 > context.clock() ? whoHolds(context, claims.sid) : undefined;
+  const lifeLeft = claims.exp - context.clock() / 1000;
+  return lifeLeft > 0 && lifeLeft < LONGEST_CREDIBLE_LIFE_SECONDS
+    ? whoHolds(context, claims.sid)
+    : undefined;
 }
 
 function zoneNamed(header: string | string[] | undefined): string | undefined {
@@ -44,7 +49,7 @@ function zoneNamed(header: string | string[] | undefined): string | undefined {
 export async function requireSignIn(app: Api, context: ServerContext): Promise<void> {
   await app.register(jwt, {
     secret: context.secret,
-    // Expiry is checked above, by the site's clock.
+    // Expiry is checked above, by the server's own clock.
     verify: { algorithms: ["HS256"], ignoreExpiration: true },
   });
   app.decorateRequest("viewer");

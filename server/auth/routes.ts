@@ -10,7 +10,14 @@ import type { Routes } from "../http/routes";
 import { repeat } from "../http/jobs";
 import { readUser } from "../people/users";
 import { accessTokenFor } from "./guard";
-import { type Grant, clearLapsed, refresh, refreshTokenFor, signIn, signOut } from "./sessions";
+import {
+  type Grant,
+  lapsedSessionCleaner,
+  refresh,
+  refreshTokenFor,
+  signIn,
+  signOut,
+} from "./sessions";
 
 export const authRoutes: Routes = (app, context) => {
   const config = { access: "public" } as const;
@@ -38,7 +45,7 @@ export const authRoutes: Routes = (app, context) => {
       config,
       schema: { summary: "Sign in", body: credentialsSchema, response: { 200: sessionSchema } },
     },
-    async ({ body }) => sessionFor(await signIn(context, body))
+    async ({ body, ip, log }) => sessionFor(await signIn(context, body, log.child({ ip })))
   );
 
   app.post(
@@ -60,5 +67,5 @@ export const authRoutes: Routes = (app, context) => {
     async ({ body }, reply) => reply.code(204).send(await signOut(context, body.refreshToken))
   );
 
-  repeat(app, "17 * * * *", () => clearLapsed(context));
+  repeat(app, "17 * * * *", lapsedSessionCleaner(context));
 };

@@ -1,5 +1,6 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
 import { normalEmail } from "../../domain/emails";
+import type { FastifyBaseLogger } from "fastify";
 import type { Actor } from "../../domain/roles";
 import type { Credentials } from "../../domain/schemas/auth";
 import { type Change, write } from "../db/change";
@@ -7,10 +8,14 @@ import { prepared } from "../db/prepared";
 import { Refusal, accountDisabled, notSignedIn } from "../common/refusal";
 import type { ServerContext } from "../db/context";
 import { limitGuesses } from "./attempts";
+import { recordLockout } from "./lockout";
 import { isPassword } from "./passwordHash";
 import { accountWith } from "../people/accountWith";
 
+const HALF_HOUR_MS = 1_800_000;
 const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
+/** Lapsed sign-ins are cleared within hours, so one that seems this long past points to the clock. */
+const LONGEST_CREDIBLE_LAPSE_MS = 31 * 24 * 3_600_000;
 
 /** One device's sign-in. Each refresh moves it on a generation. */
 export interface Grant {
@@ -63,12 +68,16 @@ function wrongCredentials(): Refusal {
 
 export async function signIn(
   context: ServerContext,
-  { email, password }: Credentials
+  { email, password }: Credentials,
+  log: FastifyBaseLogger
 ): Promise<Grant> {
   const account = accountWith(context.db, email);
   const user = await account.executeTakeFirst();
-  const known = await limitGuesses(context, user?.email ?? normalEmail(email), () =>
-    isPassword(user?.passwordHash, password)
+  const known = await limitGuesses(
+    context,
+    user?.email ?? normalEmail(email),
+    () => isPassword(user?.passwordHash, password),
+    () => recordLockout(context, log, user)
   );
   if (!known || !user) throw wrongCredentials();
 
@@ -118,7 +127,19 @@ export async function refresh(context: ServerContext, token: string): Promise<Gr
     .executeTakeFirst();
   if (renewed.numUpdatedRows > 0) return { ...grant, generation: generation + 1 };
 
-  await endSession(context, userId, sessionId);
+  const session = await context.db
+    .selectFrom("sessions")
+    .selectAll()
+    .where("id", "=", sessionId)
+    .executeTakeFirst();
+  // One that has only lapsed is left for the cleaner, in case the clock is wrong.
+  if (session && ![generation, generation + 1].includes(session.generation)) {
+    await endSession(context, userId, sessionId);
+  } else if (session && session.expiresAt < context.clock() - LONGEST_CREDIBLE_LAPSE_MS) {
+    // A device signs out when its refresh is refused, but waits after a 503.
+    const message = "The server's clock seems to be wrong. Try again later, or sign in again.";
+    throw new Refusal(503, "clock_in_doubt", message);
+  }
   const user = context.db.selectFrom("users").select("active").where("id", "=", userId);
   throw (await user.executeTakeFirst())?.active === 0 ? accountDisabled() : notSignedIn();
 }
@@ -142,7 +163,17 @@ export async function signOutEverywhere(
   announce({ topic: "sessions", to: [userId] });
 }
 
-export async function clearLapsed({ db, clock }: ServerContext): Promise<void> {
-  await db.deleteFrom("sessions").where("expiresAt", "<=", clock()).execute();
-  await db.deleteFrom("attempts").where("expiresAt", "<=", clock()).execute();
+/**
+ * Makes the hourly job that clears lapsed sign-ins. It goes by the time of its previous run, and
+ * only if that was a good while ago, so that a clock that is briefly ahead ends none.
+ */
+export function lapsedSessionCleaner({ db, clock }: ServerContext): () => Promise<void> {
+  let previousRun = clock();
+  return async () => {
+    const lapsedBy = previousRun;
+    previousRun = clock();
+    if (previousRun - lapsedBy < HALF_HOUR_MS) return;
+    await db.deleteFrom("sessions").where("expiresAt", "<=", lapsedBy).execute();
+    await db.deleteFrom("attempts").where("expiresAt", "<=", lapsedBy).execute();
+  };
 }

@@ -5,7 +5,7 @@ import { program } from "commander";
 import { once } from "es-toolkit/function";
 import { typedEmailSchema } from "../../domain/schemas/people";
 import { version } from "../../package.json";
-import { replacePassword } from "../auth/lockedOut";
+import { replacePassword } from "../passwords/replacePassword";
 import { backUp } from "../backups/backUp";
 import { restore } from "../backups/restore";
 import { claimStore, openContext, storeName } from "../db/open";

@@ -19,12 +19,12 @@ export interface Serving {
 
 /** Comes first, so that a start that cannot serve upgrades no store and makes no account. */
 export async function checkPortIsFree({ HOST: host, PORT: port }: Settings): Promise<void> {
-  const trial = createServer(caller => caller.destroy()).listen({ host, port });
-  await once(trial, "listening").catch((cause: NodeJS.ErrnoException) => {
+  const probe = createServer(caller => caller.destroy()).listen({ host, port });
+  await once(probe, "listening").catch((cause: NodeJS.ErrnoException) => {
     const reason = cause.code === "EADDRINUSE" ? "it is already in use" : cause.message;
     throw new Error(`Cannot listen on port ${port} of ${host} (PORT, HOST): ${reason}`, { cause });
   });
-  await once(trial.close(), "close");
+  await once(probe.close(), "close");
 }
 
 function openSockets({ server }: Api): Set<Socket> {
@@ -42,10 +42,10 @@ async function drain(app: Api, sockets: Set<Socket>): Promise<void> {
     // Browsers connect ahead of need, and Node does not count such a connection as idle.
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   }, 50);
-  const patience = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
   await app.close();
   clearInterval(sweep);
-  clearTimeout(patience);
+  clearTimeout(deadline);
 }
 
 export async function serve(context: ServerContext, extend?: Routes): Promise<Serving> {

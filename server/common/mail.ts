@@ -1,7 +1,7 @@
+import pLimit from "p-limit";
 import type { Settings } from "./settings";
-import { takingTurns } from "./turns";
 
-const SMTP_PATIENCE_MS = 15_000;
+const SMTP_TIMEOUT_MS = 15_000;
 
 export interface Letter {
   to: { name: string; address: string };
@@ -16,15 +16,15 @@ export function smtpSender({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): SendM
   if (!SMTP_URL || !PUBLIC_URL) return undefined;
   const address = MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`;
   // A mail server turns away a client that opens many connections at once.
-  const inTurn = takingTurns(3);
+  const limit = pLimit(3);
   return async letter => {
     const { createTransport } = await import("nodemailer");
     const transport = createTransport({
       url: SMTP_URL,
-      connectionTimeout: SMTP_PATIENCE_MS,
-      greetingTimeout: SMTP_PATIENCE_MS,
-      socketTimeout: SMTP_PATIENCE_MS,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
     });
-    return inTurn(() => transport.sendMail({ from: { name: "Team Tasks", address }, ...letter }));
+    return limit(() => transport.sendMail({ from: { name: "Team Tasks", address }, ...letter }));
   };
 }

@@ -7,6 +7,7 @@ import { requireSignIn } from "../auth/guard";
 import { authRoutes } from "../auth/routes";
 import { broadcastRoutes } from "../broadcasts/routes";
 import { latestEntry } from "../db/change";
+import { serializerFor } from "./answers";
 import { LARGEST_BODY, answerError, answerUnreadable, validatorFor } from "./errors";
 import { limitRates } from "./rateLimits";
 import type { Api, Routes } from "./routes";
@@ -61,7 +62,7 @@ export async function buildApp(context: ServerContext, extend?: Routes): Promise
     keepAliveTimeout: 130_000,
     // While the server stops, a request on a connection that is still open is served.
     return503OnClosing: false,
-    // Filling the board from a cold disk can take longer than the ten seconds allowed by default.
+    // Filling a cache from a cold disk can take longer than the ten seconds allowed by default.
     pluginTimeout: 0,
     trustProxy: "loopback",
     frameworkErrors: answerError,
@@ -76,8 +77,7 @@ export async function buildApp(context: ServerContext, extend?: Routes): Promise
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => validatorFor(schema));
-  // The compiler holds each answer to its schema, and a test does again; doing so here is slow.
-  app.setSerializerCompiler(() => answer => JSON.stringify(answer));
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setNotFoundHandler(() => {
     throw new Refusal(404, "not_found", "There is no such call");
   });

@@ -1,25 +1,49 @@
-import rateLimit from "@fastify/rate-limit";
+import rateLimit, { type FastifyRateLimitStore } from "@fastify/rate-limit";
 import type { FastifyError, FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
 import { Refusal } from "../common/refusal";
 import { answerError } from "./errors";
 import type { Api } from "./routes";
 
 export const REQUESTS_PER_MINUTE = 20_000;
 
+const WINDOW_MS = 60_000;
+
+type Counted = (error: null, result: { current: number; ttl: number }) => void;
+
+/** The library's own counter would keep a window open for as long as the clock had stepped back. */
+class RequestCounts implements FastifyRateLimitStore {
+  private readonly windows = new LRUCache<string, { start: number; count: number }>({ max: 5000 });
+
+  incr(key: string, done: Counted): void {
+    const now = Date.now();
+    let window = this.windows.get(key);
+    if (!window || now < window.start || now >= window.start + WINDOW_MS) {
+      this.windows.set(key, (window = { start: now, count: 0 }));
+    }
+    done(null, { current: ++window.count, ttl: window.start + WINDOW_MS - now });
+  }
+
+  child(): RequestCounts {
+    return new RequestCounts();
+  }
+}
+
 /**
  * A whole warehouse shares one address, so those who are signed in are counted one by one, and a
  * device that keeps being turned away does not use up everyone's sign-ins.
  */
-function allowanceOf({ viewer, ip, routeOptions }: FastifyRequest): string {
+function counterKey({ viewer, ip, routeOptions }: FastifyRequest): string {
   return viewer?.id ?? `${routeOptions.config.access === "public" ? "public" : "refused"} ${ip}`;
 }
 
-/** Counts every request, and so also sets the error handler, where refused ones are first seen. */
+/** Also sets the error handler, because a request refused by an earlier hook is counted there. */
 export async function limitRates(app: Api): Promise<void> {
   await app.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
-    timeWindow: 60_000,
-    keyGenerator: allowanceOf,
+    timeWindow: WINDOW_MS,
+    store: RequestCounts,
+    keyGenerator: counterKey,
     errorResponseBuilder: (_request, { after }) =>
       new Refusal(429, "too_often", `Too many requests. Try again in ${after}.`),
   });

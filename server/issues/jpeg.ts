@@ -1,8 +1,8 @@
 import { once } from "es-toolkit/function";
+import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { Refusal, invalid } from "../common/refusal";
-import { takingTurns } from "../common/turns";
 
 /** Square, and sharp at a third of a phone's width. */
 const THUMB_SIDE = 320;
@@ -15,7 +15,7 @@ export interface JpegPair {
 }
 
 /** Loaded by the first upload. One photo at a time and no cache keep the server's memory flat. */
-const imaging = once(async () => {
+const loadSharp = once(async () => {
   const { default: sharp } = await import("sharp");
   sharp.cache(false);
   sharp.concurrency(1);
@@ -23,7 +23,7 @@ const imaging = once(async () => {
   sharp.unblock({ operation: PHOTO_DECODERS });
   return sharp;
 });
-const inTurn = takingTurns(1);
+const oneAtATime = pLimit(1);
 
 /** Reads only the header, so that nothing large is ever decoded. */
 async function checkSize(photo: Sharp): Promise<void> {
@@ -58,7 +58,7 @@ async function encodeWithinLimit(photo: Sharp): Promise<Buffer> {
 /** Only the pixels survive, upright and in sRGB, so no location or other metadata is ever stored. */
 export async function toJpegPair(upload: Buffer): Promise<JpegPair> {
   if (upload.length === 0) throw invalid("photo", "The photo is empty. Take or choose it again");
-  const sharp = await imaging();
+  const sharp = await loadSharp();
   const convert = async (): Promise<JpegPair> => {
     // Cameras write many harmless oddities, which the default of failing on a warning would refuse.
     const photo = sharp(upload, { autoOrient: true, failOn: "error", limitInputPixels: false });
@@ -67,5 +67,5 @@ export async function toJpegPair(upload: Buffer): Promise<JpegPair> {
     const thumb = sharp(image).resize(THUMB_SIDE, THUMB_SIDE, { withoutEnlargement: true });
     return { image, thumb: await thumb.toBuffer() };
   };
-  return inTurn(convert);
+  return oneAtATime(convert);
 }

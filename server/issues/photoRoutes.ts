@@ -10,10 +10,17 @@ import { writeOnce } from "../http/writeOnce";
 import { invalid } from "../common/refusal";
 import { photoTooLarge, toJpegPair } from "./jpeg";
 import { addPhoto, readForPhotos, readPhoto } from "./photos";
+import { uploadQueue } from "./uploadQueue";
+
+/** A handheld that has gone out of range must not keep its place among the uploads being read. */
+const SILENT_UPLOAD_MS = 15_000;
 
 async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   let photo: Buffer | undefined;
+  request.socket.setTimeout(SILENT_UPLOAD_MS);
   try {
+    // If the sender left while it waited, the form's reader would never hear its end.
+    if (request.raw.destroyed) throw new Error("The sender has gone");
     for await (const part of request.files()) {
       const bytes = await part.toBuffer();
       if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
@@ -23,6 +30,8 @@ async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
     if ((error as FastifyError).code === "FST_REQ_FILE_TOO_LARGE") throw photoTooLarge();
     // Anything else is a form that is not multipart, is cut short or holds several files.
     photo = undefined;
+  } finally {
+    request.socket.setTimeout(0);
   }
   if (!photo) throw invalid("photo", "Send one photo, as the multipart file field “photo”");
   return photo;
@@ -32,6 +41,8 @@ export const photoRoutes: Routes = async (app, context) => {
   await app.register(multipart, {
     limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 10, fieldSize: 1000 },
   });
+
+  const queue = uploadQueue();
 
   app.post(
     "/issues/:id/photos",
@@ -43,21 +54,23 @@ export const photoRoutes: Routes = async (app, context) => {
         response: { 201: storedPhotoSchema },
       },
     },
-    async (request, reply) => {
-      const { viewer, params, query } = request;
-      const upload = await receivePhoto(request);
-      await readForPhotos(context.db, viewer, params.id);
-      const jpegs = await toJpegPair(upload);
-      // Stands for the photo, so that a key that comes back with another one is told apart.
-      request.body = createHash("sha256").update(upload).digest("hex");
-      const { id } = await writeOnce(
-        context,
-        request,
-        async change => ({ id: await addPhoto(change, params.id, jpegs, query.id) }),
-        async (_tx, key) => ({ id: key })
-      );
-      return reply.code(201).send({ photoKey: id });
-    }
+    (request, reply) =>
+      queue(reply, async () => {
+        const { viewer, params, query } = request;
+        const upload = await receivePhoto(request);
+        await readForPhotos(context.db, viewer, params.id);
+        const jpegs = await toJpegPair(upload);
+        // Stands for the photo, so that a key that comes back with another one is told apart.
+        request.body = createHash("sha256").update(upload).digest("hex");
+        const { id } = await writeOnce(
+          context,
+          request,
+          async change => ({ id: await addPhoto(change, params.id, jpegs, query.id) }),
+          async (_tx, key) => ({ id: key })
+        );
+        reply.code(201);
+        return { photoKey: id };
+      })
   );
 
   app.get(

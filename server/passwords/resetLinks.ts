@@ -4,7 +4,7 @@ import type { UserRow } from "../db/tables";
 import { invalid } from "../common/refusal";
 
 const LINK_LIFE_MS = 3_600_000;
-const DAY_MS = 24 * LINK_LIFE_MS;
+const QUOTA_WINDOW_MS = 24 * LINK_LIFE_MS;
 const FREE_LINKS_A_DAY = 3;
 
 /** A token is too random to guess, so a fast hash is enough. */
@@ -20,7 +20,8 @@ export async function issueLink(tx: Db, userId: string, now: number): Promise<st
   await tx
     .deleteFrom("resetLinks")
     .where("userId", "=", userId)
-    .where("sentAt", "<=", now - DAY_MS)
+    // A link from the future was sent while the clock was ahead.
+    .where(eb => eb("sentAt", "<=", now - QUOTA_WINDOW_MS).or("sentAt", ">", now + LINK_LIFE_MS))
     .execute();
   const sent = await tx
     .selectFrom("resetLinks")
@@ -38,16 +39,17 @@ export async function issueLink(tx: Db, userId: string, now: number): Promise<st
   return token;
 }
 
-export async function holderOfLink(db: Db, token: string, now: number): Promise<UserRow> {
-  const holder = await db
+export async function accountOfLink(db: Db, token: string, now: number): Promise<UserRow> {
+  const account = await db
     .selectFrom("resetLinks")
     .innerJoin("users", "users.id", "resetLinks.userId")
     .selectAll("users")
     .where("tokenHash", "=", hashOf(token))
     .where("sentAt", ">", now - LINK_LIFE_MS)
+    .where("sentAt", "<=", now + LINK_LIFE_MS)
     .executeTakeFirst();
-  if (!holder) throw invalid("token", "This link has expired or was already used");
-  return holder;
+  if (!account) throw invalid("token", "This link has expired or was already used");
+  return account;
 }
 
 export async function withdrawLink(db: Db, token: string): Promise<void> {

@@ -1,7 +1,13 @@
 import { randomInt } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import { z } from "zod";
-import { forgotSchema, passwordChangeSchema, resetSchema } from "../../domain/schemas/auth";
+import {
+  forgotSchema,
+  passwordChangeSchema,
+  resetAccountSchema,
+  resetLinkSchema,
+  resetSchema,
+} from "../../domain/schemas/auth";
 import { limitGuesses } from "../auth/attempts";
 import { hashPassword, isPassword } from "../auth/passwordHash";
 import { write } from "../db/change";
@@ -9,7 +15,7 @@ import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { setPassword } from "../people/accounts";
 import { invalid } from "../common/refusal";
-import { holderOfLink } from "./resetLinks";
+import { accountOfLink } from "./resetLinks";
 import { mailResetLink } from "./resetMail";
 
 const LONGEST_WAIT_MS = 500;
@@ -40,17 +46,33 @@ export const passwordRoutes: Routes = (app, context) => {
   );
 
   app.post(
+    "/auth/reset/check",
+    {
+      config,
+      schema: {
+        summary: "Whose password a link's token would set, without using it up",
+        body: resetLinkSchema,
+        response: { 200: resetAccountSchema },
+      },
+    },
+    async ({ body }) => {
+      const { email, displayName } = await accountOfLink(db, body.token, clock());
+      return { email, displayName };
+    }
+  );
+
+  app.post(
     "/auth/reset",
     {
       config,
       schema: { summary: "Set a password with a link's token", body: resetSchema, response },
     },
     async ({ body: { token, password } }, reply) => {
-      const holder = await holderOfLink(db, token, clock());
+      const account = await accountOfLink(db, token, clock());
       const passwordHash = await hashPassword(password);
-      await write(context, holder, async change =>
+      await write(context, account, async change =>
         // Read again, since the link may have been used while the password was being hashed.
-        setPassword(change, await holderOfLink(change.tx, token, change.now), passwordHash)
+        setPassword(change, await accountOfLink(change.tx, token, change.now), passwordHash)
       );
       return reply.code(204).send();
     }

@@ -3,7 +3,13 @@ import { union } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isSuperadmin } from "../../domain/roles";
 import type { AuditFields } from "../../domain/schemas/audit";
-import type { NewUser, ProfilePatch, User, UserPatch } from "../../domain/schemas/people";
+import {
+  type NewUser,
+  type ProfilePatch,
+  type User,
+  type UserPatch,
+  userSchema,
+} from "../../domain/schemas/people";
 import { differences } from "../audit/differences";
 import { forgetAttempts } from "../auth/attempts";
 import { signOutEverywhere } from "../auth/sessions";
@@ -23,8 +29,11 @@ import { personKeys } from "./textKeys";
 /** Hashing is slow, so callers do it before the transaction opens. */
 type Hashed<Fields> = Omit<Fields, "password"> & { passwordHash?: string };
 
-function audited({ id, createdAt, ...fields }: User): AuditFields {
-  return fields;
+const AUDITED_FIELDS = userSchema.omit({ id: true, createdAt: true }).keyof().options;
+
+/** An audit entry's fields are answered as they are stored, so the schema picks them here. */
+export function audited(user: User): AuditFields {
+  return pick(user, AUDITED_FIELDS);
 }
 
 async function checkEmailAndTeam(

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { isSuperadmin } from "../../domain/roles";
 import { byIdSchema, pageOf } from "../../domain/schemas/common";
 import {
@@ -13,9 +14,10 @@ import {
   userSearchSchema,
 } from "../../domain/schemas/people";
 import { hashPassword } from "../auth/passwordHash";
-import { currentBoard } from "../counts/board";
+import { liftLockout } from "../auth/lockout";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
+import { readAccount } from "./accountStatus";
 import { createUser, updateUser } from "./accounts";
 import { createTeam, listTeams, readTeam, updateTeam } from "./teams";
 import { listUsers, readUser } from "./users";
@@ -66,15 +68,33 @@ export const peopleRoutes: Routes = (app, context) => {
     {
       config,
       schema: {
-        summary: "One account, with how many unfinished tasks it holds",
+        summary: "One account, with its lockout, tasks, reports and teams",
         params: byIdSchema,
         response: { 200: accountSchema },
       },
     },
-    async ({ params: { id } }) => ({
-      ...(await readUser(db, id)),
-      unfinishedTasks: (await currentBoard(context)).piles.sizeOf(id),
-    })
+    ({ params }) => readAccount(db, params.id, context.clock())
+  );
+
+  app.delete(
+    "/admin/users/:id/lock",
+    {
+      config,
+      schema: {
+        summary: "Let an account sign in again after too many wrong passwords",
+        params: byIdSchema,
+        response: { 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      await writeOnce(
+        context,
+        request,
+        async change => liftLockout(change, await readUser(change.tx, request.params.id)),
+        async () => {}
+      );
+      return reply.code(204).send();
+    }
   );
 
   app.post(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { SelectQueryBuilder } from "kysely";
+import type { AuditFields } from "../../domain/schemas/audit";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { NewTeam, Team, TeamPatch } from "../../domain/schemas/people";
 import { differences } from "../audit/differences";
@@ -7,28 +8,31 @@ import type { Change } from "../db/change";
 import { readPage } from "../db/paging";
 import { type Condition, allOf, contains } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import type { Tables } from "../db/tables";
+import type { Flag, Tables } from "../db/tables";
 import { conflict, invalid, notFound } from "../common/refusal";
 import { findUser, personRef } from "./users";
 import { nameKeys } from "./textKeys";
 
-type TeamRow = Tables["teams"] & { leadName: string | null };
+type TeamWithLead = Tables["teams"] & { leadName: string | null; leadActive: Flag | null };
 
-function selectTeams(db: Db): SelectQueryBuilder<Tables, "teams", TeamRow> {
+function selectTeams(db: Db): SelectQueryBuilder<Tables, "teams", TeamWithLead> {
   return db
     .selectFrom("teams")
     .selectAll("teams")
-    .select(eb =>
-      eb
-        .selectFrom("users")
-        .select("displayName")
-        .whereRef("users.id", "=", "teams.leadUserId")
-        .as("leadName")
-    );
+    .select(eb => {
+      const lead = eb.selectFrom("users").whereRef("users.id", "=", "teams.leadUserId");
+      return [lead.select("displayName").as("leadName"), lead.select("active").as("leadActive")];
+    });
 }
 
-function toTeam({ id, name, leadUserId, leadName }: TeamRow): Team {
-  return { id, name, leadUserId, lead: personRef(leadUserId, leadName) };
+function toTeam({ id, name, leadUserId, leadName, leadActive }: TeamWithLead): Team {
+  return {
+    id,
+    name,
+    leadUserId,
+    lead: personRef(leadUserId, leadName),
+    leadDeactivated: leadActive === 0,
+  };
 }
 
 export async function findTeam(db: Db, id: string): Promise<Team | undefined> {
@@ -51,7 +55,15 @@ export function listTeams(
   return readPage(query, { by: { sortKey: "text", id: "text" } }, search, toTeam);
 }
 
-async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Team): Promise<Team> {
+function audited({ name, leadUserId, lead }: Team): AuditFields {
+  return { name, leadUserId, lead };
+}
+
+async function saveTeam(
+  change: Change,
+  wanted: Pick<Team, "id" | "name" | "leadUserId">,
+  before?: Team
+): Promise<Team> {
   const { tx } = change;
   const { id, name, leadUserId } = wanted;
   const keys = nameKeys(name);
@@ -80,9 +92,7 @@ async function saveTeam(change: Change, wanted: Omit<Team, "lead">, before?: Tea
       : tx.insertInto("teams").values({ id, name, ...keys, leadUserId })
   ).execute();
   const team = await readTeam(tx, id);
-  const changed = before
-    ? differences(before, team)
-    : { after: { name, leadUserId, lead: team.lead } };
+  const changed = before ? differences(audited(before), audited(team)) : { after: audited(team) };
   if (changed) {
     const action = before ? "team.update" : "team.create";
     change.audit({ action, entityId: id, entityName: name, ...changed });

@@ -63,9 +63,11 @@ export async function readUser(db: Db, id: string): Promise<User> {
 }
 
 export function listUsers(db: Db, search: UserSearch): Promise<Paged<User>> {
-  const { q, outranks, active } = search;
+  const { q, outranks, active, teamId, managerId } = search;
   let query = selectUsers(db);
   if (q) query = query.where(contains(["nameKey", "emailKey"], q));
+  if (teamId) query = query.where("teamId", "=", teamId);
+  if (managerId) query = query.where("managerId", "=", managerId);
   if (outranks) query = query.where("role", "<", outranks);
   if (active !== undefined) query = query.where("active", "=", active ? 1 : 0);
   return readPage(query, BY_NAME, search, toUser);

@@ -16,7 +16,11 @@ const IN_SCOPE = "ok ok ok ok ok ok 404 401 401";
 const LEADS_IN_SCOPE = "ok ok ok ok ok 403 404 401 401";
 
 /** Each route: what each caller gets, and what is sent. `id` fills the route's parameter. */
-function table({ server, lead, picker, colleague, team, otherTeam, databases }, records, spare) {
+async function table(
+  { server, lead, picker, colleague, team, otherTeam, databases },
+  records,
+  spare
+) {
   const { task, issue, photoKey, broadcast } = records;
   const newTask = () => lead.post("/tasks", { title: "Count", assigneeId: picker.id });
   const newIssue = () => picker.post("/issues", SPILL);
@@ -35,6 +39,10 @@ function table({ server, lead, picker, colleague, team, otherTeam, databases }, 
     "POST /auth/refresh": [PUBLIC, tokens],
     "POST /auth/logout": [PUBLIC, tokens],
     "POST /auth/forgot": [PUBLIC, { body: { email: spare.email } }],
+    "POST /auth/reset/check": [
+      PUBLIC,
+      { body: { token: await issueLink(server.context.db, spare.id, server.now()) } },
+    ],
     "POST /auth/reset": [
       PUBLIC,
       async () => {
@@ -95,6 +103,7 @@ function table({ server, lead, picker, colleague, team, otherTeam, databases }, 
 
     "GET /admin/users": [SUPERADMIN],
     "GET /admin/users/:id": [SUPERADMIN, { id: colleague.id }],
+    "DELETE /admin/users/:id/lock": [SUPERADMIN, { id: colleague.id }],
     "POST /admin/users": [
       SUPERADMIN,
       { body: { email: "new@example.test", displayName: "New", role: 6, password: PASSWORD } },
@@ -122,7 +131,7 @@ test("every route answers each role, an outsider, a leaver and a stranger as the
   const callers = [admin, ops, area, supervisor, lead, picker, otherLead, leaver];
   callers.push({ ...connect(server.url), session: { accessToken: "" } });
 
-  const entries = table(company, await stock(company), company.otherPicker);
+  const entries = await table(company, await stock(company), company.otherPicker);
   const served = routes.map(({ method, url }) => `${method} ${url}`);
   expect(Object.keys(entries).sort()).toEqual(served.sort());
 

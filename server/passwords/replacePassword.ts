@@ -2,7 +2,7 @@ import { write } from "../db/change";
 import { setPassword } from "../people/accounts";
 import { randomPassword } from "../people/firstSuperadmin";
 import type { ServerContext } from "../db/context";
-import { hashPassword } from "./passwordHash";
+import { hashPassword } from "../auth/passwordHash";
 import { accountWith } from "../people/accountWith";
 
 /** For whoever runs the server: sets a random password, and returns it. */
