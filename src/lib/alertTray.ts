@@ -2,7 +2,25 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { AlertTray, PhoneAlert } from "./alertTray.types";
 
-const channelId = "work";
+const channelId = "alerts";
+/** Version 0.1.0's channel, which does not vibrate. Android lets no app change one that exists. */
+const FORMER_CHANNEL = "work";
+
+async function makeChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: "Assignments and reminders",
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+  await Notifications.deleteNotificationChannelAsync(FORMER_CHANNEL);
+}
+
+/** Android lets a person turn off the channel and leave the app's permission on. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  const channel = await Notifications.getNotificationChannelAsync(channelId).catch(() => null);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
 function alertOf({ identifier, content }: Notifications.NotificationRequest): PhoneAlert {
   const { href, fireAt } = content.data as Pick<PhoneAlert, "href" | "fireAt">;
@@ -19,17 +37,13 @@ export const alertTray: AlertTray = {
         shouldSetBadge: false,
       }),
     });
-    // Android shows its prompt only once a channel exists.
-    if (Platform.OS === "android") {
-      await Notifications.setNotificationChannelAsync(channelId, {
-        name: "Assignments and reminders",
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    // Expo Go refuses to make a channel, and alerts then use a default one.
+    if (Platform.OS === "android") await makeChannel().catch(() => {});
     await Notifications.requestPermissionsAsync();
   },
 
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  isAllowed: async () =>
+    (await Notifications.getPermissionsAsync()).granted && !(await isChannelOff()),
 
   async post({ id, title, body, href, fireAt }) {
     const type = Notifications.SchedulableTriggerInputTypes.DATE;

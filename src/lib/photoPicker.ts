@@ -1,9 +1,9 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from "expo-image-picker";
 import { Platform } from "react-native";
 import { PHOTO_LIMITS } from "../../domain/issues";
@@ -12,9 +12,13 @@ import { storeQueuedPhoto } from "./queuedPhotos";
 import { dropScratch, scratchSize } from "./scratchFiles";
 
 const QUALITIES = [0.8, 0.5, 0.2];
+const ANDROID_10 = 29;
 
 export async function mayUseCamera(): Promise<boolean> {
-  return (await requestCameraPermissionsAsync()).granted;
+  if (!(await requestCameraPermissionsAsync()).granted) return false;
+  // Before Android 10 the camera also needs leave to write to storage.
+  const needsStorage = Platform.OS === "android" && Platform.Version < ANDROID_10;
+  return !needsStorage || (await requestMediaLibraryPermissionsAsync(true)).granted;
 }
 
 /** The addresses of copies of what was picked; none if the person backed out. */
@@ -23,12 +27,6 @@ export async function pickPhotos(source: "camera" | "library", most: number): Pr
     ? launchCameraAsync()
     : launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: most }));
   return assets?.map(asset => asset.uri) ?? [];
-}
-
-/** What was picked while Android, short of memory, had closed the app behind the camera. */
-export async function strandedPhotos(): Promise<string[]> {
-  const result = await getPendingResultAsync();
-  return (result && "assets" in result && result.assets?.map(asset => asset.uri)) || [];
 }
 
 /** Measured after decoding, because a camera stores a portrait photo on its side. */

@@ -1,8 +1,9 @@
 import { camera } from "./support/camera";
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { cameraPortrait, cleanJpeg, describeJpeg, download, flagImage } from "../support/photos";
 import { goTo, killApp, openApp, outboxDrained, phone, setUpSite } from "./support/app";
+import { androidTest } from "./support/platforms";
 
 const site = setUpSite();
 const UPLOAD = /^POST .*\/photos/;
@@ -149,14 +150,49 @@ test("a long list mounts only the rows in view", async () => {
   expect((await screen.findAllByText("Dented guard")).length).toBeLessThan(40);
 });
 
-test("a photo taken while the system had closed the app joins the report", async () => {
-  camera.stranded = [await flagImage().jpeg().toBuffer()];
+async function dieBehindCamera(ends, photos) {
   await openApp("/issue/new", { as: site.picker });
   await startReport("Bent rack");
-  await button("Remove photo 1");
-  await tap("Submit report");
-  await button("Open photo 1");
-  expect(await storedPhotos()).toEqual([cleanJpeg(400, 300)]);
+  Object.assign(camera, { ends, next: photos });
+  await tap("Take photo");
+  await waitFor(() => expect(camera.opened).toEqual(["camera"]));
+  await killApp();
+}
+
+for (const ends of ["process", "screen"]) {
+  androidTest(
+    `a photo outlives the ${ends} that Android ended behind the camera, for its taker alone`,
+    async () => {
+      await dieBehindCamera(ends, [await flagImage().jpeg().toBuffer()]);
+      await openApp("/issue/new", { as: site.colleague });
+      await button("Take photo");
+      await killApp();
+
+      await openApp("/issue/new", { as: site.picker });
+      await button("Remove photo 1");
+      await tap("Submit report");
+      await button("Open photo 1");
+      expect(await storedPhotos()).toEqual([cleanJpeg(400, 300)]);
+      await waitFor(() => expect([...phone.files.keys()]).toEqual([]));
+    }
+  );
+}
+
+androidTest("a camera that was left with no photo adds none, and leaves no file", async () => {
+  await dieBehindCamera("process", []);
+  await openApp("/issue/new");
+  await waitFor(() => expect(phone.files.size).toBe(0));
+  expect(screen.queryByLabelText("Remove photo 1")).toBeNull();
+});
+
+androidTest("on Android 9, refusing storage counts as refusing the camera", async () => {
+  const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(28);
+  camera.storageAllowed = false;
+  await openApp("/issue/new", { as: site.picker });
+  await tap("Take photo");
+  await button("Settings");
+  version.mockRestore();
+  expect(camera.opened).toEqual(["library"]);
 });
 
 test("whoever converts an issue second is told, and can still read what they typed", async () => {

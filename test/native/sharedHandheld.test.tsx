@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { tokenStore } from "../../src/lib/tokenStore";
 import { signIn, signOut } from "../../src/store/session/signIn";
 import { statusChange } from "../../src/store/outbox/taskEdits";
 import { PASSWORD, connect, hire } from "../support/client";
@@ -114,13 +115,13 @@ test("a question left open when a sign-in ends is not there for the next person 
 test("an expired access token is renewed once at start, and the new one is saved", async () => {
   await openApp("/", { as: site.colleague });
   await killApp();
-  const session = JSON.parse(phone.keychain.get("session"));
-  phone.keychain.set("session", JSON.stringify({ ...session, accessToken: "no.longer.valid" }));
+  const session = JSON.parse(tokenStore.read());
+  tokenStore.write(JSON.stringify({ ...session, accessToken: "no.longer.valid" }));
   site.wifi.carriesSockets = false;
 
   await openApp("/");
   await screen.findByLabelText("My tasks: 0");
   expect(site.wifi.sent(/refresh/)).toHaveLength(1);
-  expect(phone.keychain.get("session")).not.toContain(session.refreshToken);
-  expect(Buffer.byteLength(phone.keychain.get("session"))).toBeLessThan(2048);
+  expect(phone.keychain.get("signIn")).not.toContain(session.refreshToken);
+  expect(Buffer.byteLength(phone.keychain.get("signIn"))).toBeLessThan(2048);
 });

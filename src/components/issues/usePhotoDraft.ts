@@ -2,9 +2,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { PHOTO_LIMITS } from "../../../domain/issues";
 import { pluralize } from "../../../domain/text";
 import { useDraft } from "../../hooks/useDraft";
-import { keepAsJpeg, mayUseCamera, pickPhotos, strandedPhotos } from "../../lib/photoPicker";
+import { keepAsJpeg, mayUseCamera, pickPhotos } from "../../lib/photoPicker";
 import { discardPhoto } from "../../lib/queuedPhotos";
 import { dropScratch } from "../../lib/scratchFiles";
+import { pickFor, strandedPhotos } from "../../lib/strandedPhotos";
+import { useUserSession } from "../../store/session/signIn";
 import { warnOfStorage } from "../../store/session/userSession";
 
 export interface PhotoDraft {
@@ -31,6 +33,7 @@ function problemWords(unusable: number, surplus: number): string {
 
 /** The photos of a report that is being written. They outlast the app, like the rest of the draft. */
 export function usePhotoDraft(): PhotoDraft {
+  const { owner } = useUserSession();
   const [ids = [], setIds] = useDraft<string[]>("issue/new/photos");
   const [busy, setBusy] = useState(false);
   const [cameraDenied, setCameraDenied] = useState(false);
@@ -56,15 +59,14 @@ export function usePhotoDraft(): PhotoDraft {
   }
 
   const recover = useEffectEvent(keep);
-  useEffect(() => void strandedPhotos().then(uris => recover(uris)), []);
+  useEffect(() => void strandedPhotos(owner).then(uris => recover(uris)), [owner]);
 
   async function add(source: "camera" | "library"): Promise<void> {
     try {
       const denied = source === "camera" && !(await mayUseCamera());
       if (source === "camera") setCameraDenied(denied);
-      const uris = await pickPhotos(
-        denied ? "library" : source,
-        PHOTO_LIMITS.perIssue - ids.length
+      const uris = await pickFor(owner, () =>
+        pickPhotos(denied ? "library" : source, PHOTO_LIMITS.perIssue - ids.length)
       );
       setBusy(true);
       await keep(uris);

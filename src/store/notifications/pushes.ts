@@ -1,56 +1,62 @@
-import { type Href, router } from "expo-router";
-import { pluralize } from "../../../domain/text";
+import type { User } from "../../../domain/schemas/people";
 import type { LiveLink } from "../../api/liveLink";
 import { alertTray } from "../../lib/alertTray";
-import type { PhoneAlert } from "../../lib/alertTray.types";
 import { reportCrash } from "../../lib/crashReports";
 import { newId } from "../../lib/newId";
-import { createLivePushGateway } from "./pushGateway";
-import { ASSIGNED_TO_ME, type Notifier, createNotifier } from "./notifier";
 import type { StoredMap } from "../../lib/storedMap";
-import { isShowing, showToast } from "../toasts";
+import { createAlertToasts } from "./alertToasts";
+import { createNotifier } from "./notifier";
+import { createLivePushGateway } from "./pushGateway";
+import { type ReminderSchedule, type ReminderSources, keepRemindersScheduled } from "./reminders";
+import { type StayConnected, withConnectionService } from "./stayConnected";
 
 export interface Pushes {
-  scheduleReminders: Notifier["schedule"];
+  reminders: ReminderSchedule;
+  stayConnected: StayConnected;
+  /** Takes the person's latest name and toggles. */
+  setViewer: (viewer: User) => void;
+  /** Stops following changes. What the phone has scheduled still rings. */
+  pause: () => void;
   /** Removes the registration, then whatever the phone still holds of this person's. */
   end: () => Promise<void>;
 }
 
-export function openAlert(href: string): void {
-  router.navigate(href as Href);
-}
-
-/** Alerts that arrive together share a toast, so that none is pushed out unseen by the next. */
-function mergingToasts(): (alert: PhoneAlert) => void {
-  const counts = new Map<string, number>();
-  return ({ title, body, href }) => {
-    const list = href.startsWith("/issue") ? "/issues" : ASSIGNED_TO_ME;
-    const earlier = isShowing(list) ? (counts.get(list) ?? 0) : 0;
-    counts.set(list, earlier + 1);
-    const others = earlier > 0 ? `\n+ ${pluralize(earlier, "more notification")}` : "";
-    showToast({
-      tone: "info",
-      slot: list,
-      message: `${title}: ${body}${others}`,
-      action: { label: "Open", onPress: () => openAlert(earlier > 0 ? list : href) },
-    });
-  };
+export interface PushOptions extends ReminderSources {
+  link: LiveLink;
+  /** The ids of the alerts that have been shown. */
+  saved: StoredMap<string[]>;
+  stayConnected: StayConnected;
 }
 
 /** The one place that chooses the gateway and the token that it registers. */
-export function startPushes(link: LiveLink, saved: StoredMap<string[]>): Pushes {
-  const gateway = createLivePushGateway(link);
+export function startPushes({ link, saved, stayConnected, ...sources }: PushOptions): Pushes {
+  let viewer = sources.server.session().user;
+  const notice = (): string => `Signed in as ${viewer.displayName}`;
+  const gateway = withConnectionService(createLivePushGateway(link), stayConnected, notice);
+  const toasts = createAlertToasts();
   const notifier = createNotifier({
     tray: alertTray,
     saved,
     onFailure: reportCrash,
-    showInApp: mergingToasts(),
+    showInApp: toasts.show,
   });
+  const reminders = keepRemindersScheduled(sources, () => viewer, notifier.schedule);
   gateway.onMessage(notifier.show);
   void gateway.register(newId());
 
+  function pause(): void {
+    reminders.stop();
+    toasts.stop();
+  }
+
   return {
-    scheduleReminders: notifier.schedule,
+    reminders,
+    stayConnected,
+    setViewer(user) {
+      viewer = user;
+      void reminders.update();
+    },
+    pause,
     end: () => gateway.unregister().finally(notifier.clear),
   };
 }

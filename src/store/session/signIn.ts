@@ -7,6 +7,7 @@ import { callSignedOut } from "../../api/server";
 import type { ServerError } from "../../api/serverError";
 import { reportCrashesAs } from "../../lib/crashReports";
 import { restoreDevice } from "../../lib/device";
+import { restoreServerAddress, serverAddress } from "../../lib/serverAddress";
 import { tokenStore } from "../../lib/tokenStore";
 import { type UserSession, startUserSession, warnOfStorage } from "./userSession";
 import { clearToasts } from "../toasts";
@@ -29,6 +30,7 @@ let handover: Promise<void> = Promise.resolve();
 function remember(session: Session, userSession: UserSession): void {
   useSignIn.setState({ ready: true, current: { session, userSession }, notice: null });
   reportCrashesAs(session.user);
+  userSession.pushes.setViewer(session.user);
   try {
     tokenStore.write(JSON.stringify(session));
   } catch {
@@ -54,18 +56,23 @@ function leaveRefused({ code }: ServerError): void {
   );
 }
 
-function begin(session: Session): Promise<void> {
-  const starting = handover.then(async () => {
-    // A double tap on "Sign in" must not start two user sessions.
-    if (useSignIn.getState().current) return;
+/** Runs once the last user session has ended, unless another has begun, as after a double tap. */
+export function whileSignedOut(work: () => Promise<void>): Promise<void> {
+  const working = handover.then(() => (useSignIn.getState().current ? undefined : work()));
+  handover = working.catch(() => {});
+  return working;
+}
+
+function begin(session: Session, issuer: string | null): Promise<void> {
+  return whileSignedOut(async () => {
+    // The address was changed while the answer was on its way, so these tokens are not for it.
+    if (serverAddress() !== issuer) return;
     const userSession: UserSession = await startUserSession(session, {
       onRenewed: renewed => remember(renewed, userSession),
       onRefused: leaveRefused,
     });
     remember(session, userSession);
   });
-  handover = starting.catch(() => {});
-  return starting;
 }
 
 /** Picks up the saved sign-in without asking the server, so that it works offline. */
@@ -73,8 +80,9 @@ export async function restoreSignIn(): Promise<void> {
   if (useSignIn.getState().ready) return;
   try {
     await restoreDevice();
+    restoreServerAddress();
     const saved = tokenStore.read();
-    if (saved) await begin(JSON.parse(saved) as Session);
+    if (saved) await begin(JSON.parse(saved) as Session, serverAddress());
   } catch {
     useSignIn.setState({ notice: UNREADABLE });
   }
@@ -84,8 +92,9 @@ export async function restoreSignIn(): Promise<void> {
 /** Throws a ServerError if it fails. On success the root layout moves on from the sign-in screen. */
 export async function signIn(credentials: Credentials): Promise<void> {
   useSignIn.setState({ notice: null });
+  const issuer = serverAddress();
   const session = await callSignedOut(authCalls.signIn(credentials));
-  await begin(session).catch(() => Promise.reject(new Error(UNREADABLE)));
+  await begin(session, issuer).catch(() => Promise.reject(new Error(UNREADABLE)));
 }
 
 /** Works offline too. Warn first if `useWaitingCount` is above zero: those edits stay behind. */

@@ -19,6 +19,8 @@ import { backoffMs } from "../outbox/retryQueue";
 import { type Outbox, openOutbox } from "../outbox/outbox";
 import { sendEntry } from "../outbox/sendEntry";
 import { type Pushes, startPushes } from "../notifications/pushes";
+import { openStayConnected } from "../notifications/stayConnected";
+import { storageOwner } from "../../lib/storageOwner";
 import { eraseSavedCaches, keepCacheSaved } from "../cache/savedCache";
 import { type StoredMap, storedMapOf } from "../../lib/storedMap";
 import { showToast } from "../toasts";
@@ -28,6 +30,8 @@ const RESUME_AT_MOST_EVERY_MS = 2000;
 /** All that belongs to one person while they are signed in on this device. */
 export interface UserSession {
   personId: string;
+  /** The person and their server, as the device's storage names them. */
+  owner: string;
   server: SignedInServer;
   outbox: Outbox;
   drafts: Drafts;
@@ -46,10 +50,10 @@ export function warnOfStorage(): void {
   });
 }
 
-function personalMap<Row>(name: string, personId: string): StoredMap<Row> {
+function personalMap<Row>(name: string, owner: string): StoredMap<Row> {
   return storedMapOf({
     disk: AsyncStorage,
-    prefix: `${name}/${personId}/`,
+    prefix: `${name}/${owner}/`,
     makeRoom: () => eraseSavedCaches(),
     onFailure: warnOfStorage,
   });
@@ -61,9 +65,13 @@ async function photoBody(photoId: string): Promise<FormData> {
   return form;
 }
 
-function openPersonalOutbox(server: SignedInServer, cache: ReadCache): Promise<Outbox> {
+function openPersonalOutbox(
+  owner: string,
+  server: SignedInServer,
+  cache: ReadCache
+): Promise<Outbox> {
   return openOutbox({
-    saved: personalMap("outbox", server.session().user.id),
+    saved: personalMap("outbox", owner),
     clock,
     newKey: newId,
     restMs: backoffMs,
@@ -99,21 +107,30 @@ export async function startUserSession(
   events: SignInEvents
 ): Promise<UserSession> {
   const personId = session.user.id;
+  const owner = await storageOwner(personId);
   const server = signedInAs(session, callSignedOut, events);
   const cache = createReadCache();
   let warnedOfCache = false;
 
-  await eraseSavedCaches(personId);
-  const drafts = await openDrafts(personalMap("drafts", personId));
-  const stopSaving = await keepCacheSaved(cache.queries, personId, () => {
+  await eraseSavedCaches(owner);
+  const drafts = await openDrafts(personalMap("drafts", owner));
+  const stayConnected = await openStayConnected(personalMap("settings", owner));
+  const stopSaving = await keepCacheSaved(cache.queries, owner, () => {
     if (!warnedOfCache) {
       showToast({ tone: "danger", message: "This device is full, so less will open offline." });
     }
     warnedOfCache = true;
   });
-  const outbox = await openPersonalOutbox(server, cache);
+  const outbox = await openPersonalOutbox(owner, server, cache);
   const link = openLiveLink(serverUrl, server, probeServer);
-  const pushes = startPushes(link, personalMap("alerts", personId));
+  const pushes = startPushes({
+    link,
+    server,
+    outbox,
+    cache,
+    stayConnected,
+    saved: personalMap("alerts", owner),
+  });
 
   // Coalesced, because one call that keeps failing among others that work looks like flapping.
   const resume = coalesce(() => {
@@ -133,7 +150,7 @@ export async function startUserSession(
   ];
 
   async function pause(): Promise<void> {
-    for (const stop of [...watchers, resume.stop, stopSaving]) stop();
+    for (const stop of [...watchers, resume.stop, stopSaving, pushes.pause]) stop();
     for (const part of [link, server, cache]) part.close();
     await outbox.close();
   }
@@ -144,5 +161,5 @@ export async function startUserSession(
     await outbox.forgetSent();
   }
 
-  return { personId, server, outbox, drafts, cache, pushes, pause, end };
+  return { personId, owner, server, outbox, drafts, cache, pushes, pause, end };
 }

@@ -1,14 +1,17 @@
 /** Stand-ins for the photo picker and the resizer. Import this before anything of the app's. */
 import { phone as mockPhone } from "./phone";
 
-export const camera = {
+const blank = () => ({
   allowed: true,
+  storageAllowed: true,
   /** What the person picks next, as file contents. */
   next: [],
-  /** What they picked just before the system closed the app. */
-  stranded: [],
+  /** Android ends the "process" behind the picker, or only its "screen", which keeps the result. */
+  ends: null,
+  pending: [],
   opened: [],
-};
+});
+export const camera = blank();
 const mockCamera = camera;
 let mockFiles = 0;
 
@@ -18,19 +21,27 @@ function mockSave(folder, bytes) {
   return uri;
 }
 
-beforeEach(() => void Object.assign(camera, { allowed: true, next: [], opened: [] }));
+beforeEach(() => void Object.assign(camera, blank()));
 
 jest.mock("expo-image-picker", () => {
+  const assetsOf = photos => photos.splice(0).map(one => ({ uri: mockSave("ImagePicker", one) }));
   const launch = source => async () => {
     mockCamera.opened.push(source);
-    const assets = mockCamera.next.splice(0).map(one => ({ uri: mockSave("ImagePicker", one) }));
+    if (mockCamera.ends) {
+      // The camera's file is made before it opens, and stays empty if the person backs out.
+      if (source === "camera") mockSave("ImagePicker", mockCamera.next[0] ?? Buffer.alloc(0));
+      mockCamera.pending = mockCamera.ends === "screen" ? mockCamera.next : [];
+      Object.assign(mockCamera, { ends: null, next: [] });
+      return new Promise(() => {});
+    }
+    const assets = assetsOf(mockCamera.next);
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   };
   return {
     requestCameraPermissionsAsync: async () => ({ granted: mockCamera.allowed }),
-    getPendingResultAsync: async () => ({
-      assets: mockCamera.stranded.splice(0).map(one => ({ uri: mockSave("ImagePicker", one) })),
-    }),
+    requestMediaLibraryPermissionsAsync: async () => ({ granted: mockCamera.storageAllowed }),
+    getPendingResultAsync: async () =>
+      mockCamera.pending.length > 0 ? { assets: assetsOf(mockCamera.pending) } : null,
     launchCameraAsync: launch("camera"),
     launchImageLibraryAsync: launch("library"),
   };

@@ -1,6 +1,7 @@
 /** Stand-ins for the device's native modules. Everything above them is the app's real code. */
 import { configure } from "@testing-library/react-native";
 import { AppState } from "react-native";
+import "./background";
 import { phone as mockPhone } from "./phone";
 
 require("expo-router/build/testing-library/mocks");
@@ -24,6 +25,7 @@ globalThis.FormData = class extends FormData {
   }
 };
 
+Object.defineProperty(AppState, "currentState", { get: () => mockPhone.appState });
 AppState.addEventListener = (type, listener) => ({
   remove: type === "change" ? mockPhone.listen("appState", listener) : () => {},
 });
@@ -64,8 +66,16 @@ jest.mock("@react-native-async-storage/async-storage", () => {
 });
 
 jest.mock("expo-secure-store", () => ({
-  getItem: key => mockPhone.keychain.get(key) ?? null,
-  setItem: (key, value) => void mockPhone.keychain.set(key, value),
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItem(key) {
+    const isHidden = mockPhone.locked && mockPhone.lockedAway.has(key);
+    if (isHidden) throw new Error("User interaction is not allowed");
+    return mockPhone.keychain.get(key) ?? null;
+  },
+  setItem(key, value, options) {
+    if (!options?.keychainAccessible) mockPhone.lockedAway.add(key);
+    mockPhone.keychain.set(key, value);
+  },
   deleteItemAsync: async key => void mockPhone.keychain.delete(key),
 }));
 
@@ -80,9 +90,8 @@ jest.mock("expo-clipboard", () => ({
   },
 }));
 
-jest.mock("expo-file-system", () => ({
-  Paths: { document: "file:///documents", cache: "file:///cache" },
-  File: class {
+jest.mock("expo-file-system", () => {
+  class File {
     constructor(...parts) {
       this.uri = parts.join("/");
     }
@@ -99,16 +108,39 @@ jest.mock("expo-file-system", () => ({
     delete() {
       mockPhone.files.delete(this.uri);
     }
-  },
-}));
+  }
+  class Directory {
+    exists = true;
+    constructor(...parts) {
+      this.uri = `${parts.join("/")}/`;
+    }
+    list() {
+      return [...mockPhone.files.keys()]
+        .filter(uri => uri.startsWith(this.uri))
+        .map(uri => new File(uri));
+    }
+  }
+  return { Paths: { document: "file:///documents", cache: "file:///cache" }, File, Directory };
+});
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => null,
-  requestPermissionsAsync: async () => ({ granted: mockPhone.alertsAllowed }),
-  getPermissionsAsync: async () => ({ granted: mockPhone.alertsAllowed }),
+  async setNotificationChannelAsync(id, channel) {
+    if (mockPhone.isExpoGo) throw new Error("The channel could not be made");
+    // Once a channel exists, only the person can change it.
+    if (!mockPhone.channels.has(id)) mockPhone.channels.set(id, channel);
+  },
+  getNotificationChannelAsync: async id => mockPhone.channels.get(id) ?? null,
+  deleteNotificationChannelAsync: async id => void mockPhone.channels.delete(id),
+  async requestPermissionsAsync() {
+    mockPhone.askedForAlerts = true;
+    return { granted: mockPhone.alertsAllowed };
+  },
+  getPermissionsAsync: async () => ({
+    granted: mockPhone.askedForAlerts && mockPhone.alertsAllowed,
+  }),
   async scheduleNotificationAsync(request) {
     if (request.trigger?.date) mockPhone.scheduled.set(request.identifier, request);
     else mockPhone.show(request);

@@ -9,7 +9,24 @@ function blank() {
     files: new Map(),
     clipboard: "",
     connected: true,
+    /** Expo Go has no foreground service, and refuses to make a channel. */
+    isExpoGo: false,
+    appState: "active",
+    locked: false,
+    dueTimers: new Map(),
+    /** Android's foreground service, with the options that it was given. */
+    service: null,
+    definedTasks: new Map(),
+    registeredTasks: new Map(),
+    runningTasks: 0,
+    /** Why the system would have ended the app. */
+    crashes: [],
+    /** The keychain's entries that can be read only while the phone is unlocked. */
+    lockedAway: new Set(),
+    /** What the person answers when asked. Until then nothing is allowed. */
     alertsAllowed: true,
+    askedForAlerts: false,
+    channels: new Map(),
     /** Notification requests: those waiting for their time, and every one that has been shown. */
     scheduled: new Map(),
     shown: [],
@@ -35,8 +52,39 @@ export const phone = {
     for (const listener of phone.listeners.radio) listener({ isConnected: connected });
   },
 
+  /** Only tells the app. Its timers, and so `waitFor`, go on. */
   setAppState(state) {
-    for (const listener of phone.listeners.appState) listener(state);
+    phone.appState = state;
+    for (const listener of [...phone.listeners.appState]) listener(state);
+  },
+
+  /** Locks the screen, which stops timers. Until `takeOut`, wait with `until` and not `waitFor`. */
+  pocket() {
+    phone.locked = true;
+    phone.setAppState("background");
+  },
+
+  takeOut() {
+    phone.locked = false;
+    phone.setAppState("active");
+    phone.fireDueTimers();
+  },
+
+  isAsleep: () => phone.locked && !phone.service?.running && phone.runningTasks === 0,
+
+  fireDueTimers() {
+    for (const [timer, fire] of phone.dueTimers) {
+      phone.dueTimers.delete(timer);
+      fire();
+    }
+  },
+
+  /** The system's periodic wake-up. The app runs until its tasks are over. */
+  async runBackgroundTasks() {
+    phone.runningTasks += 1;
+    phone.fireDueTimers();
+    for (const name of phone.registeredTasks.keys()) await phone.definedTasks.get(name)();
+    phone.runningTasks -= 1;
   },
 
   show(request) {

@@ -1,3 +1,0 @@
-export function serverUrl(): string {
-  return window.location.origin;
-}

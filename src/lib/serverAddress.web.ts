@@ -1,0 +1,5 @@
+export function serverAddress(): string {
+  return window.location.origin;
+}
+
+export function restoreServerAddress(): void {}
