@@ -1,4 +1,5 @@
 import { type Actor, leadsPeople } from "./roles";
+import { containsText } from "./text";
 
 export const ISSUE_CATEGORIES = ["stock", "damage", "equipment", "safety", "other"] as const;
 export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
@@ -49,4 +50,32 @@ export function mayAddPhotos(actor: Actor, issue: { reporterId: string }): boole
 
 export function isConvertible(issue: { status: IssueStatus; converted: boolean }): boolean {
   return !issue.converted && issue.status !== "resolved";
+}
+
+/** Higher is listed first: open before acknowledged, the more severe of each first, resolved last. */
+export function urgencyOf({
+  status,
+  severity,
+}: {
+  status: IssueStatus;
+  severity: Severity;
+}): number {
+  if (status === "resolved") return 0;
+  return 1 + SEVERITIES.indexOf(severity) + (status === "open" ? SEVERITIES.length : 0);
+}
+
+interface Searchable {
+  title: string;
+  locationText: string | null;
+}
+
+export function searchedText({ title, locationText }: Searchable): string {
+  return `${title} ${locationText ?? ""}`;
+}
+
+export function matchesIssueFilter(
+  issue: Searchable & { status: IssueStatus },
+  { status, q = "" }: { status?: IssueStatus[]; q?: string }
+): boolean {
+  return (status?.includes(issue.status) ?? true) && containsText(searchedText(issue), q);
 }

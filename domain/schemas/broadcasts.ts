@@ -35,7 +35,12 @@ export const broadcastFormSchema = typedSchema
 export type BroadcastForm = z.infer<typeof broadcastFormSchema>;
 
 export const newBroadcastSchema = typedSchema
-  .extend({ id: idSchema.optional(), teamId: idSchema.nullish() })
+  .extend({
+    id: idSchema.optional(),
+    teamId: idSchema.nullish(),
+    /** Marks it as read for its author. */
+    read: z.boolean().optional(),
+  })
   .refine(({ audience, teamId }) => audience === "all" || teamId, {
     path: ["teamId"],
     error: NO_TEAM,

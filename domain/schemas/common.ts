@@ -57,6 +57,10 @@ export const instantSchema = z
 
 export const searchSchema = line("Search", LIMITS.search);
 
+export const commaSeparated = z
+  .string()
+  .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))]);
+
 export const byIdSchema = z.object({ id: idSchema });
 
 export const pagingSchema = z.strictObject({

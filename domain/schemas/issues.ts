@@ -1,6 +1,21 @@
 import { z } from "zod";
-import { ISSUE_CATEGORIES, ISSUE_STATUSES, LONGEST_LOCATION, SEVERITIES } from "../issues";
-import { idSchema, instantSchema, line, personRefSchema } from "./common";
+import {
+  ISSUE_CATEGORIES,
+  ISSUE_STATUSES,
+  LONGEST_LOCATION,
+  PHOTO_LIMITS,
+  SEVERITIES,
+} from "../issues";
+import { TASK_STATUSES } from "../tasks";
+import {
+  commaSeparated,
+  idSchema,
+  instantSchema,
+  line,
+  pagingSchema,
+  personRefSchema,
+  searchSchema,
+} from "./common";
 import { teamSchema } from "./people";
 import { descriptionSchema, newTaskSchema, titleSchema } from "./tasks";
 
@@ -22,17 +37,32 @@ export const issueSchema = z.object({
   reporterId: idSchema,
   reporter: personRefSchema,
   photoKeys: z.array(idSchema),
+  /** How many of the photos that the report announced have not arrived. */
+  photosToCome: z.number(),
   /** The teams that were brought in. */
   teams: z.array(teamSchema.pick({ id: true, name: true })),
-  /** A task was made from it, whether or not the caller can see that task. */
+  /** It has a task that is not cancelled, whether or not the caller can see that task. */
   converted: z.boolean(),
   /** That task, if the caller can see it. */
   taskId: idSchema.nullable(),
+  /** The status of the latest task made from it, for everyone who sees the issue. */
+  taskStatus: z.enum(TASK_STATUSES).nullable(),
+  resolvedAt: instantSchema.nullable(),
+  /** Null too if it was resolved in Notion. */
+  resolvedBy: personRefSchema.nullable(),
   notionPageId: z.string().nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
 export type Issue = z.infer<typeof issueSchema>;
+
+export const issueListQuerySchema = pagingSchema.extend({
+  status: commaSeparated.pipe(z.array(statusSchema)).optional(),
+  q: searchSchema.optional(),
+  sort: z.enum(["newest", "openFirst"], "Must be newest or openFirst").optional(),
+});
+export type IssueListQuery = z.infer<typeof issueListQuerySchema>;
+export type IssueFilter = Pick<IssueListQuery, "status" | "q">;
 
 export const newIssueSchema = z.strictObject({
   id: idSchema.optional(),
@@ -41,13 +71,18 @@ export const newIssueSchema = z.strictObject({
   category: categorySchema,
   severity: severitySchema,
   locationText: line("Location", LONGEST_LOCATION).nullish(),
+  /** The ids of the photos that will follow, in the order in which to show them. */
+  photoIds: z
+    .array(idSchema)
+    .max(PHOTO_LIMITS.perIssue, `An issue can have at most ${PHOTO_LIMITS.perIssue} photos`)
+    .optional(),
 });
 export type NewIssue = z.infer<typeof newIssueSchema>;
 
 export const issueStatusPatchSchema = z.strictObject({ status: statusSchema });
 
 /** The app changes only the status. The other fields change through Notion. */
-export type IssuePatch = Partial<Omit<NewIssue, "id"> & Pick<Issue, "status">>;
+export type IssuePatch = Partial<Omit<NewIssue, "id" | "photoIds"> & Pick<Issue, "status">>;
 
 export const teamInvitationSchema = z.strictObject({ teamId: idSchema });
 

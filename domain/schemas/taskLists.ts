@@ -1,12 +1,8 @@
 import { z } from "zod";
 import { DUE_PERIODS } from "../calendar";
 import { TASK_SORTS, TASK_VIEWS } from "../taskFilter";
-import { idSchema, instantSchema, pagingSchema, searchSchema } from "./common";
+import { commaSeparated, idSchema, instantSchema, pagingSchema, searchSchema } from "./common";
 import { prioritySchema, statusSchema, taskSchema } from "./tasks";
-
-const commaSeparated = z
-  .string()
-  .transform(text => [...new Set(text.split(",").map(part => part.trim().toLowerCase()))]);
 
 export const taskFilterSchema = z.strictObject({
   view: z.enum(TASK_VIEWS).optional(),

@@ -58,7 +58,7 @@ export async function createBroadcast(change: Change, fields: NewBroadcast): Pro
   } else {
     change.announce({ topic: "broadcasts", everyone: true });
   }
-  return readBroadcast(tx, actor, id);
+  return fields.read ? markBroadcastRead(change, id) : readBroadcast(tx, actor, id);
 }
 
 /** A read mark is the reader's own bookmark, not a company record, so it is not audited. */

@@ -23,9 +23,11 @@ function addressedTo(viewer: Actor): Condition {
     union all select teams.id from teams where "leadUserId" = ${viewer.id}))`;
 }
 
+/** What was sent before a person's account was made counts as read. */
 function readBy(viewer: Actor): Condition {
-  return sql`exists (select 1 from "broadcastReads"
-    where "userId" = ${viewer.id} and "broadcastNumber" = broadcasts.number)`;
+  return sql`(broadcasts."createdAt" < (select "createdAt" from users where id = ${viewer.id})
+    or exists (select 1 from "broadcastReads"
+      where "userId" = ${viewer.id} and "broadcastNumber" = broadcasts.number))`;
 }
 
 function selectSeen(db: Db, viewer: Actor): SelectQueryBuilder<Tables, "broadcasts", SeenRow> {

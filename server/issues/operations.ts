@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { uniq } from "es-toolkit/array";
 import { ISSUE_STATUS_NAMES, type IssueStatus, mayTriage, statusAfter } from "../../domain/issues";
 import type { Conversion, Issue, IssuePatch, NewIssue } from "../../domain/schemas/issues";
 import type { Task } from "../../domain/schemas/tasks";
@@ -10,8 +11,8 @@ import { findTeam } from "../people/teams";
 import { conflict, invalid, notAllowed } from "../common/refusal";
 import { createTask } from "../tasks/operations";
 import { readTask } from "../tasks/records";
-import { type SeenIssueRow, readIssue, readIssueRow } from "./records";
-import { announceIssueChange, reviseIssue } from "./save";
+import { type SeenIssueRow, currentTaskId, readIssue, readIssueRow } from "./records";
+import { announceIssueChange, listKeys, resolution, reviseIssue } from "./save";
 import type { IssueRow } from "../db/tables/issues";
 
 type Editable = Pick<IssueRow, keyof IssuePatch>;
@@ -34,7 +35,7 @@ function editable(issue: NewIssue & { status: IssueStatus }, patch: IssuePatch =
 /** `origin` is for an issue that comes from Notion. */
 export async function createIssue(
   change: Change,
-  { id = randomUUID(), ...given }: NewIssue,
+  { id = randomUUID(), photoIds = [], ...given }: NewIssue,
   origin: Partial<Pick<IssueRow, "status">> = {}
 ): Promise<Issue> {
   const { tx, actor, now } = change;
@@ -49,11 +50,14 @@ export async function createIssue(
     .insertInto("issues")
     .values({
       ...fields,
+      ...listKeys(fields),
+      ...resolution(change, fields.status, change.madeAt),
       number,
       revision: number,
       id,
       reporterId: actor.id,
       photoKeys: "[]",
+      announcedPhotos: JSON.stringify(uniq(photoIds)),
       notionPageId: null,
       createdAt: change.madeAt,
       updatedAt: now,
@@ -113,8 +117,9 @@ export async function bringInTeam(change: Change, id: string, teamId: string): P
 /** Makes the issue's one task and acknowledges the issue, or answers with the task that it has. */
 export async function convertIssue(change: Change, id: string, fields: Conversion): Promise<Task> {
   const issue = await readForTriage(change, id);
-  if (issue.taskId) {
-    if (issue.seesTask) return readTask(change.tx, change.actor, issue.taskId);
+  const taskId = currentTaskId(issue);
+  if (taskId) {
+    if (issue.seesTask) return readTask(change.tx, change.actor, taskId);
     throw conflict(`Someone else has already made a task from “${issue.title}”`);
   }
   if (issue.status === "resolved") {
@@ -123,7 +128,6 @@ export async function convertIssue(change: Change, id: string, fields: Conversio
   const { title = issue.title, description = issue.description } = fields;
   const task = await createTask(change, { ...fields, title, description }, { sourceIssueId: id });
   if (issue.status === "open") await updateIssue(change, id, { status: "acknowledged" });
-  else await announceIssueChange(change, issue);
   return task;
 }
 

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { intersection, union } from "es-toolkit/array";
 import { PHOTO_LIMITS, mayAddPhotos } from "../../domain/issues";
 import type { Actor } from "../../domain/roles";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
 import { conflict, notAllowed, notFound } from "../common/refusal";
 import type { JpegPair } from "./jpeg";
-import { photoKeysOf, readIssueRow } from "./records";
-import { reviseIssue } from "./save";
+import { announcedPhotosOf, photoKeysOf, readIssueRow } from "./records";
+import { announceIssueChange, reviseIssue } from "./save";
 import { issueVisibleTo } from "./scope";
 import type { IssueRow } from "../db/tables/issues";
 
@@ -34,13 +35,27 @@ export async function addPhoto(
     .onConflict(clash => clash.column("key").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A photo with this id already exists");
+  // A photo that needed a second try still takes the place that the report gave it.
+  const arrived = [...keys, key];
+  const inOrder = union(intersection(announcedPhotosOf(issue), arrived), arrived);
   await reviseIssue(
     change,
     issue,
     { action: "issue.photo_add", after: { photoKey: key } },
-    { photoKeys: JSON.stringify([...keys, key]) }
+    { photoKeys: JSON.stringify(inOrder) }
   );
   return key;
+}
+
+/** The issue stops saying that photos are to come. Those that have arrived stay. */
+export async function stopAwaitingPhotos(change: Change, issueId: string): Promise<void> {
+  const issue = await readForPhotos(change.tx, change.actor, issueId);
+  await change.tx
+    .updateTable("issues")
+    .set({ announcedPhotos: issue.photoKeys })
+    .where("number", "=", issue.number)
+    .execute();
+  await announceIssueChange(change, issue);
 }
 
 export async function readPhoto(

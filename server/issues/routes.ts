@@ -1,6 +1,7 @@
-import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
+import { byIdSchema, pageOf } from "../../domain/schemas/common";
 import {
   conversionSchema,
+  issueListQuerySchema,
   issueSchema,
   issueStatusPatchSchema,
   newIssueSchema,
@@ -13,7 +14,9 @@ import { writeOnce } from "../http/writeOnce";
 import { readTask } from "../tasks/records";
 import { ISSUE_COMMENTS, bringInTeam, convertIssue, createIssue, updateIssue } from "./operations";
 import { photoRoutes } from "./photoRoutes";
-import { listIssues, readIssue } from "./records";
+import { listIssues } from "./list";
+import { stopAwaitingPhotos } from "./photos";
+import { readIssue } from "./records";
 
 export const issueRoutes: Routes = async (app, context) => {
   const { db } = context;
@@ -22,8 +25,8 @@ export const issueRoutes: Routes = async (app, context) => {
     "/issues",
     {
       schema: {
-        summary: "List issues, newest first",
-        querystring: pagingSchema,
+        summary: "List issues, newest first unless `sort` says otherwise",
+        querystring: issueListQuerySchema,
         response: { 200: pageOf(issueSchema) },
       },
     },
@@ -106,6 +109,27 @@ export const issueRoutes: Routes = async (app, context) => {
         request,
         change => convertIssue(change, request.params.id, request.body),
         (tx, id) => readTask(tx, request.viewer, id)
+      )
+  );
+
+  app.delete(
+    "/issues/:id/photos-to-come",
+    {
+      schema: {
+        summary: "Say that the announced photos that have not arrived will not be sent",
+        params: byIdSchema,
+        response: { 200: issueSchema },
+      },
+    },
+    request =>
+      writeOnce(
+        context,
+        request,
+        async change => {
+          await stopAwaitingPhotos(change, request.params.id);
+          return readIssue(change.tx, request.viewer, request.params.id);
+        },
+        (tx, id) => readIssue(tx, request.viewer, id)
       )
   );
 

@@ -18,6 +18,7 @@ import {
 } from "../notifications/reminders";
 import { personRef } from "../people/users";
 import { type NamedTaskRow, toTask } from "./records";
+import { announceIssueChange } from "../issues/save";
 
 export interface TaskWrite {
   /** Absent for a new task. */
@@ -112,6 +113,12 @@ export async function saveTasks(change: Change, wanted: TaskWrite[]): Promise<Na
       change,
       edits.flatMap(({ before, after }) => compact([before, after]))
     );
+  // An issue shows its task's status, also to people who do not see the task.
+  for (const { before, after } of edits) {
+    const moved = before?.status !== after.status || before.stage !== after.stage;
+    if (moved && after.sourceIssueId)
+      await announceIssueChange(change, { id: after.sourceIssueId });
+  }
   return wanted.map((edit, index) => (outcomes[index] ?? edit).after);
 }
 

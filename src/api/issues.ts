@@ -1,11 +1,25 @@
 import type { Paged } from "../../domain/schemas/common";
-import type { Conversion, Issue, IssuePatch, NewIssue } from "../../domain/schemas/issues";
+import type {
+  Conversion,
+  Issue,
+  IssueFilter,
+  IssuePatch,
+  NewIssue,
+} from "../../domain/schemas/issues";
 import type { Task } from "../../domain/schemas/tasks";
-import { type ById, type Call, defineRead } from "./call";
+import { type ById, type Call, type ReadCall, defineRead } from "./call";
 import { serverUrl } from "./serverUrl";
 
+const readList = defineRead<Paged<Issue>, IssueFilter & { limit?: number; sort: "openFirst" }>(
+  "issues",
+  "list",
+  "/issues"
+);
+
 export const issueCalls = {
-  list: defineRead<Paged<Issue>>("issues", "list", "/issues"),
+  /** Open ones first, the more severe before the less. */
+  list: (filter: IssueFilter & { limit?: number } = {}): ReadCall<Paged<Issue>> =>
+    readList({ ...filter, sort: "openFirst" }),
   one: defineRead<Issue, ById>("issues", "one", "/issues/:id"),
 
   report: (body: NewIssue): Call<Issue> => ({ method: "POST", path: "/issues", body }),
@@ -28,6 +42,10 @@ export const issueCalls = {
   addPhoto: (id: string, photoId: string): Call<{ photoKey: string }> => ({
     method: "POST",
     path: `/issues/${id}/photos?id=${photoId}`,
+  }),
+  stopAwaitingPhotos: (id: string): Call<Issue> => ({
+    method: "DELETE",
+    path: `/issues/${id}/photos-to-come`,
   }),
 };
 

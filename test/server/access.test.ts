@@ -87,6 +87,7 @@ async function table(
     ],
     "GET /issues/:id/comments": [IN_SCOPE, issue],
     "POST /issues/:id/comments": [IN_SCOPE, { id: issue.id, body: comment }],
+    "DELETE /issues/:id/photos-to-come": ["403 403 403 403 403 ok 404 401 401", issue],
     "POST /issues/:id/photos": [
       "403 403 403 403 403 ok 404 401 401",
       async () => ({ id: issue.id, body: await newPhoto() }),

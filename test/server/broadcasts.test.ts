@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { hire } from "../support/client";
+import { hire } from "../support/client";
 import { startCompany } from "../support/testServer";
 
 const DRILL = { title: "Fire drill", body: "At 14:00.\n\nLeave by <door 2>.", audience: "all" };
@@ -86,4 +87,17 @@ test("an unclear audience or a bad message is refused, and a retry sends one", a
   const key = { "Idempotency-Key": randomUUID() };
   await Promise.all([1, 2].map(() => area.post("/broadcasts", longest, key)));
   expect(await area.all("/broadcasts")).toMatchObject([longest]);
+});
+
+test("it is not unread for someone hired later, or for an author who sends it as read", async () => {
+  const { server, admin, area, lead, picker } = await startCompany();
+  await area.post("/broadcasts", { title: "Drill", body: "At noon", audience: "all", read: true });
+  server.advance(1000);
+  const newcomer = await hire(server.url, admin, "Nia New", 6, lead);
+
+  for (const person of [area, newcomer]) {
+    expect(await person.all("/broadcasts")).toMatchObject([{ read: true }]);
+    expect(await person.get("/broadcasts/unread")).toEqual({ count: 0, latest: [] });
+  }
+  expect((await picker.get("/broadcasts/unread")).count).toBe(1);
 });

@@ -139,3 +139,21 @@ test("only the reporter adds photos, and only those who see the issue fetch them
   expect((await colleague.send("GET", `${media}?size=thumb`)).status).toBe(404);
   expect((await connect(server.url).send("GET", media)).status).toBe(401);
 });
+
+test("announced photos are counted until they arrive, and keep their order if one is late", async () => {
+  const { picker, lead } = await startCompany();
+  const photoIds = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
+  const report = { title: "Dent", category: "damage", severity: "low", photoIds };
+  const path = `/issues/${(await picker.post("/issues", report)).id}`;
+  for (const place of [2, 0, 1]) {
+    await picker.post(
+      `${path}/photos?id=${photoIds[place]}`,
+      photoForm(await cameraPortrait(30, 40))
+    );
+  }
+
+  const photoKeys = photoIds.slice(0, 3);
+  expect(await lead.get(path)).toMatchObject({ photoKeys, photosToCome: 1 });
+  await picker.delete(`${path}/photos-to-come`);
+  expect(await lead.get(path)).toMatchObject({ photoKeys, photosToCome: 0 });
+});

@@ -87,11 +87,7 @@ test("an upgrade rewrites the keys, and keeps names and addresses that now count
     ...{ description: "", priority: "low", status, stage, creatorId: users[0].id },
     ...{ dueAt: 0, createdAt: 0, updatedAt: 0 },
   }));
-  const server = await startUpgraded(async db => {
-    for (const [table, rows] of Object.entries({ users, teams, tasks })) {
-      await db.insertInto(table).values(rows).execute();
-    }
-  });
+  const server = await startUpgraded({ users, teams, tasks });
 
   for (const { id, email } of users) expect((await server.signIn({ email })).id).toBe(id);
   expect((await server.signIn({ email: "b@müller.example" })).id).toBe(users[3].id);

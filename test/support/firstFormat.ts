@@ -20,8 +20,8 @@ const STEPS = [
   createNotionTables,
 ];
 
-/** A server that has upgraded a store of format 001, which `fill` writes its rows into. */
-export async function startUpgraded(fill) {
+/** A server that has upgraded a store of format 001, with these rows in each table. */
+export async function startUpgraded(tables) {
   const database = await emptyDatabase();
   onTestFinished(database.drop);
   const env = { DATA_DIR: scratchFolder(), ...database.env };
@@ -31,7 +31,9 @@ export async function startUpgraded(fill) {
   };
   const provider = { getMigrations: async () => ({ "001": { up } }) };
   await new Migrator({ db: store.db, provider }).migrateToLatest();
-  await fill(store.db);
+  for (const [table, rows] of Object.entries(tables)) {
+    await store.db.insertInto(table).values(rows).execute();
+  }
   await store.close();
   return startServer({ env });
 }

@@ -5,6 +5,7 @@ import { createIssueTables } from "./001/issues";
 import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
+import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes } from "./002/listIndexes";
 import { addPresence } from "./002/presence";
 import { addTaskTimes } from "./002/taskTimes";
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     addTaskTimes,
     addPresence,
     rewriteTextKeys,
+    addIssueProgress,
     addListIndexes,
   ],
 };

@@ -13,8 +13,16 @@ export interface IssueRow {
   severity: Severity;
   status: IssueStatus;
   locationText: string | null;
-  /** A JSON array, in the order in which the photos arrived. */
+  /** The folded title and location. */
+  searchKey: string;
+  /** See `urgencyOf`. */
+  urgency: number;
+  /** A JSON array of the photos that have arrived, in the order in which they are shown. */
   photoKeys: string;
+  /** A JSON array of the photos that the report announced. */
+  announcedPhotos: string;
+  resolvedAt: number | null;
+  resolvedById: string | null;
   notionPageId: string | null;
   createdAt: number;
   updatedAt: number;

@@ -13,14 +13,13 @@ export function announcement(
   author: PersonRef
 ): BroadcastEdit {
   const audience = team ? "team" : "all";
-  const given = { id, title, body, audience, teamId: team?.id ?? null } as const;
+  const given = { id, title, body, audience, teamId: team?.id ?? null, read: true } as const;
   const shown: Broadcast = {
     ...given,
     team,
     authorId: author.id,
     author: { id: author.id, displayName: author.displayName },
     createdAt: isoNow(),
-    read: false,
   };
   return {
     kind: "broadcast",
