@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { hire } from "../support/client";
-import { hire } from "../support/client";
 import { startCompany } from "../support/testServer";
 
 const DRILL = { title: "Fire drill", body: "At 14:00.\n\nLeave by <door 2>.", audience: "all" };

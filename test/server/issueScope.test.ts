@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { write } from "../../server/db/change";
 import { bringInTeam, convertIssue, createIssue } from "../../server/issues/operations";
-import { listIssues } from "../../server/issues/records";
+import { listIssues } from "../../server/issues/list";
 import { issueVisibleTo } from "../../server/issues/scope";
 import { createUser, updateUser } from "../../server/people/accounts";
 import { createTeam, updateTeam } from "../../server/people/teams";
