@@ -1,10 +1,13 @@
-import axios, { type AxiosResponse } from "axios";
+import axios, { type AxiosError, type AxiosResponse } from "axios";
 import type { ErrorAnswer } from "../../domain/schemas/common";
 import { type Clock, clock as appClock } from "../lib/clock";
 import { ServerError, noAnswer } from "./serverError";
 
 const CALL_PATIENCE_MS = 10_000;
 const UPLOAD_PATIENCE_MS = 120_000;
+
+export const UNTRUSTED_CERTIFICATE =
+  "This device does not trust the server's certificate. Check the device's date, then tell your administrator.";
 
 export interface ServerCall {
   /** GET unless given. */
@@ -26,6 +29,11 @@ function isOurs({ status, data }: AxiosResponse): boolean {
   if (status === 204) return true;
   if (typeof data !== "object" || data === null) return false;
   return status < 300 || (typeof data.code === "string" && typeof data.message === "string");
+}
+
+/** React Native leaves the system's reason for a failure where the answer would have been. */
+function isAboutCertificate({ request }: AxiosError): boolean {
+  return /certif|trust anchor|chain validation/i.test(request?.responseText ?? "");
 }
 
 const zonesByClock = new Map<string, string>();
@@ -50,6 +58,7 @@ export function createCaller(
   return async <Answer>({ method, path, params, body, headers, timeoutMs }: ServerCall) => {
     const isUpload = body instanceof FormData;
     const tellTime = clock.ask();
+    let reason: string | undefined;
     const answer = await http
       .request({
         baseURL: serverUrl(),
@@ -66,12 +75,14 @@ export function createCaller(
           ...headers,
         },
       })
-      .catch(() => undefined);
+      .catch((failure: AxiosError) => {
+        if (isAboutCertificate(failure)) reason = UNTRUSTED_CERTIFICATE;
+      });
 
     if (!answer || !isOurs(answer)) {
       // A link too weak for a photo may still carry everything else.
       if (!isUpload) noteReach(false);
-      throw noAnswer();
+      throw noAnswer(reason);
     }
     const serverTime = Number(answer.headers["server-time"]);
     if (serverTime) tellTime(serverTime);

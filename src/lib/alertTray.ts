@@ -62,6 +62,8 @@ export const alertTray: AlertTray = {
     await Notifications.dismissAllNotificationsAsync();
   },
 
+  hasTap: () => Notifications.getLastNotificationResponse() !== null,
+
   onTap(open) {
     function follow(tap: Notifications.NotificationResponse | null): void {
       if (!tap) return;

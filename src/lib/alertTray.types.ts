@@ -18,6 +18,8 @@ export interface AlertTray {
   pending: () => Promise<PhoneAlert[]>;
   cancel: (id: string) => Promise<void>;
   clearShown: () => Promise<void>;
+  /** A tap is waiting for `onTap`, as when it opened the app. */
+  hasTap: () => boolean;
   /** Also tells of the tap that opened the app. Returns how to stop. */
   onTap: (open: (href: string) => void) => () => void;
 }

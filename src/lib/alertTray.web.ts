@@ -10,5 +10,6 @@ export const alertTray: AlertTray = {
   pending: async () => [],
   cancel: nothing,
   clearShown: nothing,
+  hasTap: () => false,
   onTap: () => nothing,
 };

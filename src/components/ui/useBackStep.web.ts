@@ -1,0 +1,2 @@
+/** A browser's Back moves through addresses only. */
+export function useBackStep(): void {}
