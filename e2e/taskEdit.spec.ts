@@ -59,7 +59,10 @@ test("a half-written edit survives a refetch and a reload, and sends only what w
   const patch = page.waitForRequest(request => request.method() === "PATCH");
   await button(page, "Save changes").click();
 
-  expect((await patch).postDataJSON()).toEqual({ description: "Bins A to F" });
+  expect((await patch).postDataJSON()).toEqual({
+    description: "Bins A to F",
+    seenRevision: task.revision,
+  });
   await expect(page.getByRole("heading", { name: "Recount aisle 15" })).toBeVisible();
   await expect(words(page, "Urgent")).toBeVisible();
   await button(page, "Edit").click();

@@ -84,7 +84,9 @@ export async function writeOnce<Answer extends object | void>(
       return answer;
     }
     if (receipt.fingerprint !== fingerprint) {
-      throw conflict("This Idempotency-Key was already used for a different request");
+      throw conflict("This Idempotency-Key was already used for a different request", {
+        "Idempotency-Key": "Already used",
+      });
     }
     return recall(change.tx, receipt.resultId ?? "").catch((error: unknown) => {
       if (!(error instanceof Refusal) || error.status !== 404) throw error;

@@ -1,4 +1,4 @@
-import type { ErrorAnswer } from "../../domain/schemas/common";
+import type { Clash, EditRefusal } from "../../domain/schemas/clashes";
 
 const TRY_LATER = [401, 408, 429];
 
@@ -9,13 +9,16 @@ export class ServerError extends Error {
   readonly code: string;
   /** For a 400, the message for each field at fault. */
   readonly fields: Record<string, string>;
+  /** For an edit that crossed another: the task as it is now, and who changed what. */
+  readonly clash?: Clash;
 
-  constructor(status: number, answer: ErrorAnswer) {
+  constructor(status: number, answer: EditRefusal) {
     super(answer.message);
     this.name = "ServerError";
     this.status = status;
     this.code = answer.code;
     this.fields = answer.fields ?? {};
+    this.clash = answer.clash;
   }
 }
 

@@ -2,48 +2,48 @@ import { useMemo } from "react";
 import type { PersonRef } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskStatus } from "../../domain/tasks";
-import { knownTasks } from "../store/cache/knownTasks";
-import { useUserSession, useViewer } from "../store/session/signIn";
+import { submitNewRecord } from "../store/outbox/reopening";
 import {
+  type TaskChanges,
   type TaskFields,
-  taskPatch,
   creation,
   deletion,
   reassignment,
   statusChange,
+  taskPatch,
 } from "../store/outbox/taskEdits";
+import { useUserSession, useViewer } from "../store/session/signIn";
 
-/** Each shows at once, resolves when it is on disk, and never throws: a rejection is a toast. */
+/**
+ * Each shows at once, resolves when it is on disk, and never throws: a rejection is a toast.
+ * `seen` is the task as the person saw it when they decided, so that nothing newer is overwritten.
+ */
 export interface TaskActions {
-  /** Take `id` from `useState(newId)` when the form opens, so that a double tap makes one task. */
+  /** Take `id` from `useNewRecord`, so that a double tap makes one task. */
   create: (id: string, fields: TaskFields) => Promise<void>;
-  /** `before` is the task as the form first showed it. Only what differs from it is sent. */
-  edit: (before: Task, after: Partial<TaskFields>) => Promise<void>;
-  setStatus: (task: Task, status: TaskStatus) => Promise<void>;
-  /** All move or none does. At most LIMITS.tasksPerMove. */
-  move: (taskIds: string[], assignee: PersonRef | null) => Promise<void>;
+  /** Only what differs from `seen` is sent. */
+  edit: (seen: Task, changes: TaskChanges) => Promise<void>;
+  setStatus: (seen: Task, status: TaskStatus) => Promise<void>;
+  /** At most LIMITS.tasksPerMove. Any that has moved on since it was seen is left out, and named. */
+  move: (seen: readonly Task[], assignee: PersonRef | null) => Promise<void>;
   remove: (task: Task) => Promise<void>;
 }
 
 /** Every write to a task, online or not. Comments are added through `useComments`. */
 export function useTaskActions(): TaskActions {
-  const { outbox, cache } = useUserSession();
+  const { outbox } = useUserSession();
   const viewer = useViewer();
   return useMemo(
     () => ({
-      create: (id, fields) => outbox.add(creation(id, fields, viewer)),
-      edit: async (before, after) => {
-        const edit = taskPatch(before, after);
+      create: (id, fields) => submitNewRecord(outbox, creation(id, fields, viewer)),
+      edit: async (seen, changes) => {
+        const edit = taskPatch(seen, changes);
         if (edit) await outbox.add(edit);
       },
-      setStatus: (task, status) => outbox.add(statusChange(task, status)),
-      move: (taskIds, assignee) => {
-        const known = knownTasks(cache.queries);
-        const titles = Object.fromEntries(taskIds.map(id => [id, known.get(id)?.task.title ?? ""]));
-        return outbox.add({ ...reassignment(taskIds, assignee), titles });
-      },
+      setStatus: (seen, status) => outbox.add(statusChange(seen, status)),
+      move: (seen, assignee) => outbox.add(reassignment(seen, assignee)),
       remove: task => outbox.add(deletion(task)),
     }),
-    [outbox, cache, viewer]
+    [outbox, viewer]
   );
 }

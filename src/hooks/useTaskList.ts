@@ -1,7 +1,5 @@
-import { useCallback, useMemo } from "react";
-import { LIMITS } from "../../domain/limits";
+import { useMemo } from "react";
 import { type Actor, leadsPeople } from "../../domain/roles";
-import type { Paged } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import {
   type TaskFilter,
@@ -65,31 +63,4 @@ export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskList
 
   const partial = standIn !== undefined && !allOwn;
   return { ...read, data, partial, dataUpdatedAt: standInAt ?? fetchedAt };
-}
-
-/**
- * For "Select all": gives a function that fetches the ids of the tasks that match, up to the largest
- * move, and says whether there are more. It needs a connection, and throws a ServerError without.
- */
-export function useMatchingTaskIds(): (
-  filter: TaskFilter,
-  sort?: TaskSort
-) => Promise<{ ids: string[]; more: boolean }> {
-  const { server } = useUserSession();
-  return useCallback(
-    async (filter, sort) => {
-      const ids = new Set<string>();
-      let after: string | null = null;
-      do {
-        const limit = Math.min(LIMITS.page, LIMITS.tasksPerMove - ids.size);
-        const page: Paged<Task> = await server.call(
-          taskCalls.list({ ...filter, sort, limit, after })
-        );
-        for (const task of page.items) ids.add(task.id);
-        after = page.next;
-      } while (after !== null && ids.size < LIMITS.tasksPerMove);
-      return { ids: [...ids], more: after !== null };
-    },
-    [server]
-  );
 }

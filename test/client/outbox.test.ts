@@ -132,7 +132,7 @@ test("every kind of edit survives the app being killed, and goes before anything
   site.wifi.cut();
   const [task, spare] = [handheld.create("Before"), handheld.create("Spare")];
   await handheld.outbox.add(taskPatch(task, { title: "After", priority: task.priority }));
-  await handheld.outbox.add(reassignment([task.id], site.picker));
+  await handheld.outbox.add(reassignment([task], site.picker));
   await handheld.outbox.add(statusChange(task, "in_progress"));
   await handheld.outbox.add(deletion(spare));
   for (let n = 0; n < 12; n++) await comment(handheld, task, String(n));
@@ -149,7 +149,7 @@ test("every kind of edit survives the app being killed, and goes before anything
   });
   expect(await titled("Spare")).toEqual([]);
   expect(await commentsOn(task)).toEqual(Array.from({ length: 13 }, (_, n) => String(n)));
-  expect(String(site.wifi.sent(/^PATCH/)[0].body)).toBe('{"title":"After"}');
+  expect(String(site.wifi.sent(/^PATCH/)[0].body)).toBe('{"title":"After","seenRevision":0}');
 });
 
 test("one unreadable row is reported, and costs none of the others", async () => {

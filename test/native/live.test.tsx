@@ -2,7 +2,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { useDashboard, useTeamOverview } from "../../src/hooks/useCounts";
 import { useCalendar } from "../../src/hooks/useClock";
 import { useTask } from "../../src/hooks/useTask";
-import { useMatchingTaskIds, useTaskList } from "../../src/hooks/useTaskList";
+import { useMatchingTasks } from "../../src/hooks/useMatchingTasks";
+import { useTaskList } from "../../src/hooks/useTaskList";
 import { useViewer } from "../../src/store/session/signIn";
 import { statusChange } from "../../src/store/outbox/taskEdits";
 import { hire } from "../support/client";
@@ -136,7 +137,7 @@ test("a long list pages to its end with no row twice, and select-all stops at th
   const picker = await newPicker();
   await Promise.all(Array.from({ length: 510 }, (_, n) => assign(picker, `Row ${n}`)));
   const filter = { assigneeId: picker.id };
-  const probe = await openProbe(() => ({ list: useTaskList(filter), all: useMatchingTaskIds() }), {
+  const probe = await openProbe(() => ({ list: useTaskList(filter), all: useMatchingTasks() }), {
     as: site.lead,
   });
   await waitFor(() => {
@@ -144,8 +145,8 @@ test("a long list pages to its end with no row twice, and select-all stops at th
     expect(new Set(titlesOf(probe.now.list)).size).toBe(510);
   });
   expect(probe.now.list.data).toHaveLength(510);
-  const ids = probe.now.list.data.slice(0, 500).map(task => task.id);
-  expect(await probe.now.all(filter)).toEqual({ ids, more: true });
+  const tasks = probe.now.list.data.slice(0, 500);
+  expect(await probe.now.all(filter)).toEqual({ tasks, more: true });
 });
 
 test("an assignment shows once as a notification, and tapping it opens the task", async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useOpenedBroadcast } from "../../hooks/useBroadcasts";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useIsUnsent } from "../../hooks/useOutbox";
-import { MissingPage } from "../shell/MissingPage";
+import { MissingRecordPage } from "../sync/MissingRecordPage";
 import { FormPage } from "../shell/pages";
 import { dueTimeWords } from "../taskList/dueWords";
 import { WaitingPill } from "../taskList/taskPills";
@@ -17,7 +17,14 @@ export function BroadcastPage({ id }: { id: string }): ReactElement {
   const unsent = useIsUnsent(id);
   const read = useOpenedBroadcast(id);
   if (!read.data) {
-    return <MissingPage what="Broadcast" reason="It may be for another team." read={read} />;
+    return (
+      <MissingRecordPage
+        id={id}
+        what="Broadcast"
+        reason="It may be for another team."
+        read={read}
+      />
+    );
   }
   const { title, body, author, createdAt } = read.data;
   return (

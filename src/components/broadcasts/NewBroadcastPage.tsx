@@ -7,8 +7,9 @@ import { AUDIENCES, AUDIENCE_NAMES, mayBroadcast } from "../../../domain/broadca
 import { type BroadcastForm, broadcastFormSchema } from "../../../domain/schemas/broadcasts";
 import { broadcastCalls } from "../../api/broadcasts";
 import { useFormDraft } from "../../hooks/useDraft";
-import { newId } from "../../lib/newId";
+import { useNewRecord } from "../../hooks/useNewRecord";
 import { announcement } from "../../store/outbox/broadcastEdits";
+import { submitNewRecord } from "../../store/outbox/reopening";
 import { useUserSession, useViewer } from "../../store/session/signIn";
 import { TeamSheet } from "../issues/TeamSheet";
 import { FormPage } from "../shell/pages";
@@ -52,18 +53,18 @@ function AudienceTeam({ control }: { control: Control<BroadcastForm> }): ReactEl
 export function NewBroadcastPage(): ReactElement {
   const viewer = useViewer();
   const { outbox } = useUserSession();
-  const [id] = useState(newId);
+  const { id, draftName } = useNewRecord("broadcast/new");
   const form = useForm<BroadcastForm>({
     resolver: zodResolver(broadcastFormSchema),
     defaultValues: { title: "", body: "", audience: "all", team: null },
   });
   const { control } = form;
-  const draft = useFormDraft("broadcast/new", form);
+  const draft = useFormDraft(draftName, form);
   if (!mayBroadcast(viewer)) return <Redirect href="/broadcasts" />;
 
   async function send({ title, body, audience, team }: BroadcastForm): Promise<void> {
     const fields = { title, body, team: audience === "team" ? team : null };
-    await outbox.add(announcement(id, fields, viewer));
+    await submitNewRecord(outbox, announcement(id, fields, viewer));
     draft.discard();
     router.replace(`/broadcast/${id}`);
   }

@@ -4,6 +4,7 @@ import { useComments } from "../../hooks/useComments";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { CommentParent } from "../../store/outbox/commentEdits";
+import { draftNames } from "../../store/session/drafts";
 import { WaitingPill } from "../taskList/taskPills";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
@@ -45,7 +46,7 @@ export const Discussion = memo(function Discussion(parent: CommentParent): React
           moreLabel="Show later comments"
           renderItem={comment => <CommentRow comment={comment} />}
         />
-        <Composer key={parent.id} draftName={`comment/${parent.id}`} onSend={thread.add} />
+        <Composer key={parent.id} draftName={draftNames.comment(parent.id)} onSend={thread.add} />
       </RaisedCard>
     </Column>
   );

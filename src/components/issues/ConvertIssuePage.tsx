@@ -3,8 +3,9 @@ import { type ReactElement, useState } from "react";
 import { isConvertible, mayTriage } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
 import { useIssue } from "../../hooks/useIssues";
-import { newId } from "../../lib/newId";
+import { useNewRecord } from "../../hooks/useNewRecord";
 import { conversion } from "../../store/outbox/issueEdits";
+import { submitNewRecord } from "../../store/outbox/reopening";
 import { useUserSession, useViewer } from "../../store/session/signIn";
 import type { TaskFields } from "../../store/outbox/taskEdits";
 import { TaskForm } from "../tasks/TaskForm";
@@ -14,12 +15,12 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
   const { id, title, description, severity, locationText } = issue;
   const viewer = useViewer();
   const { outbox } = useUserSession();
-  const [taskId] = useState(newId);
+  const { id: taskId, draftName } = useNewRecord(`issue/convert/${id}`);
   const [wasOffered] = useState(mayTriage(viewer) && isConvertible(issue));
   if (!wasOffered) return <Redirect href={`/issue/${id}`} />;
 
   async function convert(fields: TaskFields): Promise<void> {
-    await outbox.add(conversion(issue, taskId, fields, viewer));
+    await submitNewRecord(outbox, conversion(issue, taskId, fields, viewer));
     // The issue links to whichever task the server ends up with.
     router.dismissTo(`/issue/${id}`);
   }
@@ -28,7 +29,7 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
   return (
     <TaskForm
       title="Convert to task"
-      draftName={`issue/convert/${id}`}
+      draftName={draftName}
       initial={{
         title,
         description: [description, place].filter(Boolean).join("\n\n"),
@@ -42,5 +43,5 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
 
 export function ConvertIssuePage({ id }: { id: string }): ReactElement {
   const read = useIssue(id);
-  return read.data ? <ConversionForm issue={read.data} /> : <NoIssuePage read={read} />;
+  return read.data ? <ConversionForm issue={read.data} /> : <NoIssuePage id={id} read={read} />;
 }

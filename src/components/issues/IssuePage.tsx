@@ -5,7 +5,7 @@ import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { Read } from "../../hooks/useServerData";
 import { useUserSession } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
-import { MissingPage } from "../shell/MissingPage";
+import { MissingRecordPage } from "../sync/MissingRecordPage";
 import { PushedPage } from "../shell/pages";
 import { WaitingPill } from "../taskList/taskPills";
 import { StatusButtons } from "../tasks/StatusButtons";
@@ -44,12 +44,16 @@ function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): Reac
   );
 }
 
-export function NoIssuePage({ read }: { read: Read<Issue> }): ReactElement {
+export function NoIssuePage({ id, read }: { id: string; read: Read<Issue> }): ReactElement {
   const reason = "Someone who can see it can bring your team in.";
-  return <MissingPage what="Issue" reason={reason} read={read} />;
+  return <MissingRecordPage id={id} what="Issue" reason={reason} read={read} />;
 }
 
 export function IssuePage({ id }: { id: string }): ReactElement {
   const read = useIssue(id);
-  return read.data ? <LoadedIssue issue={read.data} read={read} /> : <NoIssuePage read={read} />;
+  return read.data ? (
+    <LoadedIssue issue={read.data} read={read} />
+  ) : (
+    <NoIssuePage id={id} read={read} />
+  );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import {
   CATEGORY_NAMES,
@@ -10,8 +10,10 @@ import {
 } from "../../../domain/issues";
 import { type NewIssue, newIssueSchema } from "../../../domain/schemas/issues";
 import { useFormDraft } from "../../hooks/useDraft";
-import { newId } from "../../lib/newId";
+import { useNewRecord } from "../../hooks/useNewRecord";
 import { issueReport, photoUpload } from "../../store/outbox/issueEdits";
+import { submitNewRecord } from "../../store/outbox/reopening";
+import { draftNames } from "../../store/session/drafts";
 import { useUserSession, useViewer } from "../../store/session/signIn";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
@@ -31,19 +33,19 @@ const SEVERITY_CHOICES = SEVERITIES.map(value => ({ value, label: SEVERITY_NAMES
 export function ReportIssuePage(): ReactElement {
   const viewer = useViewer();
   const { outbox } = useUserSession();
-  const [id] = useState(newId);
+  const { id, draftName } = useNewRecord("issue/new");
   const form = useForm<NewIssue>({
     resolver: zodResolver(newIssueSchema),
     defaultValues: { title: "", severity: "medium", locationText: "", description: "" },
   });
   const { control } = form;
-  const draft = useFormDraft("issue/new", form);
-  const photos = usePhotoDraft();
+  const draft = useFormDraft(draftName, form);
+  const photos = usePhotoDraft(draftNames.photosOf(draftName));
 
   async function report(fields: NewIssue): Promise<void> {
     const issue = { ...fields, id };
     const uploads = photos.ids.map(photoId => photoUpload(issue, photoId));
-    await Promise.all([issueReport(issue, viewer), ...uploads].map(outbox.add));
+    await submitNewRecord(outbox, issueReport(issue, viewer), ...uploads);
     draft.discard();
     photos.handOver();
     router.replace(`/issue/${id}`);

@@ -32,9 +32,9 @@ function problemWords(unusable: number, surplus: number): string {
 }
 
 /** The photos of a report that is being written. They outlast the app, like the rest of the draft. */
-export function usePhotoDraft(): PhotoDraft {
+export function usePhotoDraft(draftName: string): PhotoDraft {
   const { owner } = useUserSession();
-  const [ids = [], setIds] = useDraft<string[]>("issue/new/photos");
+  const [ids = [], setIds] = useDraft<string[]>(draftName);
   const [busy, setBusy] = useState(false);
   const [cameraDenied, setCameraDenied] = useState(false);
   const [problem, setProblem] = useState<string>();

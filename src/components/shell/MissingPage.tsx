@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { isRejection } from "../../api/serverError";
 import { ActionButton } from "../ui/buttons";
 import { type Loadable, NotLoaded } from "../ui/Loaded";
@@ -12,10 +12,12 @@ interface MissingPageProps {
   /** Why the server may have refused it. */
   reason: string;
   read: Loadable<unknown>;
+  /** Shown only once the record is known to be missing. */
+  children?: ReactNode;
 }
 
 /** A record's page without its record. Only the server's refusal counts as "not found". */
-export function MissingPage({ what, reason, read }: MissingPageProps): ReactElement {
+export function MissingPage({ what, reason, read, children }: MissingPageProps): ReactElement {
   return (
     <FormPage title={what}>
       {isRejection(read.error) ? (
@@ -25,6 +27,7 @@ export function MissingPage({ what, reason, read }: MissingPageProps): ReactElem
       ) : (
         <NotLoaded query={read} />
       )}
+      {isRejection(read.error) && children}
     </FormPage>
   );
 }

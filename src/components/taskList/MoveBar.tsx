@@ -11,16 +11,16 @@ import { Row } from "../ui/layout";
 import { MoveSheet } from "./MoveSheet";
 
 interface MoveBarProps {
-  ids: ReadonlySet<string>;
-  rows: readonly Task[];
+  /** As they were when ticked. */
+  chosen: readonly Task[];
   onDone: () => void;
 }
 
 /** The footer of a list while tasks are being chosen. */
-export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
+export function MoveBar({ chosen, onDone }: MoveBarProps): ReactElement {
   const { move } = useTaskActions();
   const [choosingWho, setChoosingWho] = useState(false);
-  const holders = new Set(rows.filter(row => ids.has(row.id)).map(row => row.assigneeId));
+  const holders = new Set(chosen.map(task => task.assigneeId));
   const holderId = (holders.size === 1 && [...holders][0]) || undefined;
   // The trail ends with the holder, so the step before it is their manager.
   const overview = useTeamOverview(holderId);
@@ -29,27 +29,27 @@ export function MoveBar({ ids, rows, onDone }: MoveBarProps): ReactElement {
   const findingTeam =
     !!holderId && !trail && overview.fetchStatus === "fetching" && !overview.error;
   const nearbyManager = holderId ? (trail?.at(-2) ?? trail?.[0]) : undefined;
-  const tasks = pluralize(ids.size, "task");
+  const tasks = pluralize(chosen.length, "task");
 
   function moveTo(assignee: PersonRef): void {
     onDone();
-    showToast({ tone: "good", message: `Moving ${tasks} to ${assignee.displayName}` });
-    void move([...ids], assignee);
+    showToast({ tone: "info", message: `Moving ${tasks} to ${assignee.displayName}` });
+    void move(chosen, assignee);
   }
 
   return (
     <Row wrap>
       <ActionButton kind="secondary" label="Cancel" style={styles.cancel} onPress={onDone} />
       <ActionButton
-        label={ids.size > 0 ? `Move ${tasks}` : "Tick tasks to move"}
-        disabled={ids.size === 0}
+        label={chosen.length > 0 ? `Move ${tasks}` : "Tick tasks to move"}
+        disabled={chosen.length === 0}
         busy={choosingWho && findingTeam}
         style={styles.move}
         onPress={() => setChoosingWho(true)}
       />
-      {choosingWho && !findingTeam && ids.size > 0 && (
+      {choosingWho && !findingTeam && chosen.length > 0 && (
         <MoveSheet
-          count={ids.size}
+          count={chosen.length}
           holderId={holderId}
           nearbyManager={nearbyManager}
           onChoose={moveTo}

@@ -95,7 +95,7 @@ export function TaskListPage({
           <NewTaskButton kind="primary" icon="plus" label="New task" onPress={openNewTask} />
         )
       }
-      footer={ids && <MoveBar ids={ids} rows={list.data ?? []} onDone={selection.stop} />}
+      footer={ids && <MoveBar chosen={selection.tasks} onDone={selection.stop} />}
     >
       <PagedList
         query={list}

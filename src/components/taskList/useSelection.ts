@@ -1,12 +1,16 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { LIMITS } from "../../../domain/limits";
+import type { Task } from "../../../domain/schemas/tasks";
 import type { TaskFilter, TaskSort } from "../../../domain/taskFilter";
-import { type TaskListRead, useMatchingTaskIds } from "../../hooks/useTaskList";
+import { useMatchingTasks } from "../../hooks/useMatchingTasks";
+import type { TaskListRead } from "../../hooks/useTaskList";
 import { showToast } from "../../store/toasts";
 
 export interface Selection {
   /** Undefined while no tasks are being chosen. */
   ids: ReadonlySet<string> | undefined;
+  /** The same tasks as they were when ticked, so that a move leaves out any that changed hands since. */
+  tasks: readonly Task[];
   /** Everything that one move can take is ticked. */
   complete: boolean;
   start: () => void;
@@ -17,8 +21,8 @@ export interface Selection {
   selectAll: () => Promise<void>;
 }
 
-/** By id: whether the task's row was loaded when it was ticked. */
-type Ticks = Map<string, "listed" | "further on">;
+/** By id: the task when it was ticked, and whether its row was loaded then. */
+type Ticks = Map<string, { task: Task; wasListed: boolean }>;
 
 function tellLargestMove(): void {
   showToast({
@@ -33,29 +37,39 @@ export function useSelection(
   startsChoosing: boolean
 ): Selection {
   const [ticks, setTicks] = useState<Ticks | undefined>(startsChoosing ? new Map() : undefined);
-  const matchingIds = useMatchingTaskIds();
+  const matchingTasks = useMatchingTasks();
   const { data: rows, hasNextPage } = list;
   const offline = list.fetchStatus === "paused";
-  const listed = useMemo(() => new Set(rows?.map(row => row.id)), [rows]);
+  const listed = useMemo(() => new Map(rows?.map(row => [row.id, row])), [rows]);
+  const drawn = useRef(listed);
+  useEffect(() => void (drawn.current = listed), [listed]);
 
   // A ticked task that someone has finished or moved meanwhile must not be moved unseen.
-  const ids = useMemo(() => {
-    const counts = (id: string): boolean =>
-      listed.has(id) || (hasNextPage && ticks?.get(id) === "further on");
-    return ticks && new Set([...ticks.keys()].filter(counts).slice(0, LIMITS.tasksPerMove));
-  }, [ticks, listed, hasNextPage]);
+  const tasks = useMemo(
+    () =>
+      [...(ticks?.values() ?? [])]
+        .filter(({ task, wasListed }) => listed.has(task.id) || (hasNextPage && !wasListed))
+        .map(tick => tick.task)
+        .slice(0, LIMITS.tasksPerMove),
+    [ticks, listed, hasNextPage]
+  );
+  const ids = useMemo(() => ticks && new Set(tasks.map(task => task.id)), [ticks, tasks]);
 
   async function selectAll(): Promise<void> {
     try {
       const all =
         hasNextPage && !offline
-          ? await matchingIds(filter, sort)
-          : { ids: [...listed], more: listed.size > LIMITS.tasksPerMove };
-      const chosen = all.ids.slice(0, LIMITS.tasksPerMove);
-      setTicks(
-        current =>
-          current && new Map(chosen.map(id => [id, listed.has(id) ? "listed" : "further on"]))
+          ? await matchingTasks(filter, sort)
+          : { tasks: [...listed.values()], more: listed.size > LIMITS.tasksPerMove };
+      const chosen: Ticks = new Map(
+        all.tasks
+          .slice(0, LIMITS.tasksPerMove)
+          .map(task => [
+            task.id,
+            { task: listed.get(task.id) ?? task, wasListed: listed.has(task.id) },
+          ])
       );
+      setTicks(current => current && chosen);
       if (all.more) tellLargestMove();
       else if (hasNextPage && offline) {
         showToast({
@@ -74,9 +88,10 @@ export function useSelection(
   const toggle = useCallback(
     (id: string) => {
       if (full && !full.has(id)) return tellLargestMove();
+      const task = drawn.current.get(id);
       setTicks(current => {
         const next = new Map(current);
-        return next.delete(id) ? next : next.set(id, "listed");
+        return next.delete(id) || !task ? next : next.set(id, { task, wasListed: true });
       });
     },
     [full]
@@ -84,10 +99,14 @@ export function useSelection(
 
   return {
     ids,
+    tasks,
     complete: full !== undefined || (size > 0 && size >= listed.size),
     start: () => setTicks(new Map()),
     stop: () => setTicks(undefined),
-    narrow: () => setTicks(ticks && new Map([...ticks.keys()].map(id => [id, "listed"]))),
+    narrow: () =>
+      setTicks(
+        ticks && new Map([...ticks].map(([id, { task }]) => [id, { task, wasListed: true }]))
+      ),
     toggle,
     selectAll,
   };

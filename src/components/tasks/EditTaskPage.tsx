@@ -1,33 +1,55 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import type { Task } from "../../../domain/schemas/tasks";
+import { isUnfinished } from "../../../domain/tasks";
 import { useTask } from "../../hooks/useTask";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskEditForm } from "../../hooks/useTaskEditForm";
+import type { TaskFields } from "../../store/outbox/taskEdits";
 import { useViewer } from "../../store/session/signIn";
+import { FormPage } from "../shell/pages";
+import { ActionButton } from "../ui/buttons";
+import { DraftNotice } from "../ui/DraftNotice";
+import { AsOf, type Loadable } from "../ui/Loaded";
+import { DraftClashes } from "./DraftClashes";
 import { askToGiveUp, givesUp } from "./givingUp";
 import { NoTaskPage } from "./NoTaskPage";
-import { TaskForm } from "./TaskForm";
+import { TaskFormFields } from "./TaskFormFields";
+
+function EditForm({ task, read }: { task: Task; read: Loadable<Task> }): ReactElement {
+  const viewer = useViewer();
+  const editing = useTaskEditForm(task);
+  const { form, clashes } = editing;
+  const submitted = useRef(false);
+
+  async function save(fields: TaskFields): Promise<void> {
+    const givingUp = givesUp(viewer, task, fields.assignee);
+    if ((givingUp && !(await askToGiveUp(task))) || submitted.current) return;
+    submitted.current = true;
+    await editing.save(fields);
+    router.dismissTo(givingUp ? "/tasks" : `/task/${task.id}`);
+  }
+
+  return (
+    <FormPage
+      title="Edit task"
+      footer={
+        <ActionButton
+          label={clashes.length > 0 ? "Choose what to keep, above" : "Save changes"}
+          disabled={clashes.length > 0}
+          onPress={() => void form.handleSubmit(save)()}
+        />
+      }
+    >
+      <AsOf query={read} />
+      <DraftNotice restored={editing.restored} onDiscard={editing.discard} />
+      {clashes.length > 0 && <DraftClashes task={task} editing={editing} />}
+      <TaskFormFields control={form.control} assignable={isUnfinished(task)} />
+    </FormPage>
+  );
+}
 
 export function EditTaskPage({ id }: { id: string }): ReactElement {
-  const viewer = useViewer();
   const read = useTask(id);
-  const { edit } = useTaskActions();
-  // Held as it was first shown, so that only this person's changes are sent.
-  const [before, setBefore] = useState<Task>();
-  if (!before && read.data) setBefore(read.data);
-
-  if (!before) return <NoTaskPage read={read} />;
-  return (
-    <TaskForm
-      title="Edit task"
-      draftName={`task/${id}`}
-      initial={before}
-      submitLabel="Save changes"
-      confirm={async ({ assignee }) => !givesUp(viewer, before, assignee) || askToGiveUp(before)}
-      onSubmit={async fields => {
-        await edit(before, fields);
-        router.dismissTo(givesUp(viewer, before, fields.assignee) ? "/tasks" : `/task/${id}`);
-      }}
-    />
-  );
+  if (!read.data) return <NoTaskPage id={id} read={read} />;
+  return <EditForm task={read.data} read={read} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import type { Read } from "../../hooks/useServerData";
-import { MissingPage } from "../shell/MissingPage";
+import { MissingRecordPage } from "../sync/MissingRecordPage";
 
-export function NoTaskPage({ read }: { read: Read<unknown> }): ReactElement {
+export function NoTaskPage({ id, read }: { id: string; read: Read<unknown> }): ReactElement {
   const reason = "It may have been deleted, or given to someone outside your team.";
-  return <MissingPage what="Task" reason={reason} read={read} />;
+  return <MissingRecordPage id={id} what="Task" reason={reason} read={read} />;
 }

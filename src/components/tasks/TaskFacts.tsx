@@ -45,10 +45,10 @@ export function TaskSummary({ task }: TaskProps): ReactElement {
 function DueRow({ task }: TaskProps): ReactElement {
   const now = useCurrentTime();
   const { label, tone } = dueWords(task, now);
-  const when = task.dueAt === null ? label : upperFirst(dueTimeWords(task.dueAt, now));
+  const when = task.dueAt === null ? "No due date" : upperFirst(dueTimeWords(task.dueAt, now));
   return (
     <DetailRow icon="clock" label="Due">
-      {tone === "quiet" ? (
+      {tone === "quiet" || task.finishedAt ? (
         when
       ) : (
         <AppText kind="strong" tone={tone}>
@@ -61,18 +61,19 @@ function DueRow({ task }: TaskProps): ReactElement {
 
 function AssigneeRow({ task }: TaskProps): ReactElement {
   const { edit } = useTaskActions();
-  const [choosing, setChoosing] = useState(false);
+  // Held as it was when the sheet opened, since the sheet hides whatever happens to it afterwards.
+  const [seen, setSeen] = useState<Task>();
   const { assignee } = task;
   const name = assignee?.displayName ?? "Nobody";
   const viewer = useViewer();
   const reassigns = leadsPeople(viewer) && isUnfinished(task);
 
-  async function reassign(chosen: PersonRef | null): Promise<void> {
+  async function reassign(from: Task, chosen: PersonRef | null): Promise<void> {
     if (givesUp(viewer, task, chosen)) {
       if (!(await askToGiveUp(task))) return;
       goBack();
     }
-    await edit(task, { assignee: chosen });
+    await edit(from, { assignee: chosen });
   }
 
   return (
@@ -83,13 +84,13 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
         </DetailRow>
       </Column>
       {reassigns && (
-        <ActionButton kind="secondary" label="Reassign" onPress={() => setChoosing(true)} />
+        <ActionButton kind="secondary" label="Reassign" onPress={() => setSeen(task)} />
       )}
-      {choosing && (
+      {seen && (
         <AssigneeSheet
-          current={assignee}
-          onChoose={chosen => void reassign(chosen)}
-          onClose={() => setChoosing(false)}
+          current={seen.assignee}
+          onChoose={chosen => void reassign(seen, chosen)}
+          onClose={() => setSeen(undefined)}
         />
       )}
     </Row>
@@ -111,6 +112,11 @@ export function TaskFacts({ task }: TaskProps): ReactElement {
   const { creator, createdAt, notionSyncedAt, sourceIssueId, teamId } = task;
   return (
     <RaisedCard>
+      {task.finishedAt && (
+        <DetailRow icon="check" label="Finished">
+          {dueWords(task, now).label}
+        </DetailRow>
+      )}
       <DueRow task={task} />
       <AssigneeRow task={task} />
       {teamId !== null && <TeamRow id={teamId} />}

@@ -19,14 +19,15 @@ function changeWords({ label, before, after }: FieldChange): string {
 const HistoryRow = memo(function HistoryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const now = useCurrentTime();
   const time = (instant: string): string => dueTimeWords(instant, now);
-  const { sentence, changes } = auditWording(entry, { time, onItsPage: true });
+  const { sentence, changes, arrival } = auditWording(entry, { time, onItsPage: true });
   // The page above already shows what a creation set, and what a comment said.
   const told = entry.before ? changes : changes.filter(({ label }) => label === "Assignee");
   return (
     <View style={useStyles().entry}>
       <AppText kind="smallStrong">
         {sentence}
-        <AppText kind="small" tone="quiet">{` · ${momentWords(entry.at, now)}`}</AppText>
+        <AppText kind="small" tone="quiet">{` · ${momentWords(entry.madeAt, now)}`}</AppText>
+        {!!arrival && <AppText kind="small" tone="quiet">{` · ${arrival}`}</AppText>}
       </AppText>
       {told.map(change => (
         <AppText key={change.label} kind="small" tone="quiet" selectable>

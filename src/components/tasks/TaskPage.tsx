@@ -47,6 +47,6 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
 
 export function TaskPage({ id }: { id: string }): ReactElement {
   const read = useTask(id);
-  if (!read.data) return <NoTaskPage read={read} />;
+  if (!read.data) return <NoTaskPage id={id} read={read} />;
   return <LoadedTask task={read.data} read={read} />;
 }

@@ -5,7 +5,9 @@ import { askToConfirm } from "../ui/dialogs";
 
 /** Left with nobody, a task that someone else made goes out of the viewer's sight. */
 export function givesUp(viewer: Actor, task: Task, assignee: PersonRef | null): boolean {
-  return !assignee && task.creatorId !== viewer.id && !isSuperadmin(viewer);
+  return (
+    !assignee && task.assigneeId !== null && task.creatorId !== viewer.id && !isSuperadmin(viewer)
+  );
 }
 
 export function askToGiveUp({ creator }: Task): Promise<boolean> {

@@ -1,5 +1,6 @@
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
 import type { PersonRef } from "../../../domain/schemas/common";
+import { broadcastCalls } from "../../api/broadcasts";
 import { isoNow } from "../../lib/clock";
 import type { Edit, OutboxEntry } from "./edits";
 
@@ -24,7 +25,7 @@ export function announcement(
   return {
     kind: "broadcast",
     shown,
-    call: { method: "POST", path: "/broadcasts", body: given },
+    call: broadcastCalls.send(given),
     topics: ["broadcasts"],
     about: [id],
     creates: id,
@@ -37,7 +38,7 @@ export function readMark({ id, title }: Pick<Broadcast, "id" | "title">): Broadc
   return {
     kind: "broadcast",
     shown: { read: true },
-    call: { method: "POST", path: `/broadcasts/${id}/read` },
+    call: broadcastCalls.markRead(id),
     topics: ["broadcasts"],
     about: [id],
     summary: `Marking “${title}” as read`,

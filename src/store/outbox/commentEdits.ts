@@ -1,5 +1,6 @@
 import type { Comment } from "../../../domain/schemas/comments";
 import type { PersonRef } from "../../../domain/schemas/common";
+import { commentCalls } from "../../api/comments";
 import { isoNow } from "../../lib/clock";
 import type { Edit } from "./edits";
 
@@ -9,17 +10,11 @@ export interface CommentParent {
   title: string;
 }
 
-export function threadOf(parent: CommentParent): { topic: "tasks" | "issues"; path: string } {
-  const topic = `${parent.type}s` as const;
-  return { topic, path: `/${topic}/${encodeURIComponent(parent.id)}/comments` };
-}
-
 export function newComment(
   parent: CommentParent,
   { id, body }: Pick<Comment, "id" | "body">,
   author: PersonRef
 ): Edit<Comment> {
-  const { topic, path } = threadOf(parent);
   return {
     kind: "comment",
     shown: {
@@ -31,8 +26,8 @@ export function newComment(
       author: { id: author.id, displayName: author.displayName },
       createdAt: isoNow(),
     },
-    call: { method: "POST", path, body: { id, body } },
-    topics: [topic],
+    call: commentCalls.add(parent, { id, body }),
+    topics: [`${parent.type}s`],
     about: [parent.id],
     creates: id,
     summary: `Comment on “${parent.title}”`,

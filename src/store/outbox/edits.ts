@@ -1,5 +1,8 @@
+import { omit } from "es-toolkit/object";
 import type { Topic } from "../../../domain/live";
+import type { Clash } from "../../../domain/schemas/clashes";
 import type { ServerCall } from "../../api/http";
+import type { Clock } from "../../lib/clock";
 
 /** A write, as the outbox takes it. It is stored as JSON. */
 export interface Edit<Shown = unknown> {
@@ -20,8 +23,12 @@ export interface Edit<Shown = unknown> {
   summary: string;
   /** What the person typed, kept for them to copy if it is rejected. */
   typed?: string;
-  /** By id. A refusal names a record by id alone once it is out of the person's sight. */
+  /** A move's tasks, by id, since the server names one by id alone once it is out of sight. */
   titles?: Record<string, string>;
+  /** By task id, the revision that its author was looking at. */
+  seenRevisions?: Record<string, number>;
+  /** The values that a form's changed fields had, for opening that form again. */
+  replaces?: unknown;
 }
 
 export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {
@@ -38,6 +45,24 @@ export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {
   sentAs?: number;
   /** Why it was rejected, or why a waiting upload last failed. */
   problem?: string;
+  /** More lines of the reason than a toast can hold. */
+  details?: string[];
+  /** It was rejected because of these changes, which its author had not seen. */
+  clash?: Clash;
+  /** It was rejected because its record is not there, so no form could send it again. */
+  recordGone?: boolean;
+}
+
+/** The edit may be a rejected entry that is queued again, which then sheds its refusal. */
+export function newEntry(edit: Edit, key: string, queue: OutboxEntry[], clock: Clock): OutboxEntry {
+  return {
+    ...omit(edit as OutboxEntry, ["problem", "recordGone"]),
+    key,
+    position: Math.max(0, ...queue.map(entry => entry.position)) + 1,
+    queuedAt: new Date(clock.now()).toISOString(),
+    stamp: clock.stamp(),
+    state: "waiting",
+  };
 }
 
 export function isWaiting(entry: OutboxEntry): boolean {

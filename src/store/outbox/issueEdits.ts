@@ -1,10 +1,11 @@
 import { ISSUE_STATUS_NAMES, type IssueStatus } from "../../../domain/issues";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Issue, NewIssue } from "../../../domain/schemas/issues";
+import { issueCalls } from "../../api/issues";
 import { isoNow } from "../../lib/clock";
 import type { Edit, OutboxEntry } from "./edits";
 import type { RecordEdit } from "./recordOverlay";
-import { type TaskEdit, type TaskFields, creation } from "./taskEdits";
+import { type TaskEdit, type TaskFields, creation, newTaskBody } from "./taskEdits";
 
 type IssueEdit = Edit<Partial<Issue>>;
 type Named = Pick<Issue, "id" | "title">;
@@ -37,7 +38,7 @@ export function issueReport(fields: NewIssue & Named, reporter: PersonRef): Issu
   };
   return issueEdit(fields, {
     shown,
-    call: { method: "POST", path: "/issues", body: fields },
+    call: issueCalls.report(fields),
     creates: id,
     summary: `Report of “${title}”`,
     typed: [title, locationText, description].filter(Boolean).join("\n\n"),
@@ -49,7 +50,7 @@ export function photoUpload({ id, title }: Named, photoId: string): Edit<null> {
   return {
     kind: "photo",
     shown: null,
-    call: { method: "POST", path: `/issues/${id}/photos?id=${photoId}` },
+    call: issueCalls.addPhoto(id, photoId),
     photoId,
     topics: ["issues"],
     about: [id],
@@ -61,7 +62,7 @@ export function photoUpload({ id, title }: Named, photoId: string): Edit<null> {
 export function issueMove(issue: Named, status: IssueStatus): IssueEdit {
   return issueEdit(issue, {
     shown: { status },
-    call: { method: "PATCH", path: `/issues/${issue.id}`, body: { status } },
+    call: issueCalls.edit(issue.id, { status }),
     summary: `“${issue.title}” to ${ISSUE_STATUS_NAMES[status]}`,
   });
 }
@@ -69,7 +70,7 @@ export function issueMove(issue: Named, status: IssueStatus): IssueEdit {
 export function teamInvitation(issue: Issue, team: Issue["teams"][number]): IssueEdit {
   return issueEdit(issue, {
     shown: { teams: [...issue.teams, team] },
-    call: { method: "POST", path: `/issues/${issue.id}/teams`, body: { teamId: team.id } },
+    call: issueCalls.bringInTeam(issue.id, team.id),
     summary: `Bringing ${team.name} in on “${issue.title}”`,
   });
 }
@@ -85,7 +86,7 @@ export function conversion(
   return {
     ...edit,
     shown: { ...edit.shown, sourceIssueId: issue.id },
-    call: { ...edit.call, path: `/issues/${issue.id}/convert` },
+    call: issueCalls.convert(issue.id, newTaskBody(taskId, fields)),
     topics: ["tasks", "issues"],
   };
 }

@@ -1,29 +1,22 @@
 import type { StoreApi } from "zustand/vanilla";
-import { ErrorCode } from "../../../domain/errors";
-import { ServerError, isRejection } from "../../api/serverError";
-import { type Edit, type OutboxEntry, isWaiting, touches } from "./edits";
+import { isRejection } from "../../api/serverError";
+import { isAsGoodAsSent, refusalIn, refusedEntries, splitMove } from "./answers";
+import { type Edit, type OutboxEntry, isWaiting, newEntry } from "./edits";
+import { withoutReplacedAssignments } from "./replacedAssignments";
 import { createRetryQueue } from "./retryQueue";
 import { type OutboxState, openEntryList } from "./outboxEntries";
 import type { Clock } from "../../lib/clock";
 import type { StoredMap } from "../../lib/storedMap";
 
 const SENT_EDITS_KEPT = 300;
-
-const MADE_ALREADY = new ServerError(409, {
-  code: "conflict",
-  message: "Someone else made it first, so yours was not used.",
-});
-
-/** Whoever converts an issue second is answered with the first person's task. */
-function isAnothersRecord({ creates }: OutboxEntry, answer: unknown): boolean {
-  const { id = creates } = (answer ?? {}) as { id?: string };
-  return creates !== undefined && id !== creates;
-}
+const SKIPPED = { status: 0, message: "You skipped it, as the server kept failing on it." };
 
 export interface Outbox {
   store: StoreApi<OutboxState>;
   /** Shows the edit at once, and resolves when it is on disk. A second create of one id is ignored. */
   add: (edit: Edit) => Promise<void>;
+  /** Queues edits in place of rejected ones, whose photos are left for their new owner. */
+  replace: (rejected: OutboxEntry[], edits: Edit[]) => Promise<void>;
   /** Tries whatever waits now, without sitting out the backoff. */
   retry: () => void;
   /** The edit that is sent next, and that all the others wait for. */
@@ -79,28 +72,22 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     return saving;
   }
 
-  async function accept(entry: OutboxEntry): Promise<void> {
-    const sent: OutboxEntry = { ...entry, state: "sent", sentAs: ++editsSent, problem: undefined };
+  async function accept(entry: OutboxEntry, answer?: unknown): Promise<void> {
+    const [applied, left] = splitMove(entry, answer);
+    const sent: OutboxEntry = {
+      ...applied,
+      state: "sent",
+      sentAs: ++editsSent,
+      problem: undefined,
+    };
+    if (left && !entryAt(left.key)) {
+      void list.append(left);
+      onAnswered(left);
+    }
     await settle(sent);
     onReleased(sent);
     if (entries().some(isWaiting)) return;
     await remove(sentEntries().filter(old => (old.sentAs ?? 0) <= editsSent - SENT_EDITS_KEPT));
-  }
-
-  async function reject(entry: OutboxEntry, refusal: string): Promise<void> {
-    const problem = refusal.replace(/[\da-f-]{36}/g, id =>
-      entry.titles?.[id] ? `“${entry.titles[id]}”` : id
-    );
-    const rejected: OutboxEntry = { ...entry, state: "rejected", problem };
-    const orphans = entries()
-      .filter(other => other.key !== entry.key && isWaiting(other))
-      .filter(other => entry.creates && touches(other, entry.creates))
-      .map((orphan): OutboxEntry => ({
-        ...orphan,
-        state: "rejected",
-        problem: `It depended on this, which was not saved: ${entry.summary}`,
-      }));
-    await settle(rejected, ...orphans);
   }
 
   async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
@@ -112,10 +99,15 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   async function attempt(entry: OutboxEntry): Promise<boolean> {
     await saved.written();
     if (closed) return false;
-    const failure = await send(entry).then(
-      answer => (isAnothersRecord(entry, answer) ? MADE_ALREADY : undefined),
-      (error: Error) => error
-    );
+    const call = withoutReplacedAssignments(entry, entries());
+    let answer: unknown;
+    let failure: Error | undefined;
+    try {
+      answer = call && (await send({ ...entry, call }));
+      failure = refusalIn(entry, answer);
+    } catch (error) {
+      failure = error as Error;
+    }
     // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
     if (closed) return false;
     // Dealt with meanwhile. One that was skipped but got through after all counts as sent.
@@ -127,8 +119,8 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       await noteFailure(entry, failure.message);
       return false;
     }
-    if (refusal && refusal.code !== ErrorCode.AlreadyApplied) await reject(entry, refusal.message);
-    else await accept(entry);
+    if (!refusal || isAsGoodAsSent(entry, refusal)) await accept(entry, answer);
+    else await settle(...refusedEntries(entry, refusal, entries()));
     if (entry.creates) uploadQueue.run();
     return true;
   }
@@ -152,6 +144,15 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     uploadQueue.run();
   }
 
+  function add(edit: Edit): Promise<void> {
+    const isRepeat = (entry: OutboxEntry): boolean =>
+      entry.state !== "rejected" && entry.creates === edit.creates;
+    if (edit.creates && entries().some(isRepeat)) return saved.written();
+    const saving = list.append(newEntry(edit, newKey(), entries(), clock));
+    (edit.photoId ? uploadQueue : editQueue).run();
+    return saving;
+  }
+
   retry();
 
   return {
@@ -160,39 +161,28 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     firstInLine,
     async skip(key) {
       const entry = entryAt(key);
-      if (entry?.state === "waiting")
-        await reject(entry, "You skipped it, as the server kept failing on it.");
+      if (entry?.state === "waiting") await settle(...refusedEntries(entry, SKIPPED, entries()));
       retry();
     },
     async follow(key, theirs) {
       const ours = entryAt(key);
-      if (!ours && theirs && isWaiting(theirs)) {
+      if (!ours && theirs && theirs.state !== "sent") {
         // Both tabs send it, since either may be closed. Its key applies it once.
         list.adopt(theirs);
         retry();
       }
       if (!ours || ours.state === "sent" || ours.state === theirs?.state) return;
       if (!theirs) await remove([ours]);
-      else if (theirs.state === "sent") await accept(ours);
+      else if (theirs.state === "sent") await accept({ ...ours, about: theirs.about });
       else if (theirs.state === "rejected") await settle(theirs);
     },
     editsSent: () => editsSent,
     forgetSent: () => remove(sentEntries()),
-    add(edit) {
-      const isRepeat = (entry: OutboxEntry): boolean =>
-        entry.state !== "rejected" && entry.creates === edit.creates;
-      if (edit.creates && entries().some(isRepeat)) return saved.written();
-      const entry: OutboxEntry = {
-        ...edit,
-        key: newKey(),
-        position: (entries().at(-1)?.position ?? 0) + 1,
-        queuedAt: new Date(clock.now()).toISOString(),
-        stamp: clock.stamp(),
-        state: "waiting",
-      };
-      const saving = list.append(entry);
-      (edit.photoId ? uploadQueue : editQueue).run();
-      return saving;
+    add,
+    replace(rejected, edits) {
+      // The new edits reach the disk first, so that being closed in between loses nothing.
+      edits.forEach(add);
+      return remove(entries().filter(entry => rejected.some(({ key }) => key === entry.key)));
     },
     async dismiss(key) {
       const gone = entries().filter(entry => entry.key === key);

@@ -1,19 +1,34 @@
+import { pick } from "es-toolkit/object";
 import type { PersonRef } from "../../../domain/schemas/common";
-import type { Task } from "../../../domain/schemas/tasks";
+import type { NewTask, Task, TaskPatch } from "../../../domain/schemas/tasks";
+import {
+  BLANK_TASK,
+  type EditableField,
+  type TaskValues,
+  changedFields,
+  patched,
+} from "../../../domain/taskFields";
 import { TASK_STATUS_NAMES, type TaskStatus } from "../../../domain/tasks";
 import { pluralize } from "../../../domain/text";
+import { taskCalls } from "../../api/tasks";
 import { isoNow } from "../../lib/clock";
 import type { Edit } from "./edits";
+import { type ShownTask, revisionSeen } from "./taskOverlay";
 
-/** What Task edit holds. The assignee comes with a name, to show before the server has answered. */
-export interface TaskFields extends Pick<Task, "title" | "description" | "priority" | "dueAt"> {
-  assignee: PersonRef | null;
-}
+/** New values for a task. The assignee comes with a name, to show before the server has answered. */
+export type TaskChanges = Partial<Omit<TaskValues, "assigneeId"> & { assignee: PersonRef | null }>;
+
+export const FORM_FIELDS = ["title", "assignee", "priority", "dueAt", "description"] as const;
+
+/** What the task form holds. */
+export type TaskFields = Required<Pick<TaskChanges, (typeof FORM_FIELDS)[number]>>;
 
 /** The fields to lay over each task that the edit is about. A create gives all of them. */
 export type TaskEdit = Edit<Partial<Task>>;
 
-type Named = Pick<Task, "id" | "title">;
+export function patchOf({ assignee, ...values }: TaskChanges): TaskPatch {
+  return { ...values, ...(assignee !== undefined && { assigneeId: assignee?.id ?? null }) };
+}
 
 function assignedTo(person: PersonRef | null): Pick<Task, "assigneeId" | "assignee"> {
   return {
@@ -22,32 +37,32 @@ function assignedTo(person: PersonRef | null): Pick<Task, "assigneeId" | "assign
   };
 }
 
-function typedIn({ title, description }: Partial<TaskFields>): string | undefined {
-  return [title, description].filter(Boolean).join("\n\n") || undefined;
+export function typedIn({ title, description, blockedReason }: TaskChanges): string | undefined {
+  return [title, description, blockedReason].filter(Boolean).join("\n\n") || undefined;
 }
 
 function taskEdit(edit: Omit<TaskEdit, "kind" | "topics">): TaskEdit {
   return { kind: "task", topics: ["tasks"], ...edit };
 }
 
+export function newTaskBody(id: string, fields: TaskFields): NewTask {
+  return { id, ...patchOf(pick(fields, FORM_FIELDS)), title: fields.title };
+}
+
 export function creation(id: string, fields: TaskFields, creator: PersonRef): TaskEdit {
-  const { title, description, priority, dueAt, assignee } = fields;
-  const given = { id, title, description, priority, dueAt };
+  const body = newTaskBody(id, fields);
   const now = isoNow();
   const task: Task = {
-    ...given,
-    ...assignedTo(assignee),
-    status: "open",
+    ...patched(BLANK_TASK, body, now),
+    ...assignedTo(fields.assignee),
+    id,
     creatorId: creator.id,
     creator: { id: creator.id, displayName: creator.displayName },
     teamId: null,
     sourceIssueId: null,
+    routineId: null,
     notionPageId: null,
     notionSyncedAt: null,
-    routineId: null,
-    blockedReason: null,
-    blockedAt: null,
-    finishedAt: null,
     createdAt: now,
     updatedAt: now,
     revision: 0,
@@ -55,63 +70,73 @@ export function creation(id: string, fields: TaskFields, creator: PersonRef): Ta
   };
   return taskEdit({
     shown: task,
-    call: { method: "POST", path: "/tasks", body: { ...given, assigneeId: task.assigneeId } },
+    call: taskCalls.create(body),
     about: [id],
     creates: id,
-    summary: `New task “${title}”`,
+    summary: `New task “${fields.title}”`,
     typed: typedIn(fields),
   });
 }
 
-function instantOf(time: string | null): number | null {
-  return time === null ? null : Date.parse(time);
-}
-
-/** Carries only what differs from `before`, so that two people editing different fields both win. */
-export function taskPatch(before: Task, after: Partial<TaskFields>): TaskEdit | undefined {
-  const { title, description, priority, dueAt, assignee } = { ...before, ...after };
-  const changed = {
-    ...(title !== before.title && { title }),
-    ...(description !== before.description && { description }),
-    ...(priority !== before.priority && { priority }),
-    ...(instantOf(dueAt) !== instantOf(before.dueAt) && { dueAt }),
-    ...((assignee?.id ?? null) !== before.assigneeId && assignedTo(assignee)),
+function fieldEdit(task: ShownTask, changes: TaskChanges, fields: EditableField[]): TaskEdit {
+  const patch = pick(patchOf(changes), fields);
+  const seenRevision = revisionSeen(task, fields);
+  const shown = {
+    ...(patch as Partial<TaskValues>),
+    ...("assigneeId" in patch && assignedTo(changes.assignee ?? null)),
   };
-  if (Object.keys(changed).length === 0) return undefined;
-  const { assignee: _named, ...body } = changed;
-  return taskEdit({
-    shown: changed,
-    call: { method: "PATCH", path: `/tasks/${before.id}`, body },
-    about: [before.id],
-    summary: `Change to “${before.title}”`,
-    typed: typedIn(changed),
-  });
-}
-
-export function statusChange(task: Named, status: TaskStatus): TaskEdit {
-  return taskEdit({
-    shown: { status },
-    call: { method: "PATCH", path: `/tasks/${task.id}`, body: { status } },
-    about: [task.id],
-    summary: `“${task.title}” to ${TASK_STATUS_NAMES[status]}`,
-  });
-}
-
-export function reassignment(taskIds: string[], assignee: PersonRef | null): TaskEdit {
-  const shown = assignedTo(assignee);
-  const body = { taskIds, assigneeId: shown.assigneeId, onlyUnfinished: true };
   return taskEdit({
     shown,
-    call: { method: "POST", path: "/tasks/reassign", body },
-    about: taskIds,
-    summary: `Move of ${pluralize(taskIds.length, "task")} to ${assignee?.displayName ?? "nobody"}`,
+    call: taskCalls.edit(task.id, { ...patch, seenRevision }),
+    about: [task.id],
+    seenRevisions: { [task.id]: seenRevision },
+    replaces: pick(
+      task,
+      FORM_FIELDS.filter(field => field in shown)
+    ),
+    summary: shown.status
+      ? `“${task.title}” to ${TASK_STATUS_NAMES[shown.status]}`
+      : `Change to “${task.title}”`,
+    typed: typedIn(shown),
   });
 }
 
-export function deletion(task: Named): TaskEdit {
+/** Carries only what differs from the task as it was seen, so that edits to different fields both win. */
+export function taskPatch(seen: ShownTask, changes: TaskChanges): TaskEdit | undefined {
+  const fields = changedFields(seen, patchOf(changes));
+  return fields.length > 0 ? fieldEdit(seen, changes, fields) : undefined;
+}
+
+export function statusChange(seen: ShownTask, status: TaskStatus): TaskEdit {
+  return fieldEdit(seen, { status }, ["status"]);
+}
+
+export function moveSummary(count: number, assignee: PersonRef | null | undefined): string {
+  return `Move of ${pluralize(count, "task")} to ${assignee?.displayName ?? "nobody"}`;
+}
+
+/** The tasks are as they were when chosen. The server leaves out any that has moved on since. */
+export function reassignment(seen: readonly ShownTask[], assignee: PersonRef | null): TaskEdit {
+  const shown = assignedTo(assignee);
+  const taskIds = seen.map(task => task.id);
+  const seenRevisions = Object.fromEntries(
+    seen.map(task => [task.id, revisionSeen(task, ["assigneeId"])])
+  );
+  const { assigneeId } = shown;
+  return taskEdit({
+    shown,
+    call: taskCalls.reassign({ taskIds, assigneeId, onlyUnfinished: true, seenRevisions }),
+    about: taskIds,
+    seenRevisions,
+    titles: Object.fromEntries(seen.map(task => [task.id, task.title])),
+    summary: moveSummary(seen.length, assignee),
+  });
+}
+
+export function deletion(task: Pick<Task, "id" | "title">): TaskEdit {
   return taskEdit({
     shown: { deleted: true },
-    call: { method: "DELETE", path: `/tasks/${task.id}` },
+    call: taskCalls.remove(task.id),
     about: [task.id],
     summary: `Deletion of “${task.title}”`,
   });

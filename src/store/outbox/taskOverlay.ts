@@ -1,4 +1,5 @@
 import type { Task } from "../../../domain/schemas/tasks";
+import { type EditableField, changedFields, patched } from "../../../domain/taskFields";
 import { type OutboxEntry, isMissingFrom } from "./edits";
 
 export type TaskEntry = OutboxEntry<Partial<Task>>;
@@ -10,6 +11,24 @@ export interface TaskCopy {
   fetchedAt: number;
 }
 
+/** A task as its viewer sees it, with their own edits laid over the server's copy. */
+export interface ShownTask extends Task {
+  /** By field, the revision at which an edit began to cover the copy's newer value from the viewer. */
+  coveredSince?: Partial<Record<EditableField, number>>;
+}
+
+/** Finishing a task clashes with reassigning it, so an edit of either depends on both. */
+export function withLinkedFields(fields: EditableField[]): EditableField[] {
+  const linked: EditableField[] = ["status", "assigneeId", "blockedReason"];
+  return fields.some(field => linked.includes(field)) ? [...fields, ...linked] : fields;
+}
+
+/** The latest revision up to which the viewer has really seen these fields. */
+export function revisionSeen(task: ShownTask, fields: EditableField[]): number {
+  const covered = withLinkedFields(fields).flatMap(field => task.coveredSince?.[field] ?? []);
+  return Math.min(task.revision, ...covered);
+}
+
 export function editsByTask(entries: TaskEntry[]): Map<string, TaskEntry[]> {
   const byTask = new Map<string, TaskEntry[]>();
   for (const entry of entries) {
@@ -18,17 +37,35 @@ export function editsByTask(entries: TaskEntry[]): Map<string, TaskEntry[]> {
   return byTask;
 }
 
+function withEdit(task: ShownTask, { shown, queuedAt, seenRevisions }: TaskEntry): ShownTask {
+  const { assignee, deleted = task.deleted } = shown;
+  const seen = seenRevisions?.[task.id] ?? task.revision;
+  const covered = seen < task.revision ? changedFields(task, shown) : [];
+  return {
+    ...patched(task, shown, queuedAt),
+    // The team follows the assignee, and only the server knows the new one's.
+    ...(assignee !== undefined && { assignee, teamId: null }),
+    ...(covered.length > 0 && {
+      coveredSince: {
+        ...Object.fromEntries(covered.map(field => [field, seen])),
+        ...task.coveredSince,
+      },
+    }),
+    deleted,
+    updatedAt: queuedAt,
+  };
+}
+
 /** The task with the edits that its copy lacks. With no copy, only a create can yield one. */
-export function withEdits(copy: TaskCopy | undefined, edits: TaskEntry[] = []): Task | undefined {
-  let task = copy?.task;
+export function withEdits(
+  copy: TaskCopy | undefined,
+  edits: TaskEntry[] = []
+): ShownTask | undefined {
+  let task: ShownTask | undefined = copy?.task;
   for (const edit of edits) {
     if (!isMissingFrom(edit, copy?.editsSent ?? 0)) continue;
     if (edit.creates) task ??= edit.shown as Task;
-    else if (task) {
-      // The team follows the assignee, and only the server knows the new one's.
-      const teamId = "assigneeId" in edit.shown ? null : task.teamId;
-      task = { ...task, ...edit.shown, teamId, updatedAt: edit.queuedAt };
-    }
+    else if (task) task = withEdit(task, edit);
   }
   return task;
 }

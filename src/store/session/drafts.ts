@@ -1,5 +1,7 @@
+import { mapValues } from "es-toolkit/object";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { StoredMap } from "../../lib/storedMap";
+import type { TaskFields } from "../outbox/taskEdits";
 
 /** One person's half-written forms, by name. */
 export interface Drafts {
@@ -8,8 +10,30 @@ export interface Drafts {
   set: (name: string, draft: unknown) => void;
 }
 
+/** The drafts that more than their own form has to find. */
+export const draftNames = {
+  taskEdit: (taskId: string): string => `task/${taskId}`,
+  comment: (parentId: string): string => `comment/${parentId}`,
+  refused: (recordId: string): string => `refused/${recordId}`,
+  photosOf: (draftName: string): string => `${draftName}/photos`,
+};
+
+export interface TaskEditDraft {
+  changes: Partial<TaskFields>;
+  /** What each changed field held for its author. A task that now holds something else is a clash. */
+  before: Partial<TaskFields>;
+  /** The revision that its author saw. */
+  revision: number;
+}
+
+/** Version 0.1.0 kept only an edit's new values, so each is put to its author as a clash. */
+function upgradeDraft(draft: unknown, name: string): unknown {
+  const isOldEdit = /^task\/[\da-f-]{36}$/.test(name) && !("changes" in (draft as object));
+  return isOldEdit ? { changes: draft, before: {}, revision: 0 } : draft;
+}
+
 export async function openDrafts(storage: StoredMap<unknown>): Promise<Drafts> {
-  const saved = await storage.readAll();
+  const saved = mapValues(await storage.readAll(), upgradeDraft);
   const store = createStore<Record<string, unknown>>(() => saved);
   return {
     store,

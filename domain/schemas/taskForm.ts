@@ -1,0 +1,9 @@
+import { personRefSchema } from "./common";
+import { descriptionSchema, taskSchema, titleSchema } from "./tasks";
+
+/** The form holds the assignee with a name, to show before the server has answered. */
+export const taskFormSchema = taskSchema.pick({ priority: true, dueAt: true }).extend({
+  title: titleSchema,
+  description: descriptionSchema,
+  assignee: personRefSchema.nullable(),
+});
