@@ -51,13 +51,14 @@ const RECORDS = {
   User: userSchema,
 };
 
-/** The two calls that do not speak JSON, and so have no schema to say so. */
+/** The calls that do not speak JSON, and so have no schema to say so. */
 const BINARY = { type: "string", format: "binary" };
 const NOT_JSON: Record<string, object> = {
   "/issues/:id/photos": {
     consumes: ["multipart/form-data"],
     body: { type: "object", properties: { photo: BINARY }, required: ["photo"] },
   },
+  "/admin/users/import": { consumes: ["text/csv"] },
   "/media/:key": { response: { 200: { content: { "image/jpeg": { schema: BINARY } } } } },
 };
 

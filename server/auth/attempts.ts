@@ -3,6 +3,7 @@ import pLimit, { type LimitFunction } from "p-limit";
 import { pluralize } from "../../domain/text";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
+import { isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 
 const MOST_ATTEMPTS = 10;
@@ -42,8 +43,8 @@ export async function lockedUntil(db: Db, subject: string, now: number): Promise
   return lock?.expiresAt ?? null;
 }
 
-export async function forgetAttempts(db: Db, subject: string): Promise<void> {
-  await db.deleteFrom("attempts").where("subject", "=", subject).execute();
+export async function forgetAttempts(db: Db, subjects: string[]): Promise<void> {
+  await db.deleteFrom("attempts").where(isAmong("subject", subjects)).execute();
 }
 
 const queues = new Map<string, { limit: LimitFunction; checks: number }>();
@@ -65,7 +66,7 @@ export function limitGuesses(
   const check = async (): Promise<boolean> => {
     const attempt = await countAttempt(context, subject);
     const right = await isRight();
-    if (right) await forgetAttempts(context.db, subject);
+    if (right) await forgetAttempts(context.db, [subject]);
     else if (attempt === MOST_ATTEMPTS) await onLock?.();
     return right;
   };

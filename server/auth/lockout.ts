@@ -23,5 +23,5 @@ export async function liftLockout({ tx, now, audit }: Change, user: Account): Pr
   if (await lockedUntil(tx, user.email, now)) {
     audit({ action: "user.unlock", entityId: user.id, entityName: user.displayName });
   }
-  await forgetAttempts(tx, user.email);
+  await forgetAttempts(tx, [user.email]);
 }

@@ -17,6 +17,7 @@ import { liveRoutes } from "../live/routes";
 import { notificationRoutes } from "../notifications/routes";
 import { notionRoutes } from "../notion/routes";
 import { passwordRoutes } from "../passwords/routes";
+import { importRoutes } from "../people/import/routes";
 import { peopleRoutes } from "../people/routes";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
@@ -41,6 +42,7 @@ const FEATURES: Routes[] = [
   authRoutes,
   passwordRoutes,
   peopleRoutes,
+  importRoutes,
   taskReadRoutes,
   taskWriteRoutes,
   teamRoutes,

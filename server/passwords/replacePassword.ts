@@ -1,5 +1,5 @@
 import { write } from "../db/change";
-import { setPassword } from "../people/accounts";
+import { setPassword } from "./setPassword";
 import { randomPassword } from "../people/firstSuperadmin";
 import type { ServerContext } from "../db/context";
 import { hashPassword } from "../auth/passwordHash";

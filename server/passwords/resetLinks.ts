@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
+import { isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { UserRow } from "../db/tables";
 import { invalid } from "../common/refusal";
@@ -56,6 +57,6 @@ export async function withdrawLink(db: Db, token: string): Promise<void> {
   await db.deleteFrom("resetLinks").where("tokenHash", "=", hashOf(token)).execute();
 }
 
-export async function voidLinksOf(tx: Db, userId: string): Promise<void> {
-  await tx.deleteFrom("resetLinks").where("userId", "=", userId).execute();
+export async function voidLinksOf(tx: Db, userIds: string[]): Promise<void> {
+  await tx.deleteFrom("resetLinks").where(isAmong("userId", userIds)).execute();
 }

@@ -13,7 +13,7 @@ import { hashPassword, isPassword } from "../auth/passwordHash";
 import { write } from "../db/change";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
-import { setPassword } from "../people/accounts";
+import { setPassword } from "./setPassword";
 import { invalid } from "../common/refusal";
 import { accountOfLink } from "./resetLinks";
 import { mailResetLink } from "./resetMail";

@@ -11,13 +11,14 @@ import {
   userSchema,
 } from "../../domain/schemas/people";
 import { differences } from "../audit/differences";
-import { forgetAttempts } from "../auth/attempts";
 import { signOutEverywhere } from "../auth/sessions";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
-import { flag } from "../db/tables";
+import { insertAll } from "../db/insertAll";
+import { type UserRow, flag } from "../db/tables";
 import { TOPICS } from "../db/changeEvents";
 import { voidLinksOf } from "../passwords/resetLinks";
+import { setPassword } from "../passwords/setPassword";
 import { conflict, invalid } from "../common/refusal";
 import { type Part, viewersOfTasksWith } from "../tasks/viewers";
 import { redrawLines, resetScopes } from "./lines";
@@ -40,19 +41,48 @@ async function checkEmailAndTeam(
   tx: Db,
   person: Pick<User, "id" | "email" | "teamId">
 ): Promise<void> {
-  const holder = await tx
+  const owner = await tx
     .selectFrom("users")
     .select("displayName")
     .where("email", "=", person.email)
     .where("id", "!=", person.id)
     .executeTakeFirst();
-  if (holder) {
-    const message = `${holder.displayName} already has this email address`;
+  if (owner) {
+    const message = `${owner.displayName} already has this email address`;
     throw conflict(message, { email: message });
   }
   if (person.teamId && !(await findTeam(tx, person.teamId))) {
     throw invalid("teamId", "That team does not exist");
   }
+}
+
+export function newUserRow(
+  person: Pick<UserRow, "id" | "email" | "displayName" | "role" | "managerId" | "teamId">,
+  keys: ReturnType<typeof personKeys>,
+  passwordHash: string,
+  now: number
+): UserRow {
+  const { id, email, displayName, role, managerId, teamId } = person;
+  return {
+    id,
+    email,
+    displayName,
+    role,
+    managerId,
+    teamId,
+    ...keys,
+    active: 1,
+    passwordHash,
+    pushEnabled: 1,
+    pushAssignments: 1,
+    pushReminders: 1,
+    timeZone: null,
+    awayUntil: null,
+    lastSeenAt: null,
+    reach: 0,
+    scopeVersion: randomUUID(),
+    createdAt: now,
+  };
 }
 
 export async function createUser(
@@ -66,23 +96,8 @@ export async function createUser(
   await checkEmailAndTeam(tx, person);
   await checkPlace(tx, { ...person, active: true });
 
-  await tx
-    .insertInto("users")
-    .values({
-      ...person,
-      ...personKeys(person),
-      active: 1,
-      passwordHash: fields.passwordHash,
-      pushEnabled: 1,
-      pushAssignments: 1,
-      pushReminders: 1,
-      awayUntil: null,
-      lastSeenAt: null,
-      reach: 0,
-      scopeVersion: randomUUID(),
-      createdAt: change.now,
-    })
-    .execute();
+  const row = newUserRow(person, personKeys(person), fields.passwordHash, change.now);
+  await insertAll(tx, "users", [row]);
   await redrawLines(change, person);
 
   const user = await readUser(tx, id);
@@ -94,20 +109,6 @@ export async function createUser(
   });
   change.announce({ topic: "people", lineOf: [id] });
   return user;
-}
-
-/** Sets a password, which signs the person out everywhere but on the device that is named. */
-export async function setPassword(
-  change: Change,
-  user: Pick<User, "id" | "email" | "displayName">,
-  passwordHash: string,
-  keptSessionId?: string
-): Promise<void> {
-  await change.tx.updateTable("users").set({ passwordHash }).where("id", "=", user.id).execute();
-  await forgetAttempts(change.tx, user.email);
-  await voidLinksOf(change.tx, user.id);
-  await signOutEverywhere(change, user.id, keptSessionId);
-  change.audit({ action: "user.password_change", entityId: user.id, entityName: user.displayName });
 }
 
 function actionsFor(changed: AuditFields): string[] {
@@ -150,7 +151,7 @@ export async function updateUser(
   const user = await readUser(tx, id);
   if (passwordHash) await setPassword(change, user, passwordHash, keptSessionId);
   if (!user.active) await signOutEverywhere(change, id);
-  if (!user.active || user.email !== before.email) await voidLinksOf(tx, id);
+  if (!user.active || user.email !== before.email) await voidLinksOf(tx, [id]);
 
   const changed = differences(audited(before), audited(user));
   if (!changed) return user;

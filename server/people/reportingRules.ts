@@ -6,23 +6,31 @@ import { findUser } from "./users";
 
 const MOST_NAMES = 10;
 
-function withRole({ displayName, role }: Pick<Colleague, "displayName" | "role">): string {
+type Ranked = Pick<Colleague, "displayName" | "role">;
+
+function withRole({ displayName, role }: Ranked): string {
   return `${displayName} (${ROLE_NAMES[role]})`;
+}
+
+/** Why this person cannot be put under this manager, if they cannot. */
+export function managerProblem(
+  manager: Ranked & { active: boolean },
+  person: Ranked
+): string | undefined {
+  if (!manager.active)
+    return `${manager.displayName} is deactivated and cannot be given new reports`;
+  if (outranks(manager, person)) return undefined;
+  return `A manager must outrank each report: ${withRole(manager)} does not outrank ${withRole(person)}`;
 }
 
 async function checkManager(tx: Db, person: Colleague, before?: Colleague): Promise<void> {
   if (person.managerId === null) return;
   const manager = person.managerId === person.id ? person : await findUser(tx, person.managerId);
   if (!manager) throw invalid("managerId", "That manager does not exist");
-  const refuse = (message: string): Error => conflict(message, { managerId: message });
-  if (!manager.active && manager.id !== before?.managerId) {
-    throw refuse(`${manager.displayName} is deactivated and cannot be given new reports`);
-  }
-  if (!outranks(manager, person)) {
-    throw refuse(
-      `A manager must outrank each report: ${withRole(manager)} does not outrank ${withRole(person)}`
-    );
-  }
+  // Someone may stay under a manager who has been deactivated since.
+  const active = manager.active || manager.id === before?.managerId;
+  const message = managerProblem({ ...manager, active }, person);
+  if (message) throw conflict(message, { managerId: message });
 }
 
 async function checkReports(tx: Db, person: Colleague): Promise<void> {

@@ -105,6 +105,10 @@ async function table(
     "GET /admin/users": [SUPERADMIN],
     "GET /admin/users/:id": [SUPERADMIN, { id: colleague.id }],
     "DELETE /admin/users/:id/lock": [SUPERADMIN, { id: colleague.id }],
+    "POST /admin/users/import": [
+      SUPERADMIN,
+      { body: "Name,Email,Role\nIda,ida@site,6", headers: { "Content-Type": "text/csv" } },
+    ],
     "POST /admin/users": [
       SUPERADMIN,
       { body: { email: "new@example.test", displayName: "New", role: 6, password: PASSWORD } },
@@ -139,8 +143,8 @@ test("every route answers each role, an outsider, a leaver and a stranger as the
   async function call(route, caller, request) {
     if (route === "GET /live") return (await openLive(server.url, caller)).closedWith ?? "ok";
     const [method, path] = route.split(" ");
-    const { id, body } = typeof request === "function" ? await request() : request;
-    const { status } = await caller.send(method, path.replace(/:\w+|\*/, id), body);
+    const { id, body, headers } = typeof request === "function" ? await request() : request;
+    const { status } = await caller.send(method, path.replace(/:\w+|\*/, id), body, headers);
     return status < 300 ? "ok" : status;
   }
   for (const [route, [expected, request = {}]] of Object.entries(entries)) {

@@ -11,7 +11,12 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const CALLS_EACH = Number(process.env.FUZZ_CALLS ?? 60);
 const ZONES = ["Pacific/Kiritimati", "america/st_johns", "+05:30", "Etc/GMT+12", "Mars", "UTC"];
 /** These need a secret that a fuzzer does not hold, or are no plain HTTP call. */
-const ALWAYS_REFUSED = ["POST /auth/refresh", "POST /auth/reset", "GET /live"];
+const ALWAYS_REFUSED = [
+  "POST /auth/refresh",
+  "POST /auth/reset",
+  "POST /auth/reset/check",
+  "GET /live",
+];
 
 const asText = value => (typeof value === "string" ? value : JSON.stringify(value)).toWellFormed();
 
