@@ -27,17 +27,16 @@ export interface ById {
   id: string;
 }
 
-export interface PageArgs {
-  limit?: number;
-  after?: string | null;
-}
-
 /** Leaves out empty values, and joins lists with commas. */
 export function queryParams(args: object): Record<string, string> {
   const given = Object.entries(args)
     .map(([name, value]) => [name, String(value ?? "").trim()])
     .filter(([, text]) => text !== "");
   return Object.fromEntries(given);
+}
+
+export function withParams<Answer>(call: Call<Answer>, args: object): Call<Answer> {
+  return { ...call, params: { ...call.params, ...queryParams(args) } };
 }
 
 /**

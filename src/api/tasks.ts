@@ -3,10 +3,10 @@ import type { Paged } from "../../domain/schemas/common";
 import type { Dashboard, TaskCount, TaskFeed } from "../../domain/schemas/taskLists";
 import type { NewTask, Reassignment, Task, TaskPatch } from "../../domain/schemas/tasks";
 import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
-import { type ById, type Call, type PageArgs, defineRead, queryParams } from "./call";
+import { type ById, type Call, defineRead, queryParams } from "./call";
 
-type ListArgs = TaskFilter & PageArgs & { sort?: TaskSort };
-type FeedArgs = Pick<ListArgs, "assigneeId" | "view" | "limit"> & { since: string };
+type ListArgs = TaskFilter & { sort?: TaskSort };
+type FeedArgs = Pick<ListArgs, "assigneeId" | "view"> & { since: string; limit?: number };
 
 export const taskCalls = {
   dashboard: defineRead<Dashboard>("tasks", "dashboard", "/dashboard"),

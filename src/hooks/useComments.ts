@@ -42,5 +42,5 @@ export function useComments(parent: CommentParent): CommentThread {
     return outbox.add(newComment(parent, latest.current, viewer));
   }
 
-  return { ...read, data, add };
+  return { ...read, data, add, partial: !rows && !unsent };
 }

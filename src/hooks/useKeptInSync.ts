@@ -1,29 +1,21 @@
-import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import { peopleCalls } from "../api/people";
-import type { Stamped } from "../store/cache/cache";
-import { OWN_TASKS_KEY, type OwnTasks, catchUp } from "../store/cache/ownTasks";
-import { replaceViewer, useUserSession } from "../store/session/signIn";
+import { keepHeld } from "../store/cache/keepHeld";
+import { replaceViewer, useUserSession, useViewer } from "../store/session/signIn";
 import { useCalendar } from "./useClock";
 import { useServerData } from "./useServerData";
 
-function useOwnTasksCopy(): void {
-  const { personId, server, outbox, cache } = useUserSession();
-  useQuery({
-    queryKey: OWN_TASKS_KEY,
-    meta: { saved: true },
-    notifyOnChangeProps: [],
-    async queryFn(): Promise<Stamped<OwnTasks>> {
-      const editsSent = outbox.editsSent();
-      const copy = cache.queries.getQueryData<Stamped<OwnTasks>>(OWN_TASKS_KEY)?.answer;
-      const feed = { call: server.call, personId, onReset: cache.startAfresh };
-      return { editsSent, answer: await catchUp(copy, feed) };
-    },
-  });
+function useAlwaysHeld(): void {
+  const userSession = useUserSession();
+  const { id, role } = useViewer();
+  useEffect(() => keepHeld({ ...userSession, viewer: { id, role } }), [userSession, id, role]);
 }
 
 function useFreshViewer(): void {
-  const { data, dataUpdatedAt } = useServerData(peopleCalls.me(), { saved: false });
+  const { data, dataUpdatedAt } = useServerData(peopleCalls.me(), {
+    saved: false,
+    inBackground: true,
+  });
   useEffect(() => {
     if (data) replaceViewer(data);
   }, [data, dataUpdatedAt]);
@@ -39,9 +31,9 @@ function useNewDayRefresh(): void {
   }, [today, cache]);
 }
 
-/** What stays up to date for the whole of a shift, whichever screen is open. */
+/** What stays up to date for as long as someone is signed in, whichever screen is open. */
 export function useKeptInSync(): void {
-  useOwnTasksCopy();
+  useAlwaysHeld();
   useFreshViewer();
   useNewDayRefresh();
 }

@@ -1,9 +1,9 @@
 import { useCallback } from "react";
 import { LIMITS } from "../../domain/limits";
-import type { Paged } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
 import { taskCalls } from "../api/tasks";
+import { fetchListStart } from "../store/cache/listStart";
 import { useUserSession } from "../store/session/signIn";
 
 /**
@@ -17,17 +17,9 @@ export function useMatchingTasks(): (
   const { server } = useUserSession();
   return useCallback(
     async (filter, sort) => {
-      const tasks = new Map<string, Task>();
-      let after: string | null = null;
-      do {
-        const limit = Math.min(LIMITS.page, LIMITS.tasksPerMove - tasks.size);
-        const page: Paged<Task> = await server.call(
-          taskCalls.list({ ...filter, sort, limit, after })
-        );
-        for (const task of page.items) tasks.set(task.id, task);
-        after = page.next;
-      } while (after !== null && tasks.size < LIMITS.tasksPerMove);
-      return { tasks: [...tasks.values()], more: after !== null };
+      const list = taskCalls.list({ ...filter, sort });
+      const { items, more } = await fetchListStart(server.call, list, LIMITS.tasksPerMove);
+      return { tasks: items, more };
     },
     [server]
   );

@@ -1,9 +1,9 @@
-import { useMemo } from "react";
+import { useCallback } from "react";
 import type { Candidate, Report } from "../../domain/schemas/team";
-import { compareText, containsText } from "../../domain/text";
+import { containsText } from "../../domain/text";
 import { type AssigneeFilter, overviewCalls } from "../api/overview";
-import { knownAssignees } from "../store/cache/knownPeople";
-import { useUserSession } from "../store/session/signIn";
+import { ALWAYS_HELD } from "../store/cache/alwaysHeld";
+import { useHeldList } from "./useHeld";
 import { type PagedRead, usePagedList } from "./useServerData";
 
 function reportId(report: Report): string {
@@ -18,25 +18,19 @@ export function useTeamSearch(q: string, managerId?: string): PagedRead<Report> 
   });
 }
 
-/** Whom the viewer may assign, with their loads. Offline, it searches the people already fetched. */
+/** Whom the viewer may assign, with their loads. Offline, it searches the people that the device holds. */
 export function useAssignees(search: AssigneeFilter = {}): PagedRead<Candidate> {
   const { q = "", sort = "name", managerId } = search;
-  const { queries } = useUserSession().cache;
   const read = usePagedList(overviewCalls.assignees({ q, sort, managerId }));
-  const stranded = read.fetchStatus === "paused" && !read.data;
-
-  const remembered = useMemo(() => {
-    const people = stranded ? knownAssignees(queries) : [];
-    if (people.length === 0) return undefined;
-    return people
-      .filter(person => containsText(person.displayName, q))
-      .filter(person => !managerId || person.managerId === managerId)
-      .sort(
-        (a, b) =>
-          (sort === "load" ? a.load.open - b.load.open : 0) ||
-          compareText(a.displayName, b.displayName)
-      );
-  }, [stranded, queries, q, sort, managerId]);
-
-  return { ...read, data: read.data ?? remembered };
+  // The held people are in order of name, and a sort keeps that order among equal loads.
+  const searchHeld = useCallback(
+    (people: Candidate[]) =>
+      people
+        .filter(person => containsText(person.displayName, q))
+        .filter(person => !managerId || person.managerId === managerId)
+        .sort((a, b) => (sort === "load" ? a.load.open - b.load.open : 0)),
+    [q, sort, managerId]
+  );
+  // The held loads may be minutes old, and fresh ones would reorder the rows under a finger.
+  return useHeldList(read, ALWAYS_HELD.assignees, searchHeld, { atOnce: sort === "name" });
 }

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import type { Paged } from "../../domain/schemas/common";
 import type { ById, ReadCall } from "../api/call";
 import { isRejection } from "../api/serverError";
-import type { Stamped } from "../store/cache/cache";
+import type { Stamped } from "../store/cache/readOptions";
 import { type OutboxEntry, isMissingFrom } from "../store/outbox/edits";
 import { type RecordEdit, rowsWithEdits } from "../store/outbox/recordOverlay";
 import { useUserSession } from "../store/session/signIn";
@@ -28,7 +28,8 @@ export function useRecordList<Item extends { id: string }>(
 ): PagedRead<Item> {
   const read = usePagedList(kind.calls.list());
   const effects = useEffects(kind, read.editsSent);
-  return { ...read, data: useMemo(() => rowsWithEdits(read.data, effects), [read.data, effects]) };
+  const data = useMemo(() => rowsWithEdits(read.data, effects), [read.data, effects]);
+  return { ...read, data, partial: !read.data };
 }
 
 /** One record with the viewer's edits applied. It opens at once, and offline, if the list holds it. */

@@ -1,24 +1,27 @@
 import {
   type FetchStatus,
+  type QueryMeta,
   type UseInfiniteQueryResult,
   type UseQueryResult,
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
-import { LIMITS } from "../../domain/limits";
 import type { Paged } from "../../domain/schemas/common";
 import type { ReadCall, ReadKey } from "../api/call";
-import { ServerError, isRejection, isUnanswered } from "../api/serverError";
-import type { CachedPages, CachedRecord, Stamped } from "../store/cache/cache";
-import { useOffline } from "../lib/connection";
+import { ServerError, isUnanswered } from "../api/serverError";
+import { BRIEF_GAP_MS, useOutage } from "../lib/connection";
+import { type Stamped, pagedOptions, recordOptions } from "../store/cache/readOptions";
 import { useUserSession } from "../store/session/signIn";
-import type { UserSession } from "../store/session/userSession";
+import { useLasting } from "./useLasting";
+import { usePolling } from "./usePolling";
 
 export interface ReadOptions {
   enabled?: boolean;
   /** False keeps it off the device's storage, as for the admin screens. */
   saved?: boolean;
+  /** True makes it follow change events also while the app is not in view. */
+  inBackground?: boolean;
 }
 
 /**
@@ -36,43 +39,34 @@ export interface Read<Data> {
 }
 
 export interface PagedRead<Item> extends Read<Item[]> {
+  /** The server has not given these rows, and the device may lack some of them. */
+  partial?: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   /** Safe to call at any time, as from `onEndReached`. */
   fetchNextPage: () => void;
 }
 
-async function ask<Answer>(
-  { server, outbox }: UserSession,
-  call: ReadCall<Answer>,
-  paging?: Record<string, string>
-): Promise<Stamped<Answer>> {
-  const editsSent = outbox.editsSent();
-  return {
-    editsSent,
-    answer: await server.call({ ...call, params: { ...call.params, ...paging } }),
-  };
-}
-
-function askForRecord<Answer>(
-  userSession: UserSession,
-  call: ReadCall<Answer>
-): Promise<CachedRecord<Answer>> {
-  return ask(userSession, call).catch((error: unknown) => {
-    if (!isRejection(error)) throw error;
-    const { status, code, message } = error;
-    return { editsSent: userSession.outbox.editsSent(), refusal: { status, code, message } };
-  });
+function queryOptionsOf({ enabled, saved = true, inBackground }: ReadOptions): {
+  enabled?: boolean;
+  meta: QueryMeta;
+} {
+  return { enabled, meta: { saved, inBackground } };
 }
 
 function useProgress(
   query: UseQueryResult<unknown, ServerError> | UseInfiniteQueryResult<unknown, ServerError>
 ): Omit<Read<never>, "data" | "editsSent"> {
-  const offline = useOffline();
-  const { error, fetchStatus, dataUpdatedAt, refetch } = query;
+  const { data, error, fetchStatus, dataUpdatedAt, refetch } = query;
+  const outage = useOutage();
+  // A fetch that got no answer is never an error, even once the connection is back: a retry follows.
+  const unanswered = isUnanswered(error);
+  const longUnanswered = useLasting(unanswered, BRIEF_GAP_MS);
+  const paused = outage || longUnanswered || (unanswered && !data);
+  usePolling(query);
   return {
-    error: offline && isUnanswered(error) ? null : error,
-    fetchStatus: offline ? "paused" : fetchStatus,
+    error: unanswered ? null : error,
+    fetchStatus: paused ? "paused" : fetchStatus,
     dataUpdatedAt,
     refetch: useCallback(() => refetch(), [refetch]),
   };
@@ -83,13 +77,7 @@ export function useServerData<Answer>(
   call: ReadCall<Answer>,
   options: ReadOptions = {}
 ): Read<Answer> {
-  const userSession = useUserSession();
-  const query = useQuery<CachedRecord<Answer>, ServerError>({
-    queryKey: call.key,
-    queryFn: () => askForRecord(userSession, call),
-    enabled: options.enabled,
-    meta: { saved: options.saved ?? true },
-  });
+  const query = useQuery({ ...recordOptions(useUserSession(), call), ...queryOptionsOf(options) });
   const progress = useProgress(query);
   const { answer, refusal, editsSent = 0 } = query.data ?? {};
   const refused = useMemo(() => refusal && new ServerError(refusal.status, refusal), [refusal]);
@@ -120,27 +108,19 @@ export function usePagedList<Item>(
   call: ReadCall<Paged<Item>>,
   { idOf = ownId, ...options }: ReadOptions & { idOf?: (item: Item) => string } = {}
 ): PagedRead<Item> {
-  const userSession = useUserSession();
-  const offline = useOffline();
-  const queryKey = call.key;
-  type Page = Stamped<Paged<Item>>;
-  const query = useInfiniteQuery<Page, ServerError, CachedPages<Item>, ReadKey, string>({
-    queryKey,
-    initialPageParam: "",
-    // Later pages are large, because every page that has been loaded is fetched again on a change.
-    queryFn: ({ pageParam: after }) =>
-      ask(userSession, call, after ? { after, limit: String(LIMITS.page) } : {}),
-    getNextPageParam: page => page.answer.next,
+  const query = useInfiniteQuery({
+    ...pagedOptions(useUserSession(), call),
+    ...queryOptionsOf(options),
     placeholderData: (rows, last) =>
-      last && withoutSearch(last.queryKey) === withoutSearch(queryKey) ? rows : undefined,
-    enabled: options.enabled,
-    meta: { saved: options.saved ?? true },
+      last && withoutSearch(last.queryKey) === withoutSearch(call.key) ? rows : undefined,
   });
+  const progress = useProgress(query);
 
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  const pages = offline && query.isPlaceholderData ? undefined : query.data?.pages;
+  const pages =
+    progress.fetchStatus === "paused" && query.isPlaceholderData ? undefined : query.data?.pages;
   return {
-    ...useProgress(query),
+    ...progress,
     data: useMemo(() => pages && uniqueRows(pages, idOf), [pages, idOf]),
     editsSent: pages?.[0]?.editsSent ?? 0,
     hasNextPage,

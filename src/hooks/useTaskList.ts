@@ -1,66 +1,77 @@
+import { compact } from "es-toolkit/array";
 import { useMemo } from "react";
-import { type Actor, leadsPeople } from "../../domain/roles";
+import { leadsPeople } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";
-import {
-  type TaskFilter,
-  type TaskSort,
-  conditionsOf,
-  holdsOnlyUnfinished,
-} from "../../domain/taskFilter";
+import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
 import { taskCalls } from "../api/tasks";
-import { ownTasksIn } from "../store/cache/knownTasks";
-import { useUserSession, useViewer } from "../store/session/signIn";
+import { ALWAYS_HELD } from "../store/cache/alwaysHeld";
+import { holdsEveryMatch } from "../store/cache/heldTasks";
 import { taskListView } from "../store/cache/taskListView";
+import { useUserSession, useViewer } from "../store/session/signIn";
 import { useCalendar } from "./useClock";
+import { useHeld, useIsStranded } from "./useHeld";
 import { useEditsOver } from "./useOutbox";
 import { type PagedRead, usePagedList } from "./useServerData";
 
-export interface TaskListRead extends PagedRead<Task> {
-  /** Offline, and this list was never fetched: it holds only the tasks that are on this device. */
-  partial: boolean;
-}
+export type TaskListRead = PagedRead<Task>;
 
 const EVERY_EDIT = { editsSent: 0 };
 
-/** The device keeps a copy of all that such a list can hold. */
-function isAllOwn(filter: TaskFilter, viewer: Actor): boolean {
-  const namesViewer = conditionsOf(filter, viewer.id).some(one => one.assigneeId === viewer.id);
-  return holdsOnlyUnfinished(filter) && (namesViewer || !leadsPeople(viewer));
-}
-
 /**
- * The tasks that match, page by page, with the viewer's edits already applied. Offline, any filter
- * or search works on the tasks that the device holds, which include all of the viewer's own.
+ * The tasks that match, page by page, with the viewer's edits already applied. When the server does
+ * not answer, any filter or search works on the tasks that the device holds.
  */
 export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskListRead {
   const { personId: viewerId, cache } = useUserSession();
   const { queries } = cache;
+  const seesOnlyOwn = !leadsPeople(useViewer());
   const calendar = useCalendar();
   const read = usePagedList(taskCalls.list({ ...given, sort }));
   const edits = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
-  const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore } = read;
-  const allOwn = isAllOwn(given, useViewer());
+  const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore, editsSent } = read;
   const paused = read.fetchStatus === "paused";
-  // Wi-Fi that hangs is taken for offline only after ten seconds, too long to wait for one's own work.
-  const standIn = !rows && (paused || (allOwn && !read.error)) ? ownTasksIn(queries) : undefined;
-  const standInAt = standIn?.fetchedAt;
-  const { editsSent } = standIn ?? read;
-  // As text, so that callers need not memoise it. An empty list of choices filters nothing.
+  const stranded = useIsStranded(read);
+  const own = useHeld(ALWAYS_HELD.own, stranded || (!rows && !read.error));
+  const visible = useHeld(ALWAYS_HELD.visible, stranded);
+  // The filter is compared as text, so that callers need not memoise it. An empty list filters nothing.
   const filterText = JSON.stringify(given, (_, part) => (part?.length === 0 ? undefined : part));
 
   const asked = useMemo(
     () => ({ queries, viewerId, calendar, sort, filter: JSON.parse(filterText) as TaskFilter }),
     [queries, viewerId, calendar, sort, filterText]
   );
-  const data = useMemo(() => {
-    if (!rows && standInAt === undefined) return undefined;
-    const offline = paused || !rows;
-    const facts = { ...asked, rows: rows ?? [], fetchedAt, editsSent, hasMore, edits, offline };
-    const tasks = taskListView(facts);
-    // While the server may yet answer, an empty copy does not mean "No tasks yet".
-    return rows || paused || tasks.length > 0 ? tasks : undefined;
-  }, [asked, rows, standInAt, fetchedAt, editsSent, hasMore, edits, paused]);
+  const shown = useMemo((): Partial<TaskListRead> => {
+    const facts = { ...asked, rows: rows ?? [], fetchedAt, editsSent, hasMore, edits };
+    if (rows && !paused) return { data: taskListView(facts).tasks };
 
-  const partial = standIn !== undefined && !allOwn;
-  return { ...read, data, partial, dataUpdatedAt: standInAt ?? fetchedAt };
+    const held = compact([own, visible]);
+    const filter = seesOnlyOwn ? { ...asked.filter, assigneeId: viewerId } : asked.filter;
+    const whole = held.find(set => holdsEveryMatch(set.answer, filter, asked));
+    // While the server may yet answer, a part of the list would pass for all of it.
+    if (!whole && !paused) return {};
+    const { tasks, guessed } = taskListView({ ...facts, held });
+    const partial = (!whole || guessed) && (!rows || hasMore);
+    // An empty list reads as an all-clear, so it shows only when nothing can be missing from it.
+    if (tasks.length === 0 && (partial || !paused)) return { data: undefined };
+    return {
+      data: tasks,
+      partial,
+      hasNextPage: hasMore && partial,
+      dataUpdatedAt: whole?.fetchedAt ?? (fetchedAt || held[0]?.fetchedAt) ?? 0,
+    };
+  }, [
+    asked,
+    rows,
+    fetchedAt,
+    editsSent,
+    hasMore,
+    edits,
+    paused,
+    own,
+    visible,
+    seesOnlyOwn,
+    viewerId,
+  ]);
+
+  return { ...read, ...shown };
 }

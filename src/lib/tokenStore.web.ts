@@ -1,8 +1,13 @@
-const NAME = "session";
+import type { SecretStore } from "./tokenStore.types";
 
-/** A browser has no keychain. Kept by the tab, a sign-in ends when a shared computer's tab closes. */
-export const tokenStore = {
-  read: (): string | null => sessionStorage.getItem(NAME),
-  write: (value: string): void => sessionStorage.setItem(NAME, value),
-  clear: async (): Promise<void> => sessionStorage.removeItem(NAME),
-};
+/** A browser has no keychain. What the tab keeps is gone once a shared computer's tab is closed. */
+function tabEntry(name: string): SecretStore {
+  return {
+    read: () => sessionStorage.getItem(name),
+    write: value => sessionStorage.setItem(name, value),
+    clear: async () => sessionStorage.removeItem(name),
+  };
+}
+
+export const tokenStore: SecretStore = tabEntry("session");
+export const signOutStore: SecretStore = tabEntry("signOuts");

@@ -4,7 +4,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { PRIORITIES, TASK_STATUSES, nextStatuses } from "../../domain/tasks";
 import { newComment } from "../../src/store/outbox/commentEdits";
 import { isWaiting, ofKind } from "../../src/store/outbox/edits";
-import { catchUp } from "../../src/store/cache/ownTasks";
+import { syncHeldTasks } from "../../src/store/cache/heldTasks";
 import { taskPatch, deletion, reassignment, statusChange } from "../../src/store/outbox/taskEdits";
 import { editsByTask, withEdits } from "../../src/store/outbox/taskOverlay";
 import { dice } from "./dice";
@@ -30,8 +30,8 @@ function shownOn({ handheld, copy }) {
 async function sync(device) {
   const { handheld, person } = device;
   const editsSent = handheld.outbox.editsSent();
-  const feed = { call: handheld.server.call, personId: person.id, onReset() {} };
-  device.copy = { ...(await catchUp(device.copy, feed)), editsSent };
+  const feed = { call: handheld.server.call, assigneeId: person.id };
+  device.copy = { ...(await syncHeldTasks(device.copy, feed)), editsSent };
 }
 
 /** Makes one edit. Where the edit can carry text, the text is unique, so that it can be traced. */

@@ -40,7 +40,7 @@ test("after a restart with no network, a picker lists, searches, opens and finis
   const useScreens = () => ({
     all: useTaskList({ view: "unfinished" }),
     found: useTaskList({ q: " CAFE" }),
-    urgent: useTaskList({ priority: ["urgent"] }),
+    urgent: useTaskList({ view: "unfinished", priority: ["urgent"] }),
     opened: useTask(tasks[0].id),
     counts: useDashboard(),
     marked: useHasWaitingEdits(tasks[0].id),
@@ -204,7 +204,7 @@ test("on a full disk the cache gives way to the queue, and a write that still fa
   expect(await Promise.all(tasks.map(statusOf))).toEqual(["done", "done"]);
 });
 
-test("the saved cache stays within Android's row size, and keeps the soonest of too many tasks", async () => {
+test("the saved cache stays within Android's row size, keeps the soonest tasks, and is not fetched whole again", async () => {
   const { picker } = await pickerWith();
   const bulky = { title: "Bulky", description: "x".repeat(2000), assigneeId: picker.id };
   await Promise.all(Array.from({ length: 260 }, () => site.lead.post("/tasks", bulky)));
@@ -212,4 +212,11 @@ test("the saved cache stays within Android's row size, and keeps the soonest of 
   await openProbe(() => null, { as: picker });
   await waitFor(() => expect(saved("own")).toContain("Soonest"));
   expect(saved("own").length).toBeLessThan(2_000_000 / 3);
+
+  await killApp();
+  await site.lead.post("/tasks", { ...bulky, title: "Sooner", dueAt: "2019-01-01T00:00:00Z" });
+  site.wifi.requests.length = 0;
+  await openProbe(() => null);
+  await waitFor(() => expect(saved("own")).toContain("Sooner"));
+  expect(site.wifi.sent(/GET \/tasks\?.*(since=(0|now)(&|$)|sort=)/)).toEqual([]);
 });

@@ -48,7 +48,8 @@ test("the next person gets none of the last one's rows, drafts, alerts or unsent
 
   await act(signOut);
   await arriveAt("/sign-in");
-  expect([phone.keychain.size, phone.tray.length, phone.scheduled.size]).toEqual([0, 0, 0]);
+  expect([phone.tray.length, phone.scheduled.size]).toEqual([0, 0]);
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
   expect([...phone.disk.keys()].filter(key => key.startsWith("cache/"))).toEqual([]);
 
   await signInAs(site.colleague);
@@ -83,8 +84,9 @@ test("signing out removes the push registration before the tokens, then ends the
   await act(signOut);
   spy.mockRestore();
   expect(said.at(-1)).toEqual({ type: "unregister", hadTokens: true });
-  expect(phone.keychain.size).toBe(0);
+  expect(phone.keychain.has("signIn")).toBe(false);
   await waitFor(() => expect(site.wifi.sent(/logout/)[0]?.status).toBe(204));
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
   const refresh = await connect(site.server.url).send("POST", "/auth/refresh", { refreshToken });
   expect(refresh.status).toBe(401);
 });

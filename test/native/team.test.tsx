@@ -47,7 +47,7 @@ test("offline after a restart, it shows the last figures and their time", async 
   const { lead, late, idle } = await newTeam();
   await openApp("/team", { as: lead });
   await button(`${late.displayName}: 1 overdue`);
-  await waitFor(() => expect([...phone.disk.values()].join()).toContain("/team/overview"));
+  await waitFor(() => expect([...phone.disk.values()].join()).toContain("needsOwner"));
   await killApp();
 
   site.wifi.cut();

@@ -5,7 +5,6 @@ import { type Control, useController, useForm, useWatch } from "react-hook-form"
 import { Keyboard } from "react-native";
 import { AUDIENCES, AUDIENCE_NAMES, mayBroadcast } from "../../../domain/broadcasts";
 import { type BroadcastForm, broadcastFormSchema } from "../../../domain/schemas/broadcasts";
-import { broadcastCalls } from "../../api/broadcasts";
 import { useFormDraft } from "../../hooks/useDraft";
 import { useNewRecord } from "../../hooks/useNewRecord";
 import { announcement } from "../../store/outbox/broadcastEdits";
@@ -40,7 +39,7 @@ function AudienceTeam({ control }: { control: Control<BroadcastForm> }): ReactEl
       {choosing && (
         <TeamSheet
           title="Send to"
-          among={broadcastCalls.teams}
+          among="audiences"
           chosen={field.value ? [field.value] : []}
           onChoose={field.onChange}
           onClose={() => setChoosing(false)}

@@ -19,10 +19,11 @@ export function CardList<Item extends { id: string }>({
   moreLabel,
   renderItem,
 }: CardListProps<Item>): ReactElement {
-  const { data, error, fetchStatus } = query;
+  const { data, error, fetchStatus, partial } = query;
+  const loaded = data !== undefined && !partial;
 
   function news(): ReactElement | null {
-    if (fetchStatus === "paused" && !data) {
+    if (fetchStatus === "paused" && !loaded) {
       return (
         <Notice tone="warning" icon="wifi-off" message={`Offline: ${what} will load later.`} />
       );
@@ -34,10 +35,15 @@ export function CardList<Item extends { id: string }>({
         </Notice>
       );
     }
-    if (data?.length) return null;
+    if (fetchStatus === "paused") {
+      return (
+        <AppText kind="small" tone="quiet">{`Offline: any newer ${what} will load later.`}</AppText>
+      );
+    }
+    if (loaded && data.length > 0) return null;
     return (
       <AppText kind="small" tone="quiet">
-        {data ? `No ${what} yet.` : `Loading ${what}…`}
+        {loaded ? `No ${what} yet.` : `Loading ${what}…`}
       </AppText>
     );
   }

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { pluralize } from "../../../domain/text";
+import { useLasting } from "../../hooks/useLasting";
 import { useOutboxEntries, useWaitingCount } from "../../hooks/useOutbox";
-import { useOffline } from "../../lib/connection";
+import { BRIEF_GAP_MS, useOffline, useOutage } from "../../lib/connection";
 import type { OutboxEntry } from "../../store/outbox/edits";
 import type { Outbox } from "../../store/outbox/outbox";
 import { useUserSession } from "../../store/session/signIn";
@@ -56,10 +57,12 @@ async function offerToSkip(outbox: Outbox): Promise<void> {
 
 function WaitingStrip(): ReactElement | null {
   const { outbox } = useUserSession();
-  const offline = useOffline();
+  const offline = useOutage();
   const waiting = useWaitingCount();
   const failing = useStore(outbox.store, state => state.flow === "failing");
-  if (!offline && !failing) return null;
+  // After an outage the queue still counts as failing, until its next try has had time to get through.
+  const serverTrouble = useLasting(!useOffline() && failing, BRIEF_GAP_MS);
+  if (!offline && !serverTrouble) return null;
   return (
     <Strip
       tone="warning"

@@ -53,7 +53,7 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
       header={
         mayUnassign(viewer) && (
           <>
-            {offline && (
+            {offline && (!found.data || found.partial) && (
               <Notice icon="smartphone" message="Showing only the people that this device knows." />
             )}
             {!q && (

@@ -1,15 +1,13 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
-import { useTeamOverview } from "../../hooks/useCounts";
+import { useHeld } from "../../hooks/useHeld";
+import { ALWAYS_HELD } from "../../store/cache/alwaysHeld";
 
 const GLANCE_MS = 1000;
 
-/**
- * Makes the Team tab open at once, offline too: keeps its figures loaded, and draws it out of sight
- * while its person is reading the Dashboard.
- */
+/** Makes the Team tab open at once, by drawing it out of sight while the Dashboard is being read. */
 export function TeamTabReady(): null {
-  const loaded = useTeamOverview().data !== undefined;
+  const loaded = useHeld(ALWAYS_HELD.overview) !== undefined;
   const onDashboard = usePathname() === "/";
   const drawn = useRef(false);
 

@@ -61,7 +61,12 @@ export function NotLoaded({
 export function AsOf({ query }: { query: Loadable<unknown> }): ReactElement | null {
   const now = useCurrentTime();
   const stale = query.fetchStatus === "paused" || query.error !== null;
-  if (!stale || query.data === undefined || !query.dataUpdatedAt) return null;
+  if (!stale || query.data === undefined) return null;
+  if (!query.dataUpdatedAt) {
+    return query.partial ? (
+      <Notice tone="warning" icon="clock" message="Only what this device holds" />
+    ) : null;
+  }
   const shown = query.partial ? "Only what this device holds" : "Saved copy";
   return (
     <Notice

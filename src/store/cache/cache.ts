@@ -1,36 +1,25 @@
-import { type InfiniteData, type Query, QueryCache, QueryClient } from "@tanstack/react-query";
+import { type Query, QueryCache, QueryClient, focusManager } from "@tanstack/react-query";
+import { throttle } from "es-toolkit/function";
 import type { Topic } from "../../../domain/live";
-import type { ErrorAnswer, Paged } from "../../../domain/schemas/common";
 import { ServerError, isRejection } from "../../api/serverError";
-import { coalesce } from "../../lib/coalesce";
+import { heldRowOf } from "./alwaysHeld";
 
-const POLL_EVERY_MS = 30_000;
+/** Polling makes up for change events that were lost. */
+export const POLL_EVERY_MS = 30_000;
 const BURST_MS = 300;
 const CLOSED_READS_KEPT = 60;
 
 export const ALL_TOPICS: Topic[] = ["tasks", "people", "issues", "broadcasts"];
 
-/** An answer as it is cached, with how many edits had been sent when it was asked for. */
-export interface Stamped<Answer> {
-  answer: Answer;
-  editsSent: number;
-}
-
-export type CachedPages<Item> = InfiniteData<Stamped<Paged<Item>>>;
-
-/** A refusal is cached like an answer, so that an older copy cannot resurface during the next poll. */
-export interface CachedRecord<Answer> extends Partial<Stamped<Answer>> {
-  editsSent: number;
-  refusal?: ErrorAnswer & { status: number };
-}
-
 export interface ReadCache {
   queries: QueryClient;
-  /** Fetches again what is on screen, and marks the rest as old. Bursts are coalesced. */
+  /** Fetches again what is on screen, and marks the rest as old. A burst of calls counts as one. */
   refresh: (...topics: Topic[]) => void;
-  /** While held, refreshes are saved up, since each edit of a replay would otherwise cause one. */
-  hold: (held: boolean) => void;
-  /** For a change of scope: drops all that no screen is showing, and fetches the rest again. */
+  /** Calls the listener with the topics of each refresh. Returns how to stop. */
+  onRefresh: (listener: (topics: ReadonlySet<Topic>) => void) => () => void;
+  /** While deferred, refreshes are saved up, since each edit of a replay would otherwise cause one. */
+  defer: (deferred: boolean) => void;
+  /** For a change of scope: drops whatever is neither on screen nor always held, and fetches the rest. */
   startAfresh: () => void;
   close: () => void;
 }
@@ -59,30 +48,40 @@ export function createQueries(): QueryClient {
 export function createReadCache(): ReadCache {
   const queries = createQueries();
   const cache = queries.getQueryCache();
+  const running = new AbortController();
+  const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   const changed = new Set<Topic>();
   const owed = new WeakSet<Query>();
-  let holding = false;
-  const closedReads = (): Query[] => cache.getAll().filter(read => !read.getObserversCount());
-  for (const topic of ALL_TOPICS) {
-    queries.setQueryDefaults([topic], { refetchInterval: POLL_EVERY_MS });
-  }
+  let deferring = false;
+  const closedReads = (): Query[] =>
+    cache.getAll().filter(read => !read.getObserversCount() && !heldRowOf(read));
 
   function invalidate(read: Query): void {
-    // A fetch under way may predate the change, but restarting it at every change event would starve a
-    // slow link. It finishes, and one more follows.
+    // A fetch under way may predate the change, but on a slow link restarting it at every change
+    // would never let it finish. So it runs on, and one more follows it.
     if (read.state.fetchStatus === "idle") {
-      void queries.invalidateQueries({ predicate: other => other === read });
+      // A read that nobody is looking at is fetched when the app is next in view.
+      const wanted = focusManager.isFocused() || read.meta?.inBackground === true;
+      void queries.invalidateQueries({
+        predicate: other => other === read,
+        refetchType: wanted ? "active" : "none",
+      });
     } else {
       owed.add(read);
     }
   }
 
-  const flush = coalesce(() => {
-    if (holding) return;
-    const reads = cache.getAll().filter(read => changed.has(read.queryKey[0] as Topic));
+  function refreshChanged(): void {
+    if (deferring) return;
+    const topics = new Set(changed);
     changed.clear();
-    reads.forEach(invalidate);
-  }, BURST_MS);
+    cache
+      .getAll()
+      .filter(read => topics.has(read.queryKey[0] as Topic))
+      .forEach(invalidate);
+    for (const listener of listeners) listener(topics);
+  }
+  const flush = throttle(refreshChanged, BURST_MS, { signal: running.signal });
 
   const unsubscribe = cache.subscribe(({ type, query }) => {
     if (type === "updated" && query.state.fetchStatus === "idle" && owed.delete(query)) {
@@ -99,15 +98,19 @@ export function createReadCache(): ReadCache {
   function refresh(...topics: Topic[]): void {
     // The reporting line decides what a person sees of everything else.
     for (const topic of topics.includes("people") ? ALL_TOPICS : topics) changed.add(topic);
-    flush.run();
+    flush();
   }
 
   return {
     queries,
     refresh,
-    hold(held) {
-      holding = held;
-      if (!held && changed.size > 0) flush.run();
+    onRefresh(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    defer(deferred) {
+      deferring = deferred;
+      if (!deferred && changed.size > 0) flush();
     },
     startAfresh() {
       closedReads().forEach(read => cache.remove(read));
@@ -115,7 +118,7 @@ export function createReadCache(): ReadCache {
     },
     close() {
       unsubscribe();
-      flush.stop();
+      running.abort();
       queries.clear();
     },
   };

@@ -3,17 +3,10 @@ import { ROLES } from "../../../domain/roles";
 import type { Colleague } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { Candidate, Overview } from "../../../domain/schemas/team";
-import type { FilterContext } from "../../../domain/taskFilter";
 import { overviewCalls } from "../../api/overview";
-import type { CachedPages, CachedRecord } from "./cache";
-
-/** Everyone in any cached list of assignees. */
-export function knownAssignees(queries: QueryClient): Candidate[] {
-  const people = queries
-    .getQueriesData<CachedPages<Candidate>>({ queryKey: overviewCalls.assignees.keyPrefix })
-    .flatMap(([, data]) => data?.pages.flatMap(page => page.answer.items) ?? []);
-  return [...new Map(people.map(person => [person.id, person])).values()];
-}
+import { ALWAYS_HELD } from "./alwaysHeld";
+import type { ListStart } from "./listStart";
+import type { CachedRecord, Stamped } from "./readOptions";
 
 function peopleInOverviews(queries: QueryClient): Colleague[] {
   return queries
@@ -23,24 +16,30 @@ function peopleInOverviews(queries: QueryClient): Colleague[] {
 }
 
 /**
- * Who is under a list's manager, going by the rows that the server gave for that list and by as
- * much of the reporting line as the cache has seen.
+ * Gives a test of whether a task's assignee is under a manager. It answers `undefined` if the
+ * device does not hold enough of the reporting line to tell, as for some deactivated people.
  */
-export function guessSubtrees(
+export function subtreeTest(
   queries: QueryClient,
   viewerId: string,
-  rows: Task[]
-): FilterContext["isUnder"] {
-  const listed = new Set(rows.map(row => row.assigneeId));
-  const people = [...peopleInOverviews(queries), ...knownAssignees(queries)];
+  managerId: string
+): (task: Task) => boolean | undefined {
+  const assignable = queries.getQueryData<Stamped<ListStart<Candidate>>>(
+    ALWAYS_HELD.assignees.key
+  )?.answer;
+  const people = [...peopleInOverviews(queries), ...(assignable?.items ?? [])];
   const managers = new Map(people.map(person => [person.id, person.managerId]));
-  return (personId, managerId) => {
-    if (personId === managerId || personId === viewerId) return false;
-    if (managerId === viewerId || listed.has(personId)) return true;
-    let above = managers.get(personId);
-    for (let step = 0; above && above !== managerId && step < ROLES.length; step++) {
+
+  return ({ assignee }) => {
+    if (!assignee || assignee.id === managerId || assignee.id === viewerId) return false;
+    // Every active person under the viewer can be assigned, so this one works elsewhere.
+    if (assignee.active && assignable?.more === false && !managers.has(assignee.id)) return false;
+    let above = managers.get(assignee.id);
+    for (let step = 0; above && step < ROLES.length; step++) {
+      if (above === managerId) return true;
+      if (above === viewerId) return false;
       above = managers.get(above);
     }
-    return above === managerId;
+    return above === null ? false : undefined;
   };
 }

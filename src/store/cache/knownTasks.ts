@@ -2,53 +2,41 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { ReadKey } from "../../api/call";
 import { taskCalls } from "../../api/tasks";
-import type { CachedPages, CachedRecord, Stamped } from "./cache";
-import { OWN_TASKS_KEY, type OwnTasks, isOwnTasksKey } from "./ownTasks";
 import type { TaskCopy } from "../outbox/taskOverlay";
+import { ALWAYS_HELD } from "./alwaysHeld";
+import type { HeldTasks } from "./heldTasks";
+import type { CachedPages, CachedRecord, Stamped } from "./readOptions";
 
 function isNewer(copy: TaskCopy, other: TaskCopy | undefined): boolean {
   if (!other) return true;
   return (copy.task.revision - other.task.revision || copy.fetchedAt - other.fetchedAt) > 0;
 }
 
-/** The newest copy of every task in the cache: among the person's own, in any list, or opened. */
+/** The newest copy of every task in the cache, whether it is always held, in a list, or opened. */
 export function knownTasks(queries: QueryClient): Map<string, TaskCopy> {
+  const cache = queries.getQueryCache();
   const known = new Map<string, TaskCopy>();
-  const refusedAt = new Map<string, number>();
-
-  for (const { queryKey, state } of queries.getQueryCache().findAll({ queryKey: ["tasks"] })) {
-    const { data, dataUpdatedAt: fetchedAt } = state;
-    if (data === undefined) continue;
-    const learn = (tasks: Task[], editsSent: number): void => {
-      for (const task of tasks) {
-        const copy = { task, editsSent, fetchedAt };
-        if (isNewer(copy, known.get(task.id))) known.set(task.id, copy);
-      }
-    };
-    const [, name, { id: openedId }] = queryKey as ReadKey;
-
-    if (name === taskCalls.list.keyPrefix[1]) {
-      for (const page of (data as CachedPages<Task>).pages)
-        learn(page.answer.items, page.editsSent);
-    } else if (isOwnTasksKey(queryKey)) {
-      const { answer, editsSent } = data as Stamped<OwnTasks>;
-      learn(answer.tasks, editsSent);
-    } else if (name === taskCalls.one.keyPrefix[1] && openedId) {
-      const { answer, editsSent } = data as CachedRecord<Task>;
-      if (answer) learn([answer], editsSent);
-      else refusedAt.set(openedId, fetchedAt);
+  function learn(tasks: Task[], editsSent: number, fetchedAt: number): void {
+    for (const task of tasks) {
+      const copy = { task, editsSent, fetchedAt };
+      if (isNewer(copy, known.get(task.id))) known.set(task.id, copy);
     }
   }
 
-  for (const [id, at] of refusedAt) if ((known.get(id)?.fetchedAt ?? 0) <= at) known.delete(id);
+  for (const { key } of [ALWAYS_HELD.own, ALWAYS_HELD.visible]) {
+    const state = queries.getQueryState<Stamped<HeldTasks>>(key);
+    if (state?.data) learn(state.data.answer.tasks, state.data.editsSent, state.dataUpdatedAt);
+  }
+  for (const { state } of cache.findAll({ queryKey: taskCalls.list.keyPrefix })) {
+    for (const page of (state.data as CachedPages<Task> | undefined)?.pages ?? []) {
+      learn(page.answer.items, page.editsSent, state.dataUpdatedAt);
+    }
+  }
+  for (const { queryKey, state } of cache.findAll({ queryKey: taskCalls.one.keyPrefix })) {
+    const { answer, refusal, editsSent = 0 } = (state.data ?? {}) as Partial<CachedRecord<Task>>;
+    const [, , { id = "" }] = queryKey as ReadKey;
+    if (answer) learn([answer], editsSent, state.dataUpdatedAt);
+    if (refusal && (known.get(id)?.fetchedAt ?? 0) <= state.dataUpdatedAt) known.delete(id);
+  }
   return known;
-}
-
-export function ownTasksIn(
-  queries: QueryClient
-): { tasks: Task[]; editsSent: number; fetchedAt: number } | undefined {
-  const own = queries.getQueryState<Stamped<OwnTasks>>(OWN_TASKS_KEY);
-  if (!own?.data) return undefined;
-  const { answer, editsSent } = own.data;
-  return { tasks: answer.tasks, editsSent, fetchedAt: own.dataUpdatedAt };
 }

@@ -7,11 +7,16 @@ import {
   type TaskSort,
   matchesFilter,
 } from "../../../domain/taskFilter";
-import { isUnfinished } from "../../../domain/tasks";
 import { isMissingFrom } from "../outbox/edits";
-import { guessSubtrees } from "./knownPeople";
-import { knownTasks, ownTasksIn } from "./knownTasks";
 import { type TaskEntry, editsByTask, withEdits } from "../outbox/taskOverlay";
+import { type HeldTasks, wouldHold } from "./heldTasks";
+import { subtreeTest } from "./knownPeople";
+import { knownTasks } from "./knownTasks";
+import type { Stamped } from "./readOptions";
+
+export interface HeldSet extends Stamped<HeldTasks> {
+  fetchedAt: number;
+}
 
 export interface TaskListFacts {
   queries: QueryClient;
@@ -26,59 +31,81 @@ export interface TaskListFacts {
   hasMore: boolean;
   /** Every task edit that the outbox holds. */
   edits: TaskEntry[];
-  offline: boolean;
+  /** Given while the server is not answering, so that the device has to answer in its place. */
+  held?: HeldSet[];
+}
+
+export interface TaskListView {
+  tasks: Task[];
+  /** For some task, the device could not tell whether its assignee is under the list's manager. */
+  guessed: boolean;
 }
 
 /** The present state of each task that the rows may have wrong. `undefined` takes one out. */
 function corrections(facts: TaskListFacts): Map<string, Task | undefined> {
-  const { queries, viewerId, rows, edits, offline } = facts;
+  const { queries, rows, edits, held } = facts;
   const edited = new Set(
     edits.filter(edit => isMissingFrom(edit, facts.editsSent)).flatMap(edit => edit.about)
   );
   const corrected = new Map<string, Task | undefined>();
-  if (edited.size === 0 && !offline) return corrected;
+  if (edited.size === 0 && !held) return corrected;
 
   const known = knownTasks(queries);
   const byTask = editsByTask(edits);
   for (const id of edited) corrected.set(id, withEdits(known.get(id), byTask.get(id)));
-  if (!offline) return corrected;
+  if (!held) return corrected;
 
   // No refetch is coming, so whatever the device has learnt since the rows were fetched counts too.
-  const own = ownTasksIn(queries);
-  const ownIds = new Set(own?.tasks.map(task => task.id));
+  const sets = held.map(set => ({ ...set, ids: new Set(set.answer.tasks.map(task => task.id)) }));
   for (const { id } of rows) if (!known.has(id)) corrected.set(id, undefined);
   for (const [id, copy] of known) {
-    if (copy.fetchedAt < facts.fetchedAt && !ownIds.has(id) && !edited.has(id)) continue;
+    const isHeld = sets.some(set => set.ids.has(id));
+    if (copy.fetchedAt < facts.fetchedAt && !isHeld && !edited.has(id)) continue;
     const task = withEdits(copy, byTask.get(id));
-    const seemsOwn = task?.assigneeId === viewerId && isUnfinished(task);
-    const hasLeftOwn =
-      own !== undefined &&
-      !ownIds.has(id) &&
-      copy.fetchedAt < own.fetchedAt &&
-      !byTask.get(id)?.some(edit => isMissingFrom(edit, own.editsSent));
-    corrected.set(id, seemsOwn && hasLeftOwn ? undefined : task);
+    // A newer set that should hold the task and does not shows that it was finished or taken away.
+    const hasLeft = sets.some(
+      set =>
+        task !== undefined &&
+        !set.ids.has(id) &&
+        copy.fetchedAt < set.fetchedAt &&
+        wouldHold(set.answer, task) &&
+        !byTask.get(id)?.some(edit => isMissingFrom(edit, set.editsSent))
+    );
+    corrected.set(id, hasLeft ? undefined : task);
   }
   return corrected;
 }
 
 /** The list as the server will give it once it has the person's edits, as far as the device can tell. */
-export function taskListView(facts: TaskListFacts): Task[] {
-  const { queries, viewerId, calendar, filter, sort, rows, hasMore, offline } = facts;
+export function taskListView(facts: TaskListFacts): TaskListView {
+  const { queries, viewerId, calendar, filter, sort, rows, hasMore, held } = facts;
   const corrected = corrections(facts);
-  if (corrected.size === 0) return rows;
+  if (corrected.size === 0) return { tasks: rows, guessed: false };
+
+  const { under } = filter;
+  const isUnder = under ? subtreeTest(queries, viewerId, under) : () => true;
+  const listedAssignees = new Set(rows.map(row => row.assigneeId));
+  // The reporting line is tested apart from the other conditions, since its answer may be unknown.
+  const context = { viewerId, calendar, isUnder: () => true };
+  let guessed = false;
+  function belongs(task: Task | undefined): task is Task {
+    if (!task || task.deleted || !matchesFilter(task, filter, context)) return false;
+    const placed = isUnder(task);
+    if (placed !== undefined) return placed;
+    if (listedAssignees.has(task.assigneeId)) return true;
+    guessed = true;
+    return under === viewerId;
+  }
 
   const order = TASK_ORDERS[sort];
-  const context = { viewerId, calendar, isUnder: guessSubtrees(queries, viewerId, rows) };
-  const belongs = (task: Task | undefined): task is Task =>
-    task !== undefined && !task.deleted && matchesFilter(task, filter, context);
   const listed = new Set(rows.map(row => row.id));
   const staying = rows.flatMap(row =>
     corrected.has(row.id) ? [corrected.get(row.id)].filter(belongs) : [row]
   );
   // A task that sorts after the last row will arrive with its page.
-  const last = hasMore && !offline ? rows.at(-1) : undefined;
+  const last = hasMore && !held ? rows.at(-1) : undefined;
   const joining = [...corrected.values()]
     .filter(belongs)
     .filter(task => !listed.has(task.id) && (!last || order(task, last) <= 0));
-  return [...staying, ...joining].sort(order);
+  return { tasks: [...staying, ...joining].sort(order), guessed };
 }

@@ -6,7 +6,8 @@ import { isUnfinished } from "../../../domain/tasks";
 import { notificationCalls } from "../../api/notifications";
 import type { SignedInServer } from "../../api/signedIn";
 import { clock } from "../../lib/clock";
-import type { ReadCache, Stamped } from "../cache/cache";
+import { POLL_EVERY_MS, type ReadCache } from "../cache/cache";
+import type { Stamped } from "../cache/readOptions";
 import { isMissingFrom, ofKind } from "../outbox/edits";
 import type { Outbox } from "../outbox/outbox";
 import type { Notifier } from "./notifier";
@@ -41,6 +42,7 @@ export function keepRemindersScheduled(
   const read = new QueryObserver<Stamped<Reminder[]>>(cache.queries, {
     queryKey: call.key,
     meta: { saved: true, inBackground: true },
+    refetchInterval: POLL_EVERY_MS,
     notifyOnChangeProps: ["dataUpdatedAt"],
     async queryFn() {
       const editsSent = outbox.editsSent();

@@ -9,6 +9,7 @@ import { reportCrashesAs } from "../../lib/crashReports";
 import { restoreDevice } from "../../lib/device";
 import { restoreServerAddress, serverAddress } from "../../lib/serverAddress";
 import { tokenStore } from "../../lib/tokenStore";
+import { queueSignOut } from "./signOuts";
 import { type UserSession, startUserSession, warnOfStorage } from "./userSession";
 import { clearToasts } from "../toasts";
 
@@ -102,9 +103,7 @@ export async function signOut(): Promise<void> {
   const { current } = useSignIn.getState();
   if (!current) return;
   await leave(null);
-  const { refreshToken } = current.userSession.server.session();
-  // The tokens have left this device, so there is nothing more to do if the server is out of reach.
-  callSignedOut(authCalls.signOut(refreshToken)).catch(() => {});
+  await queueSignOut(current.userSession.server.session().refreshToken).catch(warnOfStorage);
 }
 
 /** Takes the server's newer copy of the signed-in person, such as the answer to PATCH /me. */

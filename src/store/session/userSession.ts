@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
+import { throttle } from "es-toolkit/function";
 import type { Session } from "../../../domain/schemas/auth";
 import { openLiveLink } from "../../api/liveLink";
 import { callSignedOut, probeServer } from "../../api/server";
 import { photoGone } from "../../api/serverError";
 import { type SignInEvents, type SignedInServer, signedInAs } from "../../api/signedIn";
 import { clock } from "../../lib/clock";
-import { coalesce } from "../../lib/coalesce";
 import { deviceId } from "../../lib/device";
 import { newId } from "../../lib/newId";
 import { watchOtherTabs } from "../../lib/otherTabs";
@@ -21,7 +21,7 @@ import { sendEntry } from "../outbox/sendEntry";
 import { type Pushes, startPushes } from "../notifications/pushes";
 import { openStayConnected } from "../notifications/stayConnected";
 import { storageOwner } from "../../lib/storageOwner";
-import { eraseSavedCaches, keepCacheSaved } from "../cache/savedCache";
+import { type SavedCache, eraseSavedCaches, keepCacheSaved } from "../cache/savedCache";
 import { type StoredMap, storedMapOf } from "../../lib/storedMap";
 import { showToast } from "../toasts";
 
@@ -36,6 +36,7 @@ export interface UserSession {
   outbox: Outbox;
   drafts: Drafts;
   cache: ReadCache;
+  restoreLateRows: SavedCache["restoreLateRows"];
   pushes: Pushes;
   /** Stops all work, as when the app closes. What is on disk stays. */
   pause: () => Promise<void>;
@@ -115,7 +116,7 @@ export async function startUserSession(
   await eraseSavedCaches(owner);
   const drafts = await openDrafts(personalMap("drafts", owner));
   const stayConnected = await openStayConnected(personalMap("settings", owner));
-  const stopSaving = await keepCacheSaved(cache.queries, owner, () => {
+  const savedCache = await keepCacheSaved(cache.queries, owner, () => {
     if (!warnedOfCache) {
       showToast({ tone: "danger", message: "This device is full, so less will open offline." });
     }
@@ -132,25 +133,31 @@ export async function startUserSession(
     saved: personalMap("alerts", owner),
   });
 
-  // Coalesced, because one call that keeps failing among others that work looks like flapping.
-  const resume = coalesce(() => {
-    outbox.retry();
-    cache.refresh(...ALL_TOPICS);
-  }, RESUME_AT_MOST_EVERY_MS);
+  const running = new AbortController();
+  // This is throttled, because one call that keeps failing among others that work would keep causing it.
+  const resume = throttle(
+    () => {
+      outbox.retry();
+      cache.refresh(...ALL_TOPICS);
+    },
+    RESUME_AT_MOST_EVERY_MS,
+    { signal: running.signal }
+  );
   const watchers = [
     link.listen(message => {
       // Change events are not stored, so anything may have changed while the link was down.
-      if (message.type === "ready") resume.run();
+      if (message.type === "ready") resume();
       if (message.type === "changed") cache.refresh(...message.topics);
     }),
-    outbox.store.subscribe(({ flow }) => cache.hold(flow === "replaying")),
+    outbox.store.subscribe(({ flow }) => cache.defer(flow === "replaying")),
     shareWithOtherTabs(outbox, personId),
-    useConnection.subscribe(({ offline }) => offline || resume.run()),
+    useConnection.subscribe(({ offline }) => offline || resume()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];
 
   async function pause(): Promise<void> {
-    for (const stop of [...watchers, resume.stop, stopSaving, pushes.pause]) stop();
+    running.abort();
+    for (const stop of [...watchers, savedCache.stop, pushes.pause]) stop();
     for (const part of [link, server, cache]) part.close();
     await outbox.close();
   }
@@ -161,5 +168,6 @@ export async function startUserSession(
     await outbox.forgetSent();
   }
 
-  return { personId, owner, server, outbox, drafts, cache, pushes, pause, end };
+  const { restoreLateRows } = savedCache;
+  return { personId, owner, server, outbox, drafts, cache, restoreLateRows, pushes, pause, end };
 }
