@@ -1,7 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 // The canvas colours of src/theme.ts, which Expo's config loader cannot import.
-const LIGHT_CANVAS = "#e8e6e1";
+const LIGHT_CANVAS = "#f1f4f3";
 const DARK_CANVAS = "#1c1a17";
 
 const config: ExpoConfig = {
@@ -23,7 +23,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       monochromeImage: "./assets/mark.png",
-      backgroundColor: "#4a5c78",
+      backgroundColor: "#0e4f49",
     },
     // A backup would take the text of scheduled reminders off a shared handheld.
     allowBackup: false,
@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     // Uploads a release build's source maps, without which a crash's stack cannot be read.
     ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-notifications", { icon: "./assets/notification.png", color: "#4a5c78" }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: "#0e4f49" }],
     [
       "expo-image-picker",
       {

@@ -1,9 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
 import { Fragment, type ReactElement, useEffect } from "react";
+import { Platform } from "react-native";
 import { SuperadminsOnly } from "../src/components/admin/SuperadminsOnly";
 import { AppFrame } from "../src/components/shell/AppFrame";
-import type { RoutedScreen } from "../src/components/shell/navigatorProps";
-import { PageStack } from "../src/components/shell/navigators";
+import { PageLayer } from "../src/components/shell/PageLayer";
+import { BesideRail } from "../src/components/shell/SideRail";
+import { SystemParts } from "../src/components/shell/SystemParts";
+import { WithServer } from "../src/components/signIn/ServerChoice";
 import { CrashGuard } from "../src/components/sync/CrashScreen";
 import { SessionWatch } from "../src/components/sync/SessionWatch";
 import { SignedInOnly } from "../src/components/sync/SignedInOnly";
@@ -21,15 +25,30 @@ startCrashReports();
 
 const visitorQueries = createQueries();
 
+const PAGE_OPTIONS = {
+  headerShown: false,
+  // In a browser any other kind takes the page under it out of the layout, and its list loses its place.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+} as const;
+
+interface RoutedScreen {
+  route: { name: string };
+  children: ReactElement;
+}
+
 function guarded({ route, children }: RoutedScreen): ReactElement {
   const content = <CrashGuard>{children}</CrashGuard>;
-  if (isOpenToVisitors(route.name)) return content;
+  if (isOpenToVisitors(route.name)) return <WithServer>{content}</WithServer>;
   const Guard = route.name.startsWith("admin/") ? SuperadminsOnly : Fragment;
   return (
     <SignedInOnly>
       <Guard>{content}</Guard>
     </SignedInOnly>
   );
+}
+
+function layered(screen: RoutedScreen): ReactElement {
+  return <PageLayer takesFocus>{guarded(screen)}</PageLayer>;
 }
 
 function SignInRouting(): null {
@@ -46,10 +65,14 @@ export default function AppRoot(): ReactElement {
     <QueryClientProvider client={queries}>
       <RunningClock>
         <AppFrame>
-          <SyncBanners>
-            <PageStack screenLayout={guarded} />
-          </SyncBanners>
+          <SignedInOnly>
+            <SyncBanners />
+          </SignedInOnly>
+          <BesideRail>
+            <Stack screenOptions={PAGE_OPTIONS} screenLayout={layered} />
+          </BesideRail>
           <SignInRouting />
+          <SystemParts />
           <SignedInOnly>
             <SessionWatch />
           </SignedInOnly>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { AccountLinks } from "../src/components/profile/AccountLinks";
 import { AppearanceChoices } from "../src/components/profile/AppearanceChoices";
+import { DeviceAlerts } from "../src/components/profile/DeviceAlerts";
 import { IdentityCard } from "../src/components/profile/IdentityCard";
 import { NotificationToggles } from "../src/components/profile/NotificationToggles";
 import { SignOutButton } from "../src/components/profile/SignOutButton";
@@ -14,6 +15,7 @@ export default function ProfileRoute(): ReactElement {
       <IdentityCard />
       <AccountLinks />
       <NotificationToggles />
+      <DeviceAlerts />
       <AppearanceChoices />
       <BelowSettings />
     </FormPage>

@@ -1,29 +1,28 @@
 /** Draws the app's icons into this folder: `npx tsx assets/draw.mts`. */
 import sharp from "sharp";
+import { MARK } from "../src/components/shell/mark";
 import { PALETTES } from "../src/theme";
 
-const [from, to] = PALETTES.light.headerGradient;
+const { plate, action } = PALETTES.light;
 
-/** A carton with a tick on its side, on a grid of 100. */
-function carton(scale: number): string {
-  return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="none"
-    stroke="#fff" stroke-width="5" stroke-linecap="round" stroke-linejoin="round">
-    <path d="M24 39 32 24H68L76 39V71a5 5 0 0 1-5 5H29a5 5 0 0 1-5-5ZM24 39H76M50 24V39"/>
-    <path d="M39 58 47 65 62 50"/></g>`;
+/** The tick is cut out, because Android tints some of these by their shape alone. */
+function carton(scale: number, colour: string = action): string {
+  return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
+    <mask id="tick"><rect width="100" height="100" fill="#fff"/><path d="${MARK.tick}" fill="none"
+      stroke="#000" stroke-width="6" stroke-linecap="round" stroke-linejoin="round"/></mask>
+    <path d="${MARK.carton}" fill="${colour}" mask="url(#tick)"/></g>`;
 }
 
 function ground(radius: number): string {
-  return `<linearGradient id="g" x2="1" y2="1"><stop stop-color="${from}"/>
-    <stop offset="1" stop-color="${to}"/></linearGradient>
-    <rect width="100" height="100" rx="${radius}" fill="url(#g)"/>`;
+  return `<rect width="100" height="100" rx="${radius}" fill="${plate}"/>`;
 }
 
 const PICTURES: [name: string, size: number, drawing: string][] = [
   ["icon", 1024, ground(0) + carton(1)],
   // Android crops an adaptive icon to its middle two thirds.
   ["mark", 1024, carton(0.7)],
-  ["notification", 96, carton(1.55)],
-  ["splash", 512, ground(50) + carton(0.95)],
+  ["notification", 96, carton(1.55, "#fff")],
+  ["splash", 512, ground(50) + carton(0.9)],
   ["favicon", 48, ground(22) + carton(1.2)],
 ];
 

@@ -18,13 +18,18 @@
         margin: 0;
         overflow: hidden;
         /* The canvas of src/theme.ts, until the app has loaded. */
-        background: light-dark(#e8e6e1, #1c1a17);
+        background: light-dark(#f1f4f3, #1c1a17);
       }
       #root {
         display: flex;
       }
+      /* Drawn inside the control, where no card or list can clip it. */
+      :where(:focus-visible) {
+        outline: 3px solid #3b82c4;
+        outline-offset: -3px;
+      }
       * {
-        scrollbar-color: #86817780 transparent;
+        scrollbar-color: #7c8b8880 transparent;
       }
     </style>
   </head>

@@ -1,16 +1,36 @@
+import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { leadsPeople } from "../../domain/roles";
-import { TabbedPages } from "../../src/components/shell/navigators";
+import { PageLayer } from "../../src/components/shell/PageLayer";
+import { TabBar } from "../../src/components/shell/TabBar";
 import { TeamTabReady } from "../../src/components/team/TeamTabReady";
-import { CoveredBottom } from "../../src/components/ui/pageParts";
+import { ContentWidth, CoveredBottom } from "../../src/components/ui/pageParts";
+import { useIsDesk } from "../../src/components/ui/room";
 import { useViewer } from "../../src/store/session/signIn";
-import { TAB_BAR_OVERLAP } from "../../src/theme";
+
+function layered({ children }: { children: ReactElement }): ReactElement {
+  return <PageLayer>{children}</PageLayer>;
+}
 
 export default function SignedInTabs(): ReactElement {
+  const isDesk = useIsDesk();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <CoveredBottom value={TAB_BAR_OVERLAP}>
-      {leadsPeople(useViewer()) && <TeamTabReady />}
-      <TabbedPages />
+    <CoveredBottom value={isDesk ? bottom : 0}>
+      <ContentWidth value={isDesk ? "board" : "page"}>
+        {leadsPeople(useViewer()) && <TeamTabReady />}
+        <Tabs
+          screenOptions={{ headerShown: false }}
+          screenLayout={layered}
+          backBehavior="history"
+          tabBar={({ state, navigation }) =>
+            !isDesk && (
+              <TabBar current={state.routes[state.index]?.name} onOpen={navigation.navigate} />
+            )
+          }
+        />
+      </ContentWidth>
     </CoveredBottom>
   );
 }

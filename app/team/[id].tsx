@@ -2,13 +2,15 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TeamPage } from "../../src/components/team/TeamPage";
-import { CoveredBottom } from "../../src/components/ui/pageParts";
+import { ContentWidth, CoveredBottom } from "../../src/components/ui/pageParts";
 
 export default function TeamBelowRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <CoveredBottom value={useSafeAreaInsets().bottom}>
-      <TeamPage managerId={id} />
+      <ContentWidth value="board">
+        <TeamPage managerId={id} />
+      </ContentWidth>
     </CoveredBottom>
   );
 }

@@ -15,6 +15,6 @@ export function personRow({ displayName, role, team, email, active }: User): Per
   return {
     label: displayName,
     detail: `${place.join(" · ")}\n${email}`,
-    leading: <Avatar name={displayName} tone={active ? "brand" : "danger"} />,
+    leading: <Avatar name={displayName} tone={active ? undefined : "quiet"} />,
   };
 }

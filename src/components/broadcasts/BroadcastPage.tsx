@@ -34,7 +34,7 @@ export function BroadcastPage({ id }: { id: string }): ReactElement {
           <AudiencePill broadcast={read.data} />
           {unsent && <WaitingPill />}
         </Row>
-        <AppText kind="title" role="heading" aria-level={2} selectable>
+        <AppText kind="headline" role="heading" aria-level={2} selectable>
           {title}
         </AppText>
         <Row gap="md">

@@ -7,7 +7,7 @@ import { useViewer } from "../../store/session/signIn";
 import { SPACE, TARGET } from "../../theme";
 import { taskListHref } from "../taskList/taskListHref";
 import { AppText } from "../ui/AppText";
-import { IconDisc } from "../ui/Avatar";
+import { TintedIcon } from "../ui/TintedIcon";
 import { Icon } from "../ui/Icon";
 import { Column, Row, Rule, useSurfaces } from "../ui/layout";
 import { Tappable } from "../ui/Tappable";
@@ -32,7 +32,7 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
             {inThousands(count)}
           </AppText>
           {/* A narrow tile has room for a long figure or the icon. */}
-          {count < 1000 && <IconDisc icon={icon} tone={tone} size={36} />}
+          {count < 1000 && <TintedIcon icon={icon} tone={tone} size={36} />}
         </Row>
         <AppText kind="strong">{label}</AppText>
       </Tappable>

@@ -31,11 +31,11 @@ function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): Reac
             <IssuePills issue={issue} />
             {useHasWaitingEdits(id) && <WaitingPill />}
           </Row>
-          <AppText kind="title" role="heading" aria-level={2} selectable>
+          <AppText kind="headline" role="heading" aria-level={2} selectable>
             {title}
           </AppText>
           {!!description && <AppText selectable>{description}</AppText>}
-          <IssuePhotos photos={useIssuePhotos(issue, read.editsSent)} />
+          <IssuePhotos issueId={id} photos={useIssuePhotos(issue, read.editsSent)} />
         </RaisedCard>
         <IssueFacts issue={issue} />
         <Discussion type="issue" id={id} title={title} />

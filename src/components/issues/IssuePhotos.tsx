@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { pluralize } from "../../../domain/text";
 import type { IssuePhoto } from "../../hooks/useIssues";
@@ -12,7 +13,6 @@ import { Notice } from "../ui/states";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 import { Photo, PhotoGrid, useTileStyles } from "./Photo";
-import { PhotoViewer } from "./PhotoViewer";
 
 function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
   const { outbox } = useUserSession();
@@ -46,11 +46,15 @@ function UploadNews({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
 }
 
 /** Thumbnails that open full size, and how those that are not sent yet are getting on. */
-export function IssuePhotos({ photos }: { photos: IssuePhoto[] }): ReactElement | null {
+export function IssuePhotos({
+  issueId,
+  photos,
+}: {
+  issueId: string;
+  photos: IssuePhoto[];
+}): ReactElement | null {
   const styles = useStyles();
   const { tile } = useTileStyles();
-  const [shownId, setShownId] = useState<string>();
-  const shown = photos.find(photo => photo.id === shownId);
   if (photos.length === 0) return null;
   return (
     <>
@@ -60,7 +64,7 @@ export function IssuePhotos({ photos }: { photos: IssuePhoto[] }): ReactElement 
             key={photo.id}
             aria-label={`Open photo ${index + 1}${photo.place === "sent" ? "" : ", not sent yet"}`}
             style={tile}
-            onPress={() => setShownId(photo.id)}
+            onPress={() => router.push(`/issue/photos/${issueId}?photo=${photo.id}`)}
           >
             <Photo photo={photo} label={`Photo ${index + 1}`} size="thumb" />
             {photo.place !== "sent" && (
@@ -72,7 +76,6 @@ export function IssuePhotos({ photos }: { photos: IssuePhoto[] }): ReactElement 
         ))}
       </PhotoGrid>
       <UploadNews photos={photos} />
-      {shown && <PhotoViewer photos={photos} shown={shown} onShow={setShownId} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { SPACE } from "../../theme";
 import { WaitingPill } from "../taskList/taskPills";
 import { AppText } from "../ui/AppText";
-import { IconDisc } from "../ui/Avatar";
+import { TintedIcon } from "../ui/TintedIcon";
 import { Column, Row, useSurfaces } from "../ui/layout";
 import { Pill } from "../ui/Pill";
 import { Tappable } from "../ui/Tappable";
@@ -44,7 +44,7 @@ export const IssueRow = memo(function IssueRow({ issue, editsSent }: IssueRowPro
       style={[useSurfaces().card, styles.card]}
       onPress={() => router.push(`/issue/${id}`)}
     >
-      <IconDisc icon={CATEGORY_ICONS[category]} tone={isPressing(issue) ? "danger" : "brand"} />
+      <TintedIcon icon={CATEGORY_ICONS[category]} tone={isPressing(issue) ? "danger" : "brand"} />
       <Column gap="xs" grow>
         <AppText kind="strong" numberOfLines={3}>
           {title}

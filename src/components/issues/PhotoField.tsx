@@ -3,7 +3,7 @@ import { ActivityIndicator, Linking, View } from "react-native";
 import { PHOTO_LIMITS } from "../../../domain/issues";
 import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
-import { IconDisc } from "../ui/Avatar";
+import { TintedIcon } from "../ui/TintedIcon";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { FieldFrame } from "../ui/FieldFrame";
 import { Column, Row } from "../ui/layout";
@@ -57,7 +57,7 @@ export function PhotoField({ photos }: { photos: PhotoDraft }): ReactElement {
                 style={[styles.source, styles.centred]}
                 onPress={() => void photos.add(source)}
               >
-                <IconDisc icon={icon} />
+                <TintedIcon icon={icon} />
                 <AppText kind="smallStrong" centered>
                   {label}
                 </AppText>

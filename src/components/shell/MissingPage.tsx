@@ -3,7 +3,7 @@ import { isRejection } from "../../api/serverError";
 import { ActionButton } from "../ui/buttons";
 import { type Loadable, NotLoaded } from "../ui/Loaded";
 import { BlankState } from "../ui/states";
-import { goBack } from "./PageHeading";
+import { useLeavePage } from "./PageHeading";
 import { FormPage } from "./pages";
 
 interface MissingPageProps {
@@ -18,11 +18,12 @@ interface MissingPageProps {
 
 /** A record's page without its record. Only the server's refusal counts as "not found". */
 export function MissingPage({ what, reason, read, children }: MissingPageProps): ReactElement {
+  const leave = useLeavePage();
   return (
     <FormPage title={what}>
       {isRejection(read.error) ? (
         <BlankState icon="search" title={`${what} not found`} message={reason}>
-          <ActionButton kind="secondary" label="Go back" onPress={goBack} />
+          <ActionButton kind="secondary" label="Go back" onPress={leave} />
         </BlankState>
       ) : (
         <NotLoaded query={read} />

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet } from "react-native";
-import { useViewer } from "../../store/session/signIn";
-import { RADIUS, SPACE, TARGET } from "../../theme";
+import { SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
-import { Avatar } from "../ui/Avatar";
 import { IconButton } from "../ui/buttons";
 import { Column, Row } from "../ui/layout";
-import { Tappable } from "../ui/Tappable";
-import { usePalette } from "../ui/themed";
+import { Gutters } from "../ui/pageParts";
+import { HeadingButtons } from "./HeadingButtons";
+import { ClosePane, useInPane } from "./ListBesideDetail";
 
 /** After a deep link there is nothing to go back to, so it leads to the Dashboard. */
 export function goBack(): void {
@@ -16,73 +15,74 @@ export function goBack(): void {
   else router.replace("/");
 }
 
+/** For a page that may be drawn beside a list, where leaving it means closing that pane. */
+export function useLeavePage(): () => void {
+  return useContext(ClosePane) ?? goBack;
+}
+
 export interface HeadingProps {
   title: string;
   subtitle?: string;
-  /** Buttons beside the title. */
+  /** Buttons beside the title. A phone's tab has room for one. */
   actions?: ReactNode;
 }
 
-interface PageHeadingProps extends HeadingProps {
-  /** A pushed page has a back button, and a tab has the avatar instead. */
-  onBack?: () => void;
-  onGradient?: boolean;
-}
-
-function ProfileButton(): ReactElement {
-  const backgroundColor = usePalette().card;
+function TabHeading({ title, subtitle, actions }: HeadingProps): ReactElement {
   return (
-    <Tappable
-      aria-label="Profile"
-      style={[styles.profile, { backgroundColor }]}
-      onPress={() => router.push("/profile")}
-    >
-      <Avatar name={useViewer().displayName} size={TARGET} />
-    </Tappable>
+    <Gutters style={styles.heading}>
+      <Row>
+        <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {actions}
+        <HeadingButtons />
+      </Row>
+      {!!subtitle && (
+        <AppText kind="small" tone="quiet">
+          {subtitle}
+        </AppText>
+      )}
+    </Gutters>
   );
 }
 
+/** A pushed page has a back button, and a tab has the avatar instead. */
 export function PageHeading({
-  title,
-  subtitle,
-  actions,
   onBack,
-  onGradient,
-}: PageHeadingProps): ReactElement {
+  ...heading
+}: HeadingProps & { onBack?: () => void }): ReactElement {
+  const inPane = useInPane();
+  if (!onBack) return <TabHeading {...heading} />;
+  const { title, subtitle, actions } = heading;
   return (
-    <Row style={styles.heading}>
-      {onBack && (
+    <Gutters style={styles.heading}>
+      <Row>
         <IconButton
-          kind={onGradient ? "onHeader" : "secondary"}
-          icon="arrow-left"
-          label="Back"
+          kind="plain"
+          icon={inPane ? "x" : "arrow-left"}
+          label={inPane ? "Close details" : "Back"}
           style={styles.back}
           onPress={onBack}
         />
-      )}
-      <Column gap="hair" grow>
-        <AppText
-          kind={onBack ? "pageTitle" : "title"}
-          tone={onGradient ? "onHeader" : "text"}
-          role="heading"
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText kind="small" tone={onGradient ? "onHeaderQuiet" : "quiet"} numberOfLines={2}>
-            {subtitle}
+        <Column gap="hair" grow>
+          <AppText kind="pageTitle" role="heading" numberOfLines={2}>
+            {title}
           </AppText>
-        )}
-      </Column>
-      {actions}
-      {!onBack && <ProfileButton />}
-    </Row>
+          {!!subtitle && (
+            <AppText kind="small" tone="quiet" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {actions}
+      </Row>
+    </Gutters>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingVertical: SPACE.md },
-  back: { marginRight: SPACE.xs },
-  profile: { borderRadius: RADIUS.round },
+  heading: { paddingTop: SPACE.sm, paddingBottom: 6 },
+  title: { flex: 1 },
+  // The arrow itself lines up with the cards under it.
+  back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
 });

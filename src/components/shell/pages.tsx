@@ -1,69 +1,60 @@
-import { type ReactElement, type ReactNode, useContext, useRef, useState } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACE } from "../../theme";
+import { RADIUS, SPACE, TALL_TARGET } from "../../theme";
 import { AfterFirstFrame } from "../ui/AfterFirstFrame";
-import { Column } from "../ui/layout";
 import { CoveredBottom, Gutters, ScrollBody } from "../ui/pageParts";
 import { themedStyles } from "../ui/themed";
-import { type HeadingProps, PageHeading, goBack } from "./PageHeading";
+import { ToastArea } from "../ui/ToastArea";
+import { useKeyboardShown } from "../ui/useKeyboardShown";
+import { useInPane } from "./ListBesideDetail";
+import { type HeadingProps, PageHeading, useLeavePage } from "./PageHeading";
 
 interface PageProps extends HeadingProps {
   /** Fills the page and does not scroll: give it a `ScrollBody` or a `PagedList`. */
   children: ReactNode;
   /** Pinned under the body, above the keyboard. */
   footer?: ReactNode;
+  /** The main action of a list, which floats over its lower right corner. */
+  floating?: ReactNode;
 }
 
 interface PushedPageProps extends PageProps {
   onBack?: () => void;
 }
 
-function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+/** A component of its own, so that a page is not drawn again when it is covered. */
+export function PageToasts(): ReactElement | false {
+  const inPane = useInPane();
+  return useIsFocused() && !inPane && <ToastArea />;
+}
+
+/** With no `onBack`, the frame of a tab: its title, and the avatar that opens Profile. */
+export function TabPage({ children, footer, floating, ...heading }: PushedPageProps): ReactElement {
   const styles = useStyles();
-  const frame = useRef<View>(null);
-  // The offline banner moves the page down, which KeyboardAvoidingView has to be told.
-  const [top, setTop] = useState(0);
+  const homeBar = useContext(CoveredBottom);
+  const paddingBottom = useKeyboardShown() ? 0 : homeBar;
   return (
-    <View
-      ref={frame}
-      style={styles.page}
-      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.body}>
-        {children}
-      </KeyboardAvoidingView>
+    <View style={[styles.page, { paddingBottom }]}>
+      <PageHeading {...heading} />
+      <View style={styles.body}>
+        <CoveredBottom value={floating ? TALL_TARGET + SPACE.md : 0}>{children}</CoveredBottom>
+        {!!floating && <View style={styles.floating}>{floating}</View>}
+      </View>
+      <PageToasts />
+      {!!footer && <Gutters style={styles.footer}>{footer}</Gutters>}
     </View>
   );
 }
 
-/** With no `onBack`, the frame of a tab: its title, and the avatar that opens Profile. */
-export function TabPage({ children, footer, ...heading }: PushedPageProps): ReactElement {
-  const styles = useStyles();
-  const covered = useContext(CoveredBottom);
+export function PushedPage({ onBack, children, ...page }: PushedPageProps): ReactElement {
+  const leave = useLeavePage();
+  const around = useContext(CoveredBottom);
+  const { bottom } = useSafeAreaInsets();
   return (
-    <AboveKeyboard>
-      <Gutters style={{ paddingTop: useSafeAreaInsets().top }}>
-        <PageHeading {...heading} />
-      </Gutters>
-      <View style={styles.body}>
-        <CoveredBottom value={footer ? 0 : covered}>{children}</CoveredBottom>
-      </View>
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: covered + SPACE.md }]}>
-          <Gutters>
-            <Column gap="sm">{footer}</Column>
-          </Gutters>
-        </View>
-      )}
-    </AboveKeyboard>
-  );
-}
-
-export function PushedPage({ onBack = goBack, children, ...page }: PushedPageProps): ReactElement {
-  return (
-    <CoveredBottom value={useSafeAreaInsets().bottom}>
-      <TabPage onBack={onBack} {...page}>
+    <CoveredBottom value={useInPane() ? around : bottom}>
+      <TabPage onBack={onBack ?? leave} {...page}>
         <AfterFirstFrame>{children}</AfterFirstFrame>
       </TabPage>
     </CoveredBottom>
@@ -82,5 +73,13 @@ export function FormPage({ children, ...page }: PushedPageProps): ReactElement {
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.canvas },
   body: { flex: 1 },
-  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: palette.line },
+  floating: {
+    position: "absolute",
+    right: SPACE.lg,
+    bottom: SPACE.md,
+    maxWidth: "90%",
+    borderRadius: RADIUS.inner,
+    boxShadow: palette.floatShadow,
+  },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
 }));

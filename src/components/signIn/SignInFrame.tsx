@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE } from "../../theme";
+import { SPACE } from "../../theme";
+import { PageToasts } from "../shell/pages";
+import { Wordmark } from "../shell/Wordmark";
 import { AppText } from "../ui/AppText";
-import { GradientHeader } from "../ui/GradientHeader";
-import { Icon } from "../ui/Icon";
-import { Column, RaisedCard, Row } from "../ui/layout";
-import { Gutters } from "../ui/pageParts";
+import { Column, RaisedCard } from "../ui/layout";
+import { ContentWidth, CoveredBottom, ScrollBody } from "../ui/pageParts";
+import { Plate } from "../ui/Plate";
 import { themedStyles } from "../ui/themed";
 import { useLargeText } from "../ui/useLargeText";
 
@@ -17,57 +18,33 @@ interface SignInFrameProps {
   children: ReactNode;
   /** Under the card. */
   below?: ReactNode;
-  scroller?: Ref<ScrollView>;
 }
 
-/** A card over the dark header, for every screen that a visitor can open. */
-export function SignInFrame({
-  title,
-  subtitle,
-  children,
-  below,
-  scroller,
-}: SignInFrameProps): ReactElement {
+/** The plate and a card under it, for every screen that a visitor can open. */
+export function SignInFrame({ title, subtitle, children, below }: SignInFrameProps): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.statusBar, { height: top }]} />
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
-      >
-        <GradientHeader style={styles.header}>
-          <Gutters width="sheet">
-            <Column gap="xl" style={styles.brand}>
-              <Row gap="md">
-                <View style={styles.mark}>
-                  <Icon name="check-square" tone="onHeader" />
-                </View>
-                <AppText kind="heading" tone="onHeader">
-                  Team Tasks
-                </AppText>
-              </Row>
+    <View style={styles.page}>
+      <ContentWidth value="sheet">
+        <CoveredBottom value={useSafeAreaInsets().bottom}>
+          <ScrollBody gap="md">
+            <Plate style={styles.plate}>
+              <Wordmark tone="onPlate" />
               {/* With large text it would push the fields off the screen. */}
               {!useLargeText() && (
-                <Column gap="sm">
-                  <AppText kind="display" tone="onHeader">
+                <Column gap="xs" style={styles.motto}>
+                  <AppText kind="title" tone="onPlate">
                     {"The whole shift,\nin one place"}
                   </AppText>
-                  <AppText kind="small" tone="onHeaderQuiet">
+                  <AppText kind="small" tone="onPlateQuiet">
                     Tasks, issues and news for the warehouse floor.
                   </AppText>
                 </Column>
               )}
-            </Column>
-          </Gutters>
-        </GradientHeader>
-        <Gutters width="sheet" style={styles.overlap}>
-          <Column gap="xl">
+            </Plate>
             <RaisedCard gap="lg" style={styles.card}>
-              <Column gap="xs">
-                <AppText kind="title" role="heading">
+              <Column gap="hair">
+                <AppText kind="headline" role="heading">
                   {title}
                 </AppText>
                 <AppText kind="small" tone="quiet">
@@ -77,19 +54,17 @@ export function SignInFrame({
               {children}
             </RaisedCard>
             {below}
-          </Column>
-        </Gutters>
-      </ScrollView>
-    </KeyboardAvoidingView>
+          </ScrollBody>
+        </CoveredBottom>
+      </ContentWidth>
+      <PageToasts />
+    </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.canvas },
-  statusBar: { backgroundColor: palette.headerGradient[0] },
-  header: { paddingTop: SPACE.xl, paddingBottom: SPACE.xl + SPACE.xxl },
-  brand: { paddingHorizontal: SPACE.sm },
-  mark: { padding: 10, borderRadius: RADIUS.control, backgroundColor: palette.headerControl },
-  overlap: { marginTop: -SPACE.xxl },
-  card: { padding: SPACE.xl },
+  plate: { marginTop: SPACE.md, padding: SPACE.lg },
+  motto: { padding: SPACE.xs, paddingTop: SPACE.lg },
+  card: { padding: 20, paddingBottom: SPACE.md },
 }));

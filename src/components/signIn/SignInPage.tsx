@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import type { ScrollView, TextInput } from "react-native";
+import type { TextInput } from "react-native";
 import type { Credentials } from "../../../domain/schemas/auth";
 import { ServerError } from "../../api/serverError";
 import { signIn, useSignIn } from "../../store/session/signIn";
@@ -9,6 +9,7 @@ import { ActionButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
 import { Notice } from "../ui/states";
 import { TextField } from "../ui/TextField";
+import { ChangeServerButton } from "./ServerChoice";
 import { SignInFrame } from "./SignInFrame";
 
 /** Signing in needs the server anyway, so it checks the fields, and zod stays off the first screen. */
@@ -17,7 +18,6 @@ export function SignInPage(): ReactElement {
   const [typed, setTyped] = useState<Credentials>({ email: "", password: "" });
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Error>();
-  const scroller = useRef<ScrollView>(null);
   const passwordInput = useRef<TextInput>(null);
 
   async function submit(credentials: Credentials): Promise<void> {
@@ -40,11 +40,9 @@ export function SignInPage(): ReactElement {
     <SignInFrame
       title="Welcome back"
       subtitle="Sign in with your work account."
-      scroller={scroller}
       below={
         <BelowSignIn
           onChoose={credentials => {
-            scroller.current?.scrollTo({ y: 0 });
             setTyped(credentials);
             void submit(credentials);
           }}
@@ -81,6 +79,7 @@ export function SignInPage(): ReactElement {
       <Column gap="xs">
         <ActionButton label="Sign in" busy={busy} onPress={() => void submit(typed)} />
         <ActionButton kind="plain" label="Forgot password" onPress={() => router.push("/forgot")} />
+        <ChangeServerButton />
       </Column>
     </SignInFrame>
   );

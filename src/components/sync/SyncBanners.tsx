@@ -1,6 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { pluralize } from "../../../domain/text";
 import { useLasting } from "../../hooks/useLasting";
@@ -9,16 +8,14 @@ import { BRIEF_GAP_MS, useOffline, useOutage } from "../../lib/connection";
 import type { OutboxEntry } from "../../store/outbox/edits";
 import type { Outbox } from "../../store/outbox/outbox";
 import { useUserSession } from "../../store/session/signIn";
-import { SPACE, type Tone, tintOf } from "../../theme";
-import { ToastStack } from "../shell/ToastStack";
+import { SPACE, type Tone } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Row } from "../ui/layout";
-import { usePalette } from "../ui/themed";
+import { useTints } from "../ui/themed";
 import { RejectedEdits } from "./RejectedEdits";
-import { SignedInOnly } from "./SignedInOnly";
 
 interface StripProps {
   tone: Tone;
@@ -28,9 +25,8 @@ interface StripProps {
 }
 
 function Strip({ tone, icon, message, children }: StripProps): ReactElement {
-  const backgroundColor = tintOf(usePalette()[tone]);
   return (
-    <Row wrap role="status" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
+    <Row wrap role="status" aria-live="polite" style={[styles.strip, useTints()[tone]]}>
       <Row style={styles.message}>
         <Icon name={icon} size={16} tone={tone} />
         <AppText kind="smallStrong" tone={tone} style={styles.words}>
@@ -99,7 +95,8 @@ function RejectedStrip({ entries }: { entries: OutboxEntry[] }): ReactElement {
   );
 }
 
-function Strips(): ReactElement {
+/** The offline and not-saved banners. They stand above the pages, so they cover nothing. */
+export function SyncBanners(): ReactElement {
   const rejected = useOutboxEntries(entry => entry.state === "rejected");
   return (
     <>
@@ -109,37 +106,7 @@ function Strips(): ReactElement {
   );
 }
 
-/** Puts the offline and not-saved banners above the screens and toasts, which move down for them. */
-export function SyncBanners({ children }: { children: ReactNode }): ReactElement {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const [showing, setShowing] = useState(false);
-  const screenTop = showing ? 0 : top;
-  const screenInsets = useMemo(
-    () => ({ top: screenTop, right, bottom, left }),
-    [screenTop, right, bottom, left]
-  );
-  return (
-    <>
-      <View
-        style={{ marginTop: top - screenTop }}
-        onLayout={event => setShowing(event.nativeEvent.layout.height > 0)}
-      >
-        <SignedInOnly>
-          <Strips />
-        </SignedInOnly>
-      </View>
-      <SafeAreaInsetsContext value={screenInsets}>
-        <View style={styles.screens}>
-          {children}
-          <ToastStack />
-        </View>
-      </SafeAreaInsetsContext>
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
   strip: { justifyContent: "space-between", paddingHorizontal: SPACE.lg, rowGap: 0 },
   message: { flexShrink: 1 },
   ownLine: { flexGrow: 1, justifyContent: "space-between" },

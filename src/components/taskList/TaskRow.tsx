@@ -6,7 +6,7 @@ import { PRIORITY_NAMES, TASK_STATUS_NAMES, isStatusMove } from "../../../domain
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useViewer } from "../../store/session/signIn";
-import { RADIUS, SPACE, tintOf } from "../../theme";
+import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Column, Row, useSurfaces } from "../ui/layout";
@@ -121,6 +121,6 @@ const useStyles = themedStyles(palette => ({
     minHeight: 60,
     margin: SPACE.md,
     borderRadius: RADIUS.inner,
-    backgroundColor: tintOf(palette.good),
+    backgroundColor: palette.tint.good,
   },
 }));

@@ -34,7 +34,7 @@ export function TaskSummary({ task }: TaskProps): ReactElement {
         <PriorityPill priority={task.priority} />
         {useHasWaitingEdits(task.id) && <WaitingPill />}
       </Row>
-      <AppText kind="title" role="heading" aria-level={2} selectable>
+      <AppText kind="headline" role="heading" aria-level={2} selectable>
         {task.title}
       </AppText>
       {!!task.description && <AppText selectable>{task.description}</AppText>}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { inThousands } from "../../../domain/text";
-import { RADIUS, SPACE, tintOf } from "../../theme";
+import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { type Glyph, Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
@@ -81,10 +81,10 @@ const useStyles = themedStyles(palette => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.control,
-    backgroundColor: palette.inset,
+    backgroundColor: palette.canvas,
   },
   wideCell: { flexBasis: "45%", paddingVertical: SPACE.xs },
-  late: { backgroundColor: tintOf(palette.danger) },
+  late: { backgroundColor: palette.tint.danger },
   action: {
     gap: SPACE.hair,
     backgroundColor: "transparent",

@@ -56,7 +56,7 @@ const useStyles = themedStyles(palette => ({
   segment: { minWidth: 4, flexShrink: 1, borderRightWidth: 2, borderRightColor: palette.card },
   legend: { columnGap: SPACE.md, rowGap: 0 },
   swatch: { width: 8, height: 8, borderRadius: 2 },
-  notStarted: { backgroundColor: palette.fill.notStarted },
-  inProgress: { backgroundColor: palette.fill.inProgress },
-  blocked: { backgroundColor: palette.fill.blocked },
+  notStarted: { backgroundColor: palette.fill.quiet },
+  inProgress: { backgroundColor: palette.fill.brand },
+  blocked: { backgroundColor: palette.fill.warning },
 }));

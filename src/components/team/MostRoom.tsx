@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { PersonRef } from "../../../domain/schemas/common";
-import { RADIUS, SPACE, tintOf } from "../../theme";
+import { RADIUS, SPACE } from "../../theme";
 import { AppText, SectionLabel } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/layout";
@@ -51,6 +51,6 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: SPACE.lg + SPACE.xs,
     paddingVertical: 6,
     borderRadius: RADIUS.card,
-    backgroundColor: tintOf(palette.fill.done),
+    backgroundColor: palette.tint.good,
   },
 }));

@@ -59,7 +59,7 @@ const useStyles = themedStyles(palette => ({
     gap: 6,
     padding: SPACE.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: palette.attention,
+    backgroundColor: palette.tint.warning,
   },
   heading: { flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: SPACE.md },
   piles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

@@ -1,19 +1,13 @@
 import { type ReactElement, memo } from "react";
-import { StyleSheet } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Overview } from "../../../domain/schemas/team";
 import { pluralize } from "../../../domain/text";
-import { RADIUS, SPACE } from "../../theme";
 import { PageHeading, goBack } from "../shell/PageHeading";
-import { GradientHeader } from "../ui/GradientHeader";
 import { Gutters } from "../ui/pageParts";
 import { teamLinks } from "./countLinks";
 import { peopleWords } from "./reportWords";
 import { Totals } from "./Totals";
 import { Trail } from "./Trail";
-
-/** How far the totals rise into the gradient. */
-const OVERLAP = 44;
 
 function sizeWords({ reports }: Overview): string {
   const below = reports.reduce((people, report) => people + (report.below?.people ?? 0), 0);
@@ -36,32 +30,17 @@ export const TeamHeader = memo(function TeamHeader({
   const subtitle = [pushed && manager && ROLE_NAMES[manager.role], overview && sizeWords(overview)];
   return (
     <>
-      <GradientHeader style={[styles.band, hasTotals && styles.underTotals]}>
-        <Gutters width="board">
-          <PageHeading
-            onGradient
-            title={pushed && manager ? `${manager.displayName}’s team` : "Team"}
-            subtitle={subtitle.filter(Boolean).join(" · ")}
-            onBack={pushed ? goBack : undefined}
-          />
-          {pushed && overview && <Trail trail={overview.trail} />}
-        </Gutters>
-      </GradientHeader>
-      {hasTotals && (
-        <Gutters width="board" style={styles.totals}>
+      <PageHeading
+        title={pushed && manager ? `${manager.displayName}’s team` : "Team"}
+        subtitle={subtitle.filter(Boolean).join(" · ")}
+        onBack={pushed ? goBack : undefined}
+      />
+      <Gutters>
+        {pushed && overview && <Trail trail={overview.trail} />}
+        {hasTotals && (
           <Totals links={teamLinks(manager, overview.totals, pushed ? undefined : "My team")} />
-        </Gutters>
-      )}
+        )}
+      </Gutters>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  band: {
-    paddingVertical: SPACE.xs,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  underTotals: { paddingBottom: OVERLAP + SPACE.xs },
-  totals: { marginTop: -OVERLAP },
 });

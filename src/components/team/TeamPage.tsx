@@ -1,7 +1,6 @@
 import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isSuperadmin, leadsPeople } from "../../../domain/roles";
 import { containsText, pluralize } from "../../../domain/text";
 import type { ReportSort } from "../../../domain/workload";
@@ -11,11 +10,11 @@ import { useTeamSearch } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
 import { SPACE } from "../../theme";
 import { AddPeople } from "../admin/AddPeople";
+import { PageToasts } from "../shell/pages";
 import { Column } from "../ui/layout";
 import { AsOf, NotLoaded } from "../ui/Loaded";
 import { Gutters } from "../ui/pageParts";
 import { BlankState, LoadingCards, Notice } from "../ui/states";
-import { usePalette } from "../ui/themed";
 import { ReportGrid } from "./ReportGrid";
 import { TeamHeader } from "./TeamHeader";
 import { TeamHighlights } from "./TeamHighlights";
@@ -29,7 +28,6 @@ interface TeamPageProps {
 }
 
 function TeamOverview({ managerId }: TeamPageProps): ReactElement {
-  const palette = usePalette();
   const viewer = useViewer();
   const [sort, setSort] = useState<ReportSort>("worst");
   const [q, setQ] = useState("");
@@ -74,9 +72,6 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
         if (team) holdHighlights();
       }}
     >
-      <View
-        style={{ height: useSafeAreaInsets().top, backgroundColor: palette.headerGradient[0] }}
-      />
       <ReportGrid
         reports={
           searchesLocally
@@ -116,6 +111,7 @@ function TeamOverview({ managerId }: TeamPageProps): ReactElement {
         onEndReached={q ? search.fetchNextPage : undefined}
         onRefresh={() => source.refetch().then(order.release)}
       />
+      <PageToasts />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { OwnLoad } from "../../../domain/schemas/team";
 import { AppText } from "../ui/AppText";
 import { usePalette } from "../ui/themed";
 import { todayTotal } from "./reportWords";
-import { Circle, Svg } from "./svgShapes";
+import { Circle, Svg } from "../ui/svgShapes";
 
 const SIZE = 52;
 const STROKE = 3.5;
@@ -25,7 +25,7 @@ export function TodayRing({ own }: { own: OwnLoad }): ReactElement {
           {share > 0 && (
             <Circle
               {...CIRCLE}
-              stroke={palette.fill.done}
+              stroke={palette.fill.good}
               strokeWidth={STROKE}
               strokeLinecap="round"
               strokeDasharray={`${share * ROUND} ${ROUND}`}
@@ -33,7 +33,7 @@ export function TodayRing({ own }: { own: OwnLoad }): ReactElement {
           )}
         </Svg>
       </View>
-      <AppText kind="gauge" tone={total === 0 ? "quiet" : "text"}>
+      <AppText kind="micro" tone={total === 0 ? "quiet" : "text"}>
         {total === 0 ? "–" : fraction}
       </AppText>
       <AppText kind="micro" tone="quiet" style={styles.caption}>

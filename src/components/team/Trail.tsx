@@ -28,13 +28,13 @@ export function Trail({ trail }: { trail: readonly PersonRef[] }): ReactElement 
           style={styles.step}
           onPress={() => (depth === 0 ? router.dismissTo("/team") : climbTo(manager))}
         >
-          <AppText kind="smallStrong" tone="onHeader" numberOfLines={1} style={styles.name}>
+          <AppText kind="smallStrong" tone="brand" numberOfLines={1} style={styles.name}>
             {depth === 0 ? "My team" : manager.displayName}
           </AppText>
-          <Icon name="chevron-right" size={14} tone="onHeaderQuiet" />
+          <Icon name="chevron-right" size={14} tone="quiet" />
         </Tappable>
       ))}
-      <AppText kind="small" tone="onHeaderQuiet" numberOfLines={1}>
+      <AppText kind="small" tone="quiet" numberOfLines={1}>
         {trail.at(-1)?.displayName}
       </AppText>
     </Row>

@@ -27,13 +27,13 @@ export function AppText({
   );
 }
 
-/** Small spaced capitals over a group of cards or fields. */
+/** The title over a card or a group of fields. */
 export function SectionLabel({
-  tone = "quiet",
+  tone,
   children,
 }: Pick<AppTextProps, "tone" | "children">): ReactElement {
   return (
-    <AppText kind="label" tone={tone} role="heading" aria-level={2} style={styles.capitals}>
+    <AppText kind="heading" tone={tone} role="heading" aria-level={2}>
       {children}
     </AppText>
   );
@@ -44,5 +44,4 @@ const typefaces = stylesFor(Object.keys(TYPE) as TextKind[], typefaceOf);
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: "center" },
-  capitals: { textTransform: "uppercase" },
 });

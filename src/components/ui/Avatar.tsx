@@ -1,65 +1,68 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { RADIUS, type Tone, tintOf } from "../../theme";
+import { View } from "react-native";
+import { AVATAR_COLOURS, RADIUS, type Tone } from "../../theme";
 import { AppText } from "./AppText";
-import { type Glyph, Icon } from "./Icon";
-import { usePalette } from "./themed";
+import { themedStyles, useFills, usePalette } from "./themed";
 
-interface DiscProps {
-  tone?: Tone;
+interface AvatarProps {
+  name: string;
   size?: number;
+  /** A tint in place of the person's own colour, as for someone who is deactivated. */
+  tone?: Tone;
+  /** Adds a dot, which is green while they are connected. Say the same in words beside it. */
+  connected?: boolean;
 }
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const letters = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? ["?"];
   return (letters[0] + (letters.slice(1).at(-1) ?? "")).toUpperCase();
 }
 
-function Disc({
-  tone = "brand",
-  size = 40,
-  children,
-}: DiscProps & { children: ReactElement }): ReactElement {
-  const backgroundColor = tintOf(usePalette()[tone]);
+function colourOf(name: string): string | undefined {
+  const hash = [...name].reduce((sum, letter) => (sum * 37 + letter.charCodeAt(0)) % 9973, 0);
+  return AVATAR_COLOURS[hash % AVATAR_COLOURS.length];
+}
+
+/** A person's initials on a rounded square. Decorative: their name stands beside it. */
+export function Avatar({ name, tone, size = 40, connected }: AvatarProps): ReactElement {
+  const styles = useStyles();
+  const fills = useFills();
+  const { tint } = usePalette();
+  const backgroundColor = tone ? tint[tone] : colourOf(name);
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
-      {children}
+    <View
+      aria-hidden
+      style={[
+        styles.square,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
+      ]}
+    >
+      <AppText
+        kind="heading"
+        tone={tone}
+        allowFontScaling={false}
+        style={[!tone && styles.initials, { fontSize: size * 0.35, lineHeight: size * 0.5 }]}
+      >
+        {initialsOf(name)}
+      </AppText>
+      {connected !== undefined && (
+        <View style={[styles.dot, connected ? fills.good : fills.quiet]} />
+      )}
     </View>
   );
 }
 
-/** A person's initials. Decorative: their name stands beside it. */
-export function Avatar({
-  name,
-  tone = "brand",
-  size = 40,
-}: DiscProps & { name: string }): ReactElement {
-  return (
-    <Disc tone={tone} size={size}>
-      <AppText
-        kind="strong"
-        tone={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
-      >
-        {initialsOf(name)}
-      </AppText>
-    </Disc>
-  );
-}
-
-export function IconDisc({
-  icon,
-  tone = "brand",
-  size = 40,
-}: DiscProps & { icon: Glyph }): ReactElement {
-  return (
-    <Disc tone={tone} size={size}>
-      <Icon name={icon} tone={tone} size={Math.round(size * 0.45)} />
-    </Disc>
-  );
-}
-
-const styles = StyleSheet.create({
-  disc: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.round },
-});
+const useStyles = themedStyles(palette => ({
+  square: { alignItems: "center", justifyContent: "center" },
+  initials: { color: "#ffffff" },
+  dot: {
+    position: "absolute",
+    right: -3,
+    bottom: -3,
+    width: 14,
+    height: 14,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: palette.card,
+  },
+}));

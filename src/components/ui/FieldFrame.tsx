@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { RADIUS, SPACE, TARGET } from "../../theme";
 import { AppText } from "./AppText";
+import { useErrorInView } from "./errorInView";
 import { Icon } from "./Icon";
 import { Column, Row } from "./layout";
 import { themedStyles } from "./themed";
@@ -20,8 +21,8 @@ export function FieldFrame({
   children,
 }: FieldWords & { children: ReactNode }): ReactElement {
   return (
-    <Column gap="xs">
-      <AppText kind="smallStrong" tone="quiet">
+    <Column ref={useErrorInView(error)} gap="xs">
+      <AppText kind="label" tone="quiet">
         {label}
       </AppText>
       {children}
@@ -55,6 +56,7 @@ export const useWellStyles = themedStyles(palette => ({
     borderColor: palette.outline,
     backgroundColor: palette.well,
   },
+  search: { borderColor: palette.cardEdge, backgroundColor: palette.card },
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
   invalid: { borderColor: palette.danger },
   input: {

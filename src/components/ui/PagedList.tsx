@@ -1,15 +1,20 @@
+import { countBy } from "es-toolkit/array";
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme";
 import { AfterFirstFrame } from "./AfterFirstFrame";
 import { Column } from "./layout";
 import { AsOf, type Loadable, NotLoaded } from "./Loaded";
+import { MovableRow } from "./movedRow";
 import { Gutters, useBottomClearance } from "./pageParts";
+import { RowGroupSlice } from "./RowGroup";
+import { SectionHeading } from "./SectionHeading";
 import { usePalette } from "./themed";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 /** An infinite query whose `data` is every item loaded so far. */
 export interface PagedLoadable<Item> extends Loadable<readonly Item[]> {
+  hasNextPage?: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
 }
@@ -21,7 +26,13 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   /** Scrolls away with the rows. */
   header?: ReactNode;
+  /** The rows share one card. Otherwise they stand bare, with `gap` between them. */
+  inCard?: boolean;
   gap?: keyof typeof SPACE;
+  /** An item's section, which gets a heading and a card of its own. The items come sorted by it. */
+  sectionOf?: (item: Item) => string;
+  /** On the right of the first section's heading. */
+  sectionAction?: ReactNode;
 }
 
 /** Mounts only the rows in view, and loads the next page as the end comes near. */
@@ -30,45 +41,86 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  inCard,
   gap = "md",
+  sectionOf,
+  sectionAction,
 }: PagedListProps<Item>): ReactElement {
   const palette = usePalette();
   const clearance = useBottomClearance();
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const sections = query.data?.map(item => sectionOf?.(item) ?? "") ?? [];
+  const counts = countBy(sections, section => section);
+  // The next page may hold more of the last section.
+  const unfinished = query.hasNextPage ? sections.at(-1) : undefined;
+
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    const row = <MovableRow place={index}>{renderItem(item)}</MovableRow>;
+    if (!inCard) return <Gutters style={{ paddingBottom: SPACE[gap] }}>{row}</Gutters>;
+    const section = sections[index];
+    const first = section !== sections[index - 1];
+    return (
+      <Gutters style={first && index > 0 && styles.nextSection}>
+        {first && !!section && (
+          <SectionHeading
+            title={section}
+            count={section === unfinished ? undefined : counts[section]}
+          >
+            {index === 0 && sectionAction}
+          </SectionHeading>
+        )}
+        <RowGroupSlice first={first} last={section !== sections[index + 1]}>
+          {row}
+        </RowGroupSlice>
+      </Gutters>
+    );
+  }
+
   return (
     <AfterFirstFrame>
       <FlatList
         data={query.data}
         keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <Gutters style={{ paddingBottom: SPACE[gap] }}>{renderItem(item)}</Gutters>
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
-          <Gutters style={styles.header}>
-            <Column>
+          <Gutters style={!sectionOf && styles.header}>
+            <Column gap="sm">
               {header}
               <AsOf query={query} />
             </Column>
           </Gutters>
         }
-        ListEmptyComponent={<Gutters>{query.data ? empty : <NotLoaded query={query} />}</Gutters>}
+        ListEmptyComponent={
+          <Gutters style={styles.nextSection}>
+            {query.data ? empty : <NotLoaded query={query} />}
+          </Gutters>
+        }
         ListFooterComponent={
           <View style={{ paddingBottom: clearance }}>
             {query.isFetchingNextPage && (
-              <ActivityIndicator aria-label="Loading more" color={palette.brand} />
+              <ActivityIndicator
+                aria-label="Loading more"
+                color={palette.brand}
+                style={styles.nextSection}
+              />
             )}
           </View>
         }
         onEndReached={() => void query.fetchNextPage()}
         onEndReachedThreshold={2}
-        initialNumToRender={6}
-        maxToRenderPerBatch={6}
-        windowSize={5}
+        initialNumToRender={9}
+        maxToRenderPerBatch={9}
+        windowSize={3}
+        // Android has crashed on clipped rows that changed while out of view.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        {...pullToRefresh}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
       />
     </AfterFirstFrame>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.sm },
+  nextSection: { paddingTop: SPACE.xs },
+});

@@ -1,26 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE, type Tone, tintOf } from "../../theme";
+import { RADIUS, SPACE, type Tone } from "../../theme";
 import { AppText } from "./AppText";
 import { type Glyph, Icon } from "./Icon";
-import { usePalette } from "./themed";
+import { useTints } from "./themed";
 
 interface PillProps {
   label: string;
   tone?: Tone;
-  /** Takes the place of the dot. */
   icon?: Glyph;
 }
 
 export function Pill({ label, tone = "quiet", icon }: PillProps): ReactElement {
-  const colour = usePalette()[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tintOf(colour) }]}>
-      {icon ? (
-        <Icon name={icon} size={12} tone={tone} />
-      ) : (
-        <View style={[styles.dot, { backgroundColor: colour }]} />
-      )}
+    <View style={[styles.pill, useTints()[tone]]}>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
       <AppText kind="caption" tone={tone}>
         {label}
       </AppText>
@@ -34,10 +28,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignSelf: "flex-start",
     maxWidth: "100%",
-    gap: 5,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: 3,
-    borderRadius: RADIUS.inner,
+    gap: SPACE.xs,
+    paddingHorizontal: 9,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
   },
-  dot: { width: 6, height: 6, borderRadius: RADIUS.round },
 });

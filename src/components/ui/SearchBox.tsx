@@ -31,7 +31,7 @@ export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): React
   }, [typed]);
 
   return (
-    <View style={[styles.well, { borderColor: palette.line }, focused && styles.focused]}>
+    <View style={[styles.well, styles.search, focused && styles.focused]}>
       <Icon name="search" size={18} tone="quiet" />
       <TextInput
         role="searchbox"

@@ -1,24 +1,20 @@
 import type { ReactElement, ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from "react-native";
+import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, WIDTH } from "../../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./buttons";
 import { isSecondTap } from "./doubleTap";
 import { Row } from "./layout";
+import { Overlay } from "./Overlay";
 import { CoveredBottom, ScrollBody } from "./pageParts";
+import { InRowGroup } from "./RowGroup";
 import { themedStyles } from "./themed";
+import { ToastArea } from "./ToastArea";
+import { useKeyboardShown } from "./useKeyboardShown";
 import { useOnPageChange } from "./useOnPageChange";
 
-interface SheetProps {
+interface SheetContents {
   title: string;
   onClose: () => void;
   /** The children bring their own list: the sheet is tall, and neither scrolls nor pads them. */
@@ -26,46 +22,46 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open while it is rendered. At the bottom of a phone, and in the middle of anything wider. */
-export function Sheet({ title, onClose, holdsList, children }: SheetProps): ReactElement {
+function SheetFrame({ title, onClose, holdsList, children }: SheetContents): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > WIDTH.page;
-  useOnPageChange(onClose);
+  const covered = useKeyboardShown() || floats ? 0 : insets.bottom;
   return (
-    <Modal
-      transparent
-      animationType={Platform.OS === "web" ? "none" : "fade"}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }, floats && styles.centred]}
-      >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Pressable
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={event => isSecondTap(event) || onClose()}
-          />
-        </View>
-        <View style={[styles.sheet, holdsList && styles.tall, floats && styles.floating]}>
-          <Row style={styles.heading}>
-            <AppText kind="figure" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton kind="plain" icon="x" label="Close" onPress={onClose} />
-          </Row>
-          <CoveredBottom value={insets.bottom}>
+    <View style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }, floats && styles.centred]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Pressable
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={event => isSecondTap(event) || onClose()}
+        />
+      </View>
+      <ToastArea />
+      <View style={[styles.sheet, holdsList && styles.tall, floats && styles.floating]}>
+        {!floats && <View style={styles.handle} />}
+        <Row style={styles.heading}>
+          <AppText kind="pageTitle" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton kind="plain" icon="x" label="Close" onPress={onClose} />
+        </Row>
+        <CoveredBottom value={covered}>
+          <InRowGroup value={false}>
             {holdsList ? children : <ScrollBody>{children}</ScrollBody>}
-          </CoveredBottom>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          </InRowGroup>
+        </CoveredBottom>
+      </View>
+    </View>
+  );
+}
+
+/** Open while it is rendered. At the bottom of a phone, and in the middle of anything wider. */
+export function Sheet(sheet: SheetContents): ReactElement {
+  useOnPageChange(sheet.onClose);
+  return (
+    <Overlay title={sheet.title} onDismiss={sheet.onClose}>
+      <SheetFrame {...sheet} />
+    </Overlay>
   );
 }
 
@@ -81,12 +77,21 @@ const useStyles = themedStyles(palette => ({
     width: "100%",
     flexShrink: 1,
     overflow: "hidden",
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.card,
   },
   tall: { height: 680 },
-  floating: { maxWidth: WIDTH.sheet, marginBottom: SPACE.xl, borderRadius: RADIUS.card },
-  heading: { padding: SPACE.sm, paddingLeft: SPACE.lg },
+  floating: { maxWidth: WIDTH.sheet, marginBottom: SPACE.xl, borderRadius: RADIUS.sheet },
+  handle: {
+    position: "absolute",
+    top: SPACE.sm,
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.inset,
+  },
+  heading: { paddingTop: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   title: { flex: 1 },
 }));

@@ -1,19 +1,23 @@
-import { selectionAsync } from "expo-haptics";
-import type { KeyboardEvent, ReactElement } from "react";
+import { type KeyboardEvent, type ReactElement, useContext } from "react";
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
-  StyleSheet,
   type ViewStyle,
 } from "react-native";
 import { TARGET } from "../../theme";
 import { isSecondTap } from "./doubleTap";
+import { RowMovedAt, wasMeantForAnotherRow } from "./movedRow";
+import { giveTapFeedback } from "./tapFeedback";
+import { themedStyles } from "./themed";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  /** While it is held a button shrinks, and a row of a card darkens. */
+  feedback?: "shrink" | "darken";
 }
 
 /** In a browser, React Native lets Space press only a button, not a tab, a tick or a switch. */
@@ -27,27 +31,34 @@ function pressedBySpace(onPress: () => void): object {
   };
 }
 
-/** The base of every control: large enough for a glove, felt when tapped, and dimmed while held. */
+/** The base of every control: large enough for a glove, felt when tapped, and deaf to stray taps. */
 export function Tappable({
   onPress,
   style,
   disabled,
   role = "button",
+  feedback = "shrink",
   ...rest
 }: TappableProps): ReactElement {
+  const styles = useStyles();
+  const rowMovedAt = useContext(RowMovedAt);
+
+  function press(event?: GestureResponderEvent): void {
+    if (event && isSecondTap(event)) return;
+    if (event && rowMovedAt && wasMeantForAnotherRow(event, rowMovedAt.current)) return;
+    void giveTapFeedback();
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={event => {
-        if (event && isSecondTap(event)) return;
-        if (Platform.OS !== "web") void selectionAsync();
-        onPress();
-      }}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && styles[feedback],
         disabled && styles.disabled,
       ]}
       {...(Platform.OS === "web" && role !== "button" && !disabled && pressedBySpace(onPress))}
@@ -56,8 +67,9 @@ export function Tappable({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   target: { minHeight: TARGET, minWidth: TARGET },
-  pressed: { opacity: 0.7, transform: [{ scale: 0.985 }] },
+  shrink: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+  darken: { backgroundColor: palette.inset },
   disabled: { opacity: 0.45 },
-});
+}));

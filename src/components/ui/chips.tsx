@@ -36,7 +36,7 @@ export function Chip({
     >
       <View style={[styles.chip, opens && styles.opens, selected && styles.selected]}>
         {icon && <Icon name={icon} size={15} tone={ink} />}
-        <AppText kind="smallStrong" tone={ink}>
+        <AppText kind="label" tone={ink}>
           {label}
         </AppText>
         {opens && <Icon name="chevron-down" size={14} tone={selected ? ink : "quiet"} />}
@@ -97,12 +97,12 @@ const useStyles = themedStyles(palette => ({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.xs,
-    minHeight: 38,
+    minHeight: 40,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.cardEdge,
     backgroundColor: palette.card,
   },
   opens: { gap: SPACE.hair, paddingRight: SPACE.sm },

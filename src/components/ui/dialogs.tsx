@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { create } from "zustand";
-import { SPACE, WIDTH } from "../../theme";
+import { RADIUS, SPACE, WIDTH } from "../../theme";
 import { AppText } from "./AppText";
 import { ActionButton } from "./buttons";
-import { DialogLayer } from "./DialogLayer";
 import { Column, RaisedCard } from "./layout";
+import { Overlay } from "./Overlay";
 import { themedStyles } from "./themed";
 import { useOnPageChange } from "./useOnPageChange";
 
@@ -42,11 +42,11 @@ export function ConfirmDialog(): ReactElement | null {
   useOnPageChange(declineQuestion);
   if (!asked) return null;
   return (
-    <DialogLayer title={asked.title} onDismiss={declineQuestion}>
+    <Overlay title={asked.title} onDismiss={declineQuestion}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <RaisedCard gap="xl" style={styles.dialog}>
           <Column gap="sm">
-            <AppText kind="figure" role="heading">
+            <AppText kind="pageTitle" role="heading">
               {asked.title}
             </AppText>
             {!!asked.message && <AppText tone="quiet">{asked.message}</AppText>}
@@ -65,7 +65,7 @@ export function ConfirmDialog(): ReactElement | null {
           </Column>
         </RaisedCard>
       </ScrollView>
-    </DialogLayer>
+    </Overlay>
   );
 }
 
@@ -76,6 +76,7 @@ const useStyles = themedStyles(palette => ({
     width: "100%",
     maxWidth: WIDTH.dialog,
     padding: SPACE.xl,
+    borderRadius: RADIUS.sheet,
     boxShadow: palette.floatShadow,
   },
 }));

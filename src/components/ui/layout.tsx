@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "../../theme";
 import { stylesFor, themedStyles } from "./themed";
@@ -7,6 +7,7 @@ interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACE;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = "md", grow, style, ...rest }: ColumnProps): ReactElement {

@@ -1,33 +1,41 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { View } from "react-native";
-import { RADIUS, SPACE, type Tone } from "../../theme";
+import { RADIUS, SPACE, TALL_TARGET, type Tone } from "../../theme";
 import { AppText } from "./AppText";
-import { IconDisc } from "./Avatar";
 import { type Glyph, Icon } from "./Icon";
-import { Column, Row } from "./layout";
+import { InRowGroup } from "./RowGroup";
 import { Tappable, type TappableProps } from "./Tappable";
 import { themedStyles } from "./themed";
+import { TintedIcon } from "./TintedIcon";
 
-/** A fact in a detail card: an icon, a small label and the value. */
+/** A fact on one line: its name on the left and its value on the right, or below if that is long. */
 export function DetailRow({
   icon,
   label,
   children,
 }: {
-  icon: Glyph;
+  icon?: Glyph;
   label: string;
   children: ReactNode;
 }): ReactElement {
+  const styles = useStyles();
+  const grouped = useContext(InRowGroup);
   return (
-    <Row gap="md">
-      <IconDisc icon={icon} size={36} />
-      <Column gap="hair" grow>
-        <AppText kind="caption" tone="quiet">
-          {label}
-        </AppText>
-        {typeof children === "string" ? <AppText selectable>{children}</AppText> : children}
-      </Column>
-    </Row>
+    <View style={[styles.row, grouped && styles.grouped, styles.fact, !grouped && styles.bare]}>
+      {icon && <Icon name={icon} size={16} tone="quiet" />}
+      <AppText kind="label" tone="quiet">
+        {label}
+      </AppText>
+      <View style={styles.value}>
+        {typeof children === "string" ? (
+          <AppText kind="strong" selectable>
+            {children}
+          </AppText>
+        ) : (
+          children
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -40,6 +48,8 @@ interface LinkRowProps extends Omit<TappableProps, "children"> {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
+  /** Cuts the label and the detail off after so many lines each. */
+  lines?: number;
 }
 
 export function LinkRow({
@@ -48,24 +58,27 @@ export function LinkRow({
   icon,
   tone,
   leading,
-  trailing = <Icon name="chevron-right" tone="quiet" />,
+  trailing = <Icon name="chevron-right" size={18} tone="quiet" />,
+  lines,
   style,
   ...rest
 }: LinkRowProps): ReactElement {
   const styles = useStyles();
+  const grouped = useContext(InRowGroup);
   return (
     <Tappable
+      feedback={grouped ? "darken" : "shrink"}
       aria-label={detail ? `${label}, ${detail}` : label}
-      style={[styles.row, style]}
+      style={[styles.row, grouped && styles.grouped, grouped && styles.tall, style]}
       {...rest}
     >
-      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      {icon ? <TintedIcon icon={icon} tone={tone} /> : leading}
       <View style={styles.words}>
-        <AppText kind="strong" tone={tone}>
+        <AppText kind="strong" tone={grouped ? "text" : tone} numberOfLines={lines}>
           {label}
         </AppText>
         {!!detail && (
-          <AppText kind="small" tone="quiet">
+          <AppText kind="small" tone="quiet" numberOfLines={lines}>
             {detail}
           </AppText>
         )}
@@ -122,6 +135,11 @@ export function SwitchRow({ value, onChange, ...rest }: SwitchRowProps): ReactEl
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: 6 },
+  grouped: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  tall: { minHeight: TALL_TARGET },
+  fact: { flexWrap: "wrap", rowGap: 0, columnGap: SPACE.sm, paddingVertical: SPACE.md },
+  bare: { paddingVertical: 0 },
+  value: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end" },
   words: { flex: 1, minWidth: 0 },
   track: { width: 50, padding: 3, borderRadius: RADIUS.round, backgroundColor: palette.outline },
   trackOn: { alignItems: "flex-end", backgroundColor: palette.brand },
@@ -131,6 +149,6 @@ const useStyles = themedStyles(palette => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.round,
-    backgroundColor: palette.well,
+    backgroundColor: palette.card,
   },
 }));

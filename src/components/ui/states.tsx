@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { RADIUS, SPACE, type Tone, WIDTH, tintOf } from "../../theme";
+import { RADIUS, SPACE, TALL_TARGET, type Tone, WIDTH } from "../../theme";
 import { AppText } from "./AppText";
-import { IconDisc } from "./Avatar";
+import { useErrorInView } from "./errorInView";
 import { type Glyph, Icon } from "./Icon";
-import { Column, RaisedCard, Row } from "./layout";
-import { themedStyles, usePalette } from "./themed";
+import { Column, Row } from "./layout";
+import { RowGroup } from "./RowGroup";
+import { themedStyles, useTints } from "./themed";
+import { TintedIcon } from "./TintedIcon";
 
 interface BlankStateProps {
   icon: Glyph;
@@ -26,7 +28,7 @@ export function BlankState({
 }: BlankStateProps): ReactElement {
   return (
     <Column style={useStyles().blank}>
-      <IconDisc icon={icon} tone={tone} size={64} />
+      <TintedIcon icon={icon} tone={tone} size={64} />
       <Column gap="xs">
         <AppText kind="heading" role="heading" aria-level={2} centered>
           {title}
@@ -42,7 +44,7 @@ export function BlankState({
   );
 }
 
-/** A tinted line of news within a page. A danger is announced when it appears. */
+/** A tinted line of news within a page. A danger is announced, and scrolled to, when it appears. */
 export function Notice({
   tone = "info",
   icon = tone === "danger" ? "alert-circle" : "info",
@@ -50,9 +52,14 @@ export function Notice({
   children,
 }: Omit<BlankStateProps, "icon" | "title"> & { icon?: Glyph; message: string }): ReactElement {
   const styles = useStyles();
-  const backgroundColor = tintOf(usePalette()[tone]);
+  // One that brings its own button is about something else than the form.
+  const view = useErrorInView(tone === "danger" && !children ? message : undefined);
   return (
-    <Row role={tone === "danger" ? "alert" : "status"} style={[styles.notice, { backgroundColor }]}>
+    <Row
+      ref={view}
+      role={tone === "danger" ? "alert" : "status"}
+      style={[styles.notice, useTints()[tone]]}
+    >
       <Icon name={icon} size={16} tone={tone} />
       <AppText kind="smallStrong" tone={tone} style={styles.noticeWords}>
         {message}
@@ -62,29 +69,24 @@ export function Notice({
   );
 }
 
-/** The skeleton: the outline of the cards to come. */
+/** The skeleton: the outline of the rows to come. */
 export function LoadingCards({
   count = 3,
-  height = 88,
+  height = TALL_TARGET,
 }: {
   count?: number;
   height?: number;
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Column role="progressbar" aria-label="Loading">
+    <RowGroup role="progressbar" aria-label="Loading">
       {Array.from({ length: count }, (_, index) => (
-        <RaisedCard key={index} style={{ minHeight: height, opacity: 1 - index / (count + 1) }}>
-          <Row gap="md">
-            <View style={[styles.bone, styles.roundBone]} />
-            <Column gap="sm" grow>
-              <View style={[styles.bone, { width: "65%" }]} />
-              <View style={[styles.bone, { width: "40%" }]} />
-            </Column>
-          </Row>
-        </RaisedCard>
+        <Column key={index} gap="sm" style={[styles.boneRow, { minHeight: height }]}>
+          <View style={[styles.bone, { width: index % 2 ? "50%" : "65%" }]} />
+          <View style={[styles.bone, { width: "35%" }]} />
+        </Column>
       ))}
-    </Column>
+    </RowGroup>
   );
 }
 
@@ -99,5 +101,5 @@ const useStyles = themedStyles(palette => ({
   notice: { paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
   noticeWords: { flex: 1, paddingVertical: 10 },
   bone: { height: 12, borderRadius: RADIUS.round, backgroundColor: palette.line },
-  roundBone: { width: 40, height: 40 },
+  boneRow: { justifyContent: "center", paddingHorizontal: SPACE.lg },
 }));

@@ -29,7 +29,26 @@ export function stylesFor<Name extends string, Style extends TextStyle>(
   return StyleSheet.create(Object.fromEntries(entries) as Record<Name, Style>);
 }
 
-const INKS = ["text", "onBrand", "onHeader", "onHeaderQuiet", ...TONES] as const;
+const INKS = [
+  "text",
+  "onBrand",
+  "onAction",
+  "onPlate",
+  "onPlateQuiet",
+  "onToast",
+  "toastAction",
+  ...TONES,
+] as const;
 export type Ink = (typeof INKS)[number];
 
 export const useInks = themedStyles(palette => stylesFor(INKS, ink => ({ color: palette[ink] })));
+
+/** The soft ground of each tone. */
+export const useTints = themedStyles(palette =>
+  stylesFor(TONES, tone => ({ backgroundColor: palette.tint[tone] }))
+);
+
+/** The bright ground of each tone, for bars and dots. */
+export const useFills = themedStyles(palette =>
+  stylesFor(TONES, tone => ({ backgroundColor: palette.fill[tone] }))
+);

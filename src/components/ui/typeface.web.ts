@@ -5,13 +5,14 @@ import { FONT, TYPE, type TextKind } from "../../theme";
 const BROWSER_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
 export function typefaceOf(kind: TextKind): TextStyle {
-  const { font, size, leading, tracking, maxScale = Infinity } = TYPE[kind];
+  const { font, size, leading, tracking, tabular, maxScale = Infinity } = TYPE[kind];
   const scale = Math.min(BROWSER_SCALE, maxScale);
   return {
     fontFamily: `${FONT[font]}, system-ui, sans-serif`,
     fontSize: size * scale,
     lineHeight: leading * scale,
     letterSpacing: tracking,
+    fontVariant: tabular ? ["tabular-nums"] : undefined,
   };
 }
 

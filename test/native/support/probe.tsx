@@ -1,4 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
+import { ToastArea } from "../../../src/components/ui/ToastArea";
 import { openApp } from "./app";
 
 /** Runs hooks on a screen of the real app. `now` is what they last gave, and `seen` all that they have. */
@@ -7,7 +8,7 @@ export async function openProbe(useWatched, { as, routes } = {}) {
   function Probe() {
     probe.now = useWatched();
     probe.seen.push(probe.now);
-    return null;
+    return <ToastArea />;
   }
   await openApp("/probe", { as, routes: { ...routes, probe: Probe } });
   await waitFor(() => expect(probe.seen).not.toEqual([]));

@@ -1,3 +1,4 @@
 // A browser draws these itself, which keeps react-native-svg out of the first script.
 export const Svg = "svg";
 export const Circle = "circle";
+export const Path = "path";

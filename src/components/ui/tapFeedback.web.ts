@@ -1,0 +1,2 @@
+/** A browser has no tap to feel. */
+export async function giveTapFeedback(): Promise<void> {}
