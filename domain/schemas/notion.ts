@@ -41,6 +41,8 @@ const proposalSchema = z.object({
   properties: z.array(z.object({ id: z.string(), name: z.string(), type: z.string() })),
   /** The id of the property proposed for each field. */
   fields: z.record(z.string(), z.string().nullable()),
+  /** The most pages that the sync would add to this database for the records that exist now. */
+  pagesToMake: z.number(),
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 

@@ -4,7 +4,7 @@ import type { ServerContext } from "../db/context";
 
 const API_VERSION = "2026-03-11";
 const ANSWER_WITHIN_MS = 25_000;
-const LONGEST_NAP_MS = 10_000;
+const LONGEST_SLEEP_MS = 10_000;
 const BACK_OFF_MS = [1000, 3000, 9000];
 
 /** A pause longer than the sync's own back-off is one that Notion asked for. */
@@ -13,7 +13,7 @@ export function isLongPause(until: number, now: number): boolean {
 }
 
 export interface Pacing {
-  /** Between one request and the next. */
+  /** The least time between one request and the next. */
   gapMs: number;
   wait(milliseconds: number, signal: AbortSignal): Promise<void>;
   /** The cron pattern on which to see whether a run is due. */
@@ -28,7 +28,7 @@ export const USUAL_PACING: Pacing = {
 };
 
 /** A request that failed, in plain words. The status is 0 if no answer came. */
-export class NotionTrouble extends Error {
+export class NotionError extends Error {
   constructor(
     readonly status: number,
     message: string
@@ -46,15 +46,25 @@ export class NotionTrouble extends Error {
   }
 }
 
-/** For `.catch`: these answers become undefined. */
-export function unless(...statuses: number[]): (error: unknown) => undefined {
+/** Notion still takes edits, but makes no more pages in this workspace. */
+export class WorkspaceFull extends NotionError {
+  constructor() {
+    super(
+      403,
+      "Notion makes no more pages, because the workspace has used the 1,000 blocks of the free plan. Existing pages still sync, and the rest follow once the plan is upgraded."
+    );
+  }
+}
+
+/** A `.catch` handler that turns errors with these statuses into undefined. */
+export function ignoreStatuses(...statuses: number[]): (error: unknown) => undefined {
   return error => {
-    if (error instanceof NotionTrouble && statuses.includes(error.status)) return undefined;
+    if (error instanceof NotionError && statuses.includes(error.status)) return undefined;
     throw error;
   };
 }
 
-function plainWords(status: number, detail: string): string {
+function errorMessage(status: number, detail: string): string {
   if (status === 401) return "Notion refused the server's token. Check NOTION_TOKEN.";
   if (status === 403) return `Notion does not allow the connection to do this: ${detail}`;
   if (status === 429) return "Notion asked the sync to slow down.";
@@ -63,9 +73,9 @@ function plainWords(status: number, detail: string): string {
 }
 
 export interface Notion {
-  /** Sends one request, when its turn has come. */
+  /** Sends one request, as soon as the rate limit allows. */
   send<Answer>(request: (client: Client) => Promise<Answer>): Promise<Answer>;
-  /** Does the whole work again after passing trouble, so that a write follows a fresh read. */
+  /** After a temporary error the whole of `work` is repeated, so that a write follows a fresh read. */
   retrying<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
@@ -92,7 +102,7 @@ export function connectionTo(
       auth: token,
       baseUrl,
       notionVersion: API_VERSION,
-      // Its own retries cut a long Retry-After short, and skip queries.
+      // The client's own retries cut a long Retry-After short, and skip queries.
       retry: false,
       logger: () => {},
       fetch: (url, init) => fetch(url, { ...(init as RequestInit), signal: abort.signal }),
@@ -104,14 +114,15 @@ export function connectionTo(
       return await request(client);
     } catch (error) {
       closing.throwIfAborted();
-      if (!sdk.isHTTPResponseError(error)) throw new NotionTrouble(0, "Notion did not answer.");
+      if (!sdk.isHTTPResponseError(error)) throw new NotionError(0, "Notion did not answer.");
+      if (error.additional_data?.block_limit) throw new WorkspaceFull();
       const retryAfter = Number((error.headers as Headers).get("retry-after")) || 0;
       connection.nextRequestAt = Math.max(
         connection.nextRequestAt,
         context.clock() + Math.ceil(retryAfter * 1000)
       );
       const detail = error.message.replaceAll(token, "…").slice(0, 300);
-      throw new NotionTrouble(error.status, plainWords(error.status, detail));
+      throw new NotionError(error.status, errorMessage(error.status, detail));
     } finally {
       clearTimeout(deadline);
       closing.removeEventListener("abort", stop);
@@ -125,8 +136,8 @@ export function connectionTo(
         await check();
         const at = Math.max(context.clock(), connection.nextRequestAt);
         connection.nextRequestAt = at + pacing.gapMs;
-        for (let left = at - context.clock(); left > 0; left -= LONGEST_NAP_MS) {
-          await pacing.wait(Math.min(left, LONGEST_NAP_MS), closing);
+        for (let left = at - context.clock(); left > 0; left -= LONGEST_SLEEP_MS) {
+          await pacing.wait(Math.min(left, LONGEST_SLEEP_MS), closing);
           await check();
         }
         return sendNow(request);
@@ -136,7 +147,7 @@ export function connectionTo(
           try {
             return await work();
           } catch (error) {
-            if (!(error instanceof NotionTrouble)) throw error;
+            if (!(error instanceof NotionError)) throw error;
             if (!error.uncertain && !error.throttled && error.status !== 409) throw error;
             connection.nextRequestAt = Math.max(connection.nextRequestAt, context.clock() + pause);
           }

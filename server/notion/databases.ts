@@ -10,7 +10,7 @@ import {
 import type { FieldChoices } from "../../domain/schemas/notion";
 import { foldText } from "../../domain/text";
 import { conflict, invalid } from "../common/refusal";
-import { type Notion, unless } from "./connection";
+import { type Notion, ignoreStatuses } from "./connection";
 import type { SourceRow } from "../db/tables/notion";
 
 export interface Property {
@@ -28,7 +28,7 @@ export interface Database extends Pick<SourceRow, "databaseId" | "dataSourceId" 
 }
 
 /** "In progress", "in_progress" and "IN-PROGRESS" are one name. */
-export function nameKey(name: string): string {
+export function comparableName(name: string): string {
   return foldText(name).replace(/[^\p{L}\p{N}]/gu, "") || name;
 }
 
@@ -44,14 +44,14 @@ async function findDatabase(
 ): Promise<DatabaseObjectResponse | undefined> {
   const database = await notion
     .send(client => client.databases.retrieve({ database_id: id }))
-    .catch(unless(400, 404));
+    .catch(ignoreStatuses(400, 404));
   return database && "title" in database && !database.in_trash ? database : undefined;
 }
 
 async function findDataSource(notion: Notion, id: string): Promise<Database | undefined> {
   const source = (await notion
     .send(client => client.dataSources.retrieve({ data_source_id: id }))
-    .catch(unless(400, 404))) as DataSourceObjectResponse | undefined;
+    .catch(ignoreStatuses(400, 404))) as DataSourceObjectResponse | undefined;
   if (!source || source.in_trash) return undefined;
   return {
     databaseId: source.parent.database_id,
@@ -90,16 +90,15 @@ export async function lookUpDatabase(
   );
 }
 
-function outOfReach({ name }: SourceRow): Error {
+function noAccess({ name }: SourceRow): Error {
   return conflict(
     `The database “${name}” is in Notion's trash, or no longer shared with the connection.`
   );
 }
 
-export async function checkReach(notion: Notion, source: SourceRow): Promise<void> {
+export async function checkAccess(notion: Notion, source: SourceRow): Promise<void> {
   const database = await notion.retrying(() => findDatabase(notion, source.databaseId));
-  if (!database?.data_sources.some(({ id }) => id === source.dataSourceId))
-    throw outOfReach(source);
+  if (!database?.data_sources.some(({ id }) => id === source.dataSourceId)) throw noAccess(source);
 }
 
 export function savedMapping(source: SourceRow): Mapping {
@@ -108,9 +107,9 @@ export function savedMapping(source: SourceRow): Mapping {
 
 /** The mapped properties as they are now. They are found by id, so renaming one is harmless. */
 export async function currentMapping(notion: Notion, source: SourceRow): Promise<Mapping> {
-  await checkReach(notion, source);
+  await checkAccess(notion, source);
   const database = await notion.retrying(() => findDataSource(notion, source.dataSourceId));
-  if (!database) throw outOfReach(source);
+  if (!database) throw noAccess(source);
   return mapValues(savedMapping(source), ({ id, name, type }) => {
     const property = database.properties.find(one => one.id === id);
     if (property?.type === type) return property;
@@ -121,9 +120,9 @@ export async function currentMapping(notion: Notion, source: SourceRow): Promise
 }
 
 function propose(field: SyncedField, fitting: Property[]): Property | undefined {
-  const usual = nameKey(field.usualName ?? field.label);
-  const named = fitting.find(property => nameKey(property.name) === usual);
-  // A lone title or status is plainly the one. Any other guess could overwrite unrelated data.
+  const usual = comparableName(field.usualName ?? field.label);
+  const named = fitting.find(property => comparableName(property.name) === usual);
+  // A database's only title or status is a safe guess. Any other could overwrite unrelated data.
   const obvious = fitting.filter(({ type }) => type === "title" || type === "status");
   return named ?? (obvious.length === 1 ? obvious[0] : undefined);
 }
@@ -142,7 +141,7 @@ export function mappingFor(
     if (choice === null || (choice === undefined && inUse && !inUse[key])) continue;
     const property = choice
       ? (fitting.find(one => one.id === choice || one.name === choice) ??
-        fitting.find(one => nameKey(one.name) === nameKey(choice)))
+        fitting.find(one => comparableName(one.name) === comparableName(choice)))
       : (fitting.find(one => one.id === inUse?.[key]?.id) ?? propose(field, fitting));
     if (property) mapping[key] = property;
     else if (choice) {

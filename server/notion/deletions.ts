@@ -2,15 +2,15 @@ import { partition, uniqBy } from "es-toolkit/array";
 import { type Change, write } from "../db/change";
 import type { Db } from "../db/store";
 import { currentMapping } from "./databases";
-import { findRecords } from "./kinds";
-import { AT_REST, HAS_PAGE, MISSED, linksOf, reporting, updateLinks } from "./links";
-import type { Pairing } from "./pairing";
+import { findRecords } from "./adapters";
+import { IDLE, HAS_PAGE, MISSED, linksOf, problemColumns, updateLinks } from "./links";
+import type { SyncTarget } from "./target";
 import { SETTINGS_CHANGE } from "./sources";
 import type { LinkRow } from "../db/tables/notion";
 
 // Notion answers 404 both for a page that was purged and for one that is no longer shared.
-const MISSES_TO_BELIEVE = 2;
-const MOST_BELIEVED_AT_ONCE = 5;
+const MISSES_UNTIL_DELETED = 2;
+const MOST_DELETED_UNASKED = 5;
 /** The `misses` of a page that a Superadmin has said was deleted. */
 const CONFIRMED = 1000;
 
@@ -21,13 +21,13 @@ export async function countHeld(db: Db): Promise<number> {
     .selectFrom("notionLinks")
     .select(eb => eb.fn.countAll<number>().as("held"))
     .where(MISSED)
-    .where("misses", "=", MISSES_TO_BELIEVE)
+    .where("misses", "=", MISSES_UNTIL_DELETED)
     .where("problem", "=", HELD)
     .executeTakeFirstOrThrow();
   return held;
 }
 
-/** The next run acts on them. */
+/** Marks the held pages as deleted, for the next run to act on. */
 export async function confirmHeld({ tx, audit }: Change): Promise<void> {
   const pagesConfirmedDeleted = await countHeld(tx);
   if (pagesConfirmedDeleted === 0) return;
@@ -40,31 +40,31 @@ export async function confirmHeld({ tx, audit }: Change): Promise<void> {
   audit({ ...SETTINGS_CHANGE, after: { pagesConfirmedDeleted } });
 }
 
-/** Counts a 404. `counted` holds the links that have had theirs in this run. */
-export async function noteMiss(
-  { context }: Pairing,
+/** Counts a 404. `counted` holds the links already counted in this run. */
+export async function countMiss(
+  { context }: SyncTarget,
   link: LinkRow,
   counted: Set<string>
 ): Promise<void> {
-  const counts = link.misses < MISSES_TO_BELIEVE && !counted.has(link.id);
+  const counts = link.misses < MISSES_UNTIL_DELETED && !counted.has(link.id);
   counted.add(link.id);
   await updateLinks(context.db, [link], {
-    turn: null,
+    queueRank: null,
     ...(counts && { misses: link.misses + 1, hiddenAt: null }),
   });
 }
 
-async function unlink(pairing: Pairing, link: LinkRow): Promise<void> {
-  const { context, actor, source, kind } = pairing;
+async function unlink(target: SyncTarget, link: LinkRow): Promise<void> {
+  const { context, actor, source, adapter } = target;
   await write(
     context,
     actor,
     async change => {
-      const [record] = await findRecords(change.tx, kind, [link.recordId]);
+      const [record] = await findRecords(change.tx, adapter, [link.recordId]);
       let mayReturn = false;
       if (record && !record.deleted) {
-        mayReturn = await kind.losePage(change, record);
-        await kind.notePage(change.tx, [record.id], null, change.now);
+        mayReturn = await adapter.onPageDeleted(change, record);
+        await adapter.savePageId(change.tx, [record.id], null, change.now);
         change.audit({
           action: `${source.kind}.unlink`,
           entityId: record.id,
@@ -73,49 +73,49 @@ async function unlink(pairing: Pairing, link: LinkRow): Promise<void> {
           after: { notionPageId: null },
         });
       }
-      await updateLinks(change.tx, [link], { ...AT_REST, state: mayReturn ? "lost" : "ended" });
+      await updateLinks(change.tx, [link], { ...IDLE, state: mayReturn ? "lost" : "ended" });
     },
     "notion"
   );
 }
 
-async function hold({ context, kind }: Pairing, link: LinkRow): Promise<void> {
-  const [record] = await findRecords(context.db, kind, [link.recordId]);
+async function hold({ context, adapter }: SyncTarget, link: LinkRow): Promise<void> {
+  const [record] = await findRecords(context.db, adapter, [link.recordId]);
   await updateLinks(context.db, [link], {
     hiddenAt: context.clock(),
-    ...reporting(record?.title ?? "", [HELD]),
+    ...problemColumns(record?.title ?? "", [HELD]),
   });
 }
 
-/** Acts on pages that have gone, but never on what could be a loss of access. */
-export async function settleDeletions(pairing: Pairing, trashed: LinkRow[]): Promise<void> {
-  const { context, notion, source } = pairing;
+/** Unlinks deleted pages. If it could be a loss of access instead, they are held for a Superadmin. */
+export async function settleDeletions(target: SyncTarget, trashed: LinkRow[]): Promise<void> {
+  const { context, notion, source } = target;
   const links = linksOf(context.db, source.id);
   const missed = await links.selectAll().where(MISSED).execute();
-  const believed = missed.filter(link => link.misses >= MISSES_TO_BELIEVE);
-  if (trashed.length + believed.length === 0) return;
+  const presumedDeleted = missed.filter(link => link.misses >= MISSES_UNTIL_DELETED);
+  if (trashed.length + presumedDeleted.length === 0) return;
 
-  const inReach = await links
+  const accessible = await links
     .select("id")
     .where(HAS_PAGE)
     .where("misses", "=", 0)
     .limit(1)
     .execute();
-  const suspicious = missed.length > MOST_BELIEVED_AT_ONCE || inReach.length === 0;
-  const [held, purged] = partition(believed, link => link.problem === HELD || suspicious);
+  const suspicious = missed.length > MOST_DELETED_UNASKED || accessible.length === 0;
+  const [held, purged] = partition(presumedDeleted, link => link.problem === HELD || suspicious);
   const gone = uniqBy(
     [...trashed, ...purged, ...held.filter(link => link.misses === CONFIRMED)],
     link => link.id
   );
 
   for (const link of held.filter(({ problem }) => problem !== HELD)) {
-    await hold(pairing, link);
-    await pairing.breathe();
+    await hold(target, link);
+    await target.heartbeat();
   }
-  // A trashed database or data source takes its pages along, perhaps since the round began.
+  // A trashed database or data source takes its pages along, perhaps since the batch began.
   if (gone.length > 0) await currentMapping(notion, source);
   for (const link of gone) {
-    await unlink(pairing, link);
-    await pairing.breathe();
+    await unlink(target, link);
+    await target.heartbeat();
   }
 }

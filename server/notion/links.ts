@@ -3,9 +3,9 @@ import { v7 as timeOrderedId } from "uuid";
 import type { Db } from "../db/store";
 import type { Tables } from "../db/tables";
 import type { Agreed } from "./merge";
-import type { Pairing } from "./pairing";
+import type { SyncTarget } from "./target";
 import type { Page } from "./properties";
-import type { LinkRow, Turn } from "../db/tables/notion";
+import type { LinkRow, QueueRank } from "../db/tables/notion";
 
 export type LinkUpdate = Partial<LinkRow>;
 
@@ -13,11 +13,11 @@ export type LinkUpdate = Partial<LinkRow>;
 export const HAS_PAGE = sql<boolean>`state = 'live' and "pageCreatedAt" is not null`;
 export const MISSED = sql<boolean>`misses > 0`;
 
-/** Few enough that writing them holds up nobody's request. */
+/** Links are written this many at a time, so that other requests are not held up. */
 export const LINKS_PER_STEP = 50;
 
-/** Nothing to do and nothing to report. */
-export const AT_REST = { turn: null, hiddenAt: null, misses: 0, name: null, problem: null };
+/** The columns of a link that has no work queued and no problem to report. */
+export const IDLE = { queueRank: null, hiddenAt: null, misses: 0, name: null, problem: null };
 
 export function linksOf(
   db: Db,
@@ -26,9 +26,9 @@ export function linksOf(
   return db.selectFrom("notionLinks").where("sourceId", "=", sourceId);
 }
 
-export function newLink({ source, context }: Pairing, fields: LinkUpdate): LinkRow {
+export function newLink({ source, context }: SyncTarget, fields: LinkUpdate): LinkRow {
   return {
-    ...AT_REST,
+    ...IDLE,
     id: timeOrderedId(),
     sourceId: source.id,
     recordId: null,
@@ -53,8 +53,8 @@ export async function updateLinks(
 }
 
 /** A row that is already waiting is never moved back. */
-export function soonerOf(held: Turn | null, turn: Turn): Turn {
-  return held !== null && held < turn ? held : turn;
+export function earlierRank(held: QueueRank | null, queueRank: QueueRank): QueueRank {
+  return held !== null && held < queueRank ? held : queueRank;
 }
 
 export function agreedIn(link: LinkRow): Agreed {
@@ -70,7 +70,10 @@ function storable(text: string): string {
 }
 
 /** What the settings screen says about a row. */
-export function reporting(name: string, problems: string[]): Pick<LinkRow, "name" | "problem"> {
+export function problemColumns(
+  name: string,
+  problems: string[]
+): Pick<LinkRow, "name" | "problem"> {
   if (problems.length === 0) return { name: null, problem: null };
   return { name: storable(name), problem: storable(problems.join(" ")) };
 }

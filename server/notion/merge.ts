@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
-import { type Synced, type Value, type Values, toMinute } from "./kinds";
-import type { Pairing } from "./pairing";
+import { type SyncedRecord, type Value, type Values, toMinute } from "./adapters";
+import type { SyncTarget } from "./target";
 import {
   type Page,
   type PageProperties,
@@ -14,7 +14,7 @@ export interface AgreedField {
   property: string;
   app: Value;
   notion: Value;
-  /** Set while the app's value is owed to Notion: how it will read there once it has arrived. */
+  /** Set until the app's value has reached Notion. It is what Notion will then show. */
   sending?: Value;
   /** The fingerprint of what Notion holds, if the app cannot hold all of it. */
   flawed?: Value;
@@ -25,11 +25,11 @@ export interface MergePlan {
   pull: Values;
   /** Keyed by property id. */
   push: PageProperties;
-  /** The fields that both sides changed. */
+  /** The losing and winning values of the fields that both sides changed. */
   lost: Values;
   won: Values;
   problems: string[];
-  /** As it stands once the pull is made, and before the push. */
+  /** The agreed values after the pull and before the push. */
   agreed: Agreed;
 }
 
@@ -41,23 +41,24 @@ export function fingerprint({ value, flaw }: Reading): Value {
   return FLAWED + createHash("sha256").update(`${value}${flaw.shown}`).digest("base64");
 }
 
-export function valuesOf(record: Synced): Values {
+export function valuesOf(record: SyncedRecord): Values {
   return { ...record.values, appId: record.id };
 }
 
 /**
- * Notion's times are whole minutes, and a tie goes to the app. Imports are not app edits, except
- * for a page that has `rejoined`: they came from some other page. With `onlyField`, only edits of
+ * Notion's times are whole minutes, and a tie goes to the app. Changes from Notion do not count as
+ * app edits, unless the page has `rejoined`, since they then came from another page.
+ * With `onlyField`, only edits of
  * that field count, so that a default which nobody chose never wins.
  */
 async function notionIsNewer(
-  { context, source }: Pairing,
-  record: Synced,
+  { context, source }: SyncTarget,
+  record: SyncedRecord,
   page: Page,
   rejoined: boolean,
   onlyField?: string
 ): Promise<boolean> {
-  // Its time is that of its deletion, not of its last edit.
+  // A trashed page carries the time of its deletion, not of its last edit.
   if (page.in_trash) return false;
   const edit = await context.db
     .selectFrom("audit")
@@ -75,14 +76,14 @@ async function notionIsNewer(
 }
 
 /** The app cannot assign a deactivated person, but Notion keeps its record of who did old work. */
-function creditsLeaver({ people }: Pairing, record: Synced, personId?: Value): boolean {
+function namesFormerStaff({ people }: SyncTarget, record: SyncedRecord, personId?: Value): boolean {
   return record.finished && !record.values.assigneeId && !!personId && !people.isActive(personId);
 }
 
 /** Compares each side with its own last-synced value, field by field. Changes nothing. */
 export async function planMerge(
-  pairing: Pairing,
-  record: Synced,
+  target: SyncTarget,
+  record: SyncedRecord,
   page: Page,
   last: Agreed
 ): Promise<MergePlan> {
@@ -91,29 +92,29 @@ export async function planMerge(
   const rejoined = Object.keys(last).length === 0;
   const values = valuesOf(record);
 
-  for (const [field, { id: property }] of Object.entries(pairing.mapping)) {
+  for (const [field, { id: property }] of Object.entries(target.mapping)) {
     const known = last[field];
     const was: AgreedField =
       known?.property === property ? known : { property, app: null, notion: null };
     const ours = values[field] ?? null;
-    const reading = await readProperty(pairing, page, field);
+    const reading = await readProperty(target, page, field);
     const { value: theirs, flaw } = reading;
     const seen = fingerprint(reading);
     // The app has no blank status or priority, and its id is not Notion's to change.
-    const fixed = field === "appId" || (field in pairing.kind.choices && theirs === null);
+    const fixed = field === "appId" || (field in target.adapter.choices && theirs === null);
     const appChanged = rejoined || ours !== was.app || was.sending !== undefined;
     const onlyInNotion = seen !== was.notion && seen !== was.sending && !fixed;
     const notionChanged = onlyInNotion && seen !== was.flawed && (flaw || theirs !== undefined);
     const newlyMapped = was !== known && !rejoined;
     const notionWins = (): Promise<boolean> =>
-      notionIsNewer(pairing, record, page, rejoined, flaw || newlyMapped ? field : undefined);
+      notionIsNewer(target, record, page, rejoined, flaw || newlyMapped ? field : undefined);
     const settle = (app: Value): AgreedField =>
       flaw ? { property, app, notion: FLAWED, flawed: seen } : { property, app, notion: seen };
 
     plan.agreed[field] = was;
     if (theirs === ours) {
       plan.agreed[field] = settle(ours);
-    } else if (field === "assigneeId" && !was.app && creditsLeaver(pairing, record, theirs)) {
+    } else if (field === "assigneeId" && !was.app && namesFormerStaff(target, record, theirs)) {
       continue;
     } else if (notionChanged && (!appChanged || (await notionWins()))) {
       if (theirs === undefined) {
@@ -125,7 +126,7 @@ export async function planMerge(
       }
     } else if (appChanged || fixed || theirs === null) {
       // A blank may stand for someone who had no match in Notion, and has one now.
-      const writing = await writeProperty(pairing, field, ours);
+      const writing = await writeProperty(target, field, ours);
       if ("problem" in writing) {
         plan.problems.push(writing.problem);
       } else if (writing.reads === seen) {
@@ -142,9 +143,9 @@ export async function planMerge(
   return plan;
 }
 
-/** Takes the page that Notion answered a write with as agreed, in the written fields alone. */
+/** After a write, records what Notion now shows as agreed, for the written fields only. */
 export async function afterSending(
-  pairing: Pairing,
+  target: SyncTarget,
   agreed: Agreed,
   written: PageProperties,
   page: Page
@@ -152,7 +153,7 @@ export async function afterSending(
   const settled = { ...agreed };
   for (const [field, { property, app }] of Object.entries(agreed)) {
     if (!(property in written)) continue;
-    const notion = fingerprint(await readProperty(pairing, page, field));
+    const notion = fingerprint(await readProperty(target, page, field));
     settled[field] = { property, app, notion };
   }
   return settled;

@@ -2,7 +2,7 @@ import type { UserObjectResponse } from "@notionhq/client";
 import type { PersonRef } from "../../domain/schemas/common";
 import type { Db } from "../db/store";
 import { personRef } from "../people/users";
-import { type Notion, unless } from "./connection";
+import { type Notion, ignoreStatuses } from "./connection";
 import { normalEmail } from "../../domain/emails";
 
 /** Matches Notion's people with the app's, by email. */
@@ -19,7 +19,7 @@ export const PEOPLE_HIDDEN =
   "Assignees are not synced, because Notion does not show who its people are. Let the connection read user information with email addresses.";
 
 /** A connection that may not read people matches nobody. */
-const unlessRefused = unless(400, 403, 404);
+const ignoreRefusal = ignoreStatuses(400, 403, 404);
 
 function emailOf(person: Partial<UserObjectResponse>): string | undefined {
   const email = person.type === "person" ? person.person?.email : undefined;
@@ -35,12 +35,12 @@ export async function matchPeople(db: Db, notion: Notion, onHidden: () => void):
   const byId = new Map(users.map(user => [user.id, user]));
   const appIds = new Map<string | undefined, string>();
   const notionIds = new Map<string, string | undefined>();
-  const met = new Set<string | undefined>();
+  const known = new Set<string | undefined>();
   let listed = false;
   let connection: UserObjectResponse | undefined;
 
-  function meet(person: Partial<UserObjectResponse>): void {
-    met.add(person.id);
+  function remember(person: Partial<UserObjectResponse>): void {
+    known.add(person.id);
     const userId = byEmail.get(emailOf(person) ?? "");
     if (!userId) return;
     appIds.set(person.id, userId);
@@ -52,27 +52,27 @@ export async function matchPeople(db: Db, notion: Notion, onHidden: () => void):
     for (let cursor: string | undefined; !listed; listed = !cursor) {
       const page = await notion
         .send(client => client.users.list({ start_cursor: cursor, page_size: 100 }))
-        .catch(unlessRefused);
+        .catch(ignoreRefusal);
       const members = page?.results.filter(user => user.type === "person");
       if (!members || (members.length > 0 && !members.some(emailOf))) onHidden();
-      page?.results.forEach(meet);
+      page?.results.forEach(remember);
       cursor = page?.next_cursor ?? undefined;
     }
   }
 
   /** For someone whom a page names by id alone. The list omits guests. */
   async function lookUp(user_id: string): Promise<void> {
-    if (!met.has(user_id)) await listMembers();
-    if (met.has(user_id)) return;
+    if (!known.has(user_id)) await listMembers();
+    if (known.has(user_id)) return;
     const guest = await notion
       .send(client => client.users.retrieve({ user_id }))
-      .catch(unlessRefused);
-    meet(guest ?? { id: user_id });
+      .catch(ignoreRefusal);
+    remember(guest ?? { id: user_id });
   }
 
   return {
     async inApp(person) {
-      if (person.type) meet(person);
+      if (person.type) remember(person);
       else await lookUp(person.id ?? "");
       return appIds.get(person.id);
     },
@@ -81,7 +81,7 @@ export async function matchPeople(db: Db, notion: Notion, onHidden: () => void):
       return notionIds.get(userId);
     },
     async isConnection(notionId) {
-      connection ??= await notion.send(client => client.users.me({})).catch(unlessRefused);
+      connection ??= await notion.send(client => client.users.me({})).catch(ignoreRefusal);
       return connection?.id === notionId;
     },
     isActive: id => byId.get(id ?? "")?.active === 1,

@@ -8,9 +8,15 @@ import { idSchema, instantSchema } from "../../domain/schemas/common";
 import { newIssueSchema } from "../../domain/schemas/issues";
 import { descriptionSchema, titleSchema } from "../../domain/schemas/tasks";
 import { isoTime } from "../db/isoTime";
-import { type Property, nameKey, plainText } from "./databases";
-import { type Kind, type Synced, type Value, findRecords, toMinute } from "./kinds";
-import type { Pairing } from "./pairing";
+import { type Property, comparableName, plainText } from "./databases";
+import {
+  type RecordAdapter,
+  type SyncedRecord,
+  type Value,
+  findRecords,
+  toMinute,
+} from "./adapters";
+import type { SyncTarget } from "./target";
 
 export type Page = PageObjectResponse;
 export type PageProperties = NonNullable<UpdatePageParameters["properties"]>;
@@ -44,8 +50,10 @@ const OTHER_NAMES: Record<string, string[]> = {
 /** Notion takes 2,000 UTF-16 units in a segment, and a character may need two. */
 const SEGMENT = 1000;
 
-function isNameOf(value: string, option: string): boolean {
-  return [value, ...(OTHER_NAMES[value] ?? [])].map(nameKey).includes(nameKey(option));
+export function isNameOf(value: string, option: string): boolean {
+  return [value, ...(OTHER_NAMES[value] ?? [])]
+    .map(comparableName)
+    .includes(comparableName(option));
 }
 
 function flawed(problem: string, shown: string, value?: Value): Reading {
@@ -73,8 +81,12 @@ function readDate(name: string, date: string, zone: string): Reading {
   return { value: isoTime(new TZDate(year, month - 1, day, 23, 59, zone).getTime()) };
 }
 
-export async function readProperty(pairing: Pairing, page: Page, field: string): Promise<Reading> {
-  const { id, name } = pairing.mapping[field] as Property;
+export async function readProperty(
+  target: SyncTarget,
+  page: Page,
+  field: string
+): Promise<Reading> {
+  const { id, name } = target.mapping[field] as Property;
   const held = Object.values(page.properties).find(property => property.id === id);
   switch (held?.type) {
     case "title":
@@ -83,13 +95,13 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       return readText(field, plainText(held.rich_text));
     case "date": {
       const date = held.date?.end ?? held.date?.start;
-      return date ? readDate(name, date, pairing.context.settings.SITE_TIME_ZONE) : { value: null };
+      return date ? readDate(name, date, target.context.settings.SITE_TIME_ZONE) : { value: null };
     }
     case "select":
     case "status": {
       const option = (held.type === "select" ? held.select : held.status)?.name;
       if (option === undefined) return { value: null };
-      const choices = pairing.kind.choices[field] ?? {};
+      const choices = target.adapter.choices[field] ?? {};
       const value = Object.keys(choices).find(choice => isNameOf(choice, option));
       const known = Object.values(choices).join(", ");
       return value ? { value } : flawed(`${name} “${option}” is not one of ${known}.`, option);
@@ -97,7 +109,7 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
     case "people": {
       const [first, ...others] = held.people;
       if (!first) return { value: null };
-      const value = first.object === "user" ? await pairing.people.inApp(first) : undefined;
+      const value = first.object === "user" ? await target.people.inApp(first) : undefined;
       const names = held.people.map(one => ("name" in one && one.name) || "An unnamed person");
       const shown = names.join(", ");
       if (!value) return flawed(`${names[0]} has no account here under their Notion email.`, shown);
@@ -105,37 +117,37 @@ export async function readProperty(pairing: Pairing, page: Page, field: string):
       return others.length > 0 ? flawed(several, shown, value) : { value };
     }
     default:
-      // Absent is not empty. If the property has left the database, the next round says so.
+      // An absent property must not clear the field. If it was removed, the next batch reports it.
       return field === "title" ? readText(field, "") : { value: undefined };
   }
 }
 
 /** The record of this kind that the page's App ID names. */
 export async function claimedRecord(
-  pairing: Pairing,
+  target: SyncTarget,
   page: Page,
-  kind: Kind
-): Promise<Synced | undefined> {
-  const id = idSchema.safeParse((await readProperty(pairing, page, "appId")).value).data;
-  return (await findRecords(pairing.context.db, kind, id ? [id] : []))[0];
+  adapter: RecordAdapter
+): Promise<SyncedRecord | undefined> {
+  const id = idSchema.safeParse((await readProperty(target, page, "appId")).value).data;
+  return (await findRecords(target.context.db, adapter, id ? [id] : []))[0];
 }
 
 export async function writeProperty(
-  pairing: Pairing,
+  target: SyncTarget,
   field: string,
   value: Value
 ): Promise<Writing> {
-  const { name, type, options } = pairing.mapping[field] as Property;
+  const { name, type, options } = target.mapping[field] as Property;
   if (type === "date") return { sent: { date: value ? { start: value } : null }, reads: value };
   if (type === "people") {
     // Most pickers have no Notion account, and their tasks show nobody there.
-    const id = value && (await pairing.people.inNotion(value));
+    const id = value && (await target.people.inNotion(value));
     return { sent: { people: id ? [{ id }] : [] }, reads: id ? value : null };
   }
   if (type === "select" || type === "status") {
-    const ours = pairing.kind.choices[field]?.[value ?? ""] ?? "";
+    const ours = target.adapter.choices[field]?.[value ?? ""] ?? "";
     const theirs =
-      options.find(option => nameKey(option) === nameKey(ours)) ??
+      options.find(option => comparableName(option) === comparableName(ours)) ??
       options.find(option => isNameOf(value ?? "", option));
     if (type === "select") return { sent: { select: { name: theirs ?? ours } }, reads: value };
     if (theirs) return { sent: { status: { name: theirs } }, reads: value };

@@ -12,7 +12,7 @@ import { write } from "../db/change";
 import type { Routes } from "../http/routes";
 import { repeat } from "../http/jobs";
 import { conflict } from "../common/refusal";
-import { NotionTrouble, type Pacing, USUAL_PACING, connectionTo } from "./connection";
+import { NotionError, type Pacing, USUAL_PACING, connectionTo } from "./connection";
 import { confirmHeld } from "./deletions";
 import { isRunning, readSync, syncIfDue } from "./runner";
 import { inspect, saveSources, toProposal } from "./sources";
@@ -61,7 +61,7 @@ export const notionRoutes: Routes = (app, context) => {
       connection.open(async () => {}),
       setup
     ).catch((error: unknown) => {
-      throw error instanceof NotionTrouble ? conflict(error.message) : error;
+      throw error instanceof NotionError ? conflict(error.message) : error;
     });
   }
 
@@ -120,7 +120,10 @@ export const notionRoutes: Routes = (app, context) => {
     },
     async ({ body }) => {
       const { task, issue } = await inspectNow({ ...body, fieldMap: {} });
-      return { task: toProposal("task", task), issue: toProposal("issue", issue) };
+      return {
+        task: await toProposal(context.db, "task", task),
+        issue: await toProposal(context.db, "issue", issue),
+      };
     }
   );
 

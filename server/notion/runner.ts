@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
-import { type Connection, NotionTrouble, isLongPause } from "./connection";
+import { type Connection, NotionError, isLongPause } from "./connection";
 import { PEOPLE_HIDDEN } from "./people";
-import { type Run, requeueSetAside, syncRound } from "./round";
-import { type SyncRow, Turn } from "../db/tables/notion";
+import { requeueDeferred, syncBatch } from "./batch";
+import type { Run } from "./run";
+import { type SyncRow, QueueRank } from "../db/tables/notion";
 
-/** Five minutes, plus the run itself, would show an edit from Notion later than promised. */
+/** An edit must arrive within five minutes, and the run itself takes some of that time. */
 export const RUN_EVERY_MS = 4 * 60_000;
-/** A run that dies holds up the next one for this long. Longer than any request or single wait. */
+/** A run that dies holds up the next for this long. It must outlast any request or single wait. */
 const LEASE_MS = 60_000;
 const RENEW_AFTER_MS = 15_000;
 
@@ -46,7 +47,7 @@ async function runWithLease(
   const current = leased.where("version", "=", version);
   connection.nextRequestAt = Math.max(connection.nextRequestAt, claimed.pausedUntil);
 
-  async function breathe(): Promise<void> {
+  async function heartbeat(): Promise<void> {
     await setImmediate();
     closing.throwIfAborted();
     const sync = await readSync(context);
@@ -61,8 +62,8 @@ async function runWithLease(
   const run: Run = {
     context,
     actorId,
-    breathe,
-    notion: connection.open(breathe),
+    heartbeat,
+    notion: connection.open(heartbeat),
     missed: new Set(),
     nextRunAt: 0,
     rowsTried: 0,
@@ -75,16 +76,17 @@ async function runWithLease(
         .where("wanted", "=", 1)
         .returning("id")
         .execute();
-      const afresh = asked.length > 0 || run.nextRunAt === 0;
-      const thorough = afresh || context.clock() >= run.nextRunAt;
-      if (thorough) {
+      const restarted = asked.length > 0 || run.nextRunAt === 0;
+      const full = restarted || context.clock() >= run.nextRunAt;
+      if (full) {
         run.nextRunAt = context.clock() + RUN_EVERY_MS;
         run.missed.clear();
+        run.workspaceFull = undefined;
       }
-      if (afresh) await requeueSetAside(run, Turn.NextRun);
-      more = await syncRound(run, thorough);
-      const { nextRunAt, peopleHidden } = run;
-      const lastError = peopleHidden ? PEOPLE_HIDDEN : null;
+      if (restarted) await requeueDeferred(run, QueueRank.NextRun);
+      more = await syncBatch(run, full);
+      const { nextRunAt, peopleHidden, workspaceFull } = run;
+      const lastError = workspaceFull?.message ?? (peopleHidden ? PEOPLE_HIDDEN : null);
       await current
         .set({ lastSyncAt: context.clock(), lastError, ...(!more && { nextRunAt }) })
         .execute();
@@ -92,7 +94,7 @@ async function runWithLease(
   } catch (error) {
     // The run stays due, so whoever comes next takes it up.
     if (closing.aborted || error instanceof Superseded) return;
-    const understood = error instanceof NotionTrouble || error instanceof Refusal;
+    const understood = error instanceof NotionError || error instanceof Refusal;
     const lastError = understood ? error.message : "The sync failed. The server's log says why.";
     await current.set({ lastError, nextRunAt: run.nextRunAt }).execute();
     if (!understood) throw error;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { mapValues } from "es-toolkit/object";
+import { sql } from "kysely";
 import { OTHER_KIND, SYNCED_FIELDS, SYNCED_KINDS, type SyncedKind } from "../../domain/notion";
 import type { AuditFields } from "../../domain/schemas/audit";
 import type { FieldChoices, NotionSetup, Proposal } from "../../domain/schemas/notion";
@@ -7,6 +8,7 @@ import { differences } from "../audit/differences";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
 import { invalid } from "../common/refusal";
+import { ADAPTERS, countRows } from "./adapters";
 import type { Notion } from "./connection";
 import {
   type Database,
@@ -32,7 +34,7 @@ export async function currentSources(db: Db): Promise<Sources> {
   return Object.fromEntries(rows.map(row => [row.kind, row]));
 }
 
-/** A run's note of its progress, which counts for nothing if the mapping was saved meanwhile. */
+/** Saves a run's progress, unless the mapping was changed meanwhile. */
 export async function updateSource(
   db: Db,
   source: SourceRow,
@@ -46,7 +48,7 @@ export async function updateSource(
     .execute();
 }
 
-/** A new mapping may let records through that the old one could not show, so all are looked at. */
+/** A new mapping may suit records that the old one did not, so every record is checked again. */
 export function remapped(source: SourceRow, mapping: Mapping): Partial<SourceRow> | undefined {
   const json = JSON.stringify(mapping);
   return json === source.mapping ? undefined : { mapping: json, revision: 0 };
@@ -112,9 +114,26 @@ export async function inspect(
   return both;
 }
 
-export function toProposal(kind: SyncedKind, { database, mapping }: Inspected): Proposal {
-  const properties = database.properties.map(({ id, name, type }) => ({ id, name, type }));
-  return { name: database.name, properties, fields: byField(kind, mapping, "id") };
+/** It errs on the high side, because pages that carry a record's App ID are linked, not made. */
+async function countPagesToMake(db: Db, kind: SyncedKind, database: Database): Promise<number> {
+  const records = await ADAPTERS[kind].count(db);
+  const source = (await currentSources(db))[kind];
+  if (source?.dataSourceId !== database.dataSourceId) return records;
+  const linked = sql<boolean>`"sourceId" = ${source.id} and "recordId" is not null and ${HAS_PAGE}`;
+  return Math.max(records - (await countRows(db, "notionLinks", linked)), 0);
+}
+
+export async function toProposal(
+  db: Db,
+  kind: SyncedKind,
+  { database, mapping }: Inspected
+): Promise<Proposal> {
+  return {
+    name: database.name,
+    properties: database.properties.map(({ id, name, type }) => ({ id, name, type })),
+    fields: byField(kind, mapping, "id"),
+    pagesToMake: await countPagesToMake(db, kind, database),
+  };
 }
 
 function audited({ task, issue }: Sources): AuditFields {

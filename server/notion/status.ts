@@ -4,6 +4,7 @@ import { pluralize } from "../../domain/text";
 import type { Condition } from "../db/sqlParts";
 import { isoTime } from "../db/isoTime";
 import type { ServerContext } from "../db/context";
+import { countRows } from "./adapters";
 import { isLongPause } from "./connection";
 import { countHeld } from "./deletions";
 import { HAS_PAGE } from "./links";
@@ -16,7 +17,7 @@ const MOST_NAMED = 5;
 const NOT_IMPORTED: Condition = sql`"sourceId" in (select id from "notionSources")
   and "recordId" is null and state = 'live'`;
 
-function attentionWords(count: number, listed: NotionConfig["problems"]): string | null {
+function attentionMessage(count: number, listed: NotionConfig["problems"]): string | null {
   if (count === 0) return null;
   const names = listed.slice(0, MOST_NAMED).map(({ name }) => `“${name}”`);
   const rest = count > names.length ? ` and ${count - names.length} more` : "";
@@ -28,10 +29,7 @@ export async function readStatus(context: ServerContext): Promise<NotionConfig> 
   const enabled = context.settings.NOTION_TOKEN !== undefined;
   const sync = await readSync(context);
   const { task, issue } = await currentSources(db);
-  const count = async (where: Condition): Promise<number> => {
-    const links = db.selectFrom("notionLinks").select(eb => eb.fn.countAll<number>().as("count"));
-    return (await links.where(where).executeTakeFirstOrThrow()).count;
-  };
+  const count = (where: Condition): Promise<number> => countRows(db, "notionLinks", where);
   const problems = await db
     .selectFrom("notionLinks as link")
     .innerJoin("notionSources as source", "source.id", "sourceId")
@@ -53,10 +51,10 @@ export async function readStatus(context: ServerContext): Promise<NotionConfig> 
     pausedUntil:
       sync && isLongPause(sync.pausedUntil, context.clock()) ? isoTime(sync.pausedUntil) : null,
     lastSyncAt: isoTime(sync?.lastSyncAt ?? null),
-    lastError: sync?.lastError ?? attentionWords(await count(sql`problem is not null`), problems),
+    lastError: sync?.lastError ?? attentionMessage(await count(sql`problem is not null`), problems),
     failing: Boolean(sync?.lastError) && sync?.lastError !== PEOPLE_HIDDEN,
     linked: (await count(HAS_PAGE)) - (await count(NOT_IMPORTED)),
-    waiting: await count(sql`turn is not null`),
+    waiting: await count(sql`"queueRank" is not null`),
     held: await countHeld(db),
     problems,
   };

@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 import { startWithNotion } from "../support/notion";
 import { MINUTE } from "../support/testServer";
 
-/** Notion refuses every new page, as a free workspace does once it is full. */
-async function fillWorkspace(c) {
+/** Notion refuses every new page, as it does if the connection may not insert content. */
+async function refuseNewPages(c) {
   for (const n of range(22)) await c.app.post("/tasks", { title: `Refused ${n}` });
   c.fail(/^POST \/v1\/pages/, { status: 403 }, Infinity);
 }
@@ -39,7 +39,7 @@ test("deleting a page does not make its older edit the newer one", async () => {
 test("a deleted page cancels its task while Notion refuses every new page", async () => {
   const c = await startWithNotion();
   const task = await c.syncedTask();
-  await fillWorkspace(c);
+  await refuseNewPages(c);
   c.movePage(task, { inTrash: true });
   expect((await c.sync()).failing).toBe(true);
   expect((await c.task(task)).status).toBe("cancelled");
@@ -51,7 +51,7 @@ test("an edit that failed once gets its turn among rows that always fail", async
   await c.app.patch(`/tasks/${task.id}`, { title: "Edited" });
   c.fail(/^PATCH/, { status: 500 }, Infinity);
   await c.sync();
-  await fillWorkspace(c);
+  await refuseNewPages(c);
   for (let run = 0; run < 2; run++) await c.sync();
   expect(c.page(task).Name).toBe("Edited");
 });

@@ -191,6 +191,28 @@ test("a run gives up when Notion allows no page at all", async () => {
   expect(c.writes()).toHaveLength(20);
 });
 
+test("a full workspace is asked for one page in a run, says why, and still takes edits", async () => {
+  const c = await startWithNotion();
+  const [synced] = await syncedTasks(c, 1);
+  await addTasks(c, 6);
+  expect(await c.app.post("/notion/proposal", c.databases)).toMatchObject({
+    task: { pagesToMake: 6 },
+    issue: { pagesToMake: 0 },
+  });
+  c.notion.workspace.blockLimit = 3;
+  c.heard.length = 0;
+  const lastError = expect.stringMatching(/1,000 blocks/);
+  expect(await c.sync()).toMatchObject({ lastError, linked: 3, waiting: 4, problems: [] });
+  expect(c.writes()).toHaveLength(3);
+
+  await c.app.patch(`/tasks/${synced.id}`, { priority: "high" });
+  expect(await c.sync()).toMatchObject({ lastError });
+  expect(c.page(synced).Priority).toBe("High");
+
+  c.notion.workspace.blockLimit = Infinity;
+  expect(await c.sync()).toMatchObject({ lastError: null, linked: 7, waiting: 0 });
+});
+
 test("requests keep to three a second, and to a Retry-After of over a minute", async () => {
   const c = await startWithNotion();
   await addTasks(c, 5);

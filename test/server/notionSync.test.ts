@@ -240,8 +240,28 @@ test("an app edit over a value that the app could not hold keeps that value in t
   expect(await c.entries("sync.conflict")).toMatchObject([{ before: { title: long } }]);
 });
 
-test("a status that Notion lacks is reported, and sent once the option is added", async () => {
+test("the statuses that Notion lacks are added to those that it has", async () => {
   const c = await startWithNotion();
+  const status = c.column(c.tasks, "Status");
+  status.options = ["Not started", "Ideas", "In Progress", "Done"];
+  const task = await c.app.post("/tasks", { title: "Fresh" });
+  await c.app.patch(`/tasks/${task.id}`, { status: "cancelled" });
+
+  expect((await c.sync()).problems).toEqual([]);
+  expect(status.options).toEqual([
+    "Not started",
+    "Ideas",
+    "In Progress",
+    "Done",
+    "Blocked",
+    "Cancelled",
+  ]);
+  expect(c.pages()).toMatchObject([{ Status: "Cancelled" }]);
+});
+
+test("a status that may not be added is reported, and sent once someone adds it", async () => {
+  const c = await startWithNotion();
+  c.fail(/^PATCH \/v1\/data_sources/, { status: 403 }, Infinity);
   const status = c.column(c.tasks, "Status");
   status.options = ["Not started", "In Progress", "Done"];
   const synced = await c.syncedTask();
@@ -348,6 +368,22 @@ test("deleting their pages only unlinks a done task and an issue", async () => {
     [{}],
   ]);
   expect([c.pages(), c.pages(c.issues)]).toEqual([[], []]);
+});
+
+test("a done task whose page was deleted gets a new one when it is reopened", async () => {
+  const c = await startWithNotion();
+  const task = await c.syncedTask();
+  await c.app.patch(`/tasks/${task.id}`, { status: "done" });
+  c.movePage(task, { inTrash: true });
+  await c.sync();
+  await c.app.patch(`/tasks/${task.id}`, { status: "open" });
+  await c.sync();
+  expect(c.pages()).toMatchObject([{ Status: "Open", "App ID": task.id }]);
+
+  c.editPage(await c.task(task), { Name: "Count again" });
+  c.movePage(task, { inTrash: false });
+  expect((await c.sync()).problems).toEqual([]);
+  expect(await c.app.all("/tasks")).toMatchObject([{ title: "Count again", status: "open" }]);
 });
 
 test("a task deleted in the app has its page moved to the trash", async () => {

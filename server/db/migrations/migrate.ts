@@ -7,6 +7,7 @@ import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes } from "./002/listIndexes";
+import { updateNotionQueue } from "./002/notionQueue";
 import { addPresence } from "./002/presence";
 import { addTaskTimes } from "./002/taskTimes";
 import { rewriteTextKeys } from "./002/textKeys";
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     addPresence,
     rewriteTextKeys,
     addIssueProgress,
+    updateNotionQueue,
     addListIndexes,
   ],
 };

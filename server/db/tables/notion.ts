@@ -39,21 +39,21 @@ export interface SourceRow {
 }
 
 /** The order in which waiting rows are dealt with. */
-export const Turn = {
+export const QueueRank = {
   NotionEdit: 0,
   Missing: 1,
   AppEdit: 2,
   Unfinished: 3,
   Retry: 4,
   Finished: 5,
-  /** Set aside until the next search for deleted pages. */
+  /** Deferred until the next search for deleted pages. */
   Later: 6,
-  /** Failed its retry too. Set aside for the rest of the run, so that the run can end. */
+  /** Failed its retry too. Deferred for the rest of the run, so that the run can end. */
   NextRun: 7,
 } as const;
-export type Turn = (typeof Turn)[keyof typeof Turn];
+export type QueueRank = (typeof QueueRank)[keyof typeof QueueRank];
 
-/** Joins a record to its page. Either may be yet to be made. The waiting links are the queue. */
+/** Joins a record to its page, either of which may not exist yet. Links with a rank are the queue. */
 export interface LinkRow {
   id: string;
   sourceId: string;
@@ -64,10 +64,10 @@ export interface LinkRow {
   state: "live" | "lost" | "ended";
   /** JSON: what each side held at the last sync. */
   agreed: string;
-  turn: Turn | null;
-  /** Negated when the row fails, which sends it to the back of its turn. */
+  queueRank: QueueRank | null;
+  /** Negated when the row fails, which sends it to the back of its rank. */
   queuedAt: number;
-  /** When a creation was sent that may have succeeded unheard. */
+  /** When a request to create the page was sent whose answer never came. */
   attemptedAt: number | null;
   /** When the page was last found archived, moved or out of reach. */
   hiddenAt: number | null;

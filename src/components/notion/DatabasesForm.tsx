@@ -6,6 +6,7 @@ import {
   type Proposals,
   notionDatabasesSchema,
 } from "../../../domain/schemas/notion";
+import { pluralize } from "../../../domain/text";
 import { askToDiscard, useLeaving } from "../ui/useLeaving";
 import { useProposeMapping, useSaveNotion } from "../../hooks/useNotion";
 import { useServerForm } from "../../hooks/useServerForm";
@@ -74,6 +75,7 @@ export function DatabasesForm({ config, onSaved, onCancel }: DatabasesFormProps)
 
   const { task, issue, ...databases } = found;
   const setup = { ...databases, fieldMap: { task: task.fields, issue: issue.fields } };
+  const pagesToMake = task.pagesToMake + issue.pagesToMake;
   const replaces = SYNCED_KINDS.some(
     kind => ![null, databases[`${kind}DatabaseId`]].includes(config[`${kind}DatabaseId`])
   );
@@ -90,6 +92,11 @@ export function DatabasesForm({ config, onSaved, onCancel }: DatabasesFormProps)
           }}
         />
       ))}
+      {pagesToMake > 0 && (
+        <Notice
+          message={`The sync will make up to ${pluralize(pagesToMake, "page")} in Notion. A free workspace with several members has room for 1,000 blocks in all, and each page is one.`}
+        />
+      )}
       {replaces && (
         <Notice
           tone="warning"

@@ -26,7 +26,7 @@ import { saveNotionLink } from "../tasks/save";
 export type Value = string | null;
 export type Values = Record<string, Value>;
 
-export interface Synced {
+export interface SyncedRecord {
   id: string;
   revision: number;
   title: string;
@@ -35,15 +35,17 @@ export interface Synced {
   deleted: boolean;
 }
 
-export interface Kind {
+export interface RecordAdapter {
   /** For each field that is a choice, the names of its values. */
   choices: Record<string, Record<string, string>>;
-  find(db: Db, where: Condition): Promise<Synced[]>;
+  find(db: Db, where: Condition): Promise<SyncedRecord[]>;
+  /** How many records there are, without the deleted ones. */
+  count(db: Db): Promise<number>;
   create(change: Change, values: Values): Promise<{ id: string }>;
   update(change: Change, id: string, values: Values): Promise<unknown>;
-  notePage(tx: Db, ids: string[], pageId: string | null, now: number): Promise<unknown>;
+  savePageId(tx: Db, ids: string[], pageId: string | null, now: number): Promise<unknown>;
   /** Deals with a record whose page was deleted, and says whether the page may come back. */
-  losePage(change: Change, record: Synced): Promise<boolean>;
+  onPageDeleted(change: Change, record: SyncedRecord): Promise<boolean>;
 }
 
 /** Notion keeps no seconds. */
@@ -57,7 +59,7 @@ type SharedColumns = Pick<
 >;
 
 /** The fields that tasks and issues both have, and then the kind's own. */
-function withValues(row: SharedColumns, own: Values): Omit<Synced, "finished" | "deleted"> {
+function withValues(row: SharedColumns, own: Values): Omit<SyncedRecord, "finished" | "deleted"> {
   const { id, revision, title, description, status } = row;
   return {
     id,
@@ -67,7 +69,16 @@ function withValues(row: SharedColumns, own: Values): Omit<Synced, "finished" | 
   };
 }
 
-const TASKS: Kind = {
+export async function countRows(
+  db: Db,
+  table: "tasks" | "issues" | "notionLinks",
+  where: Condition
+): Promise<number> {
+  const counting = db.selectFrom(table).select(eb => eb.fn.countAll<number>().as("count"));
+  return (await counting.where(where).executeTakeFirstOrThrow()).count;
+}
+
+const TASKS: RecordAdapter = {
   choices: { status: TASK_STATUS_NAMES, priority: PRIORITY_NAMES },
   async find(db, where) {
     const rows = await db
@@ -87,11 +98,12 @@ const TASKS: Kind = {
       deleted: stage === Stage.Deleted,
     }));
   },
+  count: db => countRows(db, "tasks", sql`stage < ${sql.lit(Stage.Deleted)}`),
   create: (change, { status, ...fields }) =>
     createTask(change, fields as NewTask, { status: (status ?? "open") as TaskStatus }),
   update: (change, id, values) => updateTask(change, id, values as TaskPatch),
-  notePage: saveNotionLink,
-  async losePage(change, { id, values }) {
+  savePageId: saveNotionLink,
+  async onPageDeleted(change, { id, values }) {
     // Tidying Notion must not rewrite the record of finished work.
     if (values.status === "done") return false;
     await updateTask(change, id, { status: "cancelled" });
@@ -99,7 +111,7 @@ const TASKS: Kind = {
   },
 };
 
-const ISSUES: Kind = {
+const ISSUES: RecordAdapter = {
   choices: { status: ISSUE_STATUS_NAMES, category: CATEGORY_NAMES, severity: SEVERITY_NAMES },
   async find(db, where) {
     const rows = await db.selectFrom("issues").selectAll().where(where).execute();
@@ -109,6 +121,7 @@ const ISSUES: Kind = {
       deleted: false,
     }));
   },
+  count: db => countRows(db, "issues", sql`true`),
   create: (change, { status, category, severity, ...words }) =>
     createIssue(
       change,
@@ -117,19 +130,23 @@ const ISSUES: Kind = {
     ),
   async update(change, id, values) {
     const [issue] = await findRecords(change.tx, ISSUES, [id]);
-    // A run sees only the last of the moves made since the one before.
+    // A run sees only the latest status, so a step may have been passed over in Notion.
     if (issue?.values.status === "open" && values.status === "resolved") {
       await updateIssue(change, id, { status: "acknowledged" });
     }
     return updateIssue(change, id, values as IssuePatch);
   },
-  notePage: (tx, ids, notionPageId) =>
+  savePageId: (tx, ids, notionPageId) =>
     tx.updateTable("issues").set({ notionPageId }).where("id", "in", ids).execute(),
-  losePage: async () => true,
+  onPageDeleted: async () => true,
 };
 
-export const KINDS: Record<SyncedKind, Kind> = { task: TASKS, issue: ISSUES };
+export const ADAPTERS: Record<SyncedKind, RecordAdapter> = { task: TASKS, issue: ISSUES };
 
-export async function findRecords(db: Db, kind: Kind, ids: Value[]): Promise<Synced[]> {
-  return ids.length > 0 ? kind.find(db, sql`id in (${sql.join(ids)})`) : [];
+export async function findRecords(
+  db: Db,
+  adapter: RecordAdapter,
+  ids: Value[]
+): Promise<SyncedRecord[]> {
+  return ids.length > 0 ? adapter.find(db, sql`id in (${sql.join(ids)})`) : [];
 }
