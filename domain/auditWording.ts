@@ -36,6 +36,8 @@ const DEEDS: Record<string, string> = {
   unlink: "removed the Notion page of %, which is no longer synced",
   "auth.sign_in": "signed in",
   "user.role_change": "changed the role on %",
+  "user.away": "marked % as away",
+  "user.back": "marked % as no longer away",
   "user.deactivate": "deactivated %",
   "user.reactivate": "reactivated %",
   "user.lock": "locked % for 15 minutes, after too many wrong passwords",
@@ -85,7 +87,7 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
   if (typeof value === "boolean") {
     return field.startsWith("push") ? (value ? "On" : "Off") : value ? "Yes" : "No";
   }
-  if (field.endsWith("At")) return voice.time(String(value));
+  if (/(At|Until)$/.test(field)) return voice.time(String(value));
   if (CHOICES.includes(field)) return upperFirst(lowerCase(String(value)));
   if (Array.isArray(value)) return value.map(one => valueWords(field, one, voice)).join(", ");
   if (!isPlainObject(value)) return String(value);

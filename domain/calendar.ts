@@ -1,5 +1,6 @@
 import type { ContextOptions } from "date-fns";
 import { addDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
 import { startOfDay } from "date-fns/startOfDay";
 
 /** A moment and the local midnights around it, in epoch milliseconds. */
@@ -21,6 +22,23 @@ export function calendarAt(now: number, zone?: ContextOptions<Date>): Calendar {
     dayAfterTomorrow: midnight(2),
     inAWeek: midnight(7),
   };
+}
+
+export interface LocalDay {
+  /** As in 2027-03-10. */
+  date: string;
+  from: number;
+  to: number;
+}
+
+/** Today and the days before it, oldest first. */
+export function lastDays(count: number, now: number, zone?: ContextOptions<Date>): LocalDay[] {
+  const midnight = (days: number): Date => startOfDay(addDays(now, days, zone), zone);
+  return Array.from({ length: count }, (_, at) => {
+    const start = midnight(at + 1 - count);
+    const date = formatISO(start, { representation: "date", ...zone });
+    return { date, from: start.getTime(), to: midnight(at + 2 - count).getTime() };
+  });
 }
 
 /** Stands for "no due time" wherever due times are compared, so that undated tasks sort last. */

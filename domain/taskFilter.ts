@@ -1,4 +1,4 @@
-import { type Calendar, type DuePeriod, boundsOf, dueTimeOf } from "./calendar";
+import { type Calendar, type DuePeriod, UNDATED, boundsOf, dueTimeOf } from "./calendar";
 import type { Task } from "./schemas/tasks";
 import { HIGH_PRIORITIES, type Priority, type TaskStatus, UNFINISHED } from "./tasks";
 import { containsText } from "./text";
@@ -13,12 +13,17 @@ export type TaskSort = (typeof TASK_SORTS)[number];
 export interface TaskConditions {
   status?: readonly TaskStatus[];
   priority?: readonly Priority[];
-  /** A person's id, `none` or `inactive`. */
+  /** A person's id, `none`, `inactive`, or `away`: due before an absent assignee returns. */
   assigneeId?: string;
   due?: DuePeriod;
   /** Assigned to anyone in this person's subtree, not to the person. */
   under?: string;
   q?: string;
+  /** Instants. The first is inclusive and the second exclusive. */
+  finishedFrom?: string;
+  finishedTo?: string;
+  /** Among done tasks that have a due time. */
+  late?: boolean;
 }
 
 export interface TaskFilter extends TaskConditions {
@@ -54,9 +59,36 @@ export interface FilterContext {
   calendar: Calendar;
   /** Only the server knows the whole reporting line; a phone answers from what it has seen. */
   isUnder: (personId: string, managerId: string) => boolean;
+  /** Without it, nobody is taken to be away. */
+  awayUntil?: (personId: string) => string | null | undefined;
 }
 
-function isAssignedAs(task: Task, assigneeId: string): boolean {
+/** Undefined for a task that is neither late nor on time: one that is not done, or has no due time. */
+export function wasLate(
+  status: TaskStatus,
+  dueTime: number,
+  finishTime: number | null
+): boolean | undefined {
+  if (status !== "done" || dueTime === UNDATED || finishTime === null) return undefined;
+  return finishTime > dueTime;
+}
+
+function wasFinishedAs(task: Task, { finishedFrom, finishedTo, late }: TaskConditions): boolean {
+  const time = task.finishedAt ? Date.parse(task.finishedAt) : null;
+  return (
+    (!finishedFrom || (time !== null && time >= Date.parse(finishedFrom))) &&
+    (!finishedTo || (time !== null && time < Date.parse(finishedTo))) &&
+    (late === undefined || late === wasLate(task.status, dueTimeOf(task), time))
+  );
+}
+
+function isDueWhileAway(task: Task, { awayUntil, calendar }: FilterContext): boolean {
+  const until = task.assignee?.active && awayUntil?.(task.assignee.id);
+  return !!until && Date.parse(until) > Math.max(calendar.now, dueTimeOf(task));
+}
+
+function isAssignedAs(task: Task, assigneeId: string, context: FilterContext): boolean {
+  if (assigneeId === "away") return isDueWhileAway(task, context);
   if (assigneeId === "none") return task.assigneeId === null;
   if (assigneeId === "inactive") return task.assignee?.active === false;
   return task.assigneeId === assigneeId;
@@ -93,7 +125,8 @@ export function matchesFilter(task: Task, filter: TaskFilter, context: FilterCon
     const { assigneeId, under, q } = conditions;
     return (
       testFor(conditions, context.calendar)(countable) &&
-      (!assigneeId || isAssignedAs(task, assigneeId)) &&
+      (!assigneeId || isAssignedAs(task, assigneeId, context)) &&
+      wasFinishedAs(task, conditions) &&
       (!under || (task.assigneeId !== null && context.isUnder(task.assigneeId, under))) &&
       (!q || containsText(task.title, q))
     );

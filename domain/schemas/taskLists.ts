@@ -9,21 +9,28 @@ export const taskFilterSchema = z.strictObject({
   status: commaSeparated.pipe(z.array(statusSchema)).optional(),
   priority: commaSeparated.pipe(z.array(prioritySchema)).optional(),
   assigneeId: z
-    .union([z.enum(["none", "inactive"]), idSchema], "Must be an id, none or inactive")
+    .union(
+      [z.enum(["none", "inactive", "away"]), idSchema],
+      "Must be an id, none, inactive or away"
+    )
     .optional(),
   due: z.enum(DUE_PERIODS).optional(),
   under: idSchema.optional(),
   q: searchSchema.optional(),
+  finishedFrom: instantSchema.optional(),
+  finishedTo: instantSchema.optional(),
+  late: z.stringbool("Must be true or false").optional(),
 });
 
+export const taskExportSchema = taskFilterSchema.extend({ sort: z.enum(TASK_SORTS).optional() });
+
 export const taskQuerySchema = pagingSchema.extend({
-  ...taskFilterSchema.shape,
-  sort: z.enum(TASK_SORTS).optional(),
+  ...taskExportSchema.shape,
   since: z.string().max(1000).optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;
 
-export const taskCountSchema = z.object({ unfinished: z.number() });
+export const taskCountSchema = z.object({ unfinished: z.number(), finished: z.number() });
 export type TaskCount = z.infer<typeof taskCountSchema>;
 
 export const taskFeedSchema = z.object({
@@ -42,8 +49,11 @@ export const dashboardSchema = freshnessSchema.extend({
   overdue: z.number(),
   dueToday: z.number(),
   highPriority: z.number(),
+  /** In progress or blocked. The next field says how many of these are blocked. */
   highPriorityUnderWay: z.number(),
+  highPriorityBlocked: z.number(),
   myTasks: z.number(),
   myTasksUnderWay: z.number(),
+  myTasksBlocked: z.number(),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,53 +1,136 @@
 import { z } from "zod";
-import { idSchema, instantSchema, personRefSchema } from "./common";
+import { RESULT_DAYS, RESULT_SORTS } from "../results";
+import { REPORT_SORTS } from "../workload";
+import { idSchema, instantSchema, pagingSchema, personRefSchema } from "./common";
 import { colleagueSchema, nameSearchSchema, userSchema } from "./people";
 import { freshnessSchema } from "./taskLists";
 
-/** Here `open` means unfinished: not started, in progress or blocked. */
-const loadSchema = z.object({ open: z.number(), overdue: z.number(), dueToday: z.number() });
+const loadSchema = z.object({
+  /** Unfinished: not started, in progress or blocked. */
+  open: z.number(),
+  overdue: z.number(),
+  dueToday: z.number(),
+  blocked: z.number(),
+  /** Due today and done. */
+  doneToday: z.number(),
+});
 export type Load = z.infer<typeof loadSchema>;
 
 const ownLoadSchema = loadSchema.extend({
   notStarted: z.number(),
   inProgress: z.number(),
-  blocked: z.number(),
-  /** Due today and done. The ring is doneToday ÷ (doneToday + dueToday). */
-  doneToday: z.number(),
   oldestOverdueAt: instantSchema.nullable(),
   nextDueAt: instantSchema.nullable(),
 });
 export type OwnLoad = z.infer<typeof ownLoadSchema>;
 
-export const reportSchema = z.object({
-  user: colleagueSchema,
-  manager: personRefSchema.nullable(),
+const presenceShape = {
+  /** Null once the time has passed. */
+  awayUntil: instantSchema.nullable(),
+  /** Null if they have never been seen, or are not under the caller. */
+  lastSeenAt: instantSchema.nullable(),
+};
+
+/** How many people are listed under someone, at any depth. */
+const peopleShape = { people: z.number() };
+
+const rowSchema = z.object({ user: colleagueSchema, manager: personRefSchema.nullable() });
+
+export const reportSchema = rowSchema.extend({
+  ...presenceShape,
   own: ownLoadSchema,
-  below: loadSchema.extend({ people: z.number() }).nullable(),
+  below: loadSchema.extend(peopleShape).nullable(),
   flag: z.literal("unassigned-inactive").nullable(),
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const overviewQuerySchema = z.strictObject({ managerId: idSchema.optional() });
+export const teamSearchSchema = nameSearchSchema.extend({ managerId: idSchema.optional() });
+export type TeamSearch = z.infer<typeof teamSearchSchema>;
 
-export const overviewSchema = freshnessSchema.extend({
-  /** From the caller down to the manager whose overview this is. */
+const rowChoiceSchema = teamSearchSchema.extend({
+  /** The whole subtree in place of the direct reports, sorted by each one's own numbers. */
+  everyone: z.stringbool().optional(),
+  /** Without it, every row is sent. */
+  limit: pagingSchema.shape.limit.unwrap().optional(),
+});
+export type RowChoice = z.infer<typeof rowChoiceSchema>;
+
+const teamPageSchema = freshnessSchema.extend({
+  /** From the caller down to the manager whose team this is. */
   trail: z.array(colleagueSchema),
+  /** How many rows there are without a search: of direct reports, and of the whole subtree. */
+  headcount: z.object({ direct: z.number(), everyone: z.number() }),
+  next: z.string().nullable(),
+});
+
+export const overviewQuerySchema = rowChoiceSchema.extend({
+  sort: z.enum(REPORT_SORTS).default("worst"),
+});
+export type OverviewQuery = z.infer<typeof overviewQuerySchema>;
+
+export const overviewSchema = teamPageSchema.extend({
+  /** The manager's own row. */
+  person: reportSchema,
   totals: loadSchema,
-  /** Worst first. */
   reports: z.array(reportSchema),
-  needsOwner: z.object({ unassigned: z.number(), inactive: z.number() }),
+  /** The direct report to suggest for more work, whichever page they are on. */
+  mostRoom: reportSchema.nullable(),
+  needsOwner: z.object({ unassigned: z.number(), inactive: z.number(), away: z.number() }),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 
-export const teamSearchSchema = nameSearchSchema.extend(overviewQuerySchema.shape);
-export type TeamSearch = z.infer<typeof teamSearchSchema>;
+const resultsSchema = z.object({
+  done: z.number(),
+  onTime: z.number(),
+  late: z.number(),
+  cancelled: z.number(),
+});
+export type Results = z.infer<typeof resultsSchema>;
+
+/** `from` is inclusive and `to` exclusive, as `finishedFrom` and `finishedTo` are. */
+const periodShape = { from: instantSchema, to: instantSchema };
+
+const dayResultsSchema = resultsSchema.extend({ date: z.iso.date(), ...periodShape });
+export type DayResults = z.infer<typeof dayResultsSchema>;
+
+const resultsRowSchema = rowSchema.extend({
+  own: resultsSchema,
+  below: resultsSchema.extend(peopleShape).nullable(),
+});
+export type ResultsRow = z.infer<typeof resultsRowSchema>;
+
+export const resultsQuerySchema = rowChoiceSchema.extend({
+  days: z.coerce.number("Must be 1, 7 or 30").pipe(z.literal(RESULT_DAYS, "Must be 1, 7 or 30")),
+  sort: z.enum(RESULT_SORTS).default("late"),
+});
+export type ResultsQuery = z.infer<typeof resultsQuerySchema>;
+
+export const resultsExportSchema = resultsQuerySchema.omit({ limit: true, after: true });
+
+export const teamResultsSchema = teamPageSchema.extend({
+  ...periodShape,
+  /** The manager's own results, which are no part of the totals. */
+  person: resultsRowSchema.extend({ byDay: z.array(dayResultsSchema) }),
+  totals: resultsSchema,
+  /** Oldest first. */
+  byDay: z.array(dayResultsSchema),
+  reports: z.array(resultsRowSchema),
+});
+export type TeamResults = z.infer<typeof teamResultsSchema>;
+
+export const awayChangeSchema = z.strictObject({ until: instantSchema.nullable() });
+export type AwayChange = z.infer<typeof awayChangeSchema>;
+
+export const awaySchema = personRefSchema.extend({ awayUntil: presenceShape.awayUntil });
+export type Away = z.infer<typeof awaySchema>;
 
 export const assigneeSearchSchema = nameSearchSchema.extend({
+  /** Either way, people who are away come last. */
   sort: z.enum(["name", "load"]).default("name"),
   /** Only this manager's direct reports, such as a late picker's colleagues. */
   managerId: idSchema.optional(),
 });
 export type AssigneeSearch = z.infer<typeof assigneeSearchSchema>;
 
-export const candidateSchema = userSchema.extend({ load: loadSchema });
+export const candidateSchema = userSchema.extend({ ...presenceShape, load: loadSchema });
 export type Candidate = z.infer<typeof candidateSchema>;

@@ -22,7 +22,13 @@ import {
 } from "../../domain/schemas/people";
 import { dashboardSchema, taskFeedSchema } from "../../domain/schemas/taskLists";
 import { taskSchema } from "../../domain/schemas/tasks";
-import { candidateSchema, overviewSchema, reportSchema } from "../../domain/schemas/team";
+import {
+  candidateSchema,
+  overviewSchema,
+  reportSchema,
+  teamResultsSchema,
+  awaySchema,
+} from "../../domain/schemas/team";
 import { version } from "../../package.json";
 import { buildApp } from "../../server/http/app";
 import { openContext } from "../../server/db/open";
@@ -31,6 +37,7 @@ import { readSettings } from "../../server/common/settings";
 const RECORDS = {
   Account: accountSchema,
   AuditEntry: auditEntrySchema,
+  Away: awaySchema,
   Broadcast: broadcastSchema,
   Candidate: candidateSchema,
   Colleague: colleagueSchema,
@@ -48,12 +55,16 @@ const RECORDS = {
   Task: taskSchema,
   TaskFeed: taskFeedSchema,
   Team: teamSchema,
+  TeamResults: teamResultsSchema,
   User: userSchema,
 };
 
 /** The calls that do not speak JSON, and so have no schema to say so. */
 const BINARY = { type: "string", format: "binary" };
+const CSV = { response: { 200: { content: { "text/csv": { schema: { type: "string" } } } } } };
 const NOT_JSON: Record<string, object> = {
+  "/tasks/export": CSV,
+  "/team/results/export": CSV,
   "/issues/:id/photos": {
     consumes: ["multipart/form-data"],
     body: { type: "object", properties: { photo: BINARY }, required: ["photo"] },

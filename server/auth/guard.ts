@@ -4,6 +4,7 @@ import { followZone } from "../notifications/reminders";
 import { invalid, notAllowed, notSignedIn } from "../common/refusal";
 import type { ServerContext } from "../db/context";
 import { calendarIn, canonicalZone } from "../common/zones";
+import { noteSeen } from "../team/lastSeen";
 import { type Grant, type SignedIn, whoHolds } from "./sessions";
 
 const ACCESS_LIFE_SECONDS = 15 * 60;
@@ -15,8 +16,9 @@ interface Claims {
   exp: number;
 }
 
-export function accessTokenFor(app: Api, { clock }: ServerContext, grant: Grant): string {
-  const iat = Math.floor(clock() / 1000);
+export function accessTokenFor(app: Api, context: ServerContext, grant: Grant): string {
+  noteSeen(context, grant.userId);
+  const iat = Math.floor(context.clock() / 1000);
   const { userId: sub, sessionId: sid, generation } = grant;
   return app.jwt.sign({ sub, sid, generation, iat, exp: iat + ACCESS_LIFE_SECONDS });
 }
@@ -63,6 +65,7 @@ export async function requireSignIn(app: Api, context: ServerContext): Promise<v
     const token = request.headers.authorization?.replace(/^bearer +/i, "");
     const person = token && (await bearerOf(app, context, token));
     if (!person) throw notSignedIn();
+    noteSeen(context, person.id);
     if (access && !access(person)) throw notAllowed("Your role does not allow this");
 
     const zone = zoneNamed(request.headers["time-zone"]);

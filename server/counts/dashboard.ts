@@ -3,31 +3,38 @@ import { isSuperadmin } from "../../domain/roles";
 import type { Dashboard } from "../../domain/schemas/taskLists";
 import { sumLoads } from "../../domain/workload";
 import type { Viewer } from "../http/routes";
-import { type Board, holdersSeenBy } from "./board";
+import type { CountsCache } from "./cache";
 import { type Tally, freshnessOf, tallyOf } from "./tally";
 
 /** Everything that the viewer sees, with no task in two tallies. */
-function visibleTallies(board: Board, viewer: Viewer): Tally[] {
-  const { roster, piles } = board;
+function visibleTallies({ chart, groups }: CountsCache, viewer: Viewer): Tally[] {
   const { id, calendar } = viewer;
-  const held = holdersSeenBy(board, viewer).map(holder => piles.heldBy(holder, calendar));
-  if (isSuperadmin(viewer)) return held;
-  const slips = [...piles.createdBy(id).slips];
-  const handedOut = slips.filter(slip => !roster.isUnderOrSelf(slip.assigneeId, id));
-  return [...held, tallyOf(handedOut, calendar)];
+  const tallyFor = (assigneeId: string | null): Tally =>
+    groups.assignedTo(assigneeId).tally(calendar);
+  if (isSuperadmin(viewer)) return [null, ...chart.people.keys()].map(tallyFor);
+  const team = chart.selfAndBelow(id);
+  const elsewhere = groups.unfinishedMadeBy(id).filter(task => !team.has(task.assigneeId ?? ""));
+  return [...[...team].map(tallyFor), tallyOf(elsewhere, calendar)];
 }
 
-export function dashboardFor(board: Board, viewer: Viewer): Dashboard {
-  const visible = visibleTallies(board, viewer);
+export function dashboardFor(cache: CountsCache, viewer: Viewer): Dashboard {
+  const visible = visibleTallies(cache, viewer);
   const { overdue, dueToday } = sumLoads(visible);
-  const own = board.piles.heldBy(viewer.id, viewer.calendar);
+  const highPriorityBlocked = sumBy(visible, tally => tally.highPriorityBlocked);
+  const own = cache.groups.assignedTo(viewer.id).tally(viewer.calendar);
   return {
     overdue,
     dueToday,
     highPriority: sumBy(visible, tally => tally.highPriority),
-    highPriorityUnderWay: sumBy(visible, tally => tally.highPriorityUnderWay),
+    highPriorityUnderWay:
+      sumBy(visible, tally => tally.highPriorityInProgress) + highPriorityBlocked,
+    highPriorityBlocked,
     myTasks: own.notStarted,
     myTasksUnderWay: own.inProgress + own.blocked,
-    ...freshnessOf(visible, viewer.calendar),
+    myTasksBlocked: own.blocked,
+    ...freshnessOf(
+      visible.map(tally => tally.nextDue),
+      viewer.calendar
+    ),
   };
 }

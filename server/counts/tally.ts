@@ -7,47 +7,48 @@ import {
   testFor,
   viewConditions,
 } from "../../domain/taskFilter";
-import { UNDER_WAY } from "../../domain/tasks";
+import { HIGH_PRIORITIES, isUnfinished } from "../../domain/tasks";
+import { LOAD_CONDITIONS } from "../../domain/workload";
 import { isoTime } from "../db/isoTime";
 
 export interface Tally extends Load {
-  highPriority: number;
-  highPriorityUnderWay: number;
   notStarted: number;
   inProgress: number;
-  blocked: number;
-  /** The earliest due time, and the earliest that has not passed; `UNDATED` if there is none. */
+  highPriority: number;
+  highPriorityInProgress: number;
+  highPriorityBlocked: number;
+  /** Of unfinished tasks: the earliest due time, and the earliest to come. `UNDATED` if none. */
   firstDue: number;
   nextDue: number;
 }
 
-/** Counts unfinished tasks, each count by the conditions of the list that it opens. */
+/** Each count is made by the conditions of the list that it opens. */
 export function tallyOf(tasks: Countable[], calendar: Calendar): Tally {
   const count = (wanted: TaskConditions): number => tasks.filter(testFor(wanted, calendar)).length;
+  const dueTimes = tasks.filter(isUnfinished).map(task => task.dueTime);
   const earliestFrom = (from: number): number =>
-    tasks.reduce(
-      (least, { dueTime }) => (dueTime >= from && dueTime < least ? dueTime : least),
-      UNDATED
-    );
-  const highPriority = viewConditions("highPriority", "");
+    dueTimes.reduce((least, time) => (time >= from && time < least ? time : least), UNDATED);
   return {
-    open: tasks.length,
-    overdue: count(viewConditions("overdue", "")),
-    dueToday: count(viewConditions("dueToday", "")),
-    highPriority: count(highPriority),
-    highPriorityUnderWay: count({ priority: highPriority.priority, status: UNDER_WAY }),
+    open: count(LOAD_CONDITIONS.open),
+    overdue: count(LOAD_CONDITIONS.overdue),
+    dueToday: count(LOAD_CONDITIONS.dueToday),
+    blocked: count(LOAD_CONDITIONS.blocked),
+    doneToday: count(LOAD_CONDITIONS.doneToday),
     notStarted: count({ status: ["open"] }),
     inProgress: count({ status: ["in_progress"] }),
-    blocked: count({ status: ["blocked"] }),
+    highPriority: count(viewConditions("highPriority", "")),
+    highPriorityInProgress: count({ status: ["in_progress"], priority: HIGH_PRIORITIES }),
+    highPriorityBlocked: count({ status: ["blocked"], priority: HIGH_PRIORITIES }),
     firstDue: earliestFrom(-UNDATED),
     nextDue: earliestFrom(calendar.now),
   };
 }
 
+/** Numbers hold until the first of these times, or midnight. */
 export function freshnessOf(
-  tallies: Tally[],
+  changesAt: number[],
   calendar: Calendar
 ): Pick<Dashboard, "asOf" | "nextChangeAt"> {
-  const next = tallies.reduce((least, tally) => Math.min(least, tally.nextDue), calendar.tomorrow);
+  const next = changesAt.reduce((least, time) => Math.min(least, time), calendar.tomorrow);
   return { asOf: isoTime(calendar.now), nextChangeAt: isoTime(next) };
 }

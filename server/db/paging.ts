@@ -1,11 +1,9 @@
-import { dropWhile } from "es-toolkit/array";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { z } from "zod";
 import type { Paged, Paging } from "../../domain/schemas/common";
+import { type SortValue, compareKeys } from "../../domain/sortKeys";
 import { invalid } from "../common/refusal";
 import type { Condition } from "./sqlParts";
-
-export type SortValue = string | number;
 
 /** The columns that a list is sorted by, which together are unique, and the kind of each. */
 export interface Sorting {
@@ -88,14 +86,17 @@ export async function readPage<Db, Table extends keyof Db, Row, Item>(
   return { items: items.map(toItem), next };
 }
 
-/** The same paging for rows that are in memory, and already in ascending order. */
-export function pageInMemory<Row>(rows: Row[], sorting: Sorting, paging: Paging): Paged<Row> {
-  const { after, limit } = paging;
-  const last = after ? decodeCursor("after", after, Object.values(sorting.by)) : undefined;
-  const isBeyond = (row: Row): boolean => {
-    const values = Object.keys(sorting.by).map(name => row[name as keyof Row] as SortValue);
-    const deciding = values.findIndex((value, index) => value !== last?.[index]);
-    return (values[deciding] ?? 0) > (last?.[deciding] ?? 0);
-  };
-  return toPage(last ? dropWhile(rows, row => !isBeyond(row)) : rows, sorting, limit);
+/** The same paging for rows that are in memory. Each row's key is unique, and the lowest comes first. */
+export function pageInMemory<Row>(
+  rows: Row[],
+  keyOf: (row: Row) => SortValue[],
+  { after, limit }: Paging
+): Paged<Row> {
+  const keyed = rows.map(row => ({ row, key: keyOf(row) }));
+  const kinds = keyed[0]?.key.map(value => (typeof value === "number" ? "number" : "text"));
+  const start = after && kinds && decodeCursor("after", after, kinds);
+  const rest = start ? keyed.filter(({ key }) => compareKeys(key, start) > 0) : keyed;
+  const page = rest.sort((a, b) => compareKeys(a.key, b.key)).slice(0, limit);
+  const last = rest.length > limit ? page.at(-1) : undefined;
+  return { items: page.map(({ row }) => row), next: last ? encodeCursor(last.key) : null };
 }

@@ -6,9 +6,9 @@ import type {
   RawServerDefault,
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
-import type { Calendar } from "../../domain/calendar";
 import type { Actor } from "../../domain/roles";
 import type { SignedIn } from "../auth/sessions";
+import type { ZonedCalendar } from "../common/zones";
 import type { ServerContext } from "../db/context";
 
 export type Api = FastifyInstance<
@@ -23,7 +23,7 @@ export type Routes = (app: Api, context: ServerContext) => void | Promise<void>;
 
 /** Who is asking, and what day it is for them. */
 export interface Viewer extends SignedIn {
-  calendar: Calendar;
+  calendar: ZonedCalendar;
 }
 
 declare module "fastify" {

@@ -1,5 +1,5 @@
-import { type RawBuilder, sql } from "kysely";
-import { type Calendar, boundsOf } from "../../domain/calendar";
+import { type RawBuilder, type SqlBool, sql } from "kysely";
+import { type Calendar, UNDATED, boundsOf } from "../../domain/calendar";
 import { type Actor, isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
 import { TASK_STATUSES, isUnfinished } from "../../domain/tasks";
@@ -7,10 +7,16 @@ import { type Condition, allOf, contains } from "../db/sqlParts";
 import { Stage } from "../db/tables";
 import { isBelow } from "../people/lines";
 
-/** The spec's visibility rule. It holds for a deleted task too, so callers also name a stage. */
-export function inScopeOf(viewer: Actor): Condition {
+/**
+ * Who sees a task. It holds for a deleted task too, so callers also name a stage. A statement that
+ * has already looked up whether the assignee is the viewer or under them passes `isInTeam`.
+ */
+export function inScopeOf(
+  viewer: Actor,
+  isInTeam: Condition = isBelow("tasks.assigneeId", viewer.id, "orSelf")
+): Condition {
   if (isSuperadmin(viewer)) return sql`true`;
-  return sql`(tasks."creatorId" = ${viewer.id} or ${isBelow("tasks.assigneeId", viewer.id, "orSelf")})`;
+  return sql`(tasks."creatorId" = ${viewer.id} or ${isInTeam})`;
 }
 
 export function visibleTo(viewer: Actor): Condition {
@@ -23,12 +29,12 @@ export function atStage(stage: Stage): Condition {
 
 /** The stages in which a task could meet all of these conditions. */
 export function stagesFor(all: TaskConditions[]): Stage[] {
-  const possible = TASK_STATUSES.filter(one =>
+  const needsFinish = all.some(one => one.finishedFrom || one.finishedTo || one.late !== undefined);
+  const stages = TASK_STATUSES.filter(one =>
     all.every(({ status }) => status?.includes(one) ?? true)
-  );
-  const stages = possible.map(status =>
-    isUnfinished({ status }) ? Stage.Unfinished : Stage.Finished
-  );
+  )
+    .map(status => (isUnfinished({ status }) ? Stage.Unfinished : Stage.Finished))
+    .filter(stage => stage === Stage.Finished || !needsFinish);
   return [...new Set(stages)];
 }
 
@@ -36,26 +42,44 @@ function oneOf(column: string, values: readonly string[]): Condition {
   return sql`${sql.ref(column)} in (${sql.join(values.map(value => sql.lit(value)))})`;
 }
 
-function assignedAs(assigneeId: string): Condition {
+function assignedAs(assigneeId: string, column: string, now: number): Condition {
+  const ofAssignee = (value: string): RawBuilder<unknown> =>
+    sql`(select ${sql.raw(value)} from users as one where one.id = ${sql.ref(column)})`;
   if (assigneeId === "none") return sql`tasks."assigneeId" is null`;
-  if (assigneeId === "inactive") {
-    return sql`(select active from users as holder where holder.id = tasks."assigneeId") = 0`;
+  if (assigneeId === "inactive") return sql`${ofAssignee("active")} = 0`;
+  if (assigneeId === "away") {
+    const returns = ofAssignee(`case when active = 1 then "awayUntil" end`);
+    return sql`${returns} > ${now} and tasks."dueAt" < ${returns}`;
   }
   return sql`tasks."assigneeId" = ${assigneeId}`;
 }
 
-/** The SQL twin of `matchesFilter`. */
+function doneLate(late: boolean): Condition {
+  return sql`tasks.status = 'done' and tasks."dueAt" < ${sql.lit(UNDATED)}
+    and tasks."finishedAt" ${sql.raw(late ? ">" : "<=")} tasks."dueAt"`;
+}
+
+/**
+ * The SQL twin of `matchesFilter`. A statement that goes through people one by one names their
+ * column as `assignee`, so that what depends on the person alone is tested once for each.
+ */
 export function meets(
-  { status, priority, assigneeId, due, under, q }: TaskConditions,
-  calendar: Calendar
-): RawBuilder<boolean | 0 | 1> {
+  conditions: TaskConditions,
+  calendar: Calendar,
+  assignee: string = "tasks.assigneeId"
+): RawBuilder<SqlBool> {
+  const { status, priority, assigneeId, due, under, q, finishedFrom, finishedTo, late } =
+    conditions;
   const [from, until] = due ? boundsOf(due, calendar) : [];
   return allOf([
     status && oneOf("tasks.status", status),
     priority && oneOf("tasks.priority", priority),
     due && sql`tasks."dueAt" < ${until} and tasks."dueAt" >= ${from}`,
+    finishedFrom && sql`tasks."finishedAt" >= ${Date.parse(finishedFrom)}`,
+    finishedTo && sql`tasks."finishedAt" < ${Date.parse(finishedTo)}`,
+    late !== undefined && doneLate(late),
     q && contains("tasks.titleKey", q),
-    assigneeId && assignedAs(assigneeId),
-    under && isBelow("tasks.assigneeId", under),
+    assigneeId && assignedAs(assigneeId, assignee, calendar.now),
+    under && isBelow(assignee, under),
   ]);
 }

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { isSuperadmin } from "../../domain/roles";
 import type { TaskFeed, TaskQuery } from "../../domain/schemas/taskLists";
 import { type TaskFilter, conditionsOf } from "../../domain/taskFilter";
+import { isStillLogged } from "../db/auditMarks";
 import { latestEntry } from "../db/change";
 import { type Sorting, decodeCursor, encodeCursor } from "../db/paging";
 import { type Condition, allOf, through } from "../db/sqlParts";
@@ -21,7 +22,7 @@ interface Place {
   /** The last revision sent. */
   position: number;
   /** The audit entry at which the copy is, or is about to be, whole. */
-  base: { seq: number; id: string };
+  base: number;
 }
 
 type Batch = Pick<TaskFeed, "items" | "removed" | "more"> & Place;
@@ -34,14 +35,14 @@ async function copy(
   request: Request,
   { position, base }: Place
 ): Promise<Batch> {
-  const after = { revision: position, number: 0, dueTime: 0 };
-  const stretch = { by: "revision", after, limit: request.limit } as const;
-  const { tasks, last } = await pageOfTasks(context, viewer, request, stretch);
-  const reached = Math.min(last?.revision ?? base.seq, base.seq);
+  const after = { revision: position, number: 0, dueAt: 0 };
+  const page = { by: "revision", after, limit: request.limit } as const;
+  const { rows, last } = await pageOfTasks(context, viewer, request, page);
+  const reached = Math.min(last?.revision ?? base, base);
   return {
-    items: tasks.filter(task => task.revision <= base.seq),
+    items: rows.filter(task => task.revision <= base).map(toTask),
     removed: [],
-    more: reached < base.seq || (await latestEntry(context.db)).seq > base.seq,
+    more: reached < base || (await latestEntry(context.db)).seq > base,
     position: reached,
     base,
   };
@@ -55,10 +56,10 @@ async function changes(
   { position, base }: Place
 ): Promise<Batch> {
   const { db } = context;
-  const head = await latestEntry(db);
-  if (head.seq <= position) return { items: [], removed: [], more: false, position, base: head };
-  const heldEarlier = (holder: Condition): Condition => sql`tasks.number in (select "taskNumber"
-    from handovers where handovers.revision > ${base.seq} and ${holder})`;
+  const { seq: head } = await latestEntry(db);
+  if (head <= position) return { items: [], removed: [], more: false, position, base: head };
+  const heldEarlier = (assignee: Condition): Condition => sql`tasks.number in (select "taskNumber"
+    from handovers where handovers.revision > cast(${base} as bigint) and ${assignee})`;
   const inSubtree: Condition = sql`"fromId" in
     (select "personId" from lines where "managerId" = ${viewer.id})`;
   const seen: Condition = isSuperadmin(viewer)
@@ -94,27 +95,22 @@ async function changes(
     items: sent.filter(row => row.kept).map(toTask),
     removed: sent.filter(row => !row.kept).map(row => row.id),
     more,
-    ...(more ? { position: reached, base } : { position: Math.max(reached, head.seq), base: head }),
+    ...(more ? { position: reached, base } : { position: Math.max(reached, head), base: head }),
   };
 }
 
 /** Undefined if the copy that this cursor belongs to can no longer be brought up to date. */
 async function placeAt(db: Db, viewer: Viewer, cursor: string): Promise<Place | undefined> {
-  if (cursor === "0") return { position: 0, base: await latestEntry(db) };
-  if (cursor === "now") {
-    const head = await latestEntry(db);
-    return { position: head.seq, base: head };
+  if (cursor === "0" || cursor === "now") {
+    const { seq } = await latestEntry(db);
+    return { position: cursor === "now" ? seq : 0, base: seq };
   }
   const kinds = ["number", "number", "text", "text"] as const;
-  const [position, seq, id, scopeVersion] = decodeCursor("since", cursor, [...kinds]);
-  // A store restored to an earlier day has another entry at the base, or none.
-  const base = await db
-    .selectFrom("audit")
-    .select(["seq", "id"])
-    .where("seq", "=", sql<number>`cast(${seq} as bigint)`)
-    .executeTakeFirst();
-  const intact = base && base.id === id && scopeVersion === viewer.scopeVersion;
-  return intact ? { position: Number(position), base } : undefined;
+  const [position, base, newest, scopeVersion] = decodeCursor("since", cursor, [...kinds]);
+  const [, seq = "0", id = ""] = /^(\d{1,15}) (.+)$/.exec(String(newest)) ?? [];
+  const isIntact =
+    scopeVersion === viewer.scopeVersion && (await isStillLogged(db, { seq: Number(seq), id }));
+  return isIntact ? { position: Number(position), base: Number(base) } : undefined;
 }
 
 export async function readFeed(
@@ -128,14 +124,16 @@ export async function readFeed(
   if (unfit) throw invalid(unfit, `${unfit} cannot be combined with since`);
   if (view && view !== "unfinished")
     throw invalid("view", "With since, view can only be unfinished");
-  if (assigneeId === "inactive")
-    throw invalid("assigneeId", "With since, assigneeId cannot be inactive");
+  if (assigneeId === "inactive" || assigneeId === "away")
+    throw invalid("assigneeId", `With since, assigneeId cannot be ${assigneeId}`);
 
   const place = await placeAt(context.db, viewer, since);
   if (!place) return { items: [], removed: [], cursor: "0", more: true, reset: true };
-  const read = place.position < place.base.seq ? copy : changes;
+  const read = place.position < place.base ? copy : changes;
   const request = { view, assigneeId, limit };
   const { position, base, ...batch } = await read(context, viewer, request, place);
-  const cursor = encodeCursor([position, base.seq, base.id, viewer.scopeVersion]);
+  // Any write up to now may have shaped this page, so the loss of any of them must reset the copy.
+  const { seq, id } = await latestEntry(context.db);
+  const cursor = encodeCursor([position, base, `${seq} ${id}`, viewer.scopeVersion]);
   return { ...batch, cursor, reset: false };
 }

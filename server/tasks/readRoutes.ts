@@ -4,30 +4,31 @@ import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
 import {
   dashboardSchema,
   taskCountSchema,
+  taskExportSchema,
   taskFeedSchema,
   taskFilterSchema,
   taskQuerySchema,
 } from "../../domain/schemas/taskLists";
 import { taskSchema } from "../../domain/schemas/tasks";
-import { conditionsOf } from "../../domain/taskFilter";
 import { listEntries } from "../audit/entries";
-import { currentBoard } from "../counts/board";
+import { currentCounts } from "../counts/cache";
 import { dashboardFor } from "../counts/dashboard";
 import type { Routes } from "../http/routes";
+import { countTasks } from "./count";
+import { exportTasks } from "./export";
 import { readFeed } from "./feed";
 import { listTasks } from "./list";
 import { readTask, readTaskRow } from "./records";
-import { countUnfinished } from "./unfinished";
 
 export const taskReadRoutes: Routes = (app, context) => {
   const { db } = context;
   // Filled before the first request, which would otherwise wait for it.
-  app.addHook("onReady", async () => void (await currentBoard(context)));
+  app.addHook("onReady", async () => void (await currentCounts(context)));
 
   app.get(
     "/dashboard",
     { schema: { summary: "The four tiles' counts", response: { 200: dashboardSchema } } },
-    async ({ viewer }) => dashboardFor(await currentBoard(context), viewer)
+    async ({ viewer }) => dashboardFor(await currentCounts(context), viewer)
   );
 
   app.get(
@@ -49,15 +50,18 @@ export const taskReadRoutes: Routes = (app, context) => {
     "/tasks/count",
     {
       schema: {
-        summary: "How many unfinished tasks a list with these filters holds",
+        summary: "How many unfinished and finished tasks a list with these filters holds",
         querystring: taskFilterSchema,
         response: { 200: taskCountSchema },
       },
     },
-    async ({ viewer, query }) => {
-      const board = await currentBoard(context);
-      return { unfinished: countUnfinished(board, viewer, conditionsOf(query, viewer.id)) };
-    }
+    ({ viewer, query }) => countTasks(context, viewer, query)
+  );
+
+  app.get(
+    "/tasks/export",
+    { schema: { summary: "A whole list of tasks, as CSV", querystring: taskExportSchema } },
+    ({ viewer, query }, reply) => exportTasks(context, viewer, query, reply)
   );
 
   app.get(

@@ -34,9 +34,8 @@ export function withPeople(tasks: TaskQuery<object>): TaskQuery<NamedTaskRow> {
     ]) as unknown as TaskQuery<NamedTaskRow>;
 }
 
-export function taskWith(people: TaskPeople, row: TaskRow): Task {
-  const { assigneeId, creatorId } = row;
-  const { assigneeName, assigneeActive, creatorName, teamId } = people;
+export function toTask(row: NamedTaskRow): Task {
+  const { assigneeId, assigneeName, assigneeActive, creatorId, creatorName, teamId } = row;
   return {
     id: row.id,
     title: row.title,
@@ -64,10 +63,6 @@ export function taskWith(people: TaskPeople, row: TaskRow): Task {
     revision: row.revision,
     deleted: row.stage === Stage.Deleted,
   };
-}
-
-export function toTask(row: NamedTaskRow): Task {
-  return taskWith(row, row);
 }
 
 /** Those of these tasks that the viewer can see. */

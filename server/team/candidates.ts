@@ -1,46 +1,60 @@
-import { keyBy } from "es-toolkit/array";
 import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
-import type { User } from "../../domain/schemas/people";
-import type { AssigneeSearch, Candidate } from "../../domain/schemas/team";
+import type { AssigneeSearch, Candidate, Load } from "../../domain/schemas/team";
+import { holdsWords, searchWords } from "../../domain/text";
 import { sumLoads } from "../../domain/workload";
-import { currentBoard } from "../counts/board";
-import { type Sorting, pageInMemory } from "../db/paging";
+import { currentCounts } from "../counts/cache";
+import type { Person } from "../counts/orgChart";
+import type { ServerContext } from "../db/context";
+import { isoTime } from "../db/isoTime";
+import { pageInMemory } from "../db/paging";
+import { prepared } from "../db/prepared";
+import { isAmong } from "../db/sqlParts";
 import type { Viewer } from "../http/routes";
 import { selectUsers, toUser } from "../people/users";
-import type { ServerContext } from "../db/context";
+import { returnTime } from "./away";
+import { lastSeenBy } from "./lastSeen";
 
-const SORTINGS: Record<AssigneeSearch["sort"], Sorting> = {
-  name: { by: { nameKey: "text", id: "text" } },
-  load: { by: { open: "number", nameKey: "text", id: "text" } },
-};
+const findUsers = prepared((db, { ids }: { ids: string[] }) =>
+  selectUsers(db).where(isAmong("users.id", ids))
+);
 
 export async function listCandidates(
   context: ServerContext,
   viewer: Viewer,
   search: AssigneeSearch
 ): Promise<Paged<Candidate>> {
-  const { roster, piles } = await currentBoard(context);
-  const { q, managerId, sort } = search;
-  const subtree = roster.subtree(viewer.id);
-  const choices = roster
-    .named(q)
-    .filter(member => isSuperadmin(viewer) || subtree.has(member) || member.id === viewer.id)
-    .filter(({ user }) => user.active && (!managerId || user.managerId === managerId))
-    .map(({ id, nameKey }) => ({ id, nameKey, open: sort === "load" ? piles.sizeOf(id) : 0 }))
-    .sort((a, b) => a.open - b.open);
-  const { items, next } = pageInMemory(choices, SORTINGS[sort], search);
-  if (items.length === 0) return { items: [], next };
+  const { calendar } = viewer;
+  const { q = "", managerId, sort } = search;
+  const { chart, groups } = await currentCounts(context);
+  const team = chart.selfAndBelow(viewer.id);
+  const words = searchWords(q);
+  const loadOf = ({ id }: Person): Load => groups.assignedTo(id).tally(calendar);
+  const choices = [...chart.people.values()]
+    .filter(({ id, user }) => user.active && (isSuperadmin(viewer) || team.has(id)))
+    .filter(({ user }) => !managerId || user.managerId === managerId)
+    .filter(({ nameKey }) => holdsWords(nameKey, words));
+  const { items, next } = pageInMemory(
+    choices,
+    person => [
+      Number(returnTime(person, calendar.now) !== null),
+      sort === "load" ? loadOf(person).open : 0,
+      person.sortKey,
+      person.id,
+    ],
+    search
+  );
+  const loads = items.map(person => sumLoads([loadOf(person)]));
 
-  const rows = await selectUsers(context.db)
-    .where(
-      "users.id",
-      "in",
-      items.map(({ id }) => id)
-    )
-    .execute();
-  const users = keyBy(rows.map(toUser), user => user.id);
-  const withLoad = (user: User): Candidate =>
-    Object.assign(user, { load: sumLoads([piles.heldBy(user.id, viewer.calendar)]) });
-  return { items: items.flatMap(({ id }) => users[id] ?? []).map(withLoad), next };
+  const ids = items.map(person => person.id);
+  const rows = new Map((await findUsers(context.db, { ids })).map(row => [row.id, row]));
+  const lastSeen = await lastSeenBy(context, viewer.id, ids);
+  const candidates = ids.flatMap((id, at): Candidate[] => {
+    const [row, load] = [rows.get(id), loads[at]];
+    if (!row || !load) return [];
+    const awayUntil = isoTime(returnTime(row, calendar.now));
+    const lastSeenAt = isoTime(lastSeen.get(id) ?? null);
+    return [Object.assign(toUser(row), { load, awayUntil, lastSeenAt })];
+  });
+  return { items: candidates, next };
 }

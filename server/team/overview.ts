@@ -1,124 +1,117 @@
-import { sql } from "kysely";
-import { type Calendar, UNDATED } from "../../domain/calendar";
+import { uniq } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
+import { UNDATED } from "../../domain/calendar";
 import { isSuperadmin } from "../../domain/roles";
 import type { Paged } from "../../domain/schemas/common";
-import type { Colleague } from "../../domain/schemas/people";
-import type { Overview, Report, TeamSearch } from "../../domain/schemas/team";
-import { REPORT_ORDERS, sumLoads } from "../../domain/workload";
-import { type Board, currentBoard } from "../counts/board";
-import type { Member, Roster } from "../counts/roster";
+import type {
+  Load,
+  Overview,
+  OverviewQuery,
+  OwnLoad,
+  Report,
+  TeamSearch,
+} from "../../domain/schemas/team";
+import { isUnfinished } from "../../domain/tasks";
+import { REPORT_SORT_KEYS, sumLoads, withMostRoom } from "../../domain/workload";
+import { type CountsCache, currentCounts } from "../counts/cache";
+import type { Person } from "../counts/orgChart";
 import { type Tally, freshnessOf } from "../counts/tally";
-import { pageInMemory } from "../db/paging";
-import { prepared } from "../db/prepared";
-import { isAmong, through } from "../db/sqlParts";
-import type { Db } from "../db/store";
-import { isoTime } from "../db/isoTime";
-import { Stage } from "../db/tables";
-import type { Viewer } from "../http/routes";
-import { personRef } from "../people/users";
-import { notFound } from "../common/refusal";
 import type { ServerContext } from "../db/context";
-import { atStage, meets } from "../tasks/conditions";
+import { isoTime } from "../db/isoTime";
+import type { Viewer } from "../http/routes";
+import { returnTime } from "./away";
+import { lastSeenBy } from "./lastSeen";
+import {
+  type Branch,
+  chooseRows,
+  everyoneUnder,
+  findManager,
+  headcountOf,
+  rollUp,
+  rowFor,
+} from "./rollUp";
 
-/** From the viewer down to the manager, who must be the viewer or someone under them. */
-function trailTo(roster: Roster, fromId: string, managerId: string): Colleague[] {
-  const from = roster.members.get(fromId);
-  if (!from || !roster.isUnderOrSelf(managerId, fromId)) throw notFound("person");
-  if (fromId === managerId) return [from.user];
-  const next = roster.directReports(fromId).find(one => roster.isUnderOrSelf(managerId, one.id));
-  return [from.user, ...trailTo(roster, next?.id ?? "", managerId)];
-}
+type LoadBranch = Branch<Load, Tally>;
 
-function talliesBelow({ roster, piles }: Board, managerId: string, calendar: Calendar): Tally[] {
-  return [...roster.subtree(managerId)].map(member => piles.heldBy(member.id, calendar));
-}
-
-const countDone = prepared((db, given: Calendar & { ids: string[] }) =>
-  db
-    .selectFrom(through("tasks", "finished_by_assignee_due"))
-    .select(["assigneeId", sql<number>`count(*)`.as("count")])
-    .where(atStage(Stage.Finished))
-    .where(isAmong("assigneeId", given.ids))
-    .where(meets({ status: ["done"], due: "today" }, given))
-    .groupBy("assigneeId")
-);
-
-async function doneTodayBy(
-  db: Db,
-  people: Member[],
-  calendar: Calendar
-): Promise<Map<string | null, number>> {
-  const rows = await countDone(db, { ...calendar, ids: people.map(person => person.id) });
-  return new Map(rows.map(row => [row.assigneeId, row.count]));
-}
-
-function isListed({ roster, piles }: Board, { id, user }: Member, calendar: Calendar): boolean {
-  return user.active || piles.heldBy(id, calendar).open > 0 || roster.subtree(id).size > 0;
-}
-
-function reportOn(
-  board: Board,
-  { id, user }: Member,
-  doneToday: number,
-  calendar: Calendar
-): Report {
-  const own = board.piles.heldBy(id, calendar);
-  const { open, overdue, dueToday, notStarted, inProgress, blocked } = own;
-  const below = talliesBelow(board, id, calendar);
-  const manager = board.roster.members.get(user.managerId ?? "");
+function ownLoad(tally: Tally): OwnLoad {
+  const { open, overdue, dueToday, blocked, doneToday, notStarted, inProgress } = tally;
   return {
-    user,
-    manager: personRef(user.managerId, manager?.user.displayName ?? null),
-    own: {
-      open,
-      overdue,
-      dueToday,
-      notStarted,
-      inProgress,
-      blocked,
-      doneToday,
-      oldestOverdueAt: overdue > 0 ? isoTime(own.firstDue) : null,
-      nextDueAt: own.nextDue === UNDATED ? null : isoTime(own.nextDue),
-    },
-    below: below.length > 0 ? { ...sumLoads(below), people: below.length } : null,
-    flag: !user.active && open > 0 ? "unassigned-inactive" : null,
+    open,
+    overdue,
+    dueToday,
+    blocked,
+    doneToday,
+    notStarted,
+    inProgress,
+    oldestOverdueAt: overdue > 0 ? isoTime(tally.firstDue) : null,
+    nextDueAt: tally.nextDue === UNDATED ? null : isoTime(tally.nextDue),
   };
 }
 
 function needsOwner(
-  { roster, piles }: Board,
+  { groups }: CountsCache,
   viewer: Viewer,
-  managerId: string
+  manager: Person,
+  team: LoadBranch[]
 ): Overview["needsOwner"] {
-  const leavers = [...roster.subtree(managerId)].filter(member => !member.user.active);
+  const { calendar } = viewer;
+  const countUnassigned = (): number =>
+    isSuperadmin(viewer)
+      ? groups.assignedTo(null).tally(calendar).open
+      : groups.unfinishedMadeBy(viewer.id).filter(task => task.assigneeId === null).length;
+  const dueWhileAway = ({ person }: LoadBranch): number => {
+    const returns = returnTime(person, calendar.now);
+    if (returns === null || !person.user.active) return 0;
+    const tasks = [...groups.assignedTo(person.id).tasks];
+    return tasks.filter(task => isUnfinished(task) && task.dueTime < returns).length;
+  };
   return {
-    unassigned: isSuperadmin(viewer)
-      ? piles.heldBy(null, viewer.calendar).open
-      : [...piles.createdBy(viewer.id).slips].filter(slip => slip.assigneeId === null).length,
-    inactive: sumLoads(leavers.map(member => piles.heldBy(member.id, viewer.calendar))).open,
+    unassigned: manager.id === viewer.id ? countUnassigned() : 0,
+    inactive: sumBy(team, ({ person, own }) => (person.user.active ? 0 : own.open)),
+    away: sumBy(team, dueWhileAway),
   };
 }
 
 export async function readOverview(
   context: ServerContext,
   viewer: Viewer,
-  managerId: string = viewer.id
+  query: OverviewQuery
 ): Promise<Overview> {
   const { calendar } = viewer;
-  const board = await currentBoard(context);
-  const trail = trailTo(board.roster, viewer.id, managerId);
-  const direct = board.roster.directReports(managerId);
-  const done = await doneTodayBy(context.db, direct, calendar);
-  const everyone = talliesBelow(board, managerId, calendar);
+  const cache = await currentCounts(context);
+  const { manager, trail } = findManager(cache.chart, viewer.id, query.managerId);
+  const top = rollUp<Load, Tally>(manager, {
+    of: person => cache.groups.assignedTo(person.id).tally(calendar),
+    sum: sumLoads,
+    keepsListed: own => own.open > 0,
+  });
+  const team = everyoneUnder(top);
+  const unowned = needsOwner(cache, viewer, manager, team);
+  const { items, next } = chooseRows(top, query, REPORT_SORT_KEYS[query.sort]);
+
+  const ids = uniq([top, ...top.reports, ...items].map(branch => branch.person.id));
+  const lastSeen = await lastSeenBy(context, viewer.id, ids);
+  const reportOn = (branch: LoadBranch): Report => ({
+    ...rowFor<Load>(cache.chart, branch),
+    own: ownLoad(branch.own),
+    flag: !branch.person.user.active && branch.own.open > 0 ? "unassigned-inactive" : null,
+    awayUntil: isoTime(returnTime(branch.person, calendar.now)),
+    lastSeenAt: isoTime(lastSeen.get(branch.person.id) ?? null),
+  });
+  const direct = new Map(top.reports.map(branch => [branch, reportOn(branch)]));
+  const changesAt = [top, ...team].map(({ person, own }) =>
+    Math.min(own.nextDue, returnTime(person, calendar.now) ?? UNDATED)
+  );
   return {
     trail,
-    totals: sumLoads(everyone),
-    reports: direct
-      .filter(member => isListed(board, member, calendar))
-      .map(member => reportOn(board, member, done.get(member.id) ?? 0, calendar))
-      .sort(REPORT_ORDERS.worst),
-    needsOwner: needsOwner(board, viewer, managerId),
-    ...freshnessOf(everyone, calendar),
+    person: reportOn(top),
+    totals: top.below ?? sumLoads([]),
+    headcount: headcountOf(top),
+    reports: items.map(branch => direct.get(branch) ?? reportOn(branch)),
+    next,
+    mostRoom: withMostRoom([...direct.values()], calendar.now) ?? null,
+    needsOwner: unowned,
+    ...freshnessOf(changesAt, calendar),
   };
 }
 
@@ -127,18 +120,7 @@ export async function searchSubtree(
   viewer: Viewer,
   search: TeamSearch
 ): Promise<Paged<Report>> {
-  const { calendar } = viewer;
-  const { managerId = viewer.id, q } = search;
-  const board = await currentBoard(context);
-  if (!board.roster.isUnderOrSelf(managerId, viewer.id)) throw notFound("person");
-  const subtree = board.roster.subtree(managerId);
-  const matches = board.roster
-    .named(q)
-    .filter(member => subtree.has(member) && isListed(board, member, calendar));
-  const { items, next } = pageInMemory(matches, { by: { nameKey: "text", id: "text" } }, search);
-  const done = await doneTodayBy(context.db, items, calendar);
-  return {
-    items: items.map(member => reportOn(board, member, done.get(member.id) ?? 0, calendar)),
-    next,
-  };
+  const query = { ...search, everyone: true, sort: "name" } as const;
+  const { reports, next } = await readOverview(context, viewer, query);
+  return { items: reports, next };
 }

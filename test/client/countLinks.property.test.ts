@@ -46,7 +46,8 @@ async function linksFrom(viewer, headers, managerId = viewer.id) {
   const manager = team.trail.at(-1);
   const groups = [
     teamLinks(manager, team.totals),
-    ownerlessLinks(manager, team.needsOwner),
+    // A zero is not shown, and unassigned tasks are zero on any overview but the viewer's own.
+    Object.values(ownerlessLinks(manager, team.needsOwner)).filter(link => link.count > 0),
     ...team.reports.flatMap(cardLinks),
   ];
   const below = team.reports.filter(report => report.below);

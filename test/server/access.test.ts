@@ -63,9 +63,14 @@ async function table(
     "GET /assignees": [STAFF],
     "GET /team/overview": [LEADS],
     "GET /team/search": [LEADS],
+    "GET /team/results": [LEADS, { query: "?days=7" }],
+    "GET /team/results/export": [LEADS, { query: "?days=7" }],
+    "GET /team/people/:id/away": [IN_SCOPE, { id: picker.id }],
+    "PUT /team/people/:id/away": [IN_SCOPE, { id: picker.id, body: { until: null } }],
 
     "GET /tasks": [STAFF],
     "GET /tasks/count": [STAFF],
+    "GET /tasks/export": [STAFF],
     "POST /tasks": [LEADS, { body: { title: "Count" } }],
     "POST /tasks/reassign": [IN_SCOPE, { body: { taskIds: [task.id], assigneeId: picker.id } }],
     "GET /tasks/:id": [IN_SCOPE, task],
@@ -143,8 +148,14 @@ test("every route answers each role, an outsider, a leaver and a stranger as the
   async function call(route, caller, request) {
     if (route === "GET /live") return (await openLive(server.url, caller)).closedWith ?? "ok";
     const [method, path] = route.split(" ");
-    const { id, body, headers } = typeof request === "function" ? await request() : request;
-    const { status } = await caller.send(method, path.replace(/:\w+|\*/, id), body, headers);
+    const given = typeof request === "function" ? await request() : request;
+    const { id, query = "", body, headers } = given;
+    const { status } = await caller.send(
+      method,
+      path.replace(/:\w+|\*/, id) + query,
+      body,
+      headers
+    );
     return status < 300 ? "ok" : status;
   }
   for (const [route, [expected, request = {}]] of Object.entries(entries)) {

@@ -49,6 +49,7 @@ test("no input made from a route's schema gets a 5xx, and each route accepts som
     tasks: [task.id, spare.id],
     issues,
     broadcasts: [broadcast.id],
+    people: [colleague.id],
     users: [colleague.id, otherLead.id],
     teams,
   };

@@ -1,13 +1,15 @@
 import { expect, test } from "vitest";
 import { DUE_PERIODS } from "../../domain/calendar";
+import { OUTCOME_CONDITIONS, sumResults } from "../../domain/results";
 import { matchesFilter } from "../../domain/taskFilter";
+import { LOAD_CONDITIONS, sumLoads } from "../../domain/workload";
 import { write } from "../../server/db/change";
 import { createUser } from "../../server/people/accounts";
 import { calendarIn } from "../../server/common/zones";
-import { ADMIN, hire, signIn } from "../support/client";
+import { ADMIN, connect, hire, signIn } from "../support/client";
 import { dice } from "../../bench/dice";
 import { NaiveCompany } from "../support/naiveCompany";
-import { HOUR, MINUTE, startServer } from "../support/testServer";
+import { DAY, HOUR, MINUTE, startServer } from "../support/testServer";
 
 const STATUSES = ["open", "in_progress", "blocked", "done", "cancelled"];
 const PRIORITIES = ["low", "medium", "high", "urgent"];
@@ -99,6 +101,9 @@ async function randomEdit({ roll, server, naive }) {
       patch
     )
   ) {
+    if (patch?.status && patch.status !== task.status) {
+      task.finishedAt = naive.unfinished(patch) ? null : server.in(0);
+    }
     Object.assign(task, patch ?? { deleted: true });
   }
 }
@@ -115,7 +120,70 @@ async function randomReshuffle({ roll, server, naive, admin, managerFor }) {
   Object.assign(person, patch, patch.active && (await server.signIn(person)));
 }
 
-async function checkView({ roll, server, naive }, viewer) {
+async function randomAbsence({ roll, server, naive }) {
+  const actor = roll.pick(naive.people.filter(one => one.active));
+  const person = roll.pick(naive.people);
+  const until = roll.chance(15) ? null : server.in(roll.between(1, 40) * HOUR);
+  const allowed = person.id === actor.id || naive.isUnder(person.id, actor.id);
+  const { status } = await actor.send("PUT", `/team/people/${person.id}/away`, { until });
+  expect(status).toBe(allowed ? 200 : 404);
+  if (allowed) person.awayUntil = until;
+}
+
+const byId = team => ({
+  ...team,
+  reports: team.reports.toSorted((a, b) => a.user.id.localeCompare(b.user.id)),
+});
+
+/** The overview and the results equal a naive count, and each of a few numbers its list's length. */
+async function checkTeam({ roll, naive }, viewer, manager, moment) {
+  const headers = { "Time-Zone": moment.zone };
+  const everyone = roll.chance(40);
+  const days = roll.pick([1, 7, 30]);
+  const chosen = `managerId=${manager.id}&everyone=${everyone}`;
+  const overview = await viewer.get(`/team/overview?${chosen}`, headers);
+  expect(byId(overview)).toMatchObject(byId(naive.overview(viewer, manager, moment, everyone)));
+  const results = await viewer.get(`/team/results?days=${days}&${chosen}`, headers);
+  expect(byId(results)).toMatchObject(byId(naive.results(viewer, manager, moment, days, everyone)));
+
+  const rowsOf = team =>
+    team.reports.flatMap(({ own, below }) => (everyone || !below ? [own] : [own, below]));
+  expect(sumResults(rowsOf(results))).toEqual(results.totals);
+  expect(sumResults(results.byDay)).toEqual(results.totals);
+  // A leaver whose tasks are all finished has no row, though their work counts in today's progress.
+  expect({ ...sumLoads(rowsOf(overview)), doneToday: 0 }).toEqual({
+    ...overview.totals,
+    doneToday: 0,
+  });
+
+  const linksOf = (conditions, numbers, whose) =>
+    Object.entries(conditions).map(([name, filter]) => [numbers[name], { ...filter, ...whose }]);
+  const within = ({ from, to }) => ({ finishedFrom: from, finishedTo: to });
+  const under = manager.id;
+  const links = [
+    ...linksOf(LOAD_CONDITIONS, overview.totals, { under }),
+    [overview.needsOwner.away, { view: "unfinished", assigneeId: "away", under }],
+    ...overview.reports.flatMap(({ own, user }) =>
+      linksOf(LOAD_CONDITIONS, own, { assigneeId: user.id })
+    ),
+    ...linksOf(OUTCOME_CONDITIONS, results.totals, { under, ...within(results) }),
+    ...results.byDay.flatMap(day => linksOf(OUTCOME_CONDITIONS, day, { under, ...within(day) })),
+    ...results.reports.flatMap(({ own, user }) =>
+      linksOf(OUTCOME_CONDITIONS, own, { assigneeId: user.id, ...within(results) })
+    ),
+  ].filter(([count]) => count > 0);
+  for (let n = 0; n < Math.min(3, links.length); n++) {
+    const [count, filter] = roll.pick(links);
+    const query = new URLSearchParams({ ...filter, sort: roll.pick(["due", "recent"]) });
+    expect([filter, (await viewer.all(`/tasks?${query}`, headers)).length]).toEqual([
+      filter,
+      count,
+    ]);
+  }
+}
+
+async function checkView(world, viewer) {
+  const { roll, server, naive } = world;
   const moment = { now: server.now(), zone: roll.pick(ZONES) };
   const headers = { "Time-Zone": moment.zone };
   const expected = filter => naive.list(viewer, filter, moment);
@@ -127,17 +195,23 @@ async function checkView({ roll, server, naive }, viewer) {
       view: roll.pick(VIEWS),
       status: [roll.pick(STATUSES), roll.pick(STATUSES)],
       priority: [roll.pick(PRIORITIES), roll.pick(PRIORITIES)],
-      assigneeId: roll.pick(["none", "inactive", viewer.id, roll.pick(naive.people).id]),
+      assigneeId: roll.pick(["none", "inactive", "away", viewer.id, roll.pick(naive.people).id]),
       under: roll.pick(naive.people).id,
       q: roll.pick(SEARCHES),
     }).filter(() => roll.chance(25));
-    const filter = Object.fromEntries(parts);
+    const finishParts = Object.entries({
+      finishedFrom: server.in(-roll.pick([0, 4 * MINUTE, 20 * HOUR, 40 * DAY])),
+      finishedTo: server.in(-roll.pick([0, -1, 20 * HOUR])),
+      late: roll.chance(50),
+    }).filter(() => roll.chance(12));
+    const filter = Object.fromEntries([...parts, ...finishParts]);
     const listed = await viewer.all(`/tasks?limit=7&${new URLSearchParams(filter)}`, headers);
     expect([filter, ids(listed)]).toEqual([filter, ids(expected(filter))]);
     const context = {
       viewerId: viewer.id,
       calendar: calendarIn(moment.zone, moment.now),
       isUnder: naive.isUnder,
+      awayUntil: id => naive.person(id).awayUntil,
     };
     expect(everything.filter(task => matchesFilter(task, filter, context))).toEqual(listed);
 
@@ -149,7 +223,8 @@ async function checkView({ roll, server, naive }, viewer) {
     for (const query of [filter, narrowed]) {
       const tasks = everything.filter(task => matchesFilter(task, query, context));
       expect(await viewer.get(`/tasks/count?${new URLSearchParams(query)}`, headers)).toEqual({
-        unfinished: tasks.filter(task => !["done", "cancelled"].includes(task.status)).length,
+        unfinished: tasks.filter(naive.unfinished).length,
+        finished: tasks.filter(task => !naive.unfinished(task)).length,
       });
     }
     expect(await fetch({ ...filter, sort: "recent" })).toEqual(
@@ -162,6 +237,8 @@ async function checkView({ roll, server, naive }, viewer) {
     ...Object.fromEntries(VIEWS.slice(1).map(view => [view, expected({ view }).length])),
     highPriorityUnderWay: expected({ status: underWay, priority: ["high", "urgent"] }).length,
     myTasksUnderWay: expected({ status: underWay, assigneeId: viewer.id }).length,
+    highPriorityBlocked: expected({ status: ["blocked"], priority: ["high", "urgent"] }).length,
+    myTasksBlocked: expected({ status: ["blocked"], assigneeId: viewer.id }).length,
   });
 
   const task = roll.pick(naive.tasks);
@@ -182,12 +259,17 @@ async function checkView({ roll, server, naive }, viewer) {
 
   if (viewer.role === 6) return;
   for (const manager of [viewer, roll.pick(naive.subtree(viewer)) ?? viewer]) {
-    const byId = overview => ({
-      ...overview,
-      reports: overview.reports.sort((a, b) => a.user.id.localeCompare(b.user.id)),
-    });
-    const overview = await viewer.get(`/team/overview?managerId=${manager.id}`, headers);
-    expect(byId(overview)).toMatchObject(byId(naive.overview(viewer, manager, moment)));
+    await checkTeam(world, viewer, manager, moment);
+  }
+}
+
+async function renewTokens({ server, naive }) {
+  for (const person of naive.people.filter(one => one.active)) {
+    const { refreshToken } = person.session;
+    Object.assign(
+      person.session,
+      await connect(server.url).post("/auth/refresh", { refreshToken })
+    );
   }
 }
 
@@ -237,6 +319,7 @@ test.each([1, 2, 3, 4])(
     for (let round = 0; round < 3; round++) {
       for (let edit = 0; edit < 90; edit++) {
         await (roll.chance(5) ? randomReshuffle(world) : randomEdit(world));
+        if (roll.chance(8)) await randomAbsence(world);
         for (const one of followers) one.look();
         if (roll.chance(50)) await roll.pick(active()).step();
       }
@@ -244,7 +327,9 @@ test.each([1, 2, 3, 4])(
         await checkView(world, one.viewer);
         await one.check();
       }
-      server.advance(4 * MINUTE);
+      // The second jump crosses a midnight, and the change of the clocks if there is one.
+      server.advance(round === 0 ? 4 * MINUTE : roll.between(12, 30) * HOUR);
+      if (round === 1) await renewTokens(world);
     }
     expect(naive.tasks.length).toBeGreaterThan(30);
   }

@@ -52,7 +52,11 @@ test("a deactivated picker is flagged until their work has been moved, then leav
     needsOwner: { inactive: 1, unassigned: 1 },
     reports: [{ flag: "unassigned-inactive" }, { flag: null }],
   });
-  expect((await area.get("/team/overview")).needsOwner).toEqual({ inactive: 1, unassigned: 0 });
+  expect((await area.get("/team/overview")).needsOwner).toEqual({
+    inactive: 1,
+    unassigned: 0,
+    away: 0,
+  });
 
   await lead.post("/tasks/reassign", { taskIds: [id], assigneeId: colleague.id });
   expect(await lead.get("/team/overview")).toMatchObject({
@@ -128,7 +132,7 @@ test("the number of queries does not grow with the number of reports", async () 
       transformResult: async ({ result }) => (count++, result),
     });
     const viewer = { ...supervisor, reach: 5, calendar: calendarIn("UTC", server.now()) };
-    const { reports } = await readOverview({ ...server.context, db }, viewer);
+    const { reports } = await readOverview({ ...server.context, db }, viewer, { sort: "worst" });
     return [reports.length, count];
   };
   await countQueries();

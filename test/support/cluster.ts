@@ -1,6 +1,6 @@
 import { execFile, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { chownSync, existsSync, mkdtempSync, readdirSync, renameSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -56,6 +56,19 @@ export async function startCluster(parent = tmpdir()) {
       }),
     /** SIGINT is PostgreSQL's fast shutdown, and SIGQUIT its crash. */
     stop: (signal = "SIGINT") => endProcess(child, signal),
+    /** Copies the cluster as it is now. The function returned fails over to that copy. */
+    async replicate() {
+      const copy = mkdtempSync(join(parent, "postgres-"));
+      if (options.uid) chownSync(copy, options.uid, options.gid);
+      const backUp = ["-d", cluster.url, "-D", copy, "--checkpoint=fast", "--no-sync"];
+      await promisify(execFile)(postgresProgram("pg_basebackup"), backUp, options);
+      return async () => {
+        await cluster.stop("SIGQUIT");
+        rmSync(folder, { recursive: true });
+        renameSync(copy, folder);
+        await cluster.start();
+      };
+    },
     async discard() {
       await cluster.stop("SIGQUIT");
       rmSync(folder, { recursive: true, force: true });

@@ -1,3 +1,5 @@
+const DATE_FORMATS = {};
+
 /** The rules read as plainly as possible, sharing no code with the product. */
 export class NaiveCompany {
   people = [];
@@ -11,9 +13,19 @@ export class NaiveCompany {
   overdue = (task, { now }) =>
     this.unfinished(task) && task.dueAt !== null && Date.parse(task.dueAt) < now;
 
+  away = (person, { now }) => !!person.awayUntil && Date.parse(person.awayUntil) > now;
+  late = task =>
+    task.status === "done" && task.dueAt !== null
+      ? Date.parse(task.finishedAt) > Date.parse(task.dueAt)
+      : undefined;
+
+  dateOf(time, zone) {
+    DATE_FORMATS[zone] ??= new Intl.DateTimeFormat("en-CA", { timeZone: zone });
+    return DATE_FORMATS[zone].format(new Date(time));
+  }
+
   dueOnTheDay(task, { now, zone }) {
-    const day = time => new Date(time).toLocaleDateString("en-CA", { timeZone: zone });
-    return task.dueAt !== null && day(task.dueAt) === day(now);
+    return task.dueAt !== null && this.dateOf(task.dueAt, zone) === this.dateOf(now, zone);
   }
 
   directReports(manager) {
@@ -65,7 +77,8 @@ export class NaiveCompany {
     return status === task.status || moves[task.status].split(" ").includes(status);
   }
 
-  list(viewer, { view, status, priority, assigneeId, under, q }, moment) {
+  list(viewer, filter, moment) {
+    const { view, status, priority, assigneeId, under, q, finishedFrom, finishedTo, late } = filter;
     const plain = text => text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().trim();
     const views = {
       unfinished: task => this.unfinished(task),
@@ -74,9 +87,17 @@ export class NaiveCompany {
       highPriority: task => task.status === "open" && ["high", "urgent"].includes(task.priority),
       myTasks: task => task.status === "open" && task.assigneeId === viewer.id,
     };
-    const holders = {
+    const assignees = {
       none: task => task.assigneeId === null,
       inactive: task => this.person(task.assigneeId)?.active === false,
+      away: task => {
+        const person = this.person(task.assigneeId);
+        return (
+          !!person?.active &&
+          this.away(person, moment) &&
+          Date.parse(task.dueAt) < Date.parse(person.awayUntil)
+        );
+      },
     };
     const due = task => (task.dueAt === null ? Infinity : Date.parse(task.dueAt));
     return this.tasks
@@ -85,8 +106,11 @@ export class NaiveCompany {
       .filter(task => !status || status.includes(task.status))
       .filter(task => !priority || priority.includes(task.priority))
       .filter(
-        task => !assigneeId || (holders[assigneeId]?.(task) ?? task.assigneeId === assigneeId)
+        task => !assigneeId || (assignees[assigneeId]?.(task) ?? task.assigneeId === assigneeId)
       )
+      .filter(task => !finishedFrom || Date.parse(task.finishedAt) >= Date.parse(finishedFrom))
+      .filter(task => !finishedTo || Date.parse(task.finishedAt) < Date.parse(finishedTo))
+      .filter(task => late === undefined || this.late(task) === late)
       .filter(task => !under || this.isUnder(task.assigneeId, under))
       .filter(
         task =>
@@ -98,42 +122,99 @@ export class NaiveCompany {
       .sort((a, b) => due(a) - due(b) || 0);
   }
 
-  overview(viewer, manager, moment) {
-    const count = filter => this.list(viewer, filter, moment).length;
-    const load = whose => ({
-      open: count({ ...whose, view: "unfinished" }),
-      overdue: count({ ...whose, view: "overdue" }),
-      dueToday: count({ ...whose, view: "dueToday" }),
-    });
-    const reports = this.directReports(manager).map(person => {
-      const theirs = filter => this.list(viewer, { assigneeId: person.id, ...filter }, moment);
-      const own = {
-        ...load({ assigneeId: person.id }),
-        notStarted: theirs({ status: ["open"] }).length,
-        inProgress: theirs({ status: ["in_progress"] }).length,
-        blocked: theirs({ status: ["blocked"] }).length,
-        doneToday: theirs({ status: ["done"] }).filter(task => this.dueOnTheDay(task, moment))
-          .length,
-        oldestOverdueAt: theirs({ view: "overdue" })[0]?.dueAt ?? null,
-        nextDueAt:
-          theirs({ view: "unfinished" }).find(task => !this.overdue(task, moment))?.dueAt ?? null,
-      };
-      const people = this.subtree(person).length;
-      const below = people > 0 ? { ...load({ under: person.id }), people } : null;
-      return {
-        user: { id: person.id, active: person.active },
-        own,
-        below,
-        flag: !person.active && own.open > 0 ? "unassigned-inactive" : null,
-      };
-    });
+  /** The rows of a team: its direct reports or everyone, less the leavers with nothing to show. */
+  rows(manager, everyone, numbersOf, hasSomething) {
+    const listed = person =>
+      person.active ||
+      hasSomething(numbersOf({ assigneeId: person.id })) ||
+      this.directReports(person).some(listed);
+    const headcount = person => this.subtree(person).filter(listed).length;
+    const people = everyone ? this.subtree(manager) : this.directReports(manager);
     return {
-      totals: load({ under: manager.id }),
-      reports: reports.filter(report => report.user.active || report.flag || report.below),
-      needsOwner: {
-        unassigned: count({ view: "unfinished", assigneeId: "none" }),
-        inactive: count({ view: "unfinished", assigneeId: "inactive", under: manager.id }),
+      totals: numbersOf({ under: manager.id }),
+      headcount: {
+        direct: this.directReports(manager).filter(listed).length,
+        everyone: headcount(manager),
       },
+      reports: people.filter(listed).map(person => ({
+        user: { id: person.id, active: person.active },
+        own: numbersOf({ assigneeId: person.id }),
+        below:
+          this.directReports(person).length > 0
+            ? { ...numbersOf({ under: person.id }), people: headcount(person) }
+            : null,
+      })),
+    };
+  }
+
+  overview(viewer, manager, moment, everyone = false) {
+    const list = filter => this.list(viewer, filter, moment);
+    const load = whose => {
+      const tasks = list(whose);
+      const dueToday = tasks.filter(task => this.dueOnTheDay(task, moment));
+      return {
+        open: tasks.filter(this.unfinished).length,
+        overdue: tasks.filter(task => this.overdue(task, moment)).length,
+        dueToday: dueToday.filter(this.unfinished).length,
+        blocked: tasks.filter(task => task.status === "blocked").length,
+        doneToday: dueToday.filter(task => task.status === "done").length,
+      };
+    };
+    const team = this.rows(manager, everyone, load, own => own.open > 0);
+    for (const report of team.reports) {
+      const person = this.person(report.user.id);
+      const theirs = list({ assigneeId: person.id, view: "unfinished" });
+      Object.assign(report.own, {
+        notStarted: theirs.filter(task => task.status === "open").length,
+        inProgress: theirs.filter(task => task.status === "in_progress").length,
+        oldestOverdueAt: theirs.find(task => this.overdue(task, moment))?.dueAt ?? null,
+        nextDueAt: theirs.find(task => !this.overdue(task, moment))?.dueAt ?? null,
+      });
+      report.flag = !person.active && theirs.length > 0 ? "unassigned-inactive" : null;
+      report.awayUntil = this.away(person, moment) ? person.awayUntil : null;
+    }
+    const unowned = filter => list({ view: "unfinished", ...filter }).length;
+    return {
+      ...team,
+      person: { own: load({ assigneeId: manager.id }) },
+      needsOwner: {
+        unassigned: manager.id === viewer.id ? unowned({ assigneeId: "none" }) : 0,
+        inactive: unowned({ assigneeId: "inactive", under: manager.id }),
+        away: unowned({ assigneeId: "away", under: manager.id }),
+      },
+    };
+  }
+
+  results(viewer, manager, moment, days, everyone = false) {
+    const today = Date.parse(this.dateOf(moment.now, moment.zone));
+    const dates = Array.from({ length: days }, (_, n) =>
+      new Date(today - (days - 1 - n) * 86_400_000).toISOString().slice(0, 10)
+    );
+    const finished = whose =>
+      this.list(viewer, { ...whose, status: ["done", "cancelled"] }, moment).map(task => ({
+        ...task,
+        date: this.dateOf(task.finishedAt, moment.zone),
+      }));
+    const sum = (all, within) => {
+      const tasks = all.filter(task => within.includes(task.date));
+      return {
+        done: tasks.filter(task => task.status === "done").length,
+        onTime: tasks.filter(task => this.late(task) === false).length,
+        late: tasks.filter(task => this.late(task) === true).length,
+        cancelled: tasks.filter(task => task.status === "cancelled").length,
+      };
+    };
+    const byDay = tasks => dates.map(date => ({ date, ...sum(tasks, [date]) }));
+    const own = finished({ assigneeId: manager.id });
+    return {
+      ...this.rows(
+        manager,
+        everyone,
+        whose => sum(finished(whose), dates),
+        one => one.done + one.cancelled > 0
+      ),
+      byDay: byDay(finished({ under: manager.id })),
+      person: { own: sum(own, dates), byDay: byDay(own) },
     };
   }
 }

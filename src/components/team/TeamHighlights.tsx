@@ -4,7 +4,6 @@ import type { Overview } from "../../../domain/schemas/team";
 import { SPACE, WIDTH } from "../../theme";
 import { ownerlessLinks } from "./countLinks";
 import { MostRoom } from "./MostRoom";
-import { withMostRoom } from "./mostRoomRule";
 import { NeedsOwner } from "./NeedsOwner";
 
 /** Work with no owner, and the person with room for it. Side by side on a tablet or desktop. */
@@ -16,7 +15,7 @@ export const TeamHighlights = memo(function TeamHighlights({
   const wide = useWindowDimensions().width > WIDTH.page;
   const manager = team.trail.at(-1);
   const ownerless = manager && team.needsOwner.inactive + team.needsOwner.unassigned > 0;
-  const freest = withMostRoom(team.reports);
+  const freest = team.mostRoom;
   if (!ownerless && !freest) return null;
   return (
     <View style={[styles.panels, wide && styles.across]}>

@@ -1,6 +1,7 @@
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Load, Overview, Report } from "../../../domain/schemas/team";
 import type { TaskFilter, TaskView } from "../../../domain/taskFilter";
+import { LOAD_CONDITIONS } from "../../../domain/workload";
 
 /** A number on the Team overview, together with the list that it opens. */
 export interface CountLink {
@@ -22,6 +23,8 @@ function linksOf(load: Load, whose: TaskFilter, title: string): LoadLinks {
     open: link(load.open, "unfinished"),
     overdue: link(load.overdue, "overdue"),
     dueToday: link(load.dueToday, "dueToday"),
+    blocked: { count: load.blocked, filter: { ...whose, ...LOAD_CONDITIONS.blocked }, title },
+    doneToday: { count: load.doneToday, filter: { ...whose, ...LOAD_CONDITIONS.doneToday }, title },
   };
 }
 
@@ -40,13 +43,18 @@ export function teamLinks(
 
 export function ownerlessLinks(
   manager: PersonRef,
-  { inactive, unassigned }: Overview["needsOwner"]
+  { inactive, away, unassigned }: Overview["needsOwner"]
 ): Record<keyof Overview["needsOwner"], CountLink> {
   return {
     inactive: {
       count: inactive,
       filter: { view: "unfinished", assigneeId: "inactive", under: manager.id },
       title: "Needs an owner",
+    },
+    away: {
+      count: away,
+      filter: { view: "unfinished", assigneeId: "away", under: manager.id },
+      title: "Due while away",
     },
     unassigned: {
       count: unassigned,

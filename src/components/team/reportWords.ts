@@ -9,6 +9,8 @@ export const LOAD_WORDS: Record<keyof Load, string> = {
   open: "open",
   overdue: "overdue",
   dueToday: "due today",
+  blocked: "blocked",
+  doneToday: "done today",
 };
 export const LOAD_PARTS = ["open", "overdue", "dueToday"] as const;
 
@@ -34,7 +36,7 @@ export function loadWords(load: Load): string {
 }
 
 /** A zero is quiet, so that the eye goes to what needs attention. */
-export function loadTone(part: keyof Load, count: number): Tone | undefined {
+export function loadTone(part: (typeof LOAD_PARTS)[number], count: number): Tone | undefined {
   if (count === 0) return "quiet";
   return ({ open: undefined, overdue: "danger", dueToday: "warning" } as const)[part];
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "expo-router";
 import { startTransition, useCallback, useMemo, useState } from "react";
 import type { Report } from "../../../domain/schemas/team";
-import { REPORT_ORDERS, type ReportSort } from "../../../domain/workload";
+import { type ReportSort, reportOrder } from "../../../domain/workload";
 
 interface Asked {
   sort: ReportSort;
@@ -47,7 +47,7 @@ export function useHeldOrder(
 ): HeldOrder {
   const inView = useSettledInView();
   const [held, setHeld] = useState<Asked & { places: Map<string, number> }>();
-  const sorted = useMemo(() => [...(reports ?? [])].sort(REPORT_ORDERS[sort]), [reports, sort]);
+  const sorted = useMemo(() => [...(reports ?? [])].sort(reportOrder(sort)), [reports, sort]);
 
   const holdable = inView && !held && reports !== undefined;
   const hold = (): void => {

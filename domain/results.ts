@@ -1,0 +1,44 @@
+import type { Results } from "./schemas/team";
+import type { TaskConditions } from "./taskFilter";
+
+export const RESULT_DAYS = [1, 7, 30] as const;
+export type ResultDays = (typeof RESULT_DAYS)[number];
+
+export const OUTCOMES = ["done", "onTime", "late", "cancelled"] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** What each result counts. With a period's `finishedFrom` and `finishedTo`, the list it opens. */
+export const OUTCOME_CONDITIONS: Record<Outcome, TaskConditions> = {
+  done: { status: ["done"] },
+  onTime: { status: ["done"], late: false },
+  late: { status: ["done"], late: true },
+  cancelled: { status: ["cancelled"] },
+};
+
+export function sumResults(all: readonly Results[]): Results {
+  const total: Results = { done: 0, onTime: 0, late: 0, cancelled: 0 };
+  for (const results of all) {
+    total.done += results.done;
+    total.onTime += results.onTime;
+    total.late += results.late;
+    total.cancelled += results.cancelled;
+  }
+  return total;
+}
+
+/** From 0 to 1, or null if no done task had a due time. */
+export function onTimeShare({ onTime, late }: Results): number | null {
+  return onTime + late > 0 ? onTime / (onTime + late) : null;
+}
+
+export const RESULT_SORTS = ["late", "done", "onTimeShare", "cancelled", "name"] as const;
+export type ResultSort = (typeof RESULT_SORTS)[number];
+
+/** Whole numbers that put rows in order, lowest first. Names settle a tie. */
+export const RESULT_SORT_KEYS: Record<ResultSort, (results: Results) => number[]> = {
+  late: ({ late, done }) => [-late, -done],
+  done: ({ done }) => [-done],
+  onTimeShare: results => [Math.round((onTimeShare(results) ?? 2) * 1e6)],
+  cancelled: ({ cancelled }) => [-cancelled],
+  name: () => [],
+};
