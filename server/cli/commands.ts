@@ -8,11 +8,11 @@ import { version } from "../../package.json";
 import { replacePassword } from "../passwords/replacePassword";
 import { backUp } from "../backups/backUp";
 import { restore } from "../backups/restore";
-import { claimStore, openContext, storeName } from "../db/open";
+import { claimStore, openContext, reasonOf, storeName } from "../db/open";
 import { holdsCompany } from "../db/storeFile";
 import { ensureFirstSuperadmin } from "../people/firstSuperadmin";
 import { FINISH_WITHIN_MS, type Serving, checkPortIsFree, serve } from "./serve";
-import { type Settings, readSettings } from "../common/settings";
+import { readSettings } from "../common/settings";
 
 const EXIT_WITHIN_MS = FINISH_WITHIN_MS + 5000;
 
@@ -34,12 +34,6 @@ function serveUntilStopped({ url, close }: Serving): void {
   });
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stop);
   console.log(`Team Tasks is ready at ${url}/app`);
-}
-
-function embeddedSettings(): Settings {
-  const settings = readSettings(process.env);
-  if (!settings.DATABASE_URL) return settings;
-  return fail("DATABASE_URL is set. Back up PostgreSQL with pg_dump, and restore with pg_restore");
 }
 
 program
@@ -79,7 +73,9 @@ program
   .argument("<DIR>", "a folder that holds no backup yet", given => resolve(given))
   .description("copy the embedded store, also while it is served")
   .action(async (folder: string) => {
-    await backUp(embeddedSettings().DATA_DIR, folder).catch((error: Error) =>
+    const { DATABASE_URL, DATA_DIR } = readSettings(process.env);
+    if (DATABASE_URL) fail("DATABASE_URL is set. Back up PostgreSQL with pg_dump");
+    await backUp(DATA_DIR, folder).catch((error: Error) =>
       fail(`Cannot back up to ${folder}: ${error.message}`)
     );
     console.log(`Backed up to ${folder}`);
@@ -88,13 +84,13 @@ program
 program
   .command("restore")
   .argument("<DIR>", "a folder made by backup", given => resolve(given))
-  .description("fill an empty embedded store from a backup")
+  .description("fill an empty store, embedded or PostgreSQL, from a backup")
   .action(async (folder: string) => {
-    const settings = embeddedSettings();
-    await restore(settings, folder).catch((error: Error) =>
-      fail(`Cannot restore from ${folder}: ${error.message}`)
+    const settings = readSettings(process.env);
+    await restore(settings, folder, console.log).catch((error: unknown) =>
+      fail(`Cannot restore from ${folder}: ${reasonOf(error)}`)
     );
-    console.log(`Restored to ${settings.DATA_DIR}`);
+    console.log(`Restored to ${storeName(settings)}`);
   });
 
 program

@@ -18,7 +18,7 @@ async function signingSecret(db: Db): Promise<string> {
   return (await stored.executeTakeFirstOrThrow()).value;
 }
 
-async function openStore({ DATABASE_URL, DATA_DIR }: Settings): Promise<Store> {
+export async function openStore({ DATABASE_URL, DATA_DIR }: Settings): Promise<Store> {
   // Imported on demand, so that the embedded store does not pay for the driver in memory.
   if (DATABASE_URL) return (await import("./postgres")).openPostgres(DATABASE_URL);
   checkFormat(DATA_DIR);
@@ -32,10 +32,13 @@ export function storeName({ DATABASE_URL, DATA_DIR }: Settings): string {
   return `the database at ${host}${pathname} (DATABASE_URL)`;
 }
 
+/** A host with two addresses fails with one error for each, and no message of its own. */
+export function reasonOf(error: unknown): string {
+  return ((error instanceof AggregateError ? error.errors[0] : error) as Error).message;
+}
+
 function cannotOpen(settings: Settings, cause: unknown): Error {
-  // A host with two addresses fails with one error for each, and no message of its own.
-  const { message } = (cause instanceof AggregateError ? cause.errors[0] : cause) as Error;
-  return new Error(`Cannot open ${storeName(settings)}: ${message}`, { cause });
+  return new Error(`Cannot open ${storeName(settings)}: ${reasonOf(cause)}`, { cause });
 }
 
 /** Keeps other servers off the embedded store until this process ends. PostgreSQL takes several. */

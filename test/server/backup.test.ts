@@ -107,7 +107,7 @@ test("a damaged, unfinished or newer backup is refused, and leaves no store", as
   }
 });
 
-test.for(["backup", "restore"])("on PostgreSQL, %s points to pg_dump", async command => {
+test("on PostgreSQL, backup points to pg_dump", async () => {
   const env = { DATABASE_URL: "postgres://127.0.0.1:1/tasks" };
-  expectOneLine(await teamTasks([command, scratchFolder()], env), /pg_dump/);
+  expectOneLine(await teamTasks(["backup", scratchFolder()], env), /pg_dump/);
 });
