@@ -3,6 +3,7 @@ import { expect, test, vi } from "vitest";
 import { newComment } from "../../src/store/outbox/commentEdits";
 import { backoffMs } from "../../src/store/outbox/retryQueue";
 import { taskPatch, deletion, reassignment, statusChange } from "../../src/store/outbox/taskEdits";
+import { withEdits } from "../../src/store/outbox/taskOverlay";
 import { memoryDisk } from "./handheld";
 import { gate, setUpSite } from "./site";
 
@@ -207,4 +208,61 @@ test("retries back off from about a second to half a minute at most", () => {
   expect(backoffMs(1)).toBeLessThanOrEqual(1000);
   expect(backoffMs(3)).toBeGreaterThan(backoffMs(2));
   expect(backoffMs(5000)).toBeLessThanOrEqual(30_000);
+});
+
+test("deleting a task that someone else has deleted is no failure", async () => {
+  const task = await site.lead.post("/tasks", { title: "Deleted twice" });
+  const handheld = await site.handheldOf(site.lead);
+  await site.admin.delete(`/tasks/${task.id}`);
+  await handheld.outbox.add(deletion(task));
+  await handheld.drained();
+  expect(handheld.entries()).toMatchObject([{ state: "sent" }]);
+});
+
+const assigneesOf = async task =>
+  (await site.admin.all(`/tasks/${task.id}/history`)).flatMap(({ after }) => after.assigneeId ?? []);
+
+test("an assignment that is replaced before it is sent never reaches its assignee", async () => {
+  const old = await site.lead.post("/tasks", { title: "Moved twice" });
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  const task = handheld.create("First title", { assignee: site.picker });
+  await handheld.outbox.add(taskPatch(task, { title: "Second title", assignee: site.lead }));
+  await handheld.outbox.add(reassignment([old], site.picker));
+  await handheld.outbox.add(reassignment([task, old], site.colleague));
+  await handheld.restart();
+  site.wifi.mend();
+  await handheld.drained();
+  expect(handheld.rejected()).toEqual([]);
+  expect(await titled("Second title")).toHaveLength(1);
+  for (const one of [task, old]) expect(await assigneesOf(one)).toEqual([site.colleague.id]);
+});
+
+test("an assignment whose answer was lost can still be replaced", async () => {
+  const handheld = await site.handheldOf(site.lead, { restMs: () => 60_000 });
+  site.wifi.spoil(WRITES, "lose");
+  const task = handheld.create("Arrived after all", { assignee: site.picker });
+  await until(() => handheld.outbox.store.getState().flow === "failing");
+  await handheld.outbox.add(taskPatch(task, { assignee: site.colleague }));
+  await handheld.drained();
+  expect(handheld.rejected()).toEqual([]);
+  expect(await assigneesOf(task)).toEqual([site.colleague.id, site.picker.id]);
+});
+
+test("an edit drawn over someone else's change does not pass for having seen it", async () => {
+  const task = await site.lead.post("/tasks", { title: "Covered" });
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  await handheld.outbox.add(taskPatch(task, { description: "Mine" }));
+  const newer = await site.admin.patch(`/tasks/${task.id}`, {
+    description: "Do not ship",
+    priority: "low",
+  });
+  const shown = withEdits({ task: newer, editsSent: 0 }, handheld.entries());
+  await handheld.outbox.add(taskPatch(shown, { description: "Mine again" }));
+  await handheld.outbox.add(taskPatch(shown, { priority: "high" }));
+  site.wifi.mend();
+  await handheld.drained();
+  expect(handheld.entries().map(entry => entry.state)).toEqual(["rejected", "rejected", "sent"]);
+  expect(await titled("Covered")).toMatchObject([{ description: "Do not ship", priority: "high" }]);
 });
