@@ -1,5 +1,6 @@
 import { expect, expectAccessible, signInOn, test } from "./support/fixtures";
 import { assignTo, button, cutCalls, field, openTask, taskRow, words } from "./support/taskSteps";
+import { jumpClock, serverThatJumps } from "./support/jumpingServer";
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -149,30 +150,31 @@ test("a move leaves out what changed hands or was deleted, names it, and moves t
   expect(await colleague.all("/tasks")).toMatchObject([{ title: "Bay 3" }]);
 });
 
-test("work done offline keeps its time, though the device's clock is set meanwhile", async ({
-  company,
-  device,
-}) => {
-  const { lead, picker } = company;
-  const task = await give(company, { dueAt: new Date(Date.now() - 31.5 * MINUTE).toISOString() });
-  const [handheld, desk] = await Promise.all([device(picker), device(lead)]);
-  for (const page of [handheld, desk]) await openTask(page, task);
-  const mend = await cutCalls(handheld);
-  const before = Date.now();
-  await button(handheld, "Mark done").click();
-  await button(handheld.getByRole("dialog"), "Mark done").click();
-  await expect(handheld.getByText("1 edit waiting")).toBeVisible();
-  const after = Date.now();
-  await handheld.clock.setSystemTime(Date.now() + 3 * HOUR);
-  await handheld.reload();
-  await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+test.describe("when the Wi-Fi returns 40 minutes later", () => {
+  test.use(serverThatJumps(40 * MINUTE));
 
-  await mend();
-  await expect(desk.getByText(/^Done .*\d.* · 3\d min late$/)).toBeVisible();
-  const [{ at, madeAt }] = await lead.all(`/tasks/${task.id}/history`);
-  expect((await lead.get(`/tasks/${task.id}`)).finishedAt).toBe(madeAt);
-  expect(Date.parse(madeAt)).toBeGreaterThan(before - 1000);
-  expect(Date.parse(madeAt)).toBeLessThan((after + Date.parse(at)) / 2);
+  test("work done offline keeps its time, though the device's clock is set meanwhile", async ({
+    server,
+    company,
+    device,
+  }) => {
+    const { lead, picker } = company;
+    const task = await give(company, { dueAt: new Date(Date.now() - 31.5 * MINUTE).toISOString() });
+    const [handheld, desk] = await Promise.all([device(picker), device(lead)]);
+    for (const page of [handheld, desk]) await openTask(page, task);
+    const mend = await cutCalls(handheld);
+    await button(handheld, "Mark done").click();
+    await button(handheld.getByRole("dialog"), "Mark done").click();
+    await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+    await jumpClock(server);
+    await handheld.clock.setSystemTime(Date.now() + 3 * HOUR);
+    await handheld.reload();
+    await expect(handheld.getByText("1 edit waiting")).toBeVisible();
+
+    await mend();
+    await expect(desk.getByText(/^Done .*\d.* · 3\d min late$/)).toBeVisible();
+    await expect(desk.getByText(/Received /)).toBeVisible();
+  });
 });
 
 for (const hours of [3, -3]) {

@@ -1,7 +1,7 @@
-import { BUILT } from "../test/support/serverProcess";
 import { expect, signInOn, test } from "./support/fixtures";
 import { DAY, smallHours } from "./support/smallHours";
 import { button, cutCalls, expectTiles, taskRow, tile, words } from "./support/taskSteps";
+import { jumpClock, serverThatJumps } from "./support/jumpingServer";
 
 function giver({ lead, picker }) {
   return (title, fields = {}) => lead.post("/tasks", { title, assigneeId: picker.id, ...fields });
@@ -55,12 +55,7 @@ test("in the small hours today is the phone's day, and each number opens the tas
 });
 
 test.describe("with a server whose clock can jump a day", () => {
-  const jump = `
-    const real = Date.now;
-    let ahead = 0;
-    Date.now = () => real() + ahead;
-    process.on("SIGUSR2", () => console.log("jumped", (ahead = ${DAY})));`;
-  test.use({ serverOptions: { program: ["--import", `data:text/javascript,${jump}`, ...BUILT] } });
+  test.use(serverThatJumps(DAY));
 
   test("a phone woken the next day shows that day's date and counts", async ({
     server,
@@ -78,8 +73,7 @@ test.describe("with a server whose clock can jump a day", () => {
     await signInOn(page, company.picker);
     await expectTiles(page, { Overdue: 0, "Due today": 1 });
 
-    process.kill(server.pid(), "SIGUSR2");
-    await expect.poll(() => server.output).toContain("jumped");
+    await jumpClock(server);
     await page.clock.fastForward(DAY);
 
     await expectTiles(page, { Overdue: 1, "Due today": 2 });

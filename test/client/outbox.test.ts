@@ -220,7 +220,9 @@ test("deleting a task that someone else has deleted is no failure", async () => 
 });
 
 const assigneesOf = async task =>
-  (await site.admin.all(`/tasks/${task.id}/history`)).flatMap(({ after }) => after.assigneeId ?? []);
+  (await site.admin.all(`/tasks/${task.id}/history`)).flatMap(
+    ({ after }) => after.assigneeId ?? []
+  );
 
 test("an assignment that is replaced before it is sent never reaches its assignee", async () => {
   const old = await site.lead.post("/tasks", { title: "Moved twice" });
