@@ -8,6 +8,19 @@ import typescript from "typescript-eslint";
 
 const SOURCE = ["{app,src,domain,server,bench,scripts}/**/*.{ts,tsx}", "index*.{ts,tsx}"];
 
+/** Each of these may import only from those after it, and from src/lib. */
+const APP_LAYERS = ["components", "hooks", "store", "api"].map(name => `src/${name}`);
+
+const ZONES = [
+  { target: "domain", from: ["app", "src", "server"] },
+  { target: "server", from: ["app", "src"] },
+  { target: "src", from: ["app", "server"] },
+  { target: "app", from: "server" },
+  ...APP_LAYERS.slice(1).map((target, above) => ({ target, from: APP_LAYERS.slice(0, above + 1) })),
+  { target: "src/lib", from: "src", except: ["./lib"] },
+  { target: "server/db", from: "server", except: ["./db", "./common"] },
+];
+
 export default defineConfig(
   { ignores: ["dist", ".expo", "test-results", "ios", "android"] },
   js.configs.recommended,
@@ -39,16 +52,20 @@ export default defineConfig(
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
-      "import-x/no-cycle": ["error", { ignoreExternal: true }],
-      "import-x/no-restricted-paths": [
+      "import-x/no-cycle": ["error", { ignoreExternal: true, includeTypes: true }],
+      "import-x/no-restricted-paths": ["error", { zones: ZONES }],
+    },
+  },
+  {
+    files: ["{app,src}/**"],
+    ignores: ["src/api/**"],
+    rules: {
+      "no-restricted-syntax": [
         "error",
         {
-          zones: [
-            { target: "domain", from: ["app", "src", "server"] },
-            { target: "server", from: ["app", "src"] },
-            { target: "src", from: ["app", "server"] },
-            { target: "app", from: "server" },
-          ],
+          selector:
+            "Property[key.name='path'] > :matches(Literal[value=/^\\u002f/], TemplateLiteral[quasis.0.value.raw=/^\\u002f/])",
+          message: "Only src/api holds the server's paths. Add a typed call there.",
         },
       ],
     },
