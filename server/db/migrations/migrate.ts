@@ -6,7 +6,7 @@ import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
 import { addIssueProgress } from "./002/issueProgress";
-import { addListIndexes } from "./002/listIndexes";
+import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
 import { updateNotionQueue } from "./002/notionQueue";
 import { addPresence } from "./002/presence";
 import { addTaskTimes } from "./002/taskTimes";
@@ -24,6 +24,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     createNotionTables,
   ],
   "002": [
+    dropOldListIndexes,
     // Later steps may index the columns that this one adds and fills.
     addTaskTimes,
     addPresence,

@@ -8,11 +8,15 @@ const BY_DUE = {
   by_creator_due: `"creatorId", "dueAt", number, status, priority, "assigneeId", "titleKey"`,
 };
 
+/** This goes first, so that the steps that rewrite tasks need not keep these indexes up to date. */
+export function dropOldListIndexes({ run }: Ddl): Promise<void> {
+  return run(...Object.keys(BY_DUE).map(name => `drop index finished_${name}`));
+}
+
 export function addListIndexes({ run }: Ddl): Promise<void> {
   return run(
     ...Object.entries(BY_DUE).flatMap(([name, key]) => [
       `create index unfinished_${name} on tasks (${key}) where stage = 0`,
-      `drop index finished_${name}`,
       `create index finished_${name} on tasks (${key}, "finishedAt") where stage = 1`,
     ]),
     `create index finished_by_assignee_finish on tasks

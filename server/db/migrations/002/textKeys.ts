@@ -6,6 +6,13 @@ import { rewriteColumn } from "../rewriteColumn";
 
 const TASKS_PER_READ = 5000;
 
+interface StoredTitle {
+  number: number;
+  id: string;
+  title: string;
+  titleKey: string;
+}
+
 /** An account keeps its spelling if another account has the normal one, so both still sign in. */
 async function respellEmails(ddl: Ddl): Promise<void> {
   const { rows } = await sql<{ id: string; email: string }>`
@@ -49,18 +56,43 @@ async function rekeyTeams(ddl: Ddl): Promise<void> {
   });
 }
 
-/** Most keys stay as they are. The trigram index follows those that change, on both stores. */
-async function rekeyTasks(ddl: Ddl, after: number = -1): Promise<void> {
-  const { rows } = await sql<{ number: number; id: string; title: string; titleKey: string }>`
-    select number, id, title, "titleKey" from tasks
-    where number > ${after} order by number limit ${TASKS_PER_READ}`.execute(ddl.db);
-  const changed = rows.flatMap(({ id, title, titleKey }): [string, string][] => {
-    const key = foldText(title);
-    return key === titleKey ? [] : [[id, key]];
+/** Most keys stay as they are. `onChanged` gets the numbers of each batch of tasks that did not. */
+async function rekeyTasks(
+  ddl: Ddl,
+  onChanged?: (numbers: number[]) => Promise<void>
+): Promise<void> {
+  for (let after: number | undefined = -1; after !== undefined;) {
+    const { rows }: { rows: StoredTitle[] } = await sql<StoredTitle>`
+      select number, id, title, "titleKey" from tasks
+      where number > ${after} order by number limit ${TASKS_PER_READ}`.execute(ddl.db);
+    const changed = rows
+      .map(row => ({ ...row, key: foldText(row.title) }))
+      .filter(row => row.key !== row.titleKey);
+    await rewriteColumn(
+      ddl,
+      "tasks",
+      "titleKey",
+      changed.map(({ id, key }) => [id, key])
+    );
+    if (changed.length > 0) await onChanged?.(changed.map(row => row.number));
+    after = rows[TASKS_PER_READ - 1]?.number;
+  }
+}
+
+/** SQLite's trigger would update the trigram index row by row, which is several times slower. */
+async function rekeyTasksInSqlite(ddl: Ddl): Promise<void> {
+  const { rows: triggers } = await sql<{ sql: string }>`
+    select sql from sqlite_schema where name = 'title_changed'`.execute(ddl.db);
+  await ddl.run(`drop trigger title_changed`);
+  await rekeyTasks(ddl, async numbers => {
+    const finished = sql`from tasks where +stage = 1 and number = any(${numbers})`;
+    await sql`delete from finished_titles where rowid in (select number ${finished})`.execute(
+      ddl.db
+    );
+    await sql`insert into finished_titles (rowid, title)
+      select number, "titleKey" ${finished} order by number`.execute(ddl.db);
   });
-  await rewriteColumn(ddl, "tasks", "titleKey", changed);
-  const last = rows[TASKS_PER_READ - 1];
-  if (last) return rekeyTasks(ddl, last.number);
+  await ddl.run(...triggers.map(trigger => trigger.sql));
 }
 
 export async function rewriteTextKeys(ddl: Ddl): Promise<void> {
@@ -80,5 +112,5 @@ export async function rewriteTextKeys(ddl: Ddl): Promise<void> {
   await fill(ddl, "users", "sortKey", "displayName", sortKeyOf);
   await fill(ddl, "teams", "sortKey", "name", sortKeyOf);
   await rekeyTeams(ddl);
-  await rekeyTasks(ddl);
+  await (ddl.dialect === "sqlite" ? rekeyTasksInSqlite(ddl) : rekeyTasks(ddl));
 }
