@@ -58,6 +58,22 @@ androidTest(
   }
 );
 
+androidTest("in a pocket it fetches only what it needs for alerts and offline work", async () => {
+  const picker = await openAsNewPicker();
+  await screen.findByLabelText("My tasks: 0");
+  await serviceRuns();
+  act(phone.pocket);
+  await assign(picker, "Stack bay 6", { dueAt: inTwoDays() });
+  await until(() => expect(phone.scheduled.size).toBeGreaterThan(0));
+
+  site.wifi.requests.length = 0;
+  await assign(picker, "Stack bay 7", { dueAt: inTwoDays() });
+  await until(() => expect(textOf(phone.scheduled.values())).toContain("Stack bay 7"));
+  expect(site.wifi.sent(/dashboard/)).toEqual([]);
+  act(phone.takeOut);
+  await screen.findByLabelText("My tasks: 2");
+});
+
 androidTest("swiped away, the app still rings and follows its reminders", async () => {
   const picker = await openAsNewPicker();
   await serviceRuns();

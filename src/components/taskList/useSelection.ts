@@ -5,6 +5,7 @@ import type { TaskFilter, TaskSort } from "../../../domain/taskFilter";
 import { useMatchingTasks } from "../../hooks/useMatchingTasks";
 import type { TaskListRead } from "../../hooks/useTaskList";
 import { showToast } from "../../store/toasts";
+import { useBackStep } from "../ui/useBackStep";
 
 export interface Selection {
   /** Undefined while no tasks are being chosen. */
@@ -37,6 +38,8 @@ export function useSelection(
   startsChoosing: boolean
 ): Selection {
   const [ticks, setTicks] = useState<Ticks | undefined>(startsChoosing ? new Map() : undefined);
+  // Where the page opened for choosing, the latest step was opening it.
+  useBackStep(ticks !== undefined && !startsChoosing, () => setTicks(undefined));
   const matchingTasks = useMatchingTasks();
   const { data: rows, hasNextPage } = list;
   const offline = list.fetchStatus === "paused";

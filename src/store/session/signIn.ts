@@ -80,8 +80,8 @@ function begin(session: Session, issuer: string | null): Promise<void> {
 export async function restoreSignIn(): Promise<void> {
   if (useSignIn.getState().ready) return;
   try {
-    await restoreDevice();
     restoreServerAddress();
+    await restoreDevice();
     const saved = tokenStore.read();
     if (saved) await begin(JSON.parse(saved) as Session, serverAddress());
   } catch {

@@ -16,7 +16,8 @@ async function keepWaiting(tokens: string[]): Promise<void> {
 }
 
 async function sendWaiting(): Promise<void> {
-  for (const token of waitingTokens()) {
+  // Read afresh each time, since the device may be given another server while a call is under way.
+  for (let [token] = waitingTokens(); token; [token] = waitingTokens()) {
     await callSignedOut(authCalls.signOut(token)).catch((error: unknown) => {
       if (!isRejection(error)) throw error;
     });

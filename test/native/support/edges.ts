@@ -1,6 +1,6 @@
 /** Stand-ins for the device's native modules. Everything above them is the app's real code. */
 import { configure } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Appearance } from "react-native";
 import "./background";
 import { phone as mockPhone } from "./phone";
 
@@ -153,6 +153,19 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: listener => ({
     remove: mockPhone.listen("tap", listener),
   }),
+}));
+
+jest.mock("expo-splash-screen", () => ({
+  preventAutoHideAsync: async () => true,
+  hide: () => mockPhone.listeners.splashGone.forEach(listener => listener()),
+}));
+
+Appearance.setColorScheme = scheme => void (mockPhone.theme.scheme = scheme);
+jest.mock("expo-system-ui", () => ({
+  setBackgroundColorAsync: async colour => void (mockPhone.theme.window = colour),
+}));
+jest.mock("expo-navigation-bar", () => ({
+  NavigationBar: ({ style }) => void (mockPhone.theme.buttons = style),
 }));
 
 jest.mock("@sentry/react-native", () => ({}));

@@ -32,7 +32,9 @@ function blank() {
     shown: [],
     tray: [],
     lastTap: null,
-    listeners: { radio: new Set(), appState: new Set(), tap: new Set() },
+    /** What the app has told the system about its theme. */
+    theme: {},
+    listeners: { radio: new Set(), appState: new Set(), tap: new Set(), splashGone: new Set() },
   };
 }
 
