@@ -44,6 +44,8 @@ const DEEDS: Record<string, string> = {
   "user.unlock": "lifted the lock on %",
   "user.password_change": "set a new password for %",
   "task.done_after_move": "marked % done, but it had been given to someone else",
+  "routine.create": "set up %",
+  "routine.delete": "stopped %",
   "issue.create": "reported %",
   "issue.photo_add": "added a photo to %",
   "issue.team_add": "brought a team in on %",
@@ -61,10 +63,12 @@ const LABELS: Record<string, string> = {
   pushEnabled: "Notifications",
   pushAssignments: "Assignment notifications",
   pushReminders: "Reminder notifications",
+  pushUpdates: "Update notifications",
   taskDatabaseId: "Task database",
   issueDatabaseId: "Issue database",
 };
 
+const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 const CHOICES = ["status", "priority", "severity", "category", "audience"];
 const PEOPLE = ["assignee", "manager", "lead"];
 
@@ -90,6 +94,7 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
   if (/(At|Until)$/.test(field)) return voice.time(String(value));
   if (CHOICES.includes(field)) return upperFirst(lowerCase(String(value)));
   if (Array.isArray(value)) return value.map(one => valueWords(field, one, voice)).join(", ");
+  if (field === "weekdays") return WEEKDAYS[Number(value) - 1] ?? String(value);
   if (!isPlainObject(value)) return String(value);
   // Inside a group, such as a Notion mapping, a key does not say what kind of value it holds.
   const parts = Object.entries(value).map(
@@ -126,6 +131,7 @@ function doerOf({ action, actor, source }: AuditEntry): string {
   if (action === "sync.conflict") return "The sync";
   // Notion acts as whoever set up the sync, who did not make the edit.
   if (source === "notion") return "Someone in Notion";
+  if (source === "server" && action === "task.create") return `A routine of ${actor.displayName}`;
   return source === "server" ? "The server" : actor.displayName;
 }
 

@@ -11,4 +11,6 @@ export const LIMITS = {
   search: 120,
   page: 200,
   tasksPerMove: 500,
+  assigneesPerRoutine: 200,
+  routinesPerOwner: 500,
 } as const;

@@ -8,8 +8,11 @@ export const BEAT_EVERY_MS = 25_000;
 /** The close code for a missing, expired or revoked sign-in. */
 export const CLOSED_SIGNED_OUT = 4401;
 
-/** What kind of record to fetch again. `people` covers the reporting line and the caller's account. */
-export type Topic = "tasks" | "people" | "issues" | "broadcasts";
+/**
+ * What kind of record to fetch again. `tasks` covers routines, and `people` the reporting line and
+ * the caller's account. `inbox` goes only to a client that asks for it in its hello.
+ */
+export type Topic = "tasks" | "people" | "issues" | "broadcasts" | "inbox";
 
 export type ServerMessage =
   | { type: "ready" }

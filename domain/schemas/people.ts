@@ -54,6 +54,7 @@ const togglesSchema = z.strictObject({
   pushEnabled: z.boolean(),
   pushAssignments: z.boolean(),
   pushReminders: z.boolean(),
+  pushUpdates: z.boolean(),
 });
 
 const teamRefSchema = z.object({ id: idSchema, name: z.string() });

@@ -20,6 +20,7 @@ import {
   teamSchema,
   userSchema,
 } from "../../domain/schemas/people";
+import { routineSchema } from "../../domain/schemas/routines";
 import { dashboardSchema, taskFeedSchema } from "../../domain/schemas/taskLists";
 import { taskSchema } from "../../domain/schemas/tasks";
 import {
@@ -51,6 +52,7 @@ const RECORDS = {
   Person: personRefSchema,
   Reminder: reminderSchema,
   Report: reportSchema,
+  Routine: routineSchema,
   Session: sessionSchema,
   Task: taskSchema,
   TaskFeed: taskFeedSchema,

@@ -1,6 +1,6 @@
 import jwt from "@fastify/jwt";
 import type { Api } from "../http/routes";
-import { followZone } from "../notifications/reminders";
+import { followZone } from "../notifications/zoneChanges";
 import { invalid, notAllowed, notSignedIn } from "../common/refusal";
 import type { ServerContext } from "../db/context";
 import { calendarIn, canonicalZone } from "../common/zones";

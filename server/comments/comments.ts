@@ -8,9 +8,14 @@ import { readPage } from "../db/paging";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 import type { Tables } from "../db/tables";
+import { tell } from "../notifications/send";
 import { conflict } from "../common/refusal";
 
+/** How much of a comment its notification quotes. */
+const EXCERPT_LENGTH = 140;
+
 export interface CommentParent {
+  number: number;
   id: string;
   title: string;
   createdAt: number;
@@ -21,6 +26,8 @@ export interface Commentable<Parent extends CommentParent> {
   type: Comment["parentType"];
   /** Refuses with 404 what the actor cannot see. */
   read(db: Db, actor: Actor, id: string): Promise<Parent>;
+  /** Who is told of a comment, besides those who have commented before. */
+  followers(parent: Parent): (string | null)[];
   announce(change: Change, parent: Parent): void | Promise<void>;
 }
 
@@ -41,6 +48,18 @@ function toComment({ seq, displayName, createdAt, ...row }: CommentRow): Comment
 export async function readComment(db: Db, id: string): Promise<Comment> {
   return toComment(
     await selectComments(db).where("comments.id", "=", id).executeTakeFirstOrThrow()
+  );
+}
+
+export async function commentersOn(db: Db, parentId: string): Promise<string[]> {
+  const authors = db.selectFrom("comments").select("authorId").distinct();
+  return (await authors.where("parentId", "=", parentId).execute()).map(row => row.authorId);
+}
+
+function excerptOf(body: string): string {
+  const characters = [...body.replace(/\s+/g, " ")];
+  return (
+    characters.slice(0, EXCERPT_LENGTH).join("") + (characters.length > EXCERPT_LENGTH ? "…" : "")
   );
 }
 
@@ -67,6 +86,11 @@ export async function addComment<Parent extends CommentParent>(
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A comment with this id already exists");
   await kind.announce(change, parent);
+  await tell(change, [...kind.followers(parent), ...(await commentersOn(tx, parentId))], {
+    event: `${kind.type}_comment`,
+    subject: parent.number,
+    detail: excerptOf(body),
+  });
   return readComment(tx, id);
 }
 

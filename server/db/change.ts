@@ -17,7 +17,8 @@ export interface AuditEvent {
   entityName: string;
   before?: AuditFields;
   after?: AuditFields;
-  /** Defaults to that of the change. */
+  /** This and `madeAt` default to those of the change. */
+  actorId?: string;
   madeAt?: number;
 }
 
@@ -80,7 +81,7 @@ export async function write<Result>(
       entries.push({
         seq: ++seq,
         id: randomUUID(),
-        actorId: actor.id,
+        actorId: event.actorId ?? actor.id,
         action,
         entityType: event.entityType ?? action.replace(/\..*/, ""),
         entityId,

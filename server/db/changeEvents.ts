@@ -3,8 +3,8 @@ import type { Topic } from "../../domain/live";
 
 /** Word that something changed, and for whom. It never carries the records themselves. */
 export interface ChangeEvent {
-  /** The last two are for the server: deliver what waits, and check who is still signed in. */
-  topic: Topic | "notifications" | "sessions";
+  /** The last three tell the server to push now, to push shortly, and to check who is signed in. */
+  topic: Topic | "notifications" | "heldNotifications" | "sessions";
   everyone?: true;
   to?: string[];
   /** These people, everyone above them, and the Superadmins. */

@@ -1,12 +1,13 @@
+import type { NotificationEvent, NotificationSubject } from "../../domain/notifications";
 import type { Role } from "../../domain/roles";
 import type { AuditEntry } from "../../domain/schemas/audit";
 import type { Comment } from "../../domain/schemas/comments";
-import type { Notification } from "../../domain/schemas/notifications";
 import type { Priority, TaskStatus } from "../../domain/tasks";
 import type { BroadcastTables } from "./tables/broadcasts";
 import type { IssueTables } from "./tables/issues";
 import type { NotionTables } from "./tables/notion";
 import type { PasswordTables } from "./tables/passwords";
+import type { RoutineTables } from "./tables/routines";
 
 // Times are epoch milliseconds. A column ending in `Key` holds folded text, to search and sort by.
 
@@ -32,6 +33,7 @@ export interface UserRow {
   pushEnabled: Flag;
   pushAssignments: Flag;
   pushReminders: Flag;
+  pushUpdates: Flag;
   /** The zone that their device last reported. */
   timeZone: string | null;
   /** They are away while this is in the future. */
@@ -95,19 +97,28 @@ export interface AuditRow {
   deviceId?: string | null;
 }
 
-/** A notification has one row for each of its subjects. A task's row goes when the task does. */
+/** A notification has one row for each of its events. */
 export interface NotificationRow {
   userId: string;
   createdAt: number;
   id: string;
-  /** Keeps the subjects in order. */
+  /** Keeps the events in order. */
   place: number;
-  /** The `number` of a task or, for the kind `issue`, of an issue. */
+  event: NotificationEvent;
+  about: NotificationSubject;
+  /** The `number` of the task, issue or routine. */
   subject: number;
-  kind: Notification["kind"];
-  /** Who caused it; nobody for a reminder. */
+  /** The start of a comment, the reason for a block, or the title of a task that has no link. */
+  detail: string | null;
+  /** Who caused it. Nobody sends a reminder, or what comes from Notion or a routine. */
   senderId: string | null;
+  /** Later than `createdAt` for an event that joined the notification. */
+  addedAt: number;
+  /** It has rung, or should not ring. */
   delivered: Flag;
+  read: Flag;
+  /** It hands the person work that they still have, and their toggles let it through. */
+  matters: Flag;
 }
 
 /** Kept once it is sent, so that a change of zone does not send it again. */
@@ -119,7 +130,8 @@ export interface ReminderRow {
   sent: Flag;
 }
 
-export interface Tables extends IssueTables, BroadcastTables, PasswordTables, NotionTables {
+export interface Tables
+  extends IssueTables, RoutineTables, BroadcastTables, PasswordTables, NotionTables {
   secrets: { name: string; value: string };
   users: UserRow;
   teams: { id: string; name: string; nameKey: string; sortKey: string; leadUserId: string | null };
@@ -146,4 +158,6 @@ export interface Tables extends IssueTables, BroadcastTables, PasswordTables, No
   receipts: { userId: string; key: string; fingerprint: string; resultId: string | null };
   reminders: ReminderRow;
   notifications: NotificationRow;
+  /** How far through a person's tasks, soonest due first, their reminders follow their new zone. */
+  zoneChanges: { userId: string; dueAt: number; number: number };
 }

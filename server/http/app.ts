@@ -21,6 +21,7 @@ import { importRoutes } from "../people/import/routes";
 import { peopleRoutes } from "../people/routes";
 import { Refusal } from "../common/refusal";
 import type { ServerContext } from "../db/context";
+import { routineRoutes } from "../routines/routes";
 import { taskReadRoutes } from "../tasks/readRoutes";
 import { taskWriteRoutes } from "../tasks/writeRoutes";
 import { teamRoutes } from "../team/routes";
@@ -45,6 +46,7 @@ const FEATURES: Routes[] = [
   importRoutes,
   taskReadRoutes,
   taskWriteRoutes,
+  routineRoutes,
   teamRoutes,
   issueRoutes,
   broadcastRoutes,

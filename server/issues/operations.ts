@@ -4,9 +4,10 @@ import { ISSUE_STATUS_NAMES, type IssueStatus, mayTriage, statusAfter } from "..
 import type { Conversion, Issue, IssuePatch, NewIssue } from "../../domain/schemas/issues";
 import type { Task } from "../../domain/schemas/tasks";
 import { differences } from "../audit/differences";
-import type { Commentable } from "../comments/comments";
+import { type Commentable, commentersOn } from "../comments/comments";
 import type { Change } from "../db/change";
-import { sendNotices } from "../notifications/send";
+import { tell } from "../notifications/send";
+import { activeManagersOf } from "../people/managers";
 import { findTeam } from "../people/teams";
 import { conflict, invalid, notAllowed } from "../common/refusal";
 import { createTask } from "../tasks/operations";
@@ -66,6 +67,9 @@ export async function createIssue(
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("An issue with this id already exists");
   change.announce({ topic: "issues", lineOf: [actor.id] });
+  const managerIds = (await activeManagersOf(tx, actor.id)).map(manager => manager.id);
+  const told = managerIds.slice(0, fields.severity === "high" ? 2 : 1);
+  await tell(change, told, { event: "issue_reported", subject: number });
   return readIssue(tx, actor, id);
 }
 
@@ -88,6 +92,10 @@ export async function updateIssue(change: Change, id: string, patch: IssuePatch)
   checkStatusMove(before, after.status);
   const changed = differences(editable(before), after);
   if (changed) await reviseIssue(change, before, { action: "issue.update", ...changed }, after);
+  if (changed?.after.status === "resolved") {
+    const told = [before.reporterId, ...(await commentersOn(change.tx, id))];
+    await tell(change, told, { event: "issue_resolved", subject: before.number });
+  }
   return readIssue(change.tx, change.actor, id);
 }
 
@@ -105,11 +113,7 @@ export async function bringInTeam(change: Change, id: string, teamId: string): P
   if (added.numInsertedOrUpdatedRows) {
     const after = { teamId, team: { id: teamId, name: team.name } };
     await reviseIssue(change, issue, { action: "issue.team_add", after });
-    if (team.leadUserId) {
-      const userId = team.leadUserId;
-      const subjects = [issue.number];
-      await sendNotices(change, [{ userId, kind: "issue", subjects, senderId: actor.id }]);
-    }
+    await tell(change, [team.leadUserId], { event: "team_added", subject: issue.number });
   }
   return readIssue(tx, actor, id);
 }
@@ -134,5 +138,6 @@ export async function convertIssue(change: Change, id: string, fields: Conversio
 export const ISSUE_COMMENTS: Commentable<IssueRow> = {
   type: "issue",
   read: readIssueRow,
+  followers: issue => [issue.reporterId],
   announce: announceIssueChange,
 };

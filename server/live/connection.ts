@@ -14,7 +14,8 @@ export class Connection {
     private readonly context: ServerContext,
     private readonly socket: WebSocket,
     readonly userId: string,
-    readonly sessionId: string
+    readonly sessionId: string,
+    readonly followsInbox: boolean
   ) {
     socket.on("pong", () => (this.answeredLastBeat = true));
   }

@@ -9,6 +9,9 @@ import type { ChangeEvent } from "../db/changeEvents";
 /** Changes within this time reach a device as one message. */
 const GATHER_MS = 150;
 
+/** Long enough for the rest of a queue to arrive, so that an assignment which it undoes never rings. */
+const HOLD_MS = 3000;
+
 /** Passes change events on to the devices, connected to this process, of the people they concern. */
 export class Hub {
   readonly connections = new Set<Connection>();
@@ -22,7 +25,12 @@ export class Hub {
 
   gather(event: ChangeEvent): void {
     if (this.connections.size === 0) return;
+    if (event.topic === "heldNotifications") {
+      setTimeout(() => this.gather({ ...event, topic: "notifications" }), HOLD_MS).unref();
+      return;
+    }
     this.gathered.push(event);
+    if (event.topic === "notifications") this.gathered.push({ ...event, topic: "inbox" });
     this.timer ??= setTimeout(() => this.flush().catch(this.onError), GATHER_MS);
   }
 
@@ -53,8 +61,9 @@ export class Hub {
 
     const news = new Map<Connection, Topic[]>();
     for (const [topic, events] of Object.entries(changes) as [Topic, ChangeEvent[]][]) {
-      for (const one of await this.audienceOf(events))
-        news.set(one, [...(news.get(one) ?? []), topic]);
+      for (const one of await this.audienceOf(events)) {
+        if (topic !== "inbox" || one.followsInbox) news.set(one, [...(news.get(one) ?? []), topic]);
+      }
     }
     for (const [connection, topics] of news) connection.send({ type: "changed", topics });
 

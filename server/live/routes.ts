@@ -4,7 +4,7 @@ import { BEAT_EVERY_MS, CLOSED_SIGNED_OUT, LIVE_PATH } from "../../domain/live";
 import { type ClientMessage, clientMessageSchema } from "../../domain/schemas/notifications";
 import { bearerOf } from "../auth/guard";
 import type { Routes } from "../http/routes";
-import { confirmReceipt } from "../notifications/inbox";
+import { confirmReceipt } from "../notifications/readMarks";
 import { Connection } from "./connection";
 import { Hub } from "./hub";
 
@@ -44,12 +44,12 @@ export const liveRoutes: Routes = async (app, context) => {
     const hear = async (message: ClientMessage | undefined): Promise<void> => {
       if (!message) return socket.close(CLOSED_BAD_MESSAGE, "Unknown message");
       if (!connection) {
-        const person =
-          message.type === "hello" && (await bearerOf(app, context, message.accessToken));
+        if (message.type !== "hello") return socket.close(CLOSED_SIGNED_OUT, "Signed out");
+        const person = await bearerOf(app, context, message.accessToken);
         if (!person) return socket.close(CLOSED_SIGNED_OUT, "Signed out");
         if (socket.readyState !== socket.OPEN) return;
         clearTimeout(patience);
-        connection = new Connection(context, socket, person.id, person.sessionId);
+        connection = new Connection(context, socket, person.id, person.sessionId, !!message.inbox);
         // The oldest give way, as they are likely the remains of a bad link.
         const siblings = [...hub.connections].filter(one => one.sessionId === person.sessionId);
         for (const old of siblings.slice(0, 1 - SOCKETS_PER_SIGN_IN))

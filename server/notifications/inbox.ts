@@ -1,18 +1,21 @@
 import { setImmediate } from "node:timers/promises";
-import { groupBy } from "es-toolkit/array";
+import { compact, groupBy, uniq } from "es-toolkit/array";
 import { sql } from "kysely";
+import { ruleOf } from "../../domain/notifications";
 import type { Paged, Paging } from "../../domain/schemas/common";
-import type { Notification } from "../../domain/schemas/notifications";
+import type { Notification, NotificationQuery } from "../../domain/schemas/notifications";
+import type { Task } from "../../domain/schemas/tasks";
 import type { SignedIn } from "../auth/sessions";
+import type { ServerContext } from "../db/context";
 import { isoTime } from "../db/isoTime";
-import { type Sorting, readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
+import { type Sorting, onePage, readPage, toPage } from "../db/paging";
 import { type Condition, isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { NotificationRow } from "../db/tables";
-import { issueVisibleTo } from "../issues/scope";
-import type { ServerContext } from "../db/context";
-import { assignmentWording, issueWording, reminderWording } from "./wording";
+import { visibleTo } from "../tasks/conditions";
+import { toTask, withPeople } from "../tasks/records";
+import { inInbox, notificationsOf } from "./scope";
+import { type ToldEvent, wordingOf } from "./wording";
 
 const OLDEST_FIRST: Sorting = { by: { createdAt: "number", id: "text" } };
 const NEWEST_FIRST: Sorting = { ...OLDEST_FIRST, descending: true };
@@ -20,117 +23,123 @@ const NEWEST_FIRST: Sorting = { ...OLDEST_FIRST, descending: true };
 /** Thousands can be waiting for someone who was away, and other calls get a turn between batches. */
 const PER_BATCH = 100;
 
-type Heading = Pick<NotificationRow, "id" | "createdAt" | "kind">;
+/** A page ends early once it names this many records, so that large moves keep it small. */
+const RECORDS_PER_PAGE = 500;
 
-interface Subject {
-  notificationId: string;
-  id: string;
-  title: string;
-  dueAt: number;
-  senderName: string | null;
+type Heading = Pick<NotificationRow, "id" | "createdAt">;
+type EventRow = ToldEvent & Pick<NotificationRow, "id" | "read"> & { recordId: string | null };
+
+function findEvents(
+  db: Db,
+  person: SignedIn,
+  only: Condition,
+  page: Heading[]
+): Promise<EventRow[]> {
+  const [times, ids] = [page.map(one => one.createdAt), page.map(one => one.id)];
+  return (
+    notificationsOf(db, person, only)
+      .leftJoin("tasks", on => on.onRef("tasks.number", "=", "subject").on("about", "=", "task"))
+      .leftJoin("issues", on => on.onRef("issues.number", "=", "subject").on("about", "=", "issue"))
+      .leftJoin("routines", on =>
+        on.onRef("routines.number", "=", "subject").on("about", "=", "routine")
+      )
+      .leftJoin("users", "users.id", "senderId")
+      .select(["notifications.id", "event", "subject", "detail", "read", "tasks.dueAt"])
+      .select(({ fn }) => [
+        "displayName as senderName",
+        fn.coalesce("tasks.id", "issues.id", "routines.id").as("recordId"),
+        fn.coalesce("tasks.title", "issues.title", "routines.title", "detail").as("title"),
+      ])
+      .where(isAmong("notifications.createdAt", times))
+      // With `|| ''` the planner tests each row, instead of looking up every pair of time and id.
+      .where(sql<boolean>`notifications.id || '' = any(${ids})`)
+      .orderBy("place")
+      .$castTo<EventRow>()
+      .execute()
+  );
 }
 
-const findSubjects = prepared((db, given: { userId: string; times: number[]; ids: string[] }) =>
-  db
-    .selectFrom("notifications")
-    .leftJoin("tasks", join => join.onRef("tasks.number", "=", "subject").on("kind", "<>", "issue"))
-    .leftJoin("issues", join =>
-      join.onRef("issues.number", "=", "subject").on("kind", "=", "issue")
-    )
-    .leftJoin("users", "users.id", "senderId")
-    .select(["notifications.id as notificationId", "dueAt", "displayName as senderName"])
-    .select(eb => eb.fn.coalesce("tasks.id", "issues.id").as("id"))
-    .select(eb => eb.fn.coalesce("tasks.title", "issues.title").as("title"))
-    .where("userId", "=", given.userId)
-    .where(isAmong("notifications.createdAt", given.times))
-    // With `|| ''` the planner tests each row, instead of looking up every pair of time and id.
-    .where(sql<boolean>`notifications.id || '' = any(${given.ids})`)
-    .orderBy("place")
-    .$castTo<Subject>()
-);
-
-/** Worded from today's records. Empty if its last task has gone since the heading was read. */
-function worded(
-  { id, kind, createdAt }: Heading,
-  subjects: Subject[],
-  zone: string
-): Notification[] {
-  const [first] = subjects;
+/** Worded from today's records. Empty if its last record has gone since the heading was read. */
+function worded({ id, createdAt }: Heading, events: EventRow[], zone: string): Notification[] {
+  const [first, ...rest] = events;
   if (!first) return [];
-  const senderName = first.senderName ?? "Notion";
-  const wording = {
-    issue: () => issueWording(first.title, senderName),
-    reminder: () => reminderWording(first, zone),
-    assignment: () => assignmentWording(first, subjects.length, senderName),
-  }[kind]();
-  const taskIds = kind === "issue" ? [] : subjects.map(task => task.id);
-  const issueId = kind === "issue" ? first.id : null;
-  return [{ id, kind, taskIds, issueId, ...wording, createdAt: isoTime(createdAt) }];
+  const { kind, about } = ruleOf(first.event);
+  const ids = uniq(compact(events.map(one => one.recordId)));
+  return [
+    {
+      id,
+      kind,
+      taskIds: about === "task" ? ids : [],
+      issueId: about === "issue" ? first.recordId : null,
+      issueIds: about === "issue" ? ids : [],
+      routineIds: about === "routine" ? ids : [],
+      ...wordingOf([first, ...rest], zone),
+      read: events.every(one => one.read === 1),
+      createdAt: isoTime(createdAt),
+    },
+  ];
 }
 
-async function readInbox(
+async function readNotifications(
   { db, settings }: ServerContext,
   person: SignedIn,
+  only: Condition,
   sorting: Sorting,
-  paging: Paging,
-  only: Condition = sql`true`
+  paging: Paging
 ): Promise<Paged<Notification>> {
-  const headings = db
-    .selectFrom("notifications")
-    .select(["createdAt", "id", sql<Heading["kind"]>`min(kind)`.as("kind")])
-    .where("userId", "=", person.id)
-    .where(only)
-    .where(
-      sql<boolean>`(kind <> 'issue'
-        or (select ${issueVisibleTo(person)} from issues where issues.number = subject))`
-    )
+  const headings = notificationsOf(db, person, only)
+    .select(eb => ["createdAt", "id", eb.fn.countAll<number>().as("records")])
     .groupBy(["createdAt", "id"]);
-  const { items, next } = await readPage(headings, sorting, paging, row => row);
+  const found = await onePage(headings, sorting, paging).execute();
+  let records = 0;
+  const filledAt = found.findIndex(heading => (records += heading.records) >= RECORDS_PER_PAGE);
+  const limit = filledAt < 0 ? paging.limit : Math.min(paging.limit, filledAt + 1);
+  const { items, next } = toPage(found, sorting, limit);
   if (items.length === 0) return { items: [], next };
 
-  const times = items.map(heading => heading.createdAt);
-  const ids = items.map(heading => heading.id);
-  const found = await findSubjects(db, { userId: person.id, times, ids });
-  const subjects = groupBy(found, subject => subject.notificationId);
+  const events = groupBy(await findEvents(db, person, only, items), event => event.id);
   const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
-  return { items: items.flatMap(one => worded(one, subjects[one.id] ?? [], zone)), next };
+  return { items: items.flatMap(one => worded(one, events[one.id] ?? [], zone)), next };
 }
 
 export function listNotifications(
   context: ServerContext,
   person: SignedIn,
-  paging: Paging
+  query: NotificationQuery
 ): Promise<Paged<Notification>> {
-  return readInbox(context, person, NEWEST_FIRST, paging);
+  const only: Condition = query.all ? inInbox(context.clock()) : sql`matters = 1`;
+  return readNotifications(context, person, only, NEWEST_FIRST, query);
 }
 
-const noteReceived = prepared((db, { userId, id }: { userId: string; id: string }) =>
-  db
-    .updateTable("notifications")
-    .set({ delivered: 1 })
-    .where("userId", "=", userId)
-    .where("delivered", "=", sql.lit(0))
-    .where("id", "=", id)
-);
-
-export async function confirmReceipt(db: Db, userId: string, id: string): Promise<void> {
-  await noteReceived(db, { userId, id });
+export function listTasksOf(
+  db: Db,
+  person: SignedIn,
+  id: string,
+  paging: Paging
+): Promise<Paged<Task>> {
+  const numbers = db
+    .selectFrom("notifications")
+    .select("subject")
+    .where(eb => eb.and({ userId: person.id, id, about: "task" }));
+  const tasks = db
+    .selectFrom("tasks")
+    .where("tasks.number", "in", numbers)
+    .where(visibleTo(person));
+  const soonestFirst: Sorting = { by: { "tasks.dueAt": "number", "tasks.number": "number" } };
+  return readPage(withPeople(tasks), soonestFirst, paging, toTask);
 }
 
-/** What no device has confirmed yet, oldest first. */
+/** What should ring and no device has confirmed yet, oldest first. */
 export async function* undelivered(
   context: ServerContext,
   person: SignedIn
 ): AsyncGenerator<Notification> {
+  const now = context.clock();
+  const waiting: Condition = sql`delivered = 0 and (matters = 1 or ${inInbox(now)})
+    and (event <> 'reminder' or (select "dueAt" from tasks where tasks.number = subject) >= ${now})`;
   for (let after: string | undefined; ; await setImmediate()) {
     const paging = { limit: PER_BATCH, after };
-    const { items, next } = await readInbox(
-      context,
-      person,
-      OLDEST_FIRST,
-      paging,
-      sql`delivered = 0`
-    );
+    const { items, next } = await readNotifications(context, person, waiting, OLDEST_FIRST, paging);
     yield* items;
     if (!next) return;
     after = next;

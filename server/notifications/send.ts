@@ -1,75 +1,137 @@
 import { randomUUID } from "node:crypto";
-import { groupBy, uniq } from "es-toolkit/array";
-import type { Notification } from "../../domain/schemas/notifications";
+import { groupBy, keyBy, uniq } from "es-toolkit/array";
+import { LIMITS } from "../../domain/limits";
+import {
+  NOTIFICATION_EVENTS,
+  type NotificationEvent,
+  TOGGLE_OF_KIND,
+  WORK_EVENTS,
+  ruleOf,
+} from "../../domain/notifications";
 import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import { isAmong } from "../db/sqlParts";
-import { type NotificationRow, Stage, type TaskRow } from "../db/tables";
+import type { Db } from "../db/store";
+import { type NotificationRow, flag } from "../db/tables";
 
+const JOIN_WITHIN_MS = 60_000;
+
+/** A change that waited this long is part of a queue, and the next edit in it may undo it. */
+const QUEUED_AFTER_MS = 1000;
+
+/** One event to tell one person of. */
 export interface Notice {
-  id?: string;
   userId: string;
-  kind: Notification["kind"];
-  /** The numbers of the tasks, or of the issue. */
-  subjects: number[];
-  /** Absent for a reminder, and for an assignment that was made in Notion. */
-  senderId?: string;
+  event: NotificationEvent;
+  /** The `number` of the task, issue or routine. */
+  subject: number;
+  detail?: string | null;
+  /** A reminder brings its own id, and so is a notification by itself. */
+  id?: string;
 }
 
-const findToggles = prepared((db, { id }: { id: string }) =>
+type Sending = Pick<Change, "tx" | "now" | "announce"> & Partial<Pick<Change, "madeAt">>;
+
+const findRecipients = prepared((db, { ids }: { ids: string[] }) =>
   db
     .selectFrom("users")
-    .select(["active", "pushEnabled", "pushAssignments", "pushReminders"])
-    .where("id", "=", id)
+    .select(["id", "pushEnabled", "pushAssignments", "pushReminders", "pushUpdates"])
+    .where(isAmong("id", ids))
+    .where("active", "=", 1)
 );
 
-/** Stores notifications with the change that caused them, for those who want that kind. */
+const findRecent = prepared(
+  (db, given: { ids: string[]; since: number; now: number; sender: string; events: string[] }) =>
+    db
+      .selectFrom("notifications")
+      .select(["userId", "createdAt", "id", "delivered"])
+      .select(eb => eb.fn.max("place").as("place"))
+      .where(isAmong("userId", given.ids))
+      .where("createdAt", ">", given.since)
+      .where("createdAt", "<=", given.now)
+      .where(eb => eb(eb.fn.coalesce("senderId", eb.val("")), "=", given.sender))
+      .where(isAmong("event", given.events))
+      .groupBy(["userId", "createdAt", "id", "delivered"])
+      .orderBy("createdAt")
+      .orderBy("place")
+);
+
+type Joinable = Awaited<ReturnType<typeof findRecent>>[number];
+
+/** For each of these people, the latest notification that more events of the group would join. */
+async function findJoinable(
+  tx: Db,
+  now: number,
+  senderId: string | null,
+  group: string,
+  ids: string[]
+): Promise<Record<string, Joinable>> {
+  const all = Object.keys(NOTIFICATION_EVENTS) as NotificationEvent[];
+  const events = all.filter(event => ruleOf(event).group === group);
+  const since = now - JOIN_WITHIN_MS;
+  const recent = await findRecent(tx, { ids, since, now, sender: senderId ?? "", events });
+  return keyBy(recent, row => row.userId);
+}
+
+/** Stores notifications with the change that caused them. The toggles decide only what rings. */
 export async function sendNotices(
-  { tx, now, announce }: Pick<Change, "tx" | "now" | "announce">,
-  notices: Notice[]
+  { tx, now, madeAt = now, announce }: Sending,
+  senderId: string | null,
+  wanted: Notice[]
 ): Promise<void> {
-  const rows: NotificationRow[] = [];
-  for (const { id = randomUUID(), userId, kind, subjects, senderId = null } of notices) {
-    const [user] = await findToggles(tx, { id: userId });
-    const wanted =
-      user && { assignment: user.pushAssignments, reminder: user.pushReminders, issue: 1 }[kind];
-    if (!wanted || !user.active || !user.pushEnabled || userId === senderId) continue;
-    subjects.forEach((subject, place) =>
-      rows.push({ userId, createdAt: now, id, place, subject, kind, senderId, delivered: 0 })
-    );
-  }
-  await insertAll(tx, "notifications", rows);
-  if (rows.length > 0) announce({ topic: "notifications", to: uniq(rows.map(row => row.userId)) });
-}
-
-/** Leaves out the tasks that nobody is working on. */
-export function numbersByAssignee(tasks: TaskRow[]): [userId: string, numbers: number[]][] {
-  const assigned = tasks.filter(task => task.assigneeId && task.stage === Stage.Unfinished);
-  return Object.entries(groupBy(assigned, task => task.assigneeId ?? "")).map(
-    ([userId, theirs]) => [userId, theirs.map(task => task.number)]
+  const notices = wanted.filter(notice => notice.userId !== senderId);
+  if (notices.length === 0) return;
+  const recipients = keyBy(
+    await findRecipients(tx, { ids: uniq(notices.map(notice => notice.userId)) }),
+    person => person.id
   );
+
+  const rows: NotificationRow[] = [];
+  const batches = groupBy(notices, ({ id, event }) => id ?? ruleOf(event).group ?? event);
+  for (const batch of Object.values(batches)) {
+    const { event, id: ownId } = batch[0] as Notice;
+    const { kind, about, group } = ruleOf(event);
+    const byPerson = groupBy(batch, notice => notice.userId);
+    const joinable = group
+      ? await findJoinable(tx, now, senderId, group, Object.keys(byPerson))
+      : {};
+    for (const [userId, theirs] of Object.entries(byPerson)) {
+      const person = recipients[userId];
+      if (!person) continue;
+      const rings = person.pushEnabled === 1 && person[TOGGLE_OF_KIND[kind]] === 1;
+      const earlier = joinable[userId];
+      const { id, createdAt, place, delivered } =
+        earlier && earlier.place + theirs.length < LIMITS.tasksPerMove
+          ? earlier
+          : { id: ownId ?? randomUUID(), createdAt: now, place: -1, delivered: flag(!rings) };
+      theirs.forEach(({ event, subject, detail = null }, index) =>
+        rows.push({
+          ...{ userId, createdAt, id, place: place + 1 + index, senderId, delivered },
+          ...{ event, about, subject, detail, addedAt: now, read: flag(false) },
+          matters: flag(rings && WORK_EVENTS.includes(event)),
+        })
+      );
+    }
+  }
+  if (rows.length === 0) return;
+  await insertAll(tx, "notifications", rows);
+  const queued = now - madeAt > QUEUED_AFTER_MS && rows.some(row => row.event === "assignment");
+  const topic = queued ? "heldNotifications" : "notifications";
+  announce({ topic, to: uniq(rows.map(row => row.userId)) });
 }
 
-/** One notification for each new assignee, however many tasks they were given. */
-export function notifyAssignees(change: Change, tasks: TaskRow[]): Promise<void> {
-  // The sync acts in a Superadmin's name, but they did not assign the task, and may be given it.
-  const senderId = change.source === "notion" ? undefined : change.actor.id;
-  const notices = numbersByAssignee(tasks).map(([userId, subjects]): Notice => ({
-    userId,
-    kind: "assignment",
-    subjects,
-    senderId,
-  }));
-  return sendNotices(change, notices);
+/** The sync acts in a Superadmin's name, but they did not make its changes, and are told of them. */
+export function senderOf({ source, actor }: Change): string | null {
+  return source === "app" ? actor.id : null;
 }
 
-const dropAbout = prepared((db, { userId, numbers }: { userId: string; numbers: number[] }) =>
-  db.deleteFrom("notifications").where("userId", "=", userId).where(isAmong("subject", numbers))
-);
-
-/** For tasks that are finished, or no longer their assignee's. So an inbox holds no dead weight. */
-export async function withdrawNotices({ tx }: Change, tasks: TaskRow[]): Promise<void> {
-  for (const [userId, numbers] of numbersByAssignee(tasks))
-    await dropAbout(tx, { userId, numbers });
+/** Tells each of these people, once, of something that the change's actor did. */
+export function tell(
+  change: Change,
+  people: (string | null | undefined)[],
+  notice: Omit<Notice, "userId">
+): Promise<void> {
+  const notices = uniq(people).flatMap(userId => (userId ? { ...notice, userId } : []));
+  return sendNotices(change, senderOf(change), notices);
 }

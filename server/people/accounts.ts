@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { union } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { isSuperadmin } from "../../domain/roles";
+import { mayCreateTasks } from "../../domain/tasks";
 import type { AuditFields } from "../../domain/schemas/audit";
 import {
   type NewUser,
@@ -20,6 +21,7 @@ import { TOPICS } from "../db/changeEvents";
 import { voidLinksOf } from "../passwords/resetLinks";
 import { setPassword } from "../passwords/setPassword";
 import { conflict, invalid } from "../common/refusal";
+import { passRoutinesOn } from "../routines/operations";
 import { type Part, viewersOfTasksWith } from "../tasks/viewers";
 import { redrawLines, resetScopes } from "./lines";
 import { checkPlace } from "./reportingRules";
@@ -76,6 +78,7 @@ export function newUserRow(
     pushEnabled: 1,
     pushAssignments: 1,
     pushReminders: 1,
+    pushUpdates: 1,
     timeZone: null,
     awayUntil: null,
     lastSeenAt: null,
@@ -145,6 +148,7 @@ export async function updateUser(
       pushEnabled: flag(wanted.pushEnabled),
       pushAssignments: flag(wanted.pushAssignments),
       pushReminders: flag(wanted.pushReminders),
+      pushUpdates: flag(wanted.pushUpdates),
     })
     .where("id", "=", id)
     .execute();
@@ -158,6 +162,8 @@ export async function updateUser(
   for (const action of actionsFor(changed.after)) {
     change.audit({ action, entityId: id, entityName: user.displayName, ...changed });
   }
+
+  if (!user.active || !mayCreateTasks(user)) await passRoutinesOn(change, id);
 
   let rescoped: string[] = [];
   if (isSuperadmin(user) !== isSuperadmin(before)) {

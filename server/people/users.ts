@@ -47,6 +47,7 @@ export function toUser(row: NamedUserRow): User {
     pushEnabled: row.pushEnabled === 1,
     pushAssignments: row.pushAssignments === 1,
     pushReminders: row.pushReminders === 1,
+    pushUpdates: row.pushUpdates === 1,
     createdAt: isoTime(row.createdAt),
   });
 }

@@ -3,6 +3,7 @@ import { mayUnassign } from "../../domain/tasks";
 import { conflict, invalid, notAllowed } from "../common/refusal";
 import type { Change } from "../db/change";
 import { prepared } from "../db/prepared";
+import type { UserRow } from "../db/tables";
 import type { NamedTaskRow } from "./records";
 
 export type AssigneeColumns = Pick<
@@ -17,6 +18,13 @@ const NOBODY: AssigneeColumns = {
   teamId: null,
 };
 
+export function assigneeColumns(
+  person: Pick<UserRow, "id" | "displayName" | "active" | "teamId">
+): AssigneeColumns {
+  const { id, displayName, active, teamId } = person;
+  return { assigneeId: id, assigneeName: displayName, assigneeActive: active, teamId };
+}
+
 /** `depth` is null unless the person is the actor or under them. */
 export const findPerson = prepared((db, { id, actorId }: { id: string; actorId: string }) =>
   db
@@ -30,7 +38,7 @@ export const findPerson = prepared((db, { id, actorId }: { id: string; actorId: 
 
 /** The chosen assignee, if the actor may give them work. */
 export async function checkedAssignee(
-  { tx, actor }: Pick<Change, "tx" | "actor">,
+  { tx, actor }: Change,
   id: string | null
 ): Promise<AssigneeColumns> {
   if (id === null) {
@@ -45,10 +53,5 @@ export async function checkedAssignee(
   if (!person.active) {
     throw conflict(`${person.displayName} is deactivated and cannot be given new work`);
   }
-  return {
-    assigneeId: id,
-    assigneeName: person.displayName,
-    assigneeActive: 1,
-    teamId: person.teamId,
-  };
+  return assigneeColumns({ ...person, id });
 }

@@ -2,6 +2,7 @@ import { ErrorCode } from "../../domain/errors";
 import { Refusal } from "../common/refusal";
 import type { Change } from "../db/change";
 import { Stage } from "../db/tables";
+import { tell } from "../notifications/send";
 import { dateOfEdit, unseenChanges } from "./crossedEdits";
 import { entriesSince } from "./entriesSince";
 import { announceTaskChange } from "./save";
@@ -47,6 +48,11 @@ export async function recordDoneAfterMove(
 
   const madeAt = dateOfEdit(change, task, seen);
   change.audit({ action: ACTION, entityId: id, entityName: task.title, madeAt });
+  const moverId = move.source === "app" ? move.by.id : null;
+  await tell(change, [task.assigneeId, moverId], {
+    event: "done_after_move",
+    subject: task.number,
+  });
   announceTaskChange(change, [task]);
   return true;
 }

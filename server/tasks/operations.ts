@@ -17,7 +17,7 @@ import type { Change } from "../db/change";
 import { isoTime } from "../db/isoTime";
 import { prepared } from "../db/prepared";
 import { Stage, type TaskRow } from "../db/tables";
-import { checkedAssignee, findPerson } from "./assignees";
+import { type AssigneeColumns, checkedAssignee, findPerson } from "./assignees";
 import { checkClashes, dateOfEdit } from "./crossedEdits";
 import { entriesSince } from "./entriesSince";
 import { type NamedTaskRow, readTaskRow, toTask } from "./records";
@@ -54,20 +54,17 @@ async function saveOne(change: Change, task: TaskWrite): Promise<Task> {
   return toTask(saved);
 }
 
-/** A new task, checked and ready for `saveTasks`. */
-export async function draftTask(
-  change: Change,
+/** A new task, ready for `saveTasks`. The caller has checked that its people may have it. */
+export function newTaskRow(
+  { now, madeAt }: Change,
   { id = timeOrderedId(), ...fields }: NewTask,
+  people: AssigneeColumns & Pick<NamedTaskRow, "creatorId" | "creatorName">,
   { status, sourceIssueId = null, routineId = null }: Provenance = {}
-): Promise<TaskWrite> {
-  const { tx, actor, now, madeAt } = change;
-  const [creator] = await findPerson(tx, { id: actor.id, actorId: actor.id });
-  const after = {
+): NamedTaskRow {
+  return {
     id,
     ...columnsOf(patched(BLANK_TASK, { ...fields, status }, isoTime(madeAt))),
-    ...(await checkedAssignee(change, fields.assigneeId ?? null)),
-    creatorId: actor.id,
-    creatorName: creator?.displayName ?? null,
+    ...people,
     sourceIssueId,
     routineId,
     notionPageId: null,
@@ -80,7 +77,6 @@ export async function draftTask(
     stage: Stage.Unfinished,
     updatedAt: now,
   };
-  return { after, madeAt };
 }
 
 export async function createTask(
@@ -88,10 +84,17 @@ export async function createTask(
   fields: NewTask,
   provenance?: Provenance
 ): Promise<Task> {
-  if (fields.id && (await findTaskId(change.tx, { id: fields.id })).length > 0) {
+  const { tx, actor, madeAt } = change;
+  if (fields.id && (await findTaskId(tx, { id: fields.id })).length > 0) {
     throw conflict("A task with this id already exists");
   }
-  return saveOne(change, await draftTask(change, fields, provenance));
+  const [creator] = await findPerson(tx, { id: actor.id, actorId: actor.id });
+  const people = {
+    creatorId: actor.id,
+    creatorName: creator?.displayName ?? null,
+    ...(await checkedAssignee(change, fields.assigneeId ?? null)),
+  };
+  return saveOne(change, { after: newTaskRow(change, fields, people, provenance), madeAt });
 }
 
 export async function updateTask(change: Change, id: string, patch: TaskPatch): Promise<Task> {
@@ -125,5 +128,6 @@ export async function deleteTask(change: Change, id: string): Promise<void> {
 export const TASK_COMMENTS: Commentable<NamedTaskRow> = {
   type: "task",
   read: readTaskRow,
+  followers: task => [task.assigneeId, task.creatorId],
   announce: (change, task) => announceTaskChange(change, [task]),
 };

@@ -10,12 +10,7 @@ import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
 import { Stage, type TaskRow } from "../db/tables";
-import { notifyAssignees, withdrawNotices } from "../notifications/send";
-import {
-  cancelReminders,
-  scheduleReminders,
-  withdrawMissedReminders,
-} from "../notifications/reminders";
+import { notifyOfTasks } from "../notifications/taskNotices";
 import { personRef } from "../people/users";
 import { type NamedTaskRow, toTask } from "./records";
 import { announceIssueChange } from "../issues/save";
@@ -47,6 +42,8 @@ function withAuditEntry({ audit, now }: Change, task: TaskWrite): TaskWrite | un
   const deleted = after.stage === Stage.Deleted;
   const action = deleted ? "task.delete" : before ? "task.update" : "task.create";
   const revision = audit({
+    // A routine's tasks are made by the server, in the name of its owner.
+    actorId: before ? undefined : after.creatorId,
     action,
     entityId: after.id,
     entityName: after.title,
@@ -71,23 +68,6 @@ const updateRow = prepared((db, row: TaskRow) =>
     .where("number", "=", row.number)
 );
 
-/** Notifications and reminders follow the assignee, and stop with the task. */
-async function keepAssigneesTold(change: Change, edits: TaskWrite[]): Promise<void> {
-  const changing = (...fields: (keyof TaskRow)[]): TaskWrite[] =>
-    edits.filter(({ before, after }) => fields.some(field => before?.[field] !== after[field]));
-  const were = (some: TaskWrite[]): TaskRow[] => compact(some.map(edit => edit.before));
-  const are = (some: TaskWrite[]): TaskRow[] => some.map(edit => edit.after);
-
-  await withdrawNotices(change, were(changing("assigneeId", "stage")));
-  await notifyAssignees(change, are(changing("assigneeId")));
-  for (const { before, after } of changing("dueAt")) {
-    if (before) await withdrawMissedReminders(change, after);
-  }
-  const retimed = changing("assigneeId", "stage", "dueAt");
-  await cancelReminders(change, were(retimed));
-  await scheduleReminders(change, are(retimed));
-}
-
 /**
  * The one place where tasks are written, whoever asks: the rows, their audit entries, handovers,
  * reminders and notifications. The caller has checked that the edits are allowed.
@@ -106,7 +86,7 @@ export async function saveTasks(change: Change, wanted: TaskWrite[]): Promise<Na
     before?.assigneeId ? { taskNumber: number, revision, fromId: before.assigneeId } : []
   );
   await insertAll(tx, "handovers", handovers);
-  await keepAssigneesTold(change, edits);
+  await notifyOfTasks(change, edits);
 
   if (edits.length > 0)
     announceTaskChange(

@@ -14,6 +14,9 @@ const MANAGERS = "ok ok ok 403 403 403 403 401 401";
 const SUPERADMIN = "ok 403 403 403 403 403 403 401 401";
 const IN_SCOPE = "ok ok ok ok ok ok 404 401 401";
 const LEADS_IN_SCOPE = "ok ok ok ok ok 403 404 401 401";
+const OWNER_AND_ABOVE = "ok ok ok ok ok 404 404 401 401";
+
+const SWEEP = { title: "Sweep", weekdays: [7], startTime: "06:00", dueTime: "07:00" };
 
 /** Each route: what each caller gets, and what is sent. `id` fills the route's parameter. */
 async function table(
@@ -23,6 +26,7 @@ async function table(
 ) {
   const { task, issue, photoKey, broadcast } = records;
   const newTask = () => lead.post("/tasks", { title: "Count", assigneeId: picker.id });
+  const newRoutine = () => lead.post("/routines", { ...SWEEP, assigneeIds: [picker.id] });
   const newIssue = () => picker.post("/issues", SPILL);
   const tokens = async () => ({
     body: { refreshToken: (await server.signIn(spare)).session.refreshToken },
@@ -56,6 +60,9 @@ async function table(
     "POST /me/password": [STAFF, { body: { currentPassword: PASSWORD, password: PASSWORD } }],
     "GET /live": ["ok ok ok ok ok ok ok 4401 4401"],
     "GET /notifications": [STAFF],
+    "GET /notifications/unread": [STAFF],
+    "GET /notifications/:id/tasks": [STAFF, { id: randomUUID() }],
+    "POST /notifications/read": [STAFF],
     "GET /reminders": [STAFF],
     "GET /teams": [STAFF],
     "GET /teams/:id": [STAFF, { id: team.id }],
@@ -80,6 +87,15 @@ async function table(
     "GET /tasks/:id/history": [IN_SCOPE, task],
     "GET /tasks/:id/comments": [IN_SCOPE, task],
     "POST /tasks/:id/comments": [IN_SCOPE, { id: task.id, body: comment }],
+
+    "GET /routines": [STAFF],
+    "POST /routines": [LEADS, caller => ({ body: { ...SWEEP, assigneeIds: [caller.id] } })],
+    "GET /routines/:id": [OWNER_AND_ABOVE, newRoutine],
+    "PATCH /routines/:id": [
+      OWNER_AND_ABOVE,
+      async () => ({ ...(await newRoutine()), body: { title: "Mop" } }),
+    ],
+    "DELETE /routines/:id": [OWNER_AND_ABOVE, newRoutine],
 
     "GET /issues": [STAFF],
     "POST /issues": [STAFF, { body: SPILL }],
@@ -148,7 +164,7 @@ test("every route answers each role, an outsider, a leaver and a stranger as the
   async function call(route, caller, request) {
     if (route === "GET /live") return (await openLive(server.url, caller)).closedWith ?? "ok";
     const [method, path] = route.split(" ");
-    const given = typeof request === "function" ? await request() : request;
+    const given = typeof request === "function" ? await request(caller) : request;
     const { id, query = "", body, headers } = given;
     const { status } = await caller.send(
       method,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { write } from "../../server/db/change";
-import { followZone, sendDueReminders } from "../../server/notifications/reminders";
+import { sendDueReminders } from "../../server/notifications/reminders";
+import { finishZoneChanges, followZone } from "../../server/notifications/zoneChanges";
 import { createTask } from "../../server/tasks/operations";
 import { eventually, openLive } from "../support/liveSocket";
 import { DAY, HOUR, startCompany } from "../support/testServer";
@@ -102,7 +103,7 @@ test.each([
 
 test("a reminder that was missed is not pushed once its task has been postponed", async () => {
   const { server, lead, picker } = await startCompany();
-  await picker.patch("/me", { pushAssignments: false });
+  await picker.patch("/me", { pushAssignments: false, pushUpdates: false });
   const assign = (title, after) =>
     lead.post("/tasks", { title, dueAt: server.in(2 * HOUR + after), assigneeId: picker.id });
   const postponed = await assign("Postponed", 1);
@@ -148,4 +149,58 @@ test("08:00 is found on both sides of a change of the clocks", async () => {
     "2027-03-28T20:30",
     "2027-03-28T21:30",
   ]);
+});
+
+test("with more tasks than a request should wait for, the job finishes a change of zone", async () => {
+  const { server, lead, picker } = await startCompany();
+  const task = { title: "Sweep", dueAt: "2027-03-12T15:00:00Z", assigneeId: picker.id };
+  await write(server.context, lead, async change => {
+    for (let n = 0; n < 650; n++) await createTask(change, task);
+  });
+  await followZone(server.context, picker.id, "Asia/Tashkent");
+  await server.restart();
+  await finishZoneChanges(server.context);
+  expect(new Set(await upcoming(picker))).toEqual(
+    new Set(["2027-03-12T03:00", "2027-03-12T13:00"])
+  );
+});
+
+test("no reminder goes out for a deadline that has passed, and a clock that jumps ahead uses none up", async () => {
+  const { server, lead, picker } = await startCompany();
+  await lead.post("/tasks", { title: "Sweep", dueAt: server.in(5 * HOUR), assigneeId: picker.id });
+  for (const jump of [6 * HOUR, 365 * DAY]) {
+    server.advance(jump);
+    await sendDueReminders(server.context);
+    server.advance(-jump);
+  }
+  expect(await reminded(server, picker)).toEqual([]);
+  server.advance(3 * HOUR);
+  await sendDueReminders(server.context);
+  expect(await reminded(server, picker)).toHaveLength(1);
+
+  server.advance(3 * HOUR);
+  const live = await openLive(server.url, await server.signIn(picker), { register: true });
+  await (await server.signIn(lead)).post("/tasks", { title: "Later", assigneeId: picker.id });
+  await eventually(() =>
+    expect(live.notifications().map(one => one.kind)).toEqual(["assignment", "assignment"])
+  );
+});
+
+test("someone who is away is reminded of nothing until they are back", async () => {
+  const { server, lead, picker } = await startCompany();
+  await lead.post("/tasks", {
+    title: "Sweep",
+    dueAt: "2027-03-11T15:00:00Z",
+    assigneeId: picker.id,
+  });
+  const awayUntil = Date.parse("2027-03-11T09:00:00Z");
+  await server.context.db
+    .updateTable("users")
+    .set({ awayUntil })
+    .where("id", "=", picker.id)
+    .execute();
+  expect(await upcoming(picker)).toEqual(["2027-03-11T13:00"]);
+  server.advance(DAY + 5 * HOUR);
+  await sendDueReminders(server.context);
+  expect(await reminded(server, picker)).toHaveLength(1);
 });

@@ -7,8 +7,11 @@ import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
+import { addInbox } from "./002/inbox";
+import { addListIndexes } from "./002/listIndexes";
 import { updateNotionQueue } from "./002/notionQueue";
 import { addPresence } from "./002/presence";
+import { addRoutines } from "./002/routines";
 import { addTaskTimes } from "./002/taskTimes";
 import { rewriteTextKeys } from "./002/textKeys";
 import { type Ddl, ddlFor } from "./ddl";
@@ -27,6 +30,8 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     dropOldListIndexes,
     // Later steps may index the columns that this one adds and fills.
     addTaskTimes,
+    addInbox,
+    addRoutines,
     addPresence,
     rewriteTextKeys,
     addIssueProgress,
