@@ -1,3 +1,4 @@
+import { mapValues } from "es-toolkit";
 import { expect, test } from "vitest";
 import { z } from "zod";
 import { dice } from "../../bench/dice";
@@ -30,9 +31,12 @@ test("no input made from a route's schema gets a 5xx, and each route accepts som
   const cursors = ["0"];
   const issues = [issue.id];
   while (issues.length < 10) issues.push((await picker.post("/issues", SPILL)).id);
+  const turn = { assigneeIds: [picker.id], weekdays: [1, 7], startTime: "22:00", dueTime: "06:00" };
+  const routine = await lead.post("/routines", { title: "Sweep", ...turn });
   const personFields = ["assigneeId", "managerId", "leadUserId", "under", "actorId"];
   const fields = {
     ...Object.fromEntries(personFields.map(name => [name, people])),
+    ...mapValues(turn, value => [value]),
     teamId: teams,
     taskIds: [[task.id], [task.id, spare.id, task.id]],
     entityId: [task.id],
@@ -47,6 +51,7 @@ test("no input made from a route's schema gets a 5xx, and each route accepts som
   // Only people who are not calling are edited, so that the callers stay signed in.
   const records = {
     tasks: [task.id, spare.id],
+    routines: [routine.id],
     issues,
     broadcasts: [broadcast.id],
     people: [colleague.id],

@@ -8,7 +8,6 @@ import { createCoreTables } from "./001/core";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
 import { addInbox } from "./002/inbox";
-import { addListIndexes } from "./002/listIndexes";
 import { updateNotionQueue } from "./002/notionQueue";
 import { addPresence } from "./002/presence";
 import { addRoutines } from "./002/routines";
@@ -60,6 +59,14 @@ export async function migrate({ db, dialect }: Store): Promise<void> {
         })),
     },
   });
+  const formats = await migrator.getMigrations();
+  const pending = formats.filter(format => !format.executedAt).map(format => format.name);
+  // A new store is made in no time, and needs no word.
+  if (pending.length > 0 && pending.length < formats.length) {
+    console.log(
+      `Upgrading the store to format ${pending.at(-1)}. With years of tasks, this can take a minute.`
+    );
+  }
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
     throw newerRelease();
