@@ -1,21 +1,9 @@
 import { expect, test } from "./support/fixtures";
+import { untilSaved } from "./support/storage";
 import { assignTo, button, cutCalls, openTask, taskRow, words } from "./support/taskSteps";
 
 const BANNER = "Offline – changes will sync";
 const yesterday = () => new Date(Date.now() - 86_400_000).toISOString();
-
-/** Waits until the device has saved each text in the storage row that is named with it. */
-function untilSaved(page, texts) {
-  return page.waitForFunction(
-    wanted =>
-      Object.entries(wanted).every(([row, text]) =>
-        Object.entries(localStorage).some(
-          ([key, value]) => key.endsWith(`/${row}`) && value.includes(text)
-        )
-      ),
-    texts
-  );
-}
 
 test("a lead who has opened many tasks can still hand one to a picker offline", async ({
   company: { lead, picker, colleague },

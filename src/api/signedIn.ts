@@ -3,7 +3,7 @@ import { authCalls } from "./auth";
 import type { Call, Send } from "./call";
 import { ServerError, isUnanswered } from "./serverError";
 
-/** The server as one person. It holds that person's tokens and can never take on another's. */
+/** Calls the server as one person. It holds that person's tokens and never anyone else's. */
 export interface SignedInServer {
   call: Send;
   session: () => Session;
@@ -57,7 +57,7 @@ export function signedInAs(first: Session, caller: Send, events: SignInEvents): 
     } catch (error) {
       if (closed || !hasStatus(error, 401)) throw error;
       if (session === sentWith) {
-        // The refresh's own 403 must not pass for a rejection of this call, which would drop an edit.
+        // If the refresh is refused with 403, this call still fails with 401, so its edit stays queued.
         await renew().catch((failure: unknown) => {
           throw isUnanswered(failure) ? failure : error;
         });

@@ -13,7 +13,7 @@ export function useUserList(params: UserFilter): PagedRead<User> {
 
 export function useAccount(id: string): Read<Account> {
   const { queries } = useUserSession().cache;
-  // A copy kept from this visit would fill the next one's form with values since changed.
+  // A cached copy would fill the form with out-of-date values the next time that it opens.
   useEffect(
     () => () => queries.removeQueries({ queryKey: peopleCalls.account({ id }).key }),
     [queries, id]

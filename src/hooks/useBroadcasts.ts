@@ -18,13 +18,13 @@ export function useBroadcastList(): PagedRead<Broadcast> {
 export function useOpenedBroadcast(id: string): Read<Broadcast> {
   const { outbox } = useUserSession();
   const fromDashboard = useUnreadBroadcasts().latest.find(broadcast => broadcast.id === id);
-  // Kept, because it leaves the unread as soon as it is marked.
+  // It is kept in state, because marking it takes it out of the unread ones at once.
   const [spare] = useState(fromDashboard);
   const read = useRecord(BROADCASTS, id, spare);
 
   const title = useIsUnsent(id) ? undefined : read.data?.title;
   const unread = read.data?.read === false;
-  // Once for each opening, or a mark that the server rejects would be queued again without end.
+  // It is marked once for each opening, or a mark that the server rejects would be queued again without end.
   const marked = useRef(false);
   useEffect(() => {
     if (!unread || title === undefined || marked.current) return;

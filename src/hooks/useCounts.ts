@@ -14,7 +14,7 @@ const JUST_AFTER_MS = 50;
 function useCounts<Counts extends Dashboard | Overview>(call: ReadCall<Counts>): Read<Counts> {
   const { cache } = useUserSession();
   const read = useServerData(call);
-  // Measured between two of the server's times, since the phone's clock may be minutes out.
+  // This is measured between two of the server's times, since the phone's clock may be minutes out.
   const lifeMs = read.data && Date.parse(read.data.nextChangeAt) - Date.parse(read.data.asOf);
   const expiry = lifeMs === undefined ? undefined : read.dataUpdatedAt + lifeMs + JUST_AFTER_MS;
 

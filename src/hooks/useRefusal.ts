@@ -4,7 +4,7 @@ import { discardPhoto } from "../lib/queuedPhotos";
 import { dependsOn } from "../store/outbox/answers";
 import { type ClashChoices, clashChoices } from "../store/outbox/clashes";
 import type { Edit, OutboxEntry } from "../store/outbox/edits";
-import { type ReopenedForm, abandon, formOf, reopen } from "../store/outbox/reopening";
+import { type ReopenedForm, abandon, reopenedFormFor, reopen } from "../store/outbox/reopening";
 import { draftNames } from "../store/session/drafts";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { warnOfStorage } from "../store/session/userSession";
@@ -43,7 +43,7 @@ function hrefOf(target: ReopenedForm): Href {
 export function useRefusal(entry: OutboxEntry): Refusal {
   const session = useUserSession();
   const viewer = useViewer();
-  const target = formOf(entry);
+  const target = reopenedFormFor(entry);
   const uploads = useOutboxEntries(other => !!other.photoId && dependsOn(other, entry));
   const [draftPhotos = []] = useDraft<string[]>(
     draftNames.photosOf(draftNames.refused(entry.creates ?? ""))

@@ -28,7 +28,7 @@ export function useSignInRouting(): void {
     } else if (isOpenToVisitors(route)) {
       wasSignedIn.current = false;
     } else {
-      // Where the last person had got to is not a link that the next one asked for.
+      // The next person must not be taken to the page that the last one had open.
       wanted.current = wasSignedIn.current ? "/" : href;
       startOverAt("/sign-in");
     }

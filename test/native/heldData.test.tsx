@@ -42,6 +42,13 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   await assign("Plan the shift", lead);
   await assign("Left behind", leaver);
   await admin.patch(`/admin/users/${leaver.id}`, { active: false });
+  const until = new Date(Date.now() + 86_400_000).toISOString();
+  await supervisor.post("/tasks", {
+    title: "Due while away",
+    assigneeId: otherPicker.id,
+    dueAt: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  await supervisor.put(`/team/people/${otherPicker.id}/away`, { until });
   await admin.post("/broadcasts", { title: "Fire drill", body: "At noon", audience: "all" });
   await openProbe(() => null, { as: supervisor });
   await savedHolds({
@@ -58,6 +65,7 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   const probe = await openProbe(() => ({
     underLead: useTaskList({ view, under: lead.id }),
     inactive: useTaskList({ view, assigneeId: "inactive" }),
+    away: useTaskList({ view, assigneeId: "away" }),
     found: useTaskList({ view, q: "dock" }),
     overdue: useTaskList({ view: "overdue" }),
     finished: useTaskList({ status: ["done"] }, "recent"),
@@ -70,9 +78,10 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   }));
   await screen.findByText(BANNER);
   const { now } = probe;
-  expect([now.underLead, now.inactive, now.found, now.overdue].map(titlesOf)).toEqual([
+  expect([now.underLead, now.inactive, now.away, now.found, now.overdue].map(titlesOf)).toEqual([
     ["Pick aisle 4"],
     ["Left behind"],
+    ["Due while away"],
     ["Pack dock 2"],
     [],
   ]);
@@ -80,7 +89,7 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   expect(now.finished).toMatchObject({ data: undefined, fetchStatus: "paused" });
   expect(now.opened.data.title).toBe("Pick aisle 4");
   expect(now.people.data.map(one => one.displayName)).toEqual(["Carl Colleague", "Pia Picker"]);
-  expect(now.overview.data.totals.open).toBe(4);
+  expect(now.overview.data.totals.open).toBe(5);
   expect(now.teams.data.map(team => team.name)).toEqual(["Packing"]);
   expect(titlesOf(now.broadcasts)).toEqual(["Fire drill"]);
 });

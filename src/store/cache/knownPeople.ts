@@ -1,6 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { ROLES } from "../../../domain/roles";
-import type { Colleague } from "../../../domain/schemas/people";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { Candidate, Overview } from "../../../domain/schemas/team";
 import { overviewCalls } from "../../api/overview";
@@ -8,38 +7,46 @@ import { ALWAYS_HELD } from "./alwaysHeld";
 import type { ListStart } from "./listStart";
 import type { CachedRecord, Stamped } from "./readOptions";
 
-function peopleInOverviews(queries: QueryClient): Colleague[] {
-  return queries
-    .getQueriesData<CachedRecord<Overview>>({ queryKey: overviewCalls.overview.keyPrefix })
-    .flatMap(([, data]) => data?.answer ?? [])
-    .flatMap(({ trail, reports }) => [...trail, ...reports.map(report => report.user)]);
+type KnownPerson = Pick<Candidate, "id" | "managerId"> & Partial<Pick<Candidate, "awayUntil">>;
+
+export interface KnownPeople {
+  byId: Map<string, KnownPerson>;
+  /** Everyone whom the viewer can assign is among them. */
+  complete: boolean;
 }
 
-/**
- * Gives a test of whether a task's assignee is under a manager. It answers `undefined` if the
- * device does not hold enough of the reporting line to tell, as for some deactivated people.
- */
-export function subtreeTest(
-  queries: QueryClient,
-  viewerId: string,
-  managerId: string
-): (task: Task) => boolean | undefined {
-  const assignable = queries.getQueryData<Stamped<ListStart<Candidate>>>(
-    ALWAYS_HELD.assignees.key
-  )?.answer;
-  const people = [...peopleInOverviews(queries), ...(assignable?.items ?? [])];
-  const managers = new Map(people.map(person => [person.id, person.managerId]));
-
-  return ({ assignee }) => {
-    if (!assignee || assignee.id === managerId || assignee.id === viewerId) return false;
-    // Every active person under the viewer can be assigned, so this one works elsewhere.
-    if (assignee.active && assignable?.more === false && !managers.has(assignee.id)) return false;
-    let above = managers.get(assignee.id);
-    for (let step = 0; above && step < ROLES.length; step++) {
-      if (above === managerId) return true;
-      if (above === viewerId) return false;
-      above = managers.get(above);
-    }
-    return above === null ? false : undefined;
+/** The people whom the viewer can assign, and those in any cached overview. */
+export function knownPeople(queries: QueryClient): KnownPeople {
+  const inOverviews = queries
+    .getQueriesData<CachedRecord<Overview>>({ queryKey: overviewCalls.overview.keyPrefix })
+    .flatMap(([, data]) => data?.answer ?? [])
+    .flatMap(({ trail, reports }) => [
+      ...trail,
+      ...reports.map(({ user, awayUntil }) => ({ ...user, awayUntil })),
+    ]);
+  const held = queries.getQueryData<Stamped<ListStart<Candidate>>>(ALWAYS_HELD.assignees.key);
+  const people = [...inOverviews, ...(held?.answer.items ?? [])];
+  return {
+    byId: new Map(people.map(person => [person.id, person])),
+    complete: held?.answer.more === false,
   };
+}
+
+/** Gives `undefined` if too little of the reporting line is known, as for some deactivated people. */
+export function isAssignedUnder(
+  { assignee }: Task,
+  managerId: string,
+  viewerId: string,
+  { byId, complete }: KnownPeople
+): boolean | undefined {
+  if (!assignee || assignee.id === managerId || assignee.id === viewerId) return false;
+  // Every active person under the viewer can be assigned, so this one works elsewhere.
+  if (assignee.active && complete && !byId.has(assignee.id)) return false;
+  let above = byId.get(assignee.id)?.managerId;
+  for (let step = 0; above && step < ROLES.length; step++) {
+    if (above === managerId) return true;
+    if (above === viewerId) return false;
+    above = byId.get(above)?.managerId;
+  }
+  return above === null ? false : undefined;
 }

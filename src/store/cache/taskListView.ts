@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { once } from "es-toolkit/function";
 import type { Calendar } from "../../../domain/calendar";
 import type { Task } from "../../../domain/schemas/tasks";
 import {
@@ -10,7 +11,7 @@ import {
 import { isMissingFrom } from "../outbox/edits";
 import { type TaskEntry, editsByTask, withEdits } from "../outbox/taskOverlay";
 import { type HeldTasks, wouldHold } from "./heldTasks";
-import { subtreeTest } from "./knownPeople";
+import { isAssignedUnder, knownPeople } from "./knownPeople";
 import { knownTasks } from "./knownTasks";
 import type { Stamped } from "./readOptions";
 
@@ -37,7 +38,7 @@ export interface TaskListFacts {
 
 export interface TaskListView {
   tasks: Task[];
-  /** For some task, the device could not tell whether its assignee is under the list's manager. */
+  /** The filter asks about people, and the device knows too little of some of them to be sure. */
   guessed: boolean;
 }
 
@@ -83,14 +84,19 @@ export function taskListView(facts: TaskListFacts): TaskListView {
   if (corrected.size === 0) return { tasks: rows, guessed: false };
 
   const { under } = filter;
-  const isUnder = under ? subtreeTest(queries, viewerId, under) : () => true;
+  const people = once(() => knownPeople(queries));
   const listedAssignees = new Set(rows.map(row => row.assigneeId));
   // The reporting line is tested apart from the other conditions, since its answer may be unknown.
-  const context = { viewerId, calendar, isUnder: () => true };
-  let guessed = false;
+  const context = {
+    viewerId,
+    calendar,
+    isUnder: () => true,
+    awayUntil: (id: string) => people().byId.get(id)?.awayUntil,
+  };
+  let guessed = filter.assigneeId === "away" && !people().complete;
   function belongs(task: Task | undefined): task is Task {
     if (!task || task.deleted || !matchesFilter(task, filter, context)) return false;
-    const placed = isUnder(task);
+    const placed = !under || isAssignedUnder(task, under, viewerId, people());
     if (placed !== undefined) return placed;
     if (listedAssignees.has(task.assigneeId)) return true;
     guessed = true;

@@ -40,7 +40,7 @@ function dependantsOf(create: OutboxEntry, outbox: Outbox): OutboxEntry[] {
 }
 
 /** Undefined if the edit came from no form, or its record is no longer there. */
-export function formOf(entry: OutboxEntry): ReopenedForm | undefined {
+export function reopenedFormFor(entry: OutboxEntry): ReopenedForm | undefined {
   const { kind, creates: again, about, shown } = entry;
   if (entry.recordGone || entry.clash) return undefined;
   if (kind === "comment") return { form: "comment", parent: shown as Comment };
@@ -67,7 +67,7 @@ function valuesOf(create: OutboxEntry, dependants: OutboxEntry[]): object {
  * because nothing else leads back to that form. It never replaces another draft.
  */
 export function reopen(entry: OutboxEntry, { outbox, drafts }: Stores): void {
-  const target = formOf(entry);
+  const target = reopenedFormFor(entry);
   const saved = drafts.store.getState();
   if (!target) return;
   if ("again" in target) {
