@@ -22,7 +22,10 @@ export interface Selection {
   selectAll: () => Promise<void>;
 }
 
-/** By id: the task when it was ticked, and whether its row was loaded then. */
+/**
+ * By id: the task when it was ticked, and whether the server had listed it then. Offline the device
+ * lists more rows than the server's first page, and their ticks must outlast the reconnection.
+ */
 type Ticks = Map<string, { task: Task; wasListed: boolean }>;
 
 function tellLargestMove(): void {
@@ -69,7 +72,7 @@ export function useSelection(
           .slice(0, LIMITS.tasksPerMove)
           .map(task => [
             task.id,
-            { task: listed.get(task.id) ?? task, wasListed: listed.has(task.id) },
+            { task: listed.get(task.id) ?? task, wasListed: !offline && listed.has(task.id) },
           ])
       );
       setTicks(current => current && chosen);
@@ -94,10 +97,10 @@ export function useSelection(
       const task = drawn.current.get(id);
       setTicks(current => {
         const next = new Map(current);
-        return next.delete(id) || !task ? next : next.set(id, { task, wasListed: true });
+        return next.delete(id) || !task ? next : next.set(id, { task, wasListed: !offline });
       });
     },
-    [full]
+    [full, offline]
   );
 
   return {
