@@ -4,8 +4,7 @@ import type { TaskConditions } from "./taskFilter";
 export const RESULT_DAYS = [1, 7, 30] as const;
 export type ResultDays = (typeof RESULT_DAYS)[number];
 
-export const OUTCOMES = ["done", "onTime", "late", "cancelled"] as const;
-export type Outcome = (typeof OUTCOMES)[number];
+export type Outcome = keyof Results;
 
 /** What each result counts. With a period's `finishedFrom` and `finishedTo`, the list it opens. */
 export const OUTCOME_CONDITIONS: Record<Outcome, TaskConditions> = {

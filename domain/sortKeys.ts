@@ -2,6 +2,8 @@ export type SortValue = string | number;
 
 /** Compares two sort keys of the same shape, value by value. */
 export function compareKeys(a: SortValue[], b: SortValue[]): number {
-  const deciding = a.findIndex((value, at) => value !== b[at]);
-  return deciding < 0 ? 0 : (a[deciding] ?? 0) < (b[deciding] ?? 0) ? -1 : 1;
+  for (let at = 0; at < a.length; at++) {
+    if (a[at] !== b[at]) return (a[at] as SortValue) < (b[at] as SortValue) ? -1 : 1;
+  }
+  return 0;
 }

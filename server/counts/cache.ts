@@ -106,7 +106,8 @@ async function readAfresh(db: Db, readUpTo: number, now: number): Promise<CacheS
     .where("dueAt", "<", UNDATED)
     .execute();
   for (const row of done) keep(tasks.groups, row);
-  return { ...tasks, chart: await OrgChart.read(db), readUpTo, newest: await latestEntry(db) };
+  const chart = await OrgChart.read(db, tasks.groups);
+  return { ...tasks, chart, readUpTo, newest: await latestEntry(db) };
 }
 
 async function readChanges(
@@ -118,7 +119,7 @@ async function readChanges(
   const { groups, readUpTo: since } = state;
   for (const stage of Object.values(Stage)) await readChangedTasks(db, state, stage, since);
   const peopleChanged = (await findChangeToPeople(db, { since })).length > 0;
-  const chart = peopleChanged ? await OrgChart.read(db) : state.chart;
+  const chart = peopleChanged ? await OrgChart.read(db, groups) : state.chart;
   const isTimeToTidy = state.doneFrom < now - DONE_KEPT_MS - HOUR_MS;
   const doneFrom = isTimeToTidy ? now - DONE_KEPT_MS : state.doneFrom;
   if (isTimeToTidy) groups.forgetDoneDueBefore(doneFrom);

@@ -9,12 +9,14 @@ import { type Tally, freshnessOf, tallyOf } from "./tally";
 /** Everything that the viewer sees, with no task in two tallies. */
 function visibleTallies({ chart, groups }: CountsCache, viewer: Viewer): Tally[] {
   const { id, calendar } = viewer;
-  const tallyFor = (assigneeId: string | null): Tally =>
-    groups.assignedTo(assigneeId).tally(calendar);
-  if (isSuperadmin(viewer)) return [null, ...chart.people.keys()].map(tallyFor);
-  const team = chart.selfAndBelow(id);
-  const elsewhere = groups.unfinishedMadeBy(id).filter(task => !team.has(task.assigneeId ?? ""));
-  return [...[...team].map(tallyFor), tallyOf(elsewhere, calendar)];
+  const team = isSuperadmin(viewer) ? chart.people : chart.selfAndBelow(id);
+  const rest = isSuperadmin(viewer)
+    ? groups.assignedTo(null).tally(calendar)
+    : tallyOf(
+        groups.unfinishedMadeBy(id).filter(task => !team.has(task.assigneeId ?? "")),
+        calendar
+      );
+  return [...team.values()].map(person => person.assigned.tally(calendar)).concat(rest);
 }
 
 export function dashboardFor(cache: CountsCache, viewer: Viewer): Dashboard {

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Colleague } from "../../domain/schemas/people";
 import type { Db } from "../db/store";
 import { toColleague } from "../people/users";
+import type { TaskGroup, TaskGroups } from "./taskGroups";
 
 export interface Person {
   id: string;
@@ -10,18 +11,19 @@ export interface Person {
   nameKey: string;
   sortKey: string;
   awayUntil: number | null;
+  assigned: TaskGroup;
   /** In order of name. */
   reports: Person[];
 }
 
 /** Everyone, and who reports to whom, at one moment. */
 export class OrgChart {
-  private readonly subtrees = new Map<string, Set<string>>();
+  private readonly subtrees = new Map<string, Map<string, Person>>();
 
   /** `people` is in order of name. */
   private constructor(readonly people: Map<string, Person>) {}
 
-  static async read(db: Db): Promise<OrgChart> {
+  static async read(db: Db, groups: TaskGroups): Promise<OrgChart> {
     const lines = await db
       .selectFrom("lines")
       .select(["managerId", "personId"])
@@ -34,7 +36,8 @@ export class OrgChart {
       .execute();
     const everyone = rows.map((row): Person => {
       const { id, nameKey, sortKey, awayUntil } = row;
-      return { id, user: toColleague(row), nameKey, sortKey, awayUntil, reports: [] };
+      const assigned = groups.assignedTo(id);
+      return { id, user: toColleague(row), nameKey, sortKey, awayUntil, assigned, reports: [] };
     });
     const byName = (some: Person[]): Person[] => sortBy(some, ["sortKey", "id"]);
     const people = new Map(byName(everyone).map(person => [person.id, person]));
@@ -46,22 +49,26 @@ export class OrgChart {
     return new OrgChart(people);
   }
 
-  /** The ids of this person and of everyone under them. */
-  selfAndBelow(id: string): Set<string> {
+  /** This person and everyone under them, by id. */
+  selfAndBelow(id: string): Map<string, Person> {
     const person = this.people.get(id);
-    if (!person) return new Set();
-    const ids =
+    if (!person) return new Map();
+    const team =
       this.subtrees.get(id) ??
-      new Set([id, ...person.reports.flatMap(report => [...this.selfAndBelow(report.id)])]);
-    this.subtrees.set(id, ids);
-    return ids;
+      new Map([
+        [id, person],
+        ...person.reports.flatMap(report => [...this.selfAndBelow(report.id)]),
+      ]);
+    this.subtrees.set(id, team);
+    return team;
   }
 
   /** From a manager down to someone, both included. Empty if that person is not under them. */
   trail(managerId: string, toId: string): Person[] {
     const manager = this.people.get(managerId);
     if (!manager || !this.selfAndBelow(managerId).has(toId)) return [];
+    if (managerId === toId) return [manager];
     const next = manager.reports.find(report => this.selfAndBelow(report.id).has(toId));
-    return [manager, ...(next ? this.trail(next.id, toId) : [])];
+    return [manager, ...this.trail(next?.id ?? "", toId)];
   }
 }

@@ -12,7 +12,8 @@ export interface CachedTask extends Countable {
 /** Some tasks, counted again only when they change, one falls due or the day differs. */
 export class TaskGroup {
   readonly tasks = new Set<CachedTask>();
-  private counted?: { tally: Tally; calendar: Calendar };
+  private counted?: Tally;
+  private countedAt?: Calendar;
 
   set(task: CachedTask, present: boolean): void {
     this.tasks[present ? "add" : "delete"](task);
@@ -20,15 +21,15 @@ export class TaskGroup {
   }
 
   tally(calendar: Calendar): Tally {
-    const { tally, calendar: then } = this.counted ?? {};
+    const { counted, countedAt: then } = this;
     const sameDay = then?.today === calendar.today && then.tomorrow === calendar.tomorrow;
-    if (tally && sameDay && then.now <= calendar.now && calendar.now <= tally.nextDue) return tally;
-    this.counted = { tally: tallyOf([...this.tasks], calendar), calendar };
-    return this.counted.tally;
+    if (counted && sameDay && then.now <= calendar.now && calendar.now <= counted.nextDue) {
+      return counted;
+    }
+    this.countedAt = calendar;
+    return (this.counted = tallyOf([...this.tasks], calendar));
   }
 }
-
-const NO_TASKS = new TaskGroup();
 
 type Groups = Map<string | null, TaskGroup>;
 
@@ -66,10 +67,10 @@ export class TaskGroups {
 
   /** With null, the unassigned tasks. */
   assignedTo(assigneeId: string | null): TaskGroup {
-    return this.byAssignee.get(assigneeId) ?? NO_TASKS;
+    return groupIn(this.byAssignee, assigneeId);
   }
 
   unfinishedMadeBy(creatorId: string): CachedTask[] {
-    return [...(this.byCreator.get(creatorId) ?? NO_TASKS).tasks];
+    return [...(this.byCreator.get(creatorId)?.tasks ?? [])];
   }
 }

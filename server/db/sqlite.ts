@@ -83,8 +83,8 @@ export function openSqlite(dataDir: string): Store {
   const database = new Database(sqliteFile(dataDir));
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
-  // In KB. The system caches the file too, so more would cost memory and gain little.
-  database.pragma("cache_size = -4000");
+  // In KB: room for a page of an index for each of 2,000 people. More would gain little.
+  database.pragma("cache_size = -8000");
   // In pages. The largest move of tasks fits, and so is not written twice.
   database.pragma("cache_spill = 3000");
   // A statement that writes many rows keeps its own undo log, which would otherwise go to a file.

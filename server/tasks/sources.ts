@@ -1,8 +1,10 @@
+import { setImmediate } from "node:timers/promises";
 import { type Expression, sql } from "kysely";
 import { isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
+import { FINISHED, UNFINISHED } from "../../domain/tasks";
 import type { ServerContext } from "../db/context";
-import { type Condition, allOf, isAmong, through } from "../db/sqlParts";
+import { type Condition, allOf, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
@@ -24,7 +26,13 @@ export type SortedBy = "due" | "revision";
 export type People = Expression<{ id: string }>;
 
 function matching({ viewer, all, stage }: TaskSearch, assignee?: string): Condition {
-  return allOf([atStage(stage), ...all.map(one => meets(one, viewer.calendar, assignee))]);
+  const ofStage = stage === Stage.Finished ? FINISHED : UNFINISHED;
+  const tests = all.map(one => {
+    // Testing for a status that the stage already implies would double the time of a long walk.
+    const isImplied = ofStage.every(status => one.status?.includes(status));
+    return meets(isImplied ? { ...one, status: undefined } : one, viewer.calendar, assignee);
+  });
+  return allOf([atStage(stage), ...tests]);
 }
 
 function visibleIn(tasks: TaskSource, search: TaskSearch): TaskSource {
@@ -74,8 +82,20 @@ export function teamOf(db: Db, managerId: string): People {
   return db.selectFrom("lines").select("personId as id").where("managerId", "=", managerId);
 }
 
-export function peopleAmong(db: Db, ids: string[]): People {
-  return db.selectFrom("users").select("id").where(isAmong("id", ids));
+/**
+ * Conditions on `people.id` that cut these people into batches. A whole company's work takes long
+ * to read, so other calls get a turn between them.
+ */
+export async function* inBatches(db: Db, people: People, size: number): AsyncGenerator<Condition> {
+  for (let from = ""; ; await setImmediate()) {
+    const onward: Condition = sql`people.id >= ${from}`;
+    const { rows } = await sql<{ id: string }>`select id from ${people} as people where ${onward}
+      order by id limit 1 offset ${sql.lit(size)}`.execute(db);
+    const next = rows[0]?.id;
+    yield allOf([onward, next && sql`people.id < ${next}`]);
+    if (!next) return;
+    from = next;
+  }
 }
 
 export function namesOneAssignee({ all }: TaskSearch): boolean {

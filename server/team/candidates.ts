@@ -26,10 +26,10 @@ export async function listCandidates(
 ): Promise<Paged<Candidate>> {
   const { calendar } = viewer;
   const { q = "", managerId, sort } = search;
-  const { chart, groups } = await currentCounts(context);
+  const { chart } = await currentCounts(context);
   const team = chart.selfAndBelow(viewer.id);
   const words = searchWords(q);
-  const loadOf = ({ id }: Person): Load => groups.assignedTo(id).tally(calendar);
+  const loadOf = ({ assigned }: Person): Load => assigned.tally(calendar);
   const choices = [...chart.people.values()]
     .filter(({ id, user }) => user.active && (isSuperadmin(viewer) || team.has(id)))
     .filter(({ user }) => !managerId || user.managerId === managerId)

@@ -62,7 +62,7 @@ function needsOwner(
   const dueWhileAway = ({ person }: LoadBranch): number => {
     const returns = returnTime(person, calendar.now);
     if (returns === null || !person.user.active) return 0;
-    const tasks = [...groups.assignedTo(person.id).tasks];
+    const tasks = [...person.assigned.tasks];
     return tasks.filter(task => isUnfinished(task) && task.dueTime < returns).length;
   };
   return {
@@ -81,7 +81,7 @@ export async function readOverview(
   const cache = await currentCounts(context);
   const { manager, trail } = findManager(cache.chart, viewer.id, query.managerId);
   const top = rollUp<Load, Tally>(manager, {
-    of: person => cache.groups.assignedTo(person.id).tally(calendar),
+    of: person => person.assigned.tally(calendar),
     sum: sumLoads,
     keepsListed: own => own.open > 0,
   });
@@ -99,9 +99,9 @@ export async function readOverview(
     lastSeenAt: isoTime(lastSeen.get(branch.person.id) ?? null),
   });
   const direct = new Map(top.reports.map(branch => [branch, reportOn(branch)]));
-  const changesAt = [top, ...team].map(({ person, own }) =>
-    Math.min(own.nextDue, returnTime(person, calendar.now) ?? UNDATED)
-  );
+  const changesAt = team
+    .concat(top)
+    .map(({ person, own }) => Math.min(own.nextDue, returnTime(person, calendar.now) ?? UNDATED));
   return {
     trail,
     person: reportOn(top),

@@ -1,9 +1,6 @@
-import { setImmediate } from "node:timers/promises";
-import { chunk } from "es-toolkit/array";
-import { type AliasedRawBuilder, sql } from "kysely";
+import { sql } from "kysely";
 import type { LocalDay } from "../../domain/calendar";
 import {
-  OUTCOMES,
   OUTCOME_CONDITIONS,
   type Outcome,
   RESULT_SORT_KEYS,
@@ -24,50 +21,58 @@ import { isoTime } from "../db/isoTime";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import { meets } from "../tasks/conditions";
-import { BY_ASSIGNEE_AND_FINISH, peopleAmong, throughPeople } from "../tasks/sources";
+import { BY_ASSIGNEE_AND_FINISH, inBatches, teamOf, throughPeople } from "../tasks/sources";
 import { type Branch, chooseRows, findManager, headcountOf, rollUp, rowFor } from "./rollUp";
 
-/** A month of a whole company's work takes long to read, so other calls get a turn between batches. */
-const PEOPLE_PER_BATCH = 500;
+/** A batch covers this many days of one person's work, all told. */
+const PERSON_DAYS_PER_BATCH = 15_000;
 
-/** For each outcome, the times at which one person's tasks were finished, joined by commas. */
-type FinishTimes = { id: string } & Record<Outcome, string | null>;
+/** One person's finished tasks, as "time,outcome,time,outcome…" with outcomes by their place here. */
+const NARROWEST_FIRST: Outcome[] = ["late", "onTime", "cancelled", "done"];
 
-/** One row for each person serves the sums by person and by day, which grouping by both would not. */
-async function* finishTimesOf(
+/** One row for each person serves the sums by person and by day, which is far quicker than grouping by both. */
+async function* finishedWork(
   context: ServerContext,
   viewer: Viewer,
-  ids: string[],
-  period: { from: string; to: string }
-): AsyncGenerator<FinishTimes[]> {
-  const all = [{ finishedFrom: period.from, finishedTo: period.to }];
+  managerId: string,
+  { from, to, days }: { from: string; to: string; days: number }
+): AsyncGenerator<{ id: string; work: string }[]> {
+  const all = [{ finishedFrom: from, finishedTo: to }];
+  const cases = NARROWEST_FIRST.map(
+    (outcome, place) =>
+      sql`when ${meets(OUTCOME_CONDITIONS[outcome], viewer.calendar)} then ${sql.lit(`,${place}`)}`
+  );
+  const work = sql<string>`string_agg(tasks."finishedAt" || case ${sql.join(cases, sql` `)} end, ',')`;
+  const people = teamOf(context.db, managerId);
   const search = { context, viewer, all, stage: Stage.Finished };
-  const timesOf = (outcome: Outcome): AliasedRawBuilder<string | null, Outcome> =>
-    sql<string | null>`string_agg(cast(tasks."finishedAt" as text), ',')
-      filter (where ${meets(OUTCOME_CONDITIONS[outcome], viewer.calendar)})`.as(outcome);
-  for (const some of chunk(ids, PEOPLE_PER_BATCH)) {
-    yield await throughPeople(search, peopleAmong(context.db, some), BY_ASSIGNEE_AND_FINISH)
-      .select([sql<string>`people.id`.as("id"), ...OUTCOMES.map(timesOf)])
-      .groupBy(sql`people.id`)
-      .execute();
-    await setImmediate();
-  }
+  const query = throughPeople(search, people, BY_ASSIGNEE_AND_FINISH)
+    .select([sql<string>`people.id`.as("id"), work.as("work")])
+    .groupBy(sql`people.id`);
+  const size = Math.ceil(PERSON_DAYS_PER_BATCH / days);
+  for await (const batch of inBatches(context.db, people, size))
+    yield await query.where(batch).execute();
 }
 
 function blankDay({ date, from, to }: LocalDay): DayResults {
   return { date, from: isoTime(from), to: isoTime(to), ...sumResults([]) };
 }
 
+function countIn(results: Results, outcome: Outcome): void {
+  if (outcome === "cancelled") results.cancelled++;
+  else results.done++;
+  if (outcome === "late") results.late++;
+  if (outcome === "onTime") results.onTime++;
+}
+
 /** Adds a person's tasks to the days on which they were finished, and returns their sum. */
-function addUp(row: FinishTimes, days: LocalDay[], byDay: DayResults[]): Results {
+function addUp(work: string, days: LocalDay[], byDay: DayResults[]): Results {
   const own = sumResults([]);
-  for (const outcome of OUTCOMES) {
-    const times = JSON.parse(`[${row[outcome] ?? ""}]`) as number[];
-    own[outcome] = times.length;
-    for (const time of times) {
-      const day = byDay[days.findIndex(({ to }) => time < to)];
-      if (day) day[outcome]++;
-    }
+  const values = JSON.parse(`[${work}]`) as number[];
+  for (let at = 0; at < values.length; at += 2) {
+    const time = values[at] as number;
+    const outcome = NARROWEST_FIRST[values[at + 1] as number] as Outcome;
+    countIn(own, outcome);
+    countIn(byDay[days.findIndex(({ to }) => time < to)] as DayResults, outcome);
   }
   return own;
 }
@@ -86,10 +91,10 @@ export async function readResults(
   const byDay = days.map(blankDay);
   const managerByDay = byDay.map(day => ({ ...day }));
   const byPerson = new Map<string, Results>();
-  const ids = [...chart.selfAndBelow(manager.id)];
-  for await (const rows of finishTimesOf(context, viewer, ids, period)) {
-    for (const row of rows) {
-      byPerson.set(row.id, addUp(row, days, row.id === manager.id ? managerByDay : byDay));
+  const asked = { ...period, days: query.days };
+  for await (const rows of finishedWork(context, viewer, manager.id, asked)) {
+    for (const { id, work } of rows) {
+      byPerson.set(id, addUp(work, days, id === manager.id ? managerByDay : byDay));
     }
   }
 

@@ -33,12 +33,23 @@ export function rollUp<Numbers, Own extends Numbers>(
   measure: Measure<Numbers, Own>
 ): Branch<Numbers, Own> {
   const own = measure.of(person);
+  const staysListed = person.user.active || measure.keepsListed(own);
+  if (person.reports.length === 0) {
+    return {
+      person,
+      own,
+      below: null,
+      whole: own,
+      headcount: 0,
+      isListed: staysListed,
+      reports: [],
+    };
+  }
   const reports = person.reports.map(report => rollUp(report, measure));
-  const below = reports.length > 0 ? measure.sum(reports.map(report => report.whole)) : null;
+  const below = measure.sum(reports.map(report => report.whole));
   const headcount = reports.reduce((sum, one) => sum + one.headcount + Number(one.isListed), 0);
-  const isListed = person.user.active || headcount > 0 || measure.keepsListed(own);
-  const whole = below ? measure.sum([own, below]) : own;
-  return { person, own, below, whole, headcount, isListed, reports };
+  const whole = measure.sum([own, below]);
+  return { person, own, below, whole, headcount, isListed: staysListed || headcount > 0, reports };
 }
 
 export function everyoneUnder<Node extends { reports: Node[] }>(
