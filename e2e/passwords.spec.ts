@@ -44,7 +44,7 @@ mailTest(
     const requests = [];
     desk.on("request", request => requests.push([request.url().split("#")[0], request.headers()]));
     await desk.goto(path);
-    await expect(desk.getByLabel("New password")).toBeVisible();
+    await expect(desk.getByText(`For Pia Picker, ${picker.email}`)).toBeVisible();
     await expectAccessible(desk);
     await choosePassword(desk);
     await expect(desk.getByRole("heading", { name: "Password changed" })).toBeVisible();
@@ -53,8 +53,8 @@ mailTest(
     expect(JSON.stringify(requests)).not.toContain(token);
 
     await handheld.goto(path);
-    await choosePassword(handheld);
     await expect(handheld.getByText("This link has expired or was already used")).toBeVisible();
+    await expect(handheld.getByLabel("New password")).toBeHidden();
     await button(handheld, "Back to sign-in").click();
     await signInOn(handheld, { email: picker.email, password: NEW_PASSWORD });
   }

@@ -2,6 +2,7 @@ import type {
   Credentials,
   PasswordChange,
   PasswordReset,
+  ResetAccount,
   Session,
   SignInOptions,
 } from "../../domain/schemas/auth";
@@ -25,6 +26,11 @@ export const authCalls = {
     method: "POST",
     path: "/auth/forgot",
     body,
+  }),
+  checkResetLink: (token: string): Call<ResetAccount> => ({
+    method: "POST",
+    path: "/auth/reset/check",
+    body: { token },
   }),
   resetPassword: (body: PasswordReset): Call => ({ method: "POST", path: "/auth/reset", body }),
   changePassword: (body: PasswordChange): Call => ({ method: "POST", path: "/me/password", body }),

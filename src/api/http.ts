@@ -19,6 +19,8 @@ export interface ServerCall {
   headers?: Record<string, string>;
   /** For a call that the server may take longer than ten seconds over. */
   timeoutMs?: number;
+  /** Told how many bytes of the answer have arrived. */
+  onProgress?: (bytes: number) => void;
 }
 
 /** Resolves with our server's 2xx answer, and otherwise throws a ServerError. */
@@ -55,7 +57,15 @@ export function createCaller(
   // No cookies are used, and looking for one would delay each call.
   const http = axios.create({ validateStatus: null, withXSRFToken: false });
 
-  return async <Answer>({ method, path, params, body, headers, timeoutMs }: ServerCall) => {
+  return async <Answer>({
+    method,
+    path,
+    params,
+    body,
+    headers,
+    timeoutMs,
+    onProgress,
+  }: ServerCall) => {
     const isUpload = body instanceof FormData;
     const tellTime = clock.ask();
     let reason: string | undefined;
@@ -66,6 +76,7 @@ export function createCaller(
         url: path,
         params,
         data: body,
+        onDownloadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
         timeout: timeoutMs ?? (isUpload ? UPLOAD_PATIENCE_MS : CALL_PATIENCE_MS),
         headers: {
           "Time-Zone": deviceZone(),

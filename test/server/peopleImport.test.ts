@@ -149,7 +149,14 @@ test("a file as a spreadsheet saves or copies it gives the same result as a clea
   const clean = await preview(SITE);
   const rows = [
     [" TEAM ", "e-mail", "Notes", "Full name", "role", "Manager email"],
-    ["Réception ", "E10234@Site", "x", " María de la Cruz", "senior  picker", "Lena@example.test"],
+    [
+      "Réception ",
+      "E10234@Site",
+      "x",
+      " María\u00a0de  la Cruz",
+      "senior  picker",
+      "Lena@example.test",
+    ],
     ["reception", "lena@example.test\u200b", "", "Lead, Lena", "5.0", "sue@example.test"],
     ["", "", "", "", "", ""],
     ["\u00a0", "sue@example.test", "", "Sue Supervisor", "SUPERVISOR"],

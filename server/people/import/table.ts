@@ -77,7 +77,8 @@ function unreadable(index: number, message: string): Table {
 /** The rows under the header of a CSV file, or of cells pasted from a spreadsheet. */
 export function readTable(csv: string): Table {
   const text = csv.replace(/\r\n?/g, "\n");
-  const garbledAt = text.search(/[\0\ufffd]/);
+  // Bytes that are not UTF-8 arrive as U+FFFD, and UTF-16 has a NUL between its letters.
+  const garbledAt = text.search(/\ufffd|\0.\0/);
   if (garbledAt >= 0) return unreadable(text.slice(0, garbledAt).split("\n").length - 1, NOT_UTF8);
   const found = findHeader(text);
   if (!found) return unreadable(0, NO_HEADER);
@@ -100,7 +101,7 @@ export function readTable(csv: string): Table {
     }
     const cell = (column: Column): string => {
       const value = cells[columns.indexOf(column)] ?? "";
-      return isBlank(value) ? "" : value.trim();
+      return isBlank(value) ? "" : value.trim().replace(/\p{Zs}+/gu, " ");
     };
     const named = Object.fromEntries(COLUMNS.map(column => [column, cell(column)]));
     const row = index + 1;

@@ -11,7 +11,7 @@ export function AddPeople(): ReactElement | null {
     <BlankState
       icon="users"
       title="Nobody here yet"
-      message="Add the managers first, from the top down, then their people."
+      message="Import everyone from a spreadsheet, or add them one by one, managers first."
     >
       <ActionButton
         icon="user-plus"

@@ -5,7 +5,7 @@ import { ActionButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";
 import { Gutters } from "../ui/pageParts";
 import { BlankState } from "../ui/states";
-import { AuditCard } from "./AuditCard";
+import { AuditRow } from "./AuditRow";
 import { type AuditChoices, AuditFilters } from "./AuditFilters";
 
 export function AuditLogPage(): ReactElement {
@@ -26,7 +26,7 @@ export function AuditLogPage(): ReactElement {
       <PagedList
         // A new filter starts at its newest entry.
         key={JSON.stringify(filter)}
-        gap="sm"
+        inCard
         query={useAuditLog(filter)}
         empty={
           <BlankState icon="search" title="No entries match">
@@ -34,10 +34,7 @@ export function AuditLogPage(): ReactElement {
           </BlankState>
         }
         renderItem={entry => (
-          <AuditCard
-            entry={entry}
-            onFollow={record ? undefined : () => change({ record: entry })}
-          />
+          <AuditRow entry={entry} onFollow={record ? undefined : () => change({ record: entry })} />
         )}
       />
     </PushedPage>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useAccount } from "../../hooks/useAdmin";
 import { MissingPage } from "../shell/MissingPage";
-import { AccountStanding } from "./AccountStanding";
+import { AccountStatus } from "./AccountStatus";
 import { UserForm } from "./UserForm";
 
 export function EditUserPage({ id }: { id: string }): ReactElement {
@@ -9,7 +9,7 @@ export function EditUserPage({ id }: { id: string }): ReactElement {
   if (!read.data) return <MissingPage what="User" reason="Check the link." read={read} />;
   return (
     <UserForm user={read.data}>
-      <AccountStanding account={read.data} />
+      <AccountStatus account={read.data} />
     </UserForm>
   );
 }

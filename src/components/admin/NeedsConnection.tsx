@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useOffline } from "../../lib/connection";
 import { Notice } from "../ui/states";
 
-/** The app's offline banner promises that changes will sync, which an admin's would not. */
+/** Elsewhere in the app changes wait for a connection, which an admin's do not. */
 export function NeedsConnection(): ReactElement | null {
   if (!useOffline()) return null;
   return (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import type { PersonRef } from "../../../domain/schemas/common";
+import type { User } from "../../../domain/schemas/people";
 import type { UserFilter } from "../../api/people";
 import { useUserList } from "../../hooks/useAdmin";
 import { PickerSheet } from "../ui/PickerSheet";
@@ -12,7 +12,7 @@ interface PersonSheetProps {
   noOne: string;
   among?: UserFilter;
   chosenId: string | null | undefined;
-  onChoose: (person: PersonRef | null) => void;
+  onChoose: (person: User | null) => void;
   onClose: () => void;
 }
 
@@ -25,7 +25,7 @@ export function PersonSheet({
   ...sheet
 }: PersonSheetProps): ReactElement {
   const [q, setQ] = useState("");
-  const choosing = (person: PersonRef | null) => (): void => {
+  const choosing = (person: User | null) => (): void => {
     sheet.onClose();
     onChoose(person);
   };

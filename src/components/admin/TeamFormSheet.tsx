@@ -10,6 +10,7 @@ import { Sheet } from "../ui/Sheet";
 import { changedFields } from "./changedFields";
 import { PersonField } from "./pickerFields";
 import { SaveButton } from "./SaveButton";
+import { TeamMembers } from "./TeamMembers";
 
 interface TeamFormSheetProps {
   /** Absent for a new one. */
@@ -46,6 +47,7 @@ export function TeamFormSheet({ team, onClose }: TeamFormSheetProps): ReactEleme
         )}
       />
       <SaveButton label={team ? "Save" : "Create team"} {...saving} />
+      {team && <TeamMembers teamId={team.id} />}
     </Sheet>
   );
 }

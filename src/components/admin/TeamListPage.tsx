@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from "react";
 import type { Team } from "../../../domain/schemas/people";
 import { useTeamList } from "../../hooks/useAdmin";
+import { teamLeadWords } from "../issues/teamLeadWords";
 import { PushedPage } from "../shell/pages";
-import { IconButton } from "../ui/buttons";
+import { ActionButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";
+import { LinkRow } from "../ui/rows";
 import { SearchBox } from "../ui/SearchBox";
 import { BlankState } from "../ui/states";
-import { CardLink } from "./CardLink";
 import { TeamFormSheet } from "./TeamFormSheet";
 
 export function TeamListPage(): ReactElement {
@@ -15,26 +16,25 @@ export function TeamListPage(): ReactElement {
   return (
     <PushedPage
       title="Teams"
-      actions={
-        <IconButton kind="primary" icon="plus" label="New team" onPress={() => setEditing({})} />
-      }
+      floating={<ActionButton icon="plus" label="New team" onPress={() => setEditing({})} />}
     >
       <PagedList
-        gap="sm"
+        inCard
         query={useTeamList(q)}
         header={<SearchBox label="Search teams" onSearch={setQ} />}
         empty={
           <BlankState
             icon="users"
             title={q ? "No team matches" : "No teams yet"}
-            message="Add one with the plus button, then put people in it under Users."
+            message="Make one, then put people in it under Users."
           />
         }
         renderItem={team => (
-          <CardLink
+          <LinkRow
             icon="users"
             label={team.name}
-            detail={team.lead ? `Led by ${team.lead.displayName}` : "No lead"}
+            tone={team.leadDeactivated ? "warning" : undefined}
+            detail={teamLeadWords(team)}
             onPress={() => setEditing({ team })}
           />
         )}

@@ -41,6 +41,7 @@ interface UserFormProps {
 export function UserForm({ user, children }: UserFormProps): ReactElement {
   const write = useDirectWrite();
   const [opened] = useState(user);
+  const [managersTeam, setManagersTeam] = useState<User["team"]>(null);
   const { displayName = "", email = "", role = Role.SeniorPicker } = opened ?? {};
   const { managerId = null, teamId = null } = opened ?? {};
 
@@ -99,6 +100,7 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
             {...binding}
             hidden={chosenRole === Role.Superadmin}
             label="Manager"
+            onChoose={manager => setManagersTeam(manager?.team ?? null)}
             among={{ active: true, outranks: chosenRole }}
             initialName={opened?.manager?.displayName}
           />
@@ -107,7 +109,9 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
       <Controller
         control={control}
         name="teamId"
-        render={binding => <TeamField {...binding} initialName={opened?.team?.name} />}
+        render={binding => (
+          <TeamField {...binding} managersTeam={managersTeam} initialName={opened?.team?.name} />
+        )}
       />
       <NewPasswordField
         control={control}

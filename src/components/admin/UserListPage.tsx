@@ -2,31 +2,43 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useUserList } from "../../hooks/useAdmin";
 import { PushedPage } from "../shell/pages";
-import { IconButton } from "../ui/buttons";
+import { ActionButton, IconButton } from "../ui/buttons";
 import { type Choice, ChipRow } from "../ui/chips";
 import { Column } from "../ui/layout";
 import { MenuChip } from "../ui/MenuChip";
 import { PagedList } from "../ui/PagedList";
+import { LinkRow } from "../ui/rows";
 import { SearchBox } from "../ui/SearchBox";
 import { BlankState } from "../ui/states";
-import { CardLink } from "./CardLink";
 import { personRow } from "./personRow";
 
-const STANDINGS: Choice<boolean | undefined>[] = [
+const STATUSES: Choice<boolean | undefined>[] = [
   { value: undefined, label: "Everyone" },
   { value: true, label: "Active" },
   { value: false, label: "Deactivated" },
 ];
 
-export function UserListPage(): ReactElement {
+interface UserListPageProps {
+  title?: string;
+  /** Narrows the list to this person's direct reports. */
+  managerId?: string;
+}
+
+export function UserListPage({ title = "Users", managerId }: UserListPageProps): ReactElement {
   const [q, setQ] = useState("");
-  const [active, setActive] = useState<boolean>();
+  const [active, setActive] = useState<boolean | undefined>(managerId ? true : undefined);
   return (
     <PushedPage
-      title="Users"
+      title={title}
       actions={
         <IconButton
-          kind="primary"
+          icon="upload"
+          label="Import people"
+          onPress={() => router.push("/admin/users/import")}
+        />
+      }
+      floating={
+        <ActionButton
           icon="user-plus"
           label="New user"
           onPress={() => router.push("/admin/users/new")}
@@ -34,13 +46,13 @@ export function UserListPage(): ReactElement {
       }
     >
       <PagedList
-        gap="sm"
-        query={useUserList({ q, active })}
+        inCard
+        query={useUserList({ q, active, managerId })}
         header={
           <Column gap="xs">
             <SearchBox label="Search by name or email" onSearch={setQ} />
             <ChipRow>
-              <MenuChip label="Status" choices={STANDINGS} value={active} onChange={setActive} />
+              <MenuChip label="Status" choices={STATUSES} value={active} onChange={setActive} />
             </ChipRow>
           </Column>
         }
@@ -48,7 +60,7 @@ export function UserListPage(): ReactElement {
           <BlankState icon="search" title="Nobody matches" message="Try another name or status." />
         }
         renderItem={person => (
-          <CardLink
+          <LinkRow
             {...personRow(person)}
             onPress={() => router.push(`/admin/users/${person.id}`)}
           />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import type { ControllerFieldState } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
+import type { User } from "../../../domain/schemas/people";
 import type { UserFilter } from "../../api/people";
 import { TeamSheet } from "../issues/TeamSheet";
 import { ActionButton } from "../ui/buttons";
@@ -48,12 +49,14 @@ interface PersonFieldProps extends PickerFieldProps {
   among: UserFilter;
   /** It keeps its choice meanwhile. */
   hidden?: boolean;
+  onChoose?: (person: User | null) => void;
 }
 
 export function PersonField({
   label,
   among,
   hidden,
+  onChoose,
   ...props
 }: PersonFieldProps): ReactElement | null {
   const { select, open, close, choose } = usePicking(props);
@@ -67,7 +70,10 @@ export function PersonField({
           noOne="Nobody"
           among={among}
           chosenId={props.field.value}
-          onChoose={person => choose(person?.id ?? null, person?.displayName)}
+          onChoose={person => {
+            choose(person?.id ?? null, person?.displayName);
+            onChoose?.(person);
+          }}
           onClose={close}
         />
       )}
@@ -75,17 +81,29 @@ export function PersonField({
   );
 }
 
-export function TeamField(props: PickerFieldProps): ReactElement {
+interface TeamFieldProps extends PickerFieldProps {
+  managersTeam: User["team"];
+}
+
+export function TeamField({ managersTeam, ...props }: TeamFieldProps): ReactElement {
   const { select, open, close, choose } = usePicking(props);
   const id = props.field.value;
   return (
     <Column gap="hair">
       <SelectField label="Team" icon="users" placeholder="No team" {...select} />
+      {managersTeam && managersTeam.id !== id && (
+        <ActionButton
+          kind="plain"
+          label={`Use the manager's team, ${managersTeam.name}`}
+          style={styles.link}
+          onPress={() => choose(managersTeam.id, managersTeam.name)}
+        />
+      )}
       {!!id && (
         <ActionButton
           kind="plain"
           label="Remove from team"
-          style={styles.remove}
+          style={styles.link}
           onPress={() => choose(null)}
         />
       )}
@@ -101,4 +119,4 @@ export function TeamField(props: PickerFieldProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ remove: { alignSelf: "flex-end" } });
+const styles = StyleSheet.create({ link: { alignSelf: "flex-end" } });

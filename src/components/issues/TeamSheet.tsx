@@ -3,6 +3,7 @@ import type { Team } from "../../../domain/schemas/people";
 import { type TeamChoice, useTeams } from "../../hooks/useTeams";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
+import { teamLeadWords } from "./teamLeadWords";
 
 interface TeamSheetProps {
   title: string;
@@ -21,15 +22,15 @@ export function TeamSheet({ among, chosen, onChoose, ...sheet }: TeamSheetProps)
       searchLabel="Search teams"
       onSearch={setQ}
       query={useTeams(q, among)}
-      renderItem={({ id, name, lead }) => (
+      renderItem={team => (
         <OptionRow
           icon="users"
-          label={name}
-          detail={lead ? `Led by ${lead.displayName}` : "No lead"}
-          selected={chosen.some(team => team.id === id)}
+          label={team.name}
+          detail={teamLeadWords(team)}
+          selected={chosen.some(({ id }) => id === team.id)}
           onPress={() => {
             sheet.onClose();
-            onChoose({ id, name });
+            onChoose({ id: team.id, name: team.name });
           }}
         />
       )}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { resetSchema } from "../../../domain/schemas/auth";
 import { authCalls } from "../../api/auth";
 import { callSignedOut } from "../../api/server";
+import { useResetLink } from "../../hooks/useResetLink";
 import { useServerForm } from "../../hooks/useServerForm";
 import { SignOutButton } from "../profile/SignOutButton";
 import { SignInFrame } from "../signIn/SignInFrame";
@@ -15,6 +16,7 @@ import { NewPasswordField } from "./NewPasswordField";
 
 export function ResetPage({ token }: { token: string }): ReactElement {
   const [changed, setChanged] = useState(false);
+  const link = useResetLink(token);
   const { form, submit, busy, problem } = useServerForm({
     schema: resetSchema,
     defaultValues: { token, password: "" },
@@ -34,7 +36,9 @@ export function ResetPage({ token }: { token: string }): ReactElement {
       </SignInFrame>
     );
   }
-  const fault = token ? form.formState.errors.token?.message : "Part of the link is missing";
+  const fault = token
+    ? (link.fault ?? form.formState.errors.token?.message)
+    : "Part of the link is missing";
   if (fault) {
     return (
       <SignInFrame
@@ -49,8 +53,12 @@ export function ResetPage({ token }: { token: string }): ReactElement {
       </SignInFrame>
     );
   }
+  const whose = link.account ? `For ${link.account.displayName}, ${link.account.email}. ` : "";
   return (
-    <SignInFrame title="Choose a new password" subtitle="This signs you out on every device.">
+    <SignInFrame
+      title="Choose a new password"
+      subtitle={`${whose}This signs you out on every device.`}
+    >
       {!!problem && <Notice tone="danger" message={problem} />}
       <NewPasswordField
         control={form.control}

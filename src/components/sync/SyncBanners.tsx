@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -58,12 +59,14 @@ function WaitingStrip(): ReactElement | null {
   const failing = useStore(outbox.store, state => state.flow === "failing");
   // After an outage the queue still counts as failing, until its next try has had time to get through.
   const serverTrouble = useLasting(!useOffline() && failing, BRIEF_GAP_MS);
+  // Admin saves at once or not at all, so there nothing is promised.
+  const promise = usePathname().startsWith("/admin") ? "" : " – changes will sync";
   if (!offline && !serverTrouble) return null;
   return (
     <Strip
       tone="warning"
       icon={offline ? "wifi-off" : "refresh-cw"}
-      message={offline ? "Offline – changes will sync" : "Server trouble – changes will sync"}
+      message={(offline ? "Offline" : "Server trouble") + promise}
     >
       <Row style={!offline && styles.ownLine}>
         {waiting > 0 && (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Column } from "./layout";
 import { PagedList, type PagedLoadable } from "./PagedList";
 import { Gutters } from "./pageParts";
@@ -26,15 +26,26 @@ export function PickerSheet<Item extends { id: string }>({
   onClose,
   ...list
 }: PickerSheetProps<Item>): ReactElement {
+  const [searched, setSearched] = useState(false);
+  const search = (text: string): void => {
+    setSearched(text.trim() !== "");
+    onSearch(text);
+  };
   return (
     <Sheet title={title} onClose={onClose} holdsList>
       <Column gap="sm" grow>
         <Gutters>
-          <SearchBox label={searchLabel} onSearch={onSearch} />
+          <SearchBox label={searchLabel} onSearch={search} />
         </Gutters>
         <PagedList
           gap="hair"
-          empty={<BlankState icon="search" title="No match" message="Try part of the name." />}
+          empty={
+            searched ? (
+              <BlankState icon="search" title="No match" message="Try part of the name." />
+            ) : (
+              <BlankState icon="inbox" title="None to choose from yet" />
+            )
+          }
           {...list}
         />
       </Column>

@@ -9,7 +9,7 @@ import { Overlay } from "./Overlay";
 import { themedStyles } from "./themed";
 import { useOnPageChange } from "./useOnPageChange";
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

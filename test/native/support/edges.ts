@@ -101,6 +101,12 @@ jest.mock("expo-file-system", () => {
     get size() {
       return mockPhone.files.get(this.uri)?.length ?? 0;
     }
+    write(text) {
+      mockPhone.files.set(this.uri, text);
+    }
+    async text() {
+      return mockPhone.files.get(this.uri);
+    }
     async copy(to) {
       if (!this.exists) throw new Error(`No file at ${this.uri}`);
       mockPhone.files.set(to.uri, mockPhone.files.get(this.uri));

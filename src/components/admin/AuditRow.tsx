@@ -8,26 +8,26 @@ import { SPACE } from "../../theme";
 import { dueTimeWords } from "../taskList/dueWords";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/buttons";
-import { Column, RaisedCard, Row, Rule } from "../ui/layout";
+import { Column, Row } from "../ui/layout";
 
-interface AuditCardProps {
+interface AuditRowProps {
   entry: AuditEntry;
   /** Narrows the log to this entry's record. */
   onFollow?: () => void;
 }
 
-export function AuditCard({ entry, onFollow }: AuditCardProps): ReactElement {
+export function AuditRow({ entry, onFollow }: AuditRowProps): ReactElement {
   const now = useCurrentTime();
   const time = (instant: string): string => dueTimeWords(instant, now);
-  const { sentence, changes } = auditWording(entry, { time });
+  const { sentence, changes, arrival } = auditWording(entry, { time });
   const earlier = entry.action === "sync.conflict" ? "Lost" : "Was";
   return (
-    <RaisedCard gap="sm" style={styles.card}>
+    <Column gap="xs" style={styles.entry}>
       <Row style={styles.top}>
         <Column gap="hair" grow>
-          <AppText kind="smallStrong">{sentence}</AppText>
+          <AppText kind="strong">{sentence}</AppText>
           <AppText kind="small" tone="quiet">
-            {upperFirst(time(entry.at))} · {entry.action}
+            {[upperFirst(time(entry.madeAt)), arrival, entry.action].filter(Boolean).join(" · ")}
           </AppText>
         </Column>
         {onFollow && (
@@ -40,7 +40,6 @@ export function AuditCard({ entry, onFollow }: AuditCardProps): ReactElement {
           />
         )}
       </Row>
-      {changes.length > 0 && <Rule />}
       {changes.map(({ label, before, after }) => (
         <Row key={label} style={styles.top}>
           <AppText kind="small" tone="quiet" style={styles.label}>
@@ -58,13 +57,13 @@ export function AuditCard({ entry, onFollow }: AuditCardProps): ReactElement {
           </Column>
         </Row>
       ))}
-    </RaisedCard>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.md },
+  entry: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   top: { alignItems: "flex-start" },
   follow: { marginRight: -SPACE.sm, marginVertical: -SPACE.xs },
-  label: { width: "32%" },
+  label: { width: "32%", maxWidth: 160 },
 });
