@@ -42,9 +42,9 @@ test("in the small hours today is the phone's day, and each number opens the tas
     "Overdue: 2": ["Last night", "After midnight"],
     "Due today: 2": ["After midnight", "Late tonight"],
     "High priority: 1": ["Late tonight"],
-    "High priority, +1 under way": ["Tomorrow early"],
+    "High priority, +1 started": ["Tomorrow early"],
     "My tasks: 3": ["Last night", "After midnight", "Late tonight"],
-    "My tasks, +1 under way": ["Tomorrow early"],
+    "My tasks, +1 started": ["Tomorrow early"],
   })) {
     await button(page, name).press("Enter");
     await expect(page.getByRole("button", { name: /, You, / })).toHaveText(
@@ -81,7 +81,7 @@ test.describe("with a server whose clock can jump a day", () => {
       weekday: "long",
       timeZone: timezoneId,
     });
-    await expect(page.getByText(new RegExp(`^${weekday},? \\d`))).toBeVisible();
+    await expect(page.getByText(new RegExp(` · ${weekday},? \\d`))).toBeVisible();
   });
 });
 

@@ -58,6 +58,11 @@ test("search and chips narrow the list, and finished tasks are one chip away", a
   await expect(page.getByRole("searchbox")).toHaveValue("");
   await page.getByRole("searchbox").fill(" CAFE ");
   await titlesOn(page).toEqual(["Café pallets"]);
+
+  await page.getByRole("searchbox").fill("done first");
+  await expect(page.getByText("1 finished task does.")).toBeVisible();
+  await button(page, "Show finished").click();
+  await titlesOn(page).toEqual(["Done first"]);
 });
 
 test("an empty list offers a lead a way to create, and a failed one does not look empty", async ({
@@ -94,7 +99,7 @@ test("a picker is asked before a task is finished for good, and has no lead's bu
 
   await button(page, "Done: Clear dock 4").click();
   await button(page, "Mark done").click();
-  await expect(page.getByText("No tasks yet")).toBeVisible();
+  await expect(page.getByText("Nothing left to do")).toBeVisible();
   await expect.poll(async () => (await lead.get(`/tasks/${id}`)).status).toBe("done");
 });
 

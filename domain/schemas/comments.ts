@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { idSchema, instantSchema, paragraphs, personRefSchema, required } from "./common";
+import {
+  idSchema,
+  instantSchema,
+  pagingSchema,
+  paragraphs,
+  personRefSchema,
+  required,
+} from "./common";
 
 export const commentSchema = z.object({
   id: idSchema,
@@ -12,6 +19,10 @@ export const commentSchema = z.object({
   createdAt: instantSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
+
+/** Oldest first, unless `sort` is `recent`. */
+export const commentQuerySchema = pagingSchema.extend({ sort: z.literal("recent").optional() });
+export type CommentQuery = z.infer<typeof commentQuerySchema>;
 
 export const newCommentSchema = z.strictObject({
   id: idSchema.optional(),

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { SelectQueryBuilder } from "kysely";
 import type { Actor } from "../../domain/roles";
-import type { Comment, NewComment } from "../../domain/schemas/comments";
-import type { Paged, Paging } from "../../domain/schemas/common";
+import type { Comment, CommentQuery, NewComment } from "../../domain/schemas/comments";
+import type { Paged } from "../../domain/schemas/common";
 import { type Change, madeNoEarlierThan } from "../db/change";
 import { readPage } from "../db/paging";
 import type { Db } from "../db/store";
@@ -98,8 +98,13 @@ export function listComments(
   db: Db,
   type: Comment["parentType"],
   parentId: string,
-  paging: Paging
+  { sort, ...paging }: CommentQuery
 ): Promise<Paged<Comment>> {
   const thread = selectComments(db).where("parentId", "=", parentId).where("parentType", "=", type);
-  return readPage(thread, { by: { seq: "number" } }, paging, toComment);
+  return readPage(
+    thread,
+    { by: { seq: "number" }, descending: sort === "recent" },
+    paging,
+    toComment
+  );
 }

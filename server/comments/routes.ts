@@ -1,5 +1,5 @@
-import { commentSchema, newCommentSchema } from "../../domain/schemas/comments";
-import { byIdSchema, pageOf, pagingSchema } from "../../domain/schemas/common";
+import { commentQuerySchema, commentSchema, newCommentSchema } from "../../domain/schemas/comments";
+import { byIdSchema, pageOf } from "../../domain/schemas/common";
 import type { Api } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import type { ServerContext } from "../db/context";
@@ -22,9 +22,9 @@ export function commentRoutes<Parent extends CommentParent>(
     path,
     {
       schema: {
-        summary: `The ${kind.type}'s comments, oldest first`,
+        summary: `The ${kind.type}'s comments, oldest first unless sorted by recent`,
         params: byIdSchema,
-        querystring: pagingSchema,
+        querystring: commentQuerySchema,
         response: { 200: pageOf(commentSchema) },
       },
     },

@@ -6,13 +6,16 @@ interface Parent extends ById {
   type: Comment["parentType"];
 }
 
+type ListArgs = ById & { sort?: "recent" };
+
 const THREADS = {
-  task: defineRead<Paged<Comment>, ById>("tasks", "comments", "/tasks/:id/comments"),
-  issue: defineRead<Paged<Comment>, ById>("issues", "comments", "/issues/:id/comments"),
+  task: defineRead<Paged<Comment>, ListArgs>("tasks", "comments", "/tasks/:id/comments"),
+  issue: defineRead<Paged<Comment>, ListArgs>("issues", "comments", "/issues/:id/comments"),
 };
 
 export const commentCalls = {
-  list: ({ type, id }: Parent): ReadCall<Paged<Comment>> => THREADS[type]({ id }),
+  /** The latest first. */
+  list: ({ type, id }: Parent): ReadCall<Paged<Comment>> => THREADS[type]({ id, sort: "recent" }),
   add: ({ type, id }: Parent, body: NewComment): Call<Comment> => ({
     method: "POST",
     path: THREADS[type]({ id }).path,

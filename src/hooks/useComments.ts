@@ -15,14 +15,13 @@ export interface CommentThread extends PagedRead<Comment> {
   add: (body: string) => Promise<void>;
 }
 
-/** A task's or an issue's comments, oldest first, ending with the viewer's unsent ones. */
+/** A thread's latest comments, oldest first, then the viewer's unsent ones. The next page is earlier. */
 export function useComments(parent: CommentParent): CommentThread {
   const { outbox } = useUserSession();
   const viewer = useViewer();
   const unsent = useIsUnsent(parent.id);
   const read = usePagedList(commentCalls.list(parent), { enabled: !unsent });
-  // While later pages are unread, even a comment that was sent long ago is not among the rows.
-  const edits = useEditsOver<Comment>(read.hasNextPage ? { editsSent: 0 } : read, "comment");
+  const edits = useEditsOver<Comment>(read, "comment");
   const latest = useRef({ id: "", body: "", at: 0 });
   const { data: rows, error } = read;
 
@@ -31,8 +30,9 @@ export function useComments(parent: CommentParent): CommentThread {
       .map(edit => edit.shown)
       .filter(comment => comment.parentId === parent.id)
       .filter(comment => !rows?.some(row => row.id === comment.id));
-    if (own.length === 0 && !unsent) return rows;
-    return isRejection(error) ? undefined : [...(rows ?? []), ...own];
+    const sent = rows && [...rows].reverse();
+    if (own.length === 0 && !unsent) return sent;
+    return isRejection(error) ? undefined : [...(sent ?? []), ...own];
   }, [edits, rows, parent.id, unsent, error]);
 
   function add(body: string): Promise<void> {

@@ -9,6 +9,8 @@ interface CardListProps<Item> {
   /** Such as "comments". */
   what: string;
   moreLabel: string;
+  /** The next page goes above the rows, and so does the button that loads it. */
+  growsUpwards?: boolean;
   renderItem: (item: Item) => ReactElement;
 }
 
@@ -17,6 +19,7 @@ export function CardList<Item extends { id: string }>({
   query,
   what,
   moreLabel,
+  growsUpwards,
   renderItem,
 }: CardListProps<Item>): ReactElement {
   const { data, error, fetchStatus, partial } = query;
@@ -48,20 +51,22 @@ export function CardList<Item extends { id: string }>({
     );
   }
 
+  const more = query.hasNextPage && (
+    <ActionButton
+      kind="plain"
+      label={moreLabel}
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
   return (
     <>
       {news()}
+      {growsUpwards && more}
       {data?.map(item => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
-      {query.hasNextPage && (
-        <ActionButton
-          kind="plain"
-          label={moreLabel}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {!growsUpwards && more}
     </>
   );
 }

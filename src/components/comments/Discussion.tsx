@@ -1,4 +1,5 @@
-import { type ReactElement, memo } from "react";
+import { type ReactElement, memo, useState } from "react";
+import { View } from "react-native";
 import type { Comment } from "../../../domain/schemas/comments";
 import { useComments } from "../../hooks/useComments";
 import { useCurrentTime } from "../../hooks/useClock";
@@ -6,12 +7,16 @@ import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { CommentParent } from "../../store/outbox/commentEdits";
 import { draftNames } from "../../store/session/drafts";
 import { WaitingPill } from "../taskList/taskPills";
-import { AppText, SectionLabel } from "../ui/AppText";
+import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Column, RaisedCard, Row } from "../ui/layout";
+import { SectionHeading } from "../ui/SectionHeading";
 import { momentWords } from "../ui/timeWords";
 import { CardList } from "./CardList";
 import { Composer } from "./Composer";
+
+/** A thread opens on so many of its latest comments, which keeps the reply box near. */
+const LATEST = 5;
 
 function CommentRow({ comment }: { comment: Comment }): ReactElement {
   const { id, author, body, createdAt } = comment;
@@ -33,21 +38,32 @@ function CommentRow({ comment }: { comment: Comment }): ReactElement {
   );
 }
 
-/** A task's or an issue's comments, oldest first, and the box that adds one. Goes in a `ScrollBody`. */
+/** A task's or an issue's latest comments, and the box that adds one. Goes in a `ScrollBody`. */
 export const Discussion = memo(function Discussion(parent: CommentParent): ReactElement {
   const thread = useComments(parent);
+  const [showsAll, setShowsAll] = useState(false);
+  const shown =
+    showsAll || !thread.data || thread.data.length <= LATEST
+      ? thread
+      : {
+          ...thread,
+          data: thread.data.slice(-LATEST),
+          hasNextPage: true,
+          fetchNextPage: () => setShowsAll(true),
+        };
   return (
-    <Column gap="sm">
-      <SectionLabel>Comments</SectionLabel>
+    <View>
+      <SectionHeading title="Comments" />
       <RaisedCard gap="lg">
         <CardList
-          query={thread}
+          growsUpwards
+          query={shown}
           what="comments"
-          moreLabel="Show later comments"
+          moreLabel="Show earlier comments"
           renderItem={comment => <CommentRow comment={comment} />}
         />
         <Composer key={parent.id} draftName={draftNames.comment(parent.id)} onSend={thread.add} />
       </RaisedCard>
-    </Column>
+    </View>
   );
 });

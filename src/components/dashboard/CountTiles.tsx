@@ -4,58 +4,54 @@ import { StyleSheet, View } from "react-native";
 import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { inThousands } from "../../../domain/text";
 import { useViewer } from "../../store/session/signIn";
-import { SPACE, TARGET } from "../../theme";
+import { SPACE } from "../../theme";
 import { taskListHref } from "../taskList/taskListHref";
 import { AppText } from "../ui/AppText";
-import { TintedIcon } from "../ui/TintedIcon";
-import { Icon } from "../ui/Icon";
-import { Column, Row, Rule, useSurfaces } from "../ui/layout";
+import { Plate, usePlateStyles } from "../ui/Plate";
+import { useHasColumns, usePageRoom } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
-import { useLargeText } from "../ui/useLargeText";
-import { TILE_ROWS, type TileLook, underWayFilter } from "./tiles";
+import { DASHBOARD_TILES, type DashboardTile, underWayFilter, underWayWords } from "./tiles";
 
-function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): ReactElement {
+/** The room that a page needs for two tiles side by side, and then for words beside their figures. */
+const ROOM = { pairs: 260, wordsBeside: 350 };
+
+function CountTile({ tile, counts }: { tile: DashboardTile; counts: Dashboard }): ReactElement {
+  const plate = usePlateStyles();
   const viewer = useViewer();
-  const { view, label, icon } = look;
+  const room = usePageRoom();
+  const share = useHasColumns() ? styles.quarter : room >= ROOM.pairs ? styles.half : styles.whole;
+  const { view, label } = tile;
   const count = counts[view];
-  const underWay = look.underWay ? counts[look.underWay] : 0;
-  const tone = count > 0 ? look.tone : "quiet";
+  const underWay = underWayWords(tile, counts);
+  const lit = view === "overdue" && count > 0;
+  const beside = room >= ROOM.wordsBeside && count < 100;
   return (
-    <View style={[useSurfaces().card, !useLargeText() && styles.half]}>
+    <View style={[plate.well, lit && plate.lit, share]}>
       <Tappable
         aria-label={`${label}: ${count}`}
         style={styles.main}
         onPress={() => router.push(taskListHref({ view }, label))}
       >
-        <Row style={styles.apart}>
-          <AppText kind="display" tone={tone}>
-            {inThousands(count)}
-          </AppText>
-          {/* A narrow tile has room for a long figure or the icon. */}
-          {count < 1000 && <TintedIcon icon={icon} tone={tone} size={36} />}
-        </Row>
-        <AppText kind="strong">{label}</AppText>
+        <AppText kind="label" tone={lit ? "danger" : "onPlateQuiet"}>
+          {label}
+        </AppText>
+        <AppText kind="display" tone={lit ? "danger" : "onPlate"}>
+          {inThousands(count)}
+        </AppText>
       </Tappable>
-      {look.underWay && <Rule />}
-      {look.underWay && underWay === 0 && (
-        <View style={styles.underWay}>
-          <AppText kind="small" tone="quiet">
-            None under way
-          </AppText>
-        </View>
-      )}
-      {underWay > 0 && (
+      {underWay.length > 0 && (
         <Tappable
-          aria-label={`${label}, +${underWay} under way`}
-          style={[styles.underWay, styles.apart]}
+          aria-label={[label, ...underWay].join(", ")}
+          style={[styles.underWay, beside ? styles.beside : styles.below]}
           onPress={() =>
-            router.push(taskListHref(underWayFilter(view, viewer.id), `${label}, under way`))
+            router.push(
+              taskListHref(underWayFilter(view, viewer.id), `${label}, started or blocked`)
+            )
           }
         >
-          <AppText kind="smallStrong" tone="quiet">
-            {`+${inThousands(underWay)} under way`}
+          <AppText kind="caption" tone="onPlateQuiet" style={beside && styles.toTheRight}>
+            {underWay.join("\n")}
           </AppText>
-          <Icon name="chevron-right" size={16} tone="quiet" />
         </Tappable>
       )}
     </View>
@@ -64,30 +60,29 @@ function CountTile({ look, counts }: { look: TileLook; counts: Dashboard }): Rea
 
 /** Each number opens exactly the tasks that it counts. */
 export function CountTiles({ counts }: { counts: Dashboard }): ReactElement {
-  const stacked = useLargeText();
   return (
-    <Column>
-      {TILE_ROWS.map((row, index) => (
-        <Column key={index} style={!stacked && styles.pair}>
-          {row.map(look => (
-            <CountTile key={look.view} look={look} counts={counts} />
-          ))}
-        </Column>
+    <Plate style={styles.plate}>
+      {DASHBOARD_TILES.map(tile => (
+        <CountTile key={tile.view} tile={tile} counts={counts} />
       ))}
-    </Column>
+    </Plate>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row" },
-  half: { flex: 1, minWidth: 0 },
-  main: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.lg },
-  apart: { justifyContent: "space-between" },
-  underWay: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: TARGET,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.sm,
+  plate: { flexDirection: "row", flexWrap: "wrap" },
+  quarter: { flexGrow: 1, flexBasis: "20%" },
+  half: { flexGrow: 1, flexBasis: "40%" },
+  whole: { flexBasis: "100%" },
+  main: { flexGrow: 1, paddingHorizontal: 14, paddingTop: SPACE.md, paddingBottom: 10 },
+  underWay: { paddingHorizontal: 14 },
+  beside: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    justifyContent: "flex-end",
+    paddingBottom: 15,
   },
+  below: { justifyContent: "center", marginTop: -SPACE.md },
+  toTheRight: { textAlign: "right" },
 });

@@ -1,7 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ActionButton } from "../ui/buttons";
+import { ActionButton, IconButton } from "../ui/buttons";
+import { useLargeText } from "../ui/useLargeText";
 
-export function NewTaskButton(): ReactElement {
-  return <ActionButton icon="plus" label="New task" onPress={() => router.push("/task/new")} />;
+/** With large text, one that `floats` keeps only its icon, or it would hide a whole row. */
+export function NewTaskButton({ floats }: { floats?: boolean }): ReactElement {
+  const Button = useLargeText() && floats ? IconButton : ActionButton;
+  return (
+    <Button kind="primary" icon="plus" label="New task" onPress={() => router.push("/task/new")} />
+  );
 }

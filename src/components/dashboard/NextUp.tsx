@@ -1,22 +1,19 @@
 import type { ReactElement } from "react";
+import { leadsPeople } from "../../../domain/roles";
 import { useTaskList } from "../../hooks/useTaskList";
 import { useViewer } from "../../store/session/signIn";
-import { TaskRow } from "../taskList/TaskRow";
-import { SectionLabel } from "../ui/AppText";
-import { Column } from "../ui/layout";
+import { TaskSection } from "./TaskSection";
 
-const SHOWN = 3;
-
-/** The viewer's own soonest tasks. The tiles above say when there are none, or when loading failed. */
-export function NextUp(): ReactElement | null {
-  const { data: tasks } = useTaskList({ view: "unfinished", assigneeId: useViewer().id });
-  if (!tasks?.length) return null;
+/** The viewer's own soonest tasks that can be worked on, so none that is blocked. */
+export function NextUp(): ReactElement {
+  const viewer = useViewer();
+  const filter = { view: "unfinished", assigneeId: viewer.id } as const;
+  const workable = useTaskList(filter).data?.filter(task => task.status !== "blocked");
   return (
-    <Column>
-      <SectionLabel>Next up for you</SectionLabel>
-      {tasks.slice(0, SHOWN).map(task => (
-        <TaskRow key={task.id} task={task} />
-      ))}
-    </Column>
+    <TaskSection
+      title="Next up for you"
+      tasks={workable?.slice(0, leadsPeople(viewer) ? 3 : 5)}
+      all={{ filter, title: "Your tasks" }}
+    />
   );
 }

@@ -1,40 +1,31 @@
+import { compact } from "es-toolkit/array";
 import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { type TaskFilter, type TaskView, viewConditions } from "../../../domain/taskFilter";
 import { UNDER_WAY } from "../../../domain/tasks";
-import type { Tone } from "../../theme";
-import type { Glyph } from "../ui/Icon";
+import { inThousands } from "../../../domain/text";
 
-export interface TileLook {
+export interface DashboardTile {
   view: TaskView & keyof Dashboard;
   label: string;
-  icon: Glyph;
-  tone: Tone;
-  /** These tiles count only work that has not been started, so the rest gets a line of its own. */
-  underWay?: "highPriorityUnderWay" | "myTasksUnderWay";
 }
 
-export const TILE_ROWS: readonly (readonly TileLook[])[] = [
-  [
-    { view: "overdue", label: "Overdue", icon: "alert-circle", tone: "danger" },
-    { view: "dueToday", label: "Due today", icon: "clock", tone: "warning" },
-  ],
-  [
-    {
-      view: "highPriority",
-      label: "High priority",
-      icon: "chevrons-up",
-      tone: "info",
-      underWay: "highPriorityUnderWay",
-    },
-    {
-      view: "myTasks",
-      label: "My tasks",
-      icon: "user",
-      tone: "brand",
-      underWay: "myTasksUnderWay",
-    },
-  ],
+export const DASHBOARD_TILES: readonly DashboardTile[] = [
+  { view: "overdue", label: "Overdue" },
+  { view: "dueToday", label: "Due today" },
+  { view: "highPriority", label: "High priority" },
+  { view: "myTasks", label: "My tasks" },
 ];
+
+/** Two tiles count only work that has not been started, so they tell of the rest: "+2 started", "1 blocked". */
+export function underWayWords({ view }: DashboardTile, counts: Dashboard): string[] {
+  if (view !== "highPriority" && view !== "myTasks") return [];
+  const blocked = counts[`${view}Blocked`];
+  const started = counts[`${view}UnderWay`] - blocked;
+  return compact([
+    started > 0 && `${inThousands(started)} started`,
+    blocked > 0 && `${inThousands(blocked)} blocked`,
+  ]).map((words, index) => (index === 0 ? `+${words}` : words));
+}
 
 export function underWayFilter(view: TaskView, viewerId: string): TaskFilter {
   return { ...viewConditions(view, viewerId), status: UNDER_WAY };

@@ -9,17 +9,19 @@ import { SettingsGroup } from "./SettingsGroup";
 export function AccountLinks(): ReactElement {
   const [changing, setChanging] = useState(false);
   return (
-    <SettingsGroup title="Account">
-      {isSuperadmin(useViewer()) && (
-        <LinkRow
-          icon="shield"
-          label="Admin"
-          detail="Users, teams, Notion, audit log"
-          onPress={() => router.push("/admin")}
-        />
-      )}
-      <LinkRow icon="key" label="Change password" onPress={() => setChanging(true)} />
+    <>
+      <SettingsGroup title="Account">
+        {isSuperadmin(useViewer()) && (
+          <LinkRow
+            icon="shield"
+            label="Admin"
+            detail="Users, teams, Notion, audit log"
+            onPress={() => router.push("/admin")}
+          />
+        )}
+        <LinkRow icon="key" label="Change password" onPress={() => setChanging(true)} />
+      </SettingsGroup>
       {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}
-    </SettingsGroup>
+    </>
   );
 }

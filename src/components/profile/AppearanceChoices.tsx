@@ -1,24 +1,24 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { type AppearanceChoice, chooseAppearance, useAppearance } from "../../store/appearance";
-import { type Choice, ChoiceGroup } from "../ui/chips";
-import { SettingsGroup } from "./SettingsGroup";
+import type { Choice } from "../ui/chips";
+import { SectionHeading } from "../ui/SectionHeading";
+import { SegmentedSwitch } from "../ui/SegmentedSwitch";
+
+const TITLE = "Theme on this device";
 
 const CHOICES: Choice<AppearanceChoice>[] = [
-  { value: "system", label: "System", icon: "smartphone" },
-  { value: "light", label: "Light", icon: "sun" },
-  { value: "dark", label: "Dark", icon: "moon" },
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
 ];
 
 export function AppearanceChoices(): ReactElement {
   const choice = useAppearance(state => state.choice);
   return (
-    <SettingsGroup title="Appearance">
-      <ChoiceGroup
-        label="Theme on this device"
-        choices={CHOICES}
-        value={choice}
-        onChange={chooseAppearance}
-      />
-    </SettingsGroup>
+    <View>
+      <SectionHeading title={TITLE} />
+      <SegmentedSwitch label={TITLE} choices={CHOICES} value={choice} onChange={chooseAppearance} />
+    </View>
   );
 }

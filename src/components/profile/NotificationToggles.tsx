@@ -4,7 +4,6 @@ import type { ProfilePatch, User } from "../../../domain/schemas/people";
 import { peopleCalls } from "../../api/people";
 import { replaceViewer, useUserSession, useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
-import { Rule } from "../ui/layout";
 import { SwitchRow } from "../ui/rows";
 import { SettingsGroup } from "./SettingsGroup";
 
@@ -43,7 +42,6 @@ export function NotificationToggles(): ReactElement {
         value={toggles.pushEnabled}
         onChange={pushEnabled => set({ pushEnabled })}
       />
-      <Rule />
       <SwitchRow
         icon="user-check"
         label="Assignments"

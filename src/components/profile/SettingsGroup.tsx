@@ -1,24 +1,30 @@
 import type { ReactElement, ReactNode } from "react";
-import { AppText, SectionLabel } from "../ui/AppText";
-import { Column, RaisedCard } from "../ui/layout";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme";
+import { AppText } from "../ui/AppText";
+import { RowGroup } from "../ui/RowGroup";
+import { SectionHeading } from "../ui/SectionHeading";
 
 interface SettingsGroupProps {
   title: string;
   /** Under the card. */
   note?: string;
+  /** Rows. */
   children: ReactNode;
 }
 
 export function SettingsGroup({ title, note, children }: SettingsGroupProps): ReactElement {
   return (
-    <Column gap="sm">
-      <SectionLabel>{title}</SectionLabel>
-      <RaisedCard gap="xs">{children}</RaisedCard>
+    <View>
+      <SectionHeading title={title} />
+      <RowGroup>{children}</RowGroup>
       {!!note && (
-        <AppText kind="small" tone="quiet">
+        <AppText kind="small" tone="quiet" style={styles.note}>
           {note}
         </AppText>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ note: { padding: SPACE.xs } });

@@ -9,13 +9,16 @@ import { themedStyles } from "../ui/themed";
 
 /** What ends the heading of every tab. */
 export function HeadingButtons(): ReactElement {
+  const styles = useStyles();
   return (
-    <Tappable
-      aria-label="Profile"
-      style={useStyles().profile}
-      onPress={() => router.push("/profile")}
-    >
-      <AppText aria-hidden kind="strong" tone="brand" maxFontSizeMultiplier={1.2}>
+    <Tappable aria-label="Profile" style={styles.profile} onPress={() => router.push("/profile")}>
+      <AppText
+        aria-hidden
+        kind="strong"
+        tone="brand"
+        allowFontScaling={false}
+        style={styles.initials}
+      >
         {initialsOf(useViewer().displayName)}
       </AppText>
     </Tappable>
@@ -23,6 +26,7 @@ export function HeadingButtons(): ReactElement {
 }
 
 const useStyles = themedStyles(palette => ({
+  initials: { fontSize: 15, lineHeight: 20 },
   profile: {
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { StyleSheet } from "react-native";
+import { inThousands } from "../../../domain/text";
 import { SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/buttons";
@@ -23,17 +24,39 @@ export function useLeavePage(): () => void {
 export interface HeadingProps {
   title: string;
   subtitle?: string;
+  /** How long the page's list is, straight after the title. */
+  count?: { figure: number; spoken: string };
   /** Buttons beside the title. A phone's tab has room for one. */
   actions?: ReactNode;
 }
 
-function TabHeading({ title, subtitle, actions }: HeadingProps): ReactElement {
+function Title({ title, count, isTab }: HeadingProps & { isTab?: boolean }): ReactElement {
+  return (
+    <Row grow={isTab} style={styles.title}>
+      <AppText kind={isTab ? "title" : "pageTitle"} role="heading" numberOfLines={isTab ? 1 : 2}>
+        {title}
+      </AppText>
+      {count && (
+        <AppText
+          kind="strong"
+          tone="quiet"
+          role="heading"
+          aria-level={2}
+          aria-label={count.spoken}
+          style={styles.count}
+        >
+          {inThousands(count.figure)}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+function TabHeading({ subtitle, actions, ...title }: HeadingProps): ReactElement {
   return (
     <Gutters style={styles.heading}>
       <Row>
-        <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
+        <Title isTab {...title} />
         {actions}
         <HeadingButtons />
       </Row>
@@ -53,7 +76,7 @@ export function PageHeading({
 }: HeadingProps & { onBack?: () => void }): ReactElement {
   const inPane = useInPane();
   if (!onBack) return <TabHeading {...heading} />;
-  const { title, subtitle, actions } = heading;
+  const { subtitle, actions, ...title } = heading;
   return (
     <Gutters style={styles.heading}>
       <Row>
@@ -65,9 +88,7 @@ export function PageHeading({
           onPress={onBack}
         />
         <Column gap="hair" grow>
-          <AppText kind="pageTitle" role="heading" numberOfLines={2}>
-            {title}
-          </AppText>
+          <Title {...title} />
           {!!subtitle && (
             <AppText kind="small" tone="quiet" numberOfLines={2}>
               {subtitle}
@@ -81,8 +102,9 @@ export function PageHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.sm, paddingBottom: 6 },
-  title: { flex: 1 },
+  heading: { paddingVertical: 6 },
+  title: { alignItems: "baseline" },
+  count: { flexShrink: 0 },
   // The arrow itself lines up with the cards under it.
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
 });

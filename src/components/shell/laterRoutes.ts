@@ -1,2 +1,5 @@
 /** Every screen. Those that are not in the web build's first script make up its second. */
 export const everyRoute = require.context("../../../app", true, /\.tsx$/);
+
+// Pages that a screen of the first script draws beside its list.
+export { TaskPage } from "../tasks/TaskPage";

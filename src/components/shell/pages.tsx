@@ -79,7 +79,13 @@ const useStyles = themedStyles(palette => ({
     bottom: SPACE.md,
     maxWidth: "90%",
     borderRadius: RADIUS.inner,
+    backgroundColor: palette.action,
     boxShadow: palette.floatShadow,
   },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
 }));

@@ -1,21 +1,30 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import type { TaskFilter } from "../../../domain/taskFilter";
+import { StyleSheet, View } from "react-native";
+import type { Task } from "../../../domain/schemas/tasks";
+import { type TaskFilter, holdsOnlyUnfinished } from "../../../domain/taskFilter";
 import { mayCreateTasks } from "../../../domain/tasks";
+import { pluralize } from "../../../domain/text";
+import { useCalendar } from "../../hooks/useClock";
+import { useTaskCount } from "../../hooks/useTaskCount";
 import { useTaskList } from "../../hooks/useTaskList";
 import { useViewer } from "../../store/session/signIn";
+import { SPACE } from "../../theme";
+import { NewTaskButton } from "../dashboard/NewTaskButton";
+import { type Chosen, ListBesideDetail, useChosen } from "../shell/ListBesideDetail";
 import { PushedPage, TabPage } from "../shell/pages";
-import { ActionButton, IconButton } from "../ui/buttons";
-import { Column } from "../ui/layout";
+import { LaterTaskPage } from "../tasks/LaterTaskPage";
+import { Row } from "../ui/layout";
 import { PagedList } from "../ui/PagedList";
-import { SearchRow } from "../ui/SearchBox";
-import { BlankState } from "../ui/states";
-import { useLargeText } from "../ui/useLargeText";
-import { FilterChips, FinishedChip } from "./FilterChips";
+import { useHasColumns, useIsDesk } from "../ui/room";
+import { SearchBox, SearchRow } from "../ui/SearchBox";
+import { EmptyTaskList } from "./EmptyTaskList";
+import { FinishedChip, NarrowingChips } from "./NarrowingChips";
 import { type ListChoices, narrow } from "./listChoices";
-import { ListSummary } from "./ListSummary";
 import { MoveBar } from "./MoveBar";
+import { MoveLink } from "./MoveLink";
+import { dueSection } from "./taskNews";
 import { TaskRow } from "./TaskRow";
+import { ColumnNames } from "./taskRowLayouts";
 import { useSelection } from "./useSelection";
 
 interface TaskListPageProps {
@@ -26,23 +35,27 @@ interface TaskListPageProps {
   startsChoosing?: boolean;
 }
 
-const openNewTask = (): void => router.push("/task/new");
-
-export function TaskListPage({
+function TaskList({
   opened,
-  isTab,
+  isTab = false,
   startsChoosing = false,
+  chosen,
   ...heading
-}: TaskListPageProps): ReactElement {
-  const creates = mayCreateTasks(useViewer());
+}: TaskListPageProps & { chosen: Chosen }): ReactElement {
+  const leads = mayCreateTasks(useViewer());
+  const calendar = useCalendar();
+  const columns = useHasColumns();
+  const isDesk = useIsDesk();
   const [choices, setChoices] = useState<ListChoices>({});
   const [timesCleared, setTimesCleared] = useState(0);
   const wanted = narrow(opened, choices);
-  const list = useTaskList(wanted.filter, wanted.sort);
-  const selection = useSelection(list, wanted, creates && startsChoosing);
+  const { filter, sort } = wanted;
+  const list = useTaskList(filter, sort);
+  const count = useTaskCount(list, filter);
+  const selection = useSelection(list, wanted, leads && startsChoosing);
   const { ids } = selection;
+  const hasRows = !!list.data?.length;
   const Page = isTab ? TabPage : PushedPage;
-  const NewTaskButton = useLargeText() ? IconButton : ActionButton;
 
   function choose(next: ListChoices): void {
     setChoices(next);
@@ -51,73 +64,102 @@ export function TaskListPage({
     else selection.stop();
   }
 
-  const chips = {
-    opened,
-    choices,
-    onChange: (changed: ListChoices) => choose({ ...choices, ...changed }),
-  };
-
-  function blank(): ReactElement {
-    if (Object.values(choices).some(Boolean)) {
-      const clear = (): void => {
-        choose({});
-        setTimesCleared(timesCleared + 1);
-      };
-      return (
-        <BlankState icon="search" title="No tasks match">
-          <ActionButton kind="secondary" label="Clear filters" onPress={clear} />
-        </BlankState>
-      );
-    }
-    if (!isTab) return <BlankState icon="check-circle" tone="good" title="No tasks here" />;
-    if (!creates) {
-      return (
-        <BlankState
-          icon="inbox"
-          title="No tasks yet"
-          message="New work will show here. What you have done is under Finished."
-        />
-      );
-    }
-    return (
-      <BlankState icon="inbox" title="No tasks yet" message="A title and an assignee are enough.">
-        <ActionButton icon="plus" label="Create a task" onPress={openNewTask} />
-      </BlankState>
-    );
+  function clear(): void {
+    choose({});
+    setTimesCleared(timesCleared + 1);
   }
+
+  const onChange = (changed: ListChoices): void => choose({ ...choices, ...changed });
+  const chips = { opened, choices, onChange };
+  const search = {
+    label: "Search tasks",
+    initial: choices.q,
+    onSearch: (q: string) => onChange({ q }),
+  };
+  const unfinished = holdsOnlyUnfinished(filter);
+  const moveLink = leads && hasRows && sort === "due" && <MoveLink selection={selection} />;
+
+  // A list that is all overdue, or has finished work in it, does not split by day.
+  const byDay = unfinished && filter.view !== "overdue" && !columns;
+  const order = sort !== "due" ? "Latest first" : unfinished ? "Most late first" : "Soonest first";
+  const sectionOf = (task: Task): string => (byDay ? dueSection(task, calendar) : order);
+
+  const tools = columns ? (
+    <View>
+      <Row style={styles.apart}>
+        <NarrowingChips {...chips}>
+          <FinishedChip {...chips} />
+        </NarrowingChips>
+        {moveLink}
+      </Row>
+      {hasRows && <ColumnNames lastName={unfinished ? "Due" : "Finished"} />}
+    </View>
+  ) : (
+    <View>
+      <SearchRow key={timesCleared} {...search}>
+        <FinishedChip {...chips} />
+      </SearchRow>
+      <NarrowingChips {...chips} />
+    </View>
+  );
 
   return (
     <Page
       {...heading}
+      count={count ? { figure: count, spoken: pluralize(count, "task") } : undefined}
       actions={
-        isTab &&
-        creates && (
-          <NewTaskButton kind="primary" icon="plus" label="New task" onPress={openNewTask} />
+        columns && (
+          <View style={styles.search}>
+            <SearchBox key={timesCleared} {...search} />
+          </View>
         )
+      }
+      floating={
+        isTab && leads && !isDesk && !ids && list.data?.length !== 0 && <NewTaskButton floats />
       }
       footer={ids && <MoveBar chosen={selection.tasks} onDone={selection.stop} />}
     >
       <PagedList
+        inCard
         query={list}
-        gap="sm"
-        header={
-          <Column gap="xs">
-            <SearchRow
-              key={timesCleared}
-              label="Search tasks"
-              onSearch={q => chips.onChange({ q })}
-            >
-              <FinishedChip {...chips} />
-            </SearchRow>
-            <FilterChips {...chips} />
-            <ListSummary list={list} selection={selection} {...wanted} />
-          </Column>
+        header={tools}
+        sectionOf={columns ? undefined : sectionOf}
+        sectionAction={moveLink}
+        empty={
+          <EmptyTaskList
+            opened={opened}
+            choices={choices}
+            isTab={isTab}
+            onShowFinished={() => onChange({ status: "finished" })}
+            onClear={clear}
+          />
         }
-        empty={blank()}
         renderItem={task => (
-          <TaskRow task={task} ticked={ids?.has(task.id)} onTick={ids && selection.toggle} />
+          <TaskRow
+            task={task}
+            underHeading={byDay}
+            oneAssignee={!!filter.assigneeId && filter.assigneeId === task.assigneeId}
+            chosen={chosen.choose && task.id === chosen.id}
+            onOpen={chosen.choose}
+            ticked={ids?.has(task.id)}
+            onTick={ids && selection.toggle}
+          />
         )}
       />
     </Page>
   );
 }
+
+export function TaskListPage(page: TaskListPageProps): ReactElement {
+  const chosen = useChosen("task");
+  return (
+    <ListBesideDetail chosen={chosen} renderDetail={id => <LaterTaskPage id={id} />}>
+      <TaskList {...page} chosen={chosen} />
+    </ListBesideDetail>
+  );
+}
+
+const styles = StyleSheet.create({
+  apart: { justifyContent: "space-between", paddingRight: SPACE.xs },
+  search: { width: 300 },
+});

@@ -2,125 +2,133 @@ import { router } from "expo-router";
 import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import type { Task } from "../../../domain/schemas/tasks";
-import { PRIORITY_NAMES, TASK_STATUS_NAMES, isStatusMove } from "../../../domain/tasks";
+import { isStatusMove } from "../../../domain/tasks";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useViewer } from "../../store/session/signIn";
-import { RADIUS, SPACE } from "../../theme";
-import { AppText } from "../ui/AppText";
+import { SPACE, TARGET } from "../../theme";
+import { ActionButton, IconButton } from "../ui/buttons";
 import { Icon } from "../ui/Icon";
-import { Column, Row, useSurfaces } from "../ui/layout";
+import { useHasColumns, usePageRoom } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
-import { useLargeText } from "../ui/useLargeText";
-import { dueWords } from "./dueWords";
-import { PriorityPill, StatusPill, WaitingPill } from "./taskPills";
+import { type News, assigneeNews, dueNews, spokenTask, stateNews } from "./taskNews";
+import { ColumnFacts, StackedFacts } from "./taskRowLayouts";
 import { useFinishTask } from "./useFinishTask";
 
 interface TaskRowProps {
   task: Task;
-  /** While tasks are being chosen, a tap ticks the row instead of opening it. */
+  /** It stands under its `dueSection`, which names the day. */
+  underHeading?: boolean;
+  /** The whole list is one person's, so the row does not name them. */
+  oneAssignee?: boolean;
+  /** In place of pushing the task's page, as for showing it beside the list. */
+  onOpen?: (id: string) => void;
+  /** It is open beside the list. */
+  chosen?: boolean;
+  /** While tasks are being ticked for a move, a tap ticks the row instead of opening it. */
   ticked?: boolean;
   onTick?: (id: string) => void;
 }
 
-function holderWords({ assignee }: Task, viewerId: string): string {
-  if (!assignee) return "Unassigned";
-  if (assignee.id === viewerId) return "You";
-  return assignee.active ? assignee.displayName : `${assignee.displayName} (deactivated)`;
-}
+const WAITING: News = { label: "Waiting to sync", tone: "info" };
 
-function DoneButton({ task }: { task: Task }): ReactElement {
+/** With less room, as with large text, the Done button goes under the title. */
+const ROOM_FOR_SIDE = 300;
+
+const pushTask = (id: string): void => router.push(`/task/${id}`);
+
+function DoneButton({ task, small }: { task: Task; small: boolean }): ReactElement {
   const styles = useStyles();
   const finish = useFinishTask();
-  return (
-    <Tappable
-      aria-label={`Done: ${task.title}`}
-      style={styles.done}
-      onPress={() => void finish(task)}
-    >
-      <Icon name="check" tone="good" />
-      <AppText kind="caption" tone="good">
-        Done
-      </AppText>
-    </Tappable>
-  );
+  const button = {
+    "aria-label": `Done: ${task.title}`,
+    label: "Done",
+    kind: "good",
+    icon: "check",
+    onPress: () => void finish(task),
+  } as const;
+  if (small) return <IconButton {...button} style={styles.tick} />;
+  return <ActionButton {...button} style={styles.done} />;
 }
 
-/** Opens the task. The viewer's own unfinished work also has a Done button. */
-export const TaskRow = memo(function TaskRow({ task, ticked, onTick }: TaskRowProps): ReactElement {
+/** Goes in a card of rows. The viewer's own unfinished work also has a Done button. */
+export const TaskRow = memo(function TaskRow({
+  task,
+  underHeading,
+  oneAssignee,
+  onOpen = pushTask,
+  chosen,
+  ticked,
+  onTick,
+}: TaskRowProps): ReactElement {
   const styles = useStyles();
   const viewer = useViewer();
+  const now = useCurrentTime();
   const waiting = useHasWaitingEdits(task.id);
-  const due = dueWords(task, useCurrentTime());
-  const holder = holderWords(task, viewer.id);
-  const finishable = !onTick && task.assigneeId === viewer.id && isStatusMove(task.status, "done");
-  const spoken = [
-    task.title,
-    due.label,
-    holder,
-    TASK_STATUS_NAMES[task.status],
-    `${PRIORITY_NAMES[task.priority]} priority`,
-    ...(waiting ? ["waiting to sync"] : []),
-  ];
+  const columns = useHasColumns();
+  const sideBySide = usePageRoom() >= ROOM_FOR_SIDE;
+  const isOwn = task.assigneeId === viewer.id;
+  const finishable = !onTick && isOwn && isStatusMove(task.status, "done");
+  const Facts = columns ? ColumnFacts : StackedFacts;
   return (
-    <View style={[useSurfaces().card, !useLargeText() && styles.across, ticked && styles.ticked]}>
+    <View style={[sideBySide && styles.across, (chosen || ticked) && styles.chosen]}>
       <Tappable
+        feedback="darken"
         role={onTick ? "checkbox" : "button"}
         aria-checked={onTick && ticked}
-        aria-label={spoken.join(", ")}
-        style={styles.main}
-        onPress={() => (onTick ? onTick(task.id) : router.push(`/task/${task.id}`))}
+        aria-expanded={onTick ? undefined : chosen}
+        aria-label={spokenTask(task, viewer.id, now) + (waiting ? ", waiting to sync" : "")}
+        style={[
+          styles.main,
+          sideBySide && styles.fill,
+          columns && !finishable && styles.noButton,
+          sideBySide && finishable && styles.besideButton,
+        ]}
+        onPress={() => (onTick ?? onOpen)(task.id)}
       >
         {onTick && (
           <Icon
             name={ticked ? "check-square" : "square"}
-            size={24}
+            size={22}
             tone={ticked ? "brand" : "quiet"}
           />
         )}
-        <Column gap="xs" grow>
-          <AppText kind="strong" numberOfLines={3}>
-            {task.title}
-          </AppText>
-          <AppText kind="small" tone="quiet">
-            <AppText kind={due.tone === "quiet" ? "small" : "smallStrong"} tone={due.tone}>
-              {due.label}
-            </AppText>
-            {` · ${holder}`}
-          </AppText>
-          <Row wrap gap="xs" style={styles.pills}>
-            <StatusPill status={task.status} />
-            <PriorityPill priority={task.priority} />
-            {waiting && <WaitingPill />}
-          </Row>
-        </Column>
+        <Facts
+          task={task}
+          due={dueNews(task, now, underHeading)}
+          assignee={!columns && (isOwn || oneAssignee) ? undefined : assigneeNews(task, viewer.id)}
+          states={[...stateNews(task, now), ...(waiting ? [WAITING] : [])]}
+          hasRoom={sideBySide && !finishable}
+        />
       </Tappable>
-      {finishable && <DoneButton task={task} />}
+      {finishable && <DoneButton task={task} small={columns} />}
     </View>
   );
 });
 
 const useStyles = themedStyles(palette => ({
   across: { flexDirection: "row", alignItems: "center" },
-  ticked: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
+  chosen: { backgroundColor: palette.tint.brand },
   main: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
-  pills: { marginTop: SPACE.hair },
+  fill: { flex: 1, alignSelf: "stretch" },
+  noButton: { paddingRight: TARGET + SPACE.sm },
+  besideButton: { paddingRight: SPACE.xs },
+  tick: { marginRight: SPACE.xs, borderWidth: 6, borderColor: palette.card },
+  // The border has the card's colour, so the target is full size and the rows stay close.
   done: {
-    alignItems: "center",
-    justifyContent: "center",
-    minWidth: 60,
-    minHeight: 60,
-    margin: SPACE.md,
-    borderRadius: RADIUS.inner,
-    backgroundColor: palette.tint.good,
+    margin: 3,
+    marginRight: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 0,
+    gap: SPACE.xs,
+    borderWidth: 3,
+    borderColor: palette.card,
   },
 }));

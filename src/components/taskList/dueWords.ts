@@ -3,11 +3,11 @@ import type { Task } from "../../../domain/schemas/tasks";
 import { isDueIn } from "../../../domain/taskFilter";
 import { TASK_STATUS_NAMES } from "../../../domain/tasks";
 import type { Tone } from "../../theme";
-import { clockWords, dayWords, momentWords, spanWords } from "../ui/timeWords";
+import { clockWords, dayWords, momentWords, durationWords } from "../ui/timeWords";
 
 /** "3 h late" */
 export function lateWords(dueAt: string, now: number): string {
-  return `${spanWords(now - Date.parse(dueAt))} late`;
+  return `${durationWords(now - Date.parse(dueAt))} late`;
 }
 
 /** "today 14:30", "tomorrow 06:00", "Fri 8 Jan 09:00" */

@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { compact } from "es-toolkit/array";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";
@@ -11,14 +11,17 @@ import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session/signIn";
-import { goBack } from "../shell/PageHeading";
+import { useLeavePage } from "../shell/PageHeading";
 import { dueTimeWords, dueWords } from "../taskList/dueWords";
+import { blockedWords } from "../taskList/taskNews";
 import { PriorityPill, StatusPill, WaitingPill } from "../taskList/taskPills";
 import { AppText } from "../ui/AppText";
+import { Avatar } from "../ui/Avatar";
 import { ActionButton } from "../ui/buttons";
-import { Column, RaisedCard, Row, Rule } from "../ui/layout";
-import { DetailRow, LinkRow } from "../ui/rows";
-import { useTextScale } from "../ui/typeface";
+import { Column, Row } from "../ui/layout";
+import { Pill } from "../ui/Pill";
+import { RowGroup } from "../ui/RowGroup";
+import { InfoRow, LinkRow } from "../ui/rows";
 import { AssigneeSheet } from "./AssigneeSheet";
 import { askToGiveUp, givesUp } from "./givingUp";
 
@@ -26,37 +29,38 @@ interface TaskProps {
   task: Task;
 }
 
-export function TaskSummary({ task }: TaskProps): ReactElement {
+export function TaskTitle({ task }: TaskProps): ReactElement {
   return (
-    <RaisedCard>
-      <Row wrap gap="xs">
-        <StatusPill status={task.status} />
-        <PriorityPill priority={task.priority} />
-        {useHasWaitingEdits(task.id) && <WaitingPill />}
-      </Row>
+    <Column gap="sm">
       <AppText kind="headline" role="heading" aria-level={2} selectable>
         {task.title}
       </AppText>
-      {!!task.description && <AppText selectable>{task.description}</AppText>}
-    </RaisedCard>
+      <Row wrap gap="xs">
+        <StatusPill status={task.status} />
+        <PriorityPill priority={task.priority} />
+        {task.routineId !== null && <Pill label="Routine" icon="repeat" />}
+        {useHasWaitingEdits(task.id) && <WaitingPill />}
+      </Row>
+    </Column>
   );
 }
 
 function DueRow({ task }: TaskProps): ReactElement {
   const now = useCurrentTime();
   const { label, tone } = dueWords(task, now);
-  const when = task.dueAt === null ? "No due date" : upperFirst(dueTimeWords(task.dueAt, now));
-  return (
-    <DetailRow icon="clock" label="Due">
-      {tone === "quiet" || task.finishedAt ? (
-        when
-      ) : (
-        <AppText kind="strong" tone={tone}>
-          {tone === "danger" ? `${when} · ${label}` : when}
-        </AppText>
-      )}
-    </DetailRow>
-  );
+  const due = task.dueAt === null ? "No due date" : `Due ${dueTimeWords(task.dueAt, now)}`;
+  if (task.finishedAt) {
+    return (
+      <InfoRow
+        icon={task.status === "done" ? "check" : "x"}
+        label={label}
+        detail={due}
+        tone={tone === "quiet" ? undefined : tone}
+      />
+    );
+  }
+  if (tone === "danger") return <InfoRow icon="clock" tone={tone} label={label} detail={due} />;
+  return <InfoRow icon="clock" label={due} />;
 }
 
 function AssigneeRow({ task }: TaskProps): ReactElement {
@@ -66,26 +70,37 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
   const { assignee } = task;
   const name = assignee?.displayName ?? "Nobody";
   const viewer = useViewer();
+  const leave = useLeavePage();
+  const { data: team } = useServerData(teamCalls.one({ id: task.teamId ?? "" }), {
+    enabled: task.teamId !== null,
+  });
   const reassigns = leadsPeople(viewer) && isUnfinished(task);
 
   async function reassign(from: Task, chosen: PersonRef | null): Promise<void> {
     if (givesUp(viewer, task, chosen)) {
       if (!(await askToGiveUp(task))) return;
-      goBack();
+      leave();
     }
     await edit(from, { assignee: chosen });
   }
 
   return (
-    <Row wrap>
-      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 * useTextScale() }}>
-        <DetailRow icon="user" label="Assignee">
-          {assignee?.active === false ? `${name} (deactivated)` : name}
-        </DetailRow>
-      </Column>
-      {reassigns && (
-        <ActionButton kind="secondary" label="Reassign" onPress={() => setSeen(task)} />
-      )}
+    <>
+      <InfoRow
+        leading={
+          <Avatar
+            name={assignee?.displayName ?? "?"}
+            tone={assignee?.active ? undefined : "quiet"}
+          />
+        }
+        label={assignee?.active === false ? `${name} (deactivated)` : name}
+        detail={team ? `Assignee · ${team.name}` : "Assignee"}
+        trailing={
+          reassigns && (
+            <ActionButton kind="secondary" label="Reassign" onPress={() => setSeen(task)} />
+          )
+        }
+      />
       {seen && (
         <AssigneeSheet
           current={seen.assignee}
@@ -93,52 +108,47 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
           onClose={() => setSeen(undefined)}
         />
       )}
-    </Row>
+    </>
   );
 }
 
-function TeamRow({ id }: { id: string }): ReactElement | null {
-  const { data, fetchStatus } = useServerData(teamCalls.one({ id }));
-  if (!data && fetchStatus !== "fetching") return null;
-  return (
-    <DetailRow icon="users" label="Team">
-      {data?.name ?? "…"}
-    </DetailRow>
-  );
-}
-
+/** What stops it, by when it is wanted, and whose it is. */
 export function TaskFacts({ task }: TaskProps): ReactElement {
   const now = useCurrentTime();
-  const { creator, createdAt, notionSyncedAt, sourceIssueId, teamId } = task;
+  const { blockedReason, sourceIssueId } = task;
   return (
-    <RaisedCard>
-      {task.finishedAt && (
-        <DetailRow icon="check" label="Finished">
-          {dueWords(task, now).label}
-        </DetailRow>
+    <RowGroup>
+      {task.status === "blocked" && (
+        <InfoRow
+          icon="pause"
+          tone="warning"
+          label={blockedReason ? `“${blockedReason}”` : blockedWords(task, now)}
+          detail={blockedReason ? blockedWords(task, now) : "No reason given"}
+        />
       )}
       <DueRow task={task} />
       <AssigneeRow task={task} />
-      {teamId !== null && <TeamRow id={teamId} />}
-      <DetailRow icon="edit-3" label="Created by">
-        {`${creator.displayName}, ${dueTimeWords(createdAt, now)}`}
-      </DetailRow>
-      {notionSyncedAt !== null && (
-        <DetailRow icon="refresh-cw" label="Synced with Notion">
-          {upperFirst(dueTimeWords(notionSyncedAt, now))}
-        </DetailRow>
-      )}
       {sourceIssueId !== null && (
-        <>
-          <Rule />
-          <LinkRow
-            icon="alert-triangle"
-            label="Made from an issue"
-            detail="See the report and its photos"
-            onPress={() => router.push(`/issue/${sourceIssueId}`)}
-          />
-        </>
+        <LinkRow
+          icon="alert-triangle"
+          label="Made from an issue"
+          detail="See the report and its photos"
+          onPress={() => router.push(`/issue/${sourceIssueId}`)}
+        />
       )}
-    </RaisedCard>
+    </RowGroup>
+  );
+}
+
+export function TaskFootnote({
+  task: { creator, createdAt, notionSyncedAt },
+}: TaskProps): ReactElement {
+  const now = useCurrentTime();
+  const created = `Created by ${creator.displayName}, ${dueTimeWords(createdAt, now)}`;
+  const synced = notionSyncedAt && `Synced with Notion ${dueTimeWords(notionSyncedAt, now)}`;
+  return (
+    <AppText kind="small" tone="quiet">
+      {compact([created, synced]).join("\n")}
+    </AppText>
   );
 }

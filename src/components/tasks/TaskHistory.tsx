@@ -7,8 +7,9 @@ import { useTaskHistory } from "../../hooks/useTask";
 import { SPACE } from "../../theme";
 import { CardList } from "../comments/CardList";
 import { dueTimeWords } from "../taskList/dueWords";
-import { AppText, SectionLabel } from "../ui/AppText";
-import { Column, RaisedCard } from "../ui/layout";
+import { AppText } from "../ui/AppText";
+import { RaisedCard } from "../ui/layout";
+import { SectionHeading } from "../ui/SectionHeading";
 import { themedStyles } from "../ui/themed";
 import { momentWords } from "../ui/timeWords";
 
@@ -40,8 +41,8 @@ const HistoryRow = memo(function HistoryRow({ entry }: { entry: AuditEntry }): R
 
 export const TaskHistory = memo(function TaskHistory({ id }: { id: string }): ReactElement {
   return (
-    <Column gap="sm">
-      <SectionLabel>History</SectionLabel>
+    <View>
+      <SectionHeading title="History" />
       <RaisedCard>
         <CardList
           query={useTaskHistory(id)}
@@ -50,7 +51,7 @@ export const TaskHistory = memo(function TaskHistory({ id }: { id: string }): Re
           renderItem={entry => <HistoryRow entry={entry} />}
         />
       </RaisedCard>
-    </Column>
+    </View>
   );
 });
 

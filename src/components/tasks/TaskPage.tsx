@@ -6,13 +6,15 @@ import { useTask } from "../../hooks/useTask";
 import { useUserSession } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
 import { PushedPage } from "../shell/pages";
+import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/buttons";
+import { RaisedCard } from "../ui/layout";
 import { AsOf } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { MoreActions } from "./MoreActions";
 import { NoTaskPage } from "./NoTaskPage";
 import { StatusButtons } from "./StatusButtons";
-import { TaskFacts, TaskSummary } from "./TaskFacts";
+import { TaskFacts, TaskFootnote, TaskTitle } from "./TaskFacts";
 import { TaskHistory } from "./TaskHistory";
 import { useTaskChoices } from "./useTaskChoices";
 
@@ -34,10 +36,16 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
       }
       footer={usual.length > 0 && <StatusButtons choices={usual} />}
     >
-      <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
+      <ScrollBody gap="md" onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
-        <TaskSummary task={task} />
+        <TaskTitle task={task} />
         <TaskFacts task={task} />
+        {!!task.description && (
+          <RaisedCard>
+            <AppText selectable>{task.description}</AppText>
+          </RaisedCard>
+        )}
+        <TaskFootnote task={task} />
         <Discussion type="task" id={task.id} title={task.title} />
         <TaskHistory id={task.id} />
       </ScrollBody>

@@ -3,7 +3,7 @@ import { type TaskStatus, mayDelete, nextStatuses } from "../../../domain/tasks"
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
-import { goBack } from "../shell/PageHeading";
+import { useLeavePage } from "../shell/PageHeading";
 import { useFinishTask } from "../taskList/useFinishTask";
 import { askToConfirm } from "../ui/dialogs";
 import type { Glyph } from "../ui/Icon";
@@ -27,6 +27,7 @@ const MOVE_LOOKS: Record<TaskStatus, Omit<TaskChoice, "take">> = {
 export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice[]> {
   const viewer = useViewer();
   const { setStatus, remove } = useTaskActions();
+  const leave = useLeavePage();
   const finish = useFinishTask();
 
   const isSure = (verb: string, message: string): Promise<boolean> =>
@@ -50,7 +51,7 @@ export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice
 
   async function deleteTask(): Promise<void> {
     if (!(await isSure("Delete", "It will leave everyone’s lists, with its comments."))) return;
-    goBack();
+    leave();
     await remove(task);
     showToast({ tone: "info", message: `Deleted: ${task.title}` });
   }

@@ -60,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
     const section = sections[index];
     const first = section !== sections[index - 1];
     return (
-      <Gutters style={first && index > 0 && styles.nextSection}>
+      <Gutters>
         {first && !!section && (
           <SectionHeading
             title={section}
@@ -91,7 +91,7 @@ export function PagedList<Item extends { id: string }>({
           </Gutters>
         }
         ListEmptyComponent={
-          <Gutters style={styles.nextSection}>
+          <Gutters style={styles.spaced}>
             {query.data ? empty : <NotLoaded query={query} />}
           </Gutters>
         }
@@ -101,7 +101,7 @@ export function PagedList<Item extends { id: string }>({
               <ActivityIndicator
                 aria-label="Loading more"
                 color={palette.brand}
-                style={styles.nextSection}
+                style={styles.spaced}
               />
             )}
           </View>
@@ -122,5 +122,5 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.sm },
-  nextSection: { paddingTop: SPACE.xs },
+  spaced: { paddingTop: SPACE.sm },
 });

@@ -14,10 +14,17 @@ interface SearchBoxProps {
   label: string;
   /** Called with the trimmed text once typing pauses. To empty the box, change its `key`. */
   onSearch: (text: string) => void;
+  /** What it holds as it opens. */
+  initial?: string;
   autoFocus?: boolean;
 }
 
-export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  label,
+  onSearch,
+  initial = "",
+  autoFocus,
+}: SearchBoxProps): ReactElement {
   const styles = useWellStyles();
   const palette = usePalette();
   const [typed, setTyped] = useState<string>();
@@ -43,13 +50,13 @@ export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): React
         autoFocus={autoFocus}
         enterKeyHint="search"
         maxLength={LIMITS.search}
-        value={typed ?? ""}
+        value={typed ?? initial}
         onChangeText={setTyped}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}
       />
-      {!!typed && (
+      {!!(typed ?? initial) && (
         <IconButton kind="plain" icon="x" label="Clear search" onPress={() => setTyped("")} />
       )}
     </View>

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
-    gap: SPACE.hair,
+    gap: SPACE.xs,
     maxWidth: "100%",
   },
 });

@@ -44,8 +44,10 @@ export function Tappable({
   const rowMovedAt = useContext(RowMovedAt);
 
   function press(event?: GestureResponderEvent): void {
-    if (event && isSecondTap(event)) return;
-    if (event && rowMovedAt && wasMeantForAnotherRow(event, rowMovedAt.current)) return;
+    // In a browser, Enter comes as a bare key event, which has no place.
+    const tap = event?.nativeEvent && event;
+    if (tap && isSecondTap(tap)) return;
+    if (tap && rowMovedAt && wasMeantForAnotherRow(tap, rowMovedAt.current)) return;
     void giveTapFeedback();
     onPress();
   }

@@ -107,5 +107,5 @@ const useStyles = themedStyles(palette => ({
   },
   opens: { gap: SPACE.hair, paddingRight: SPACE.sm },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },
-  wrapping: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  wrapping: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: 6 },
 }));

@@ -7,6 +7,7 @@ import { InRowGroup } from "./RowGroup";
 import { Tappable, type TappableProps } from "./Tappable";
 import { themedStyles } from "./themed";
 import { TintedIcon } from "./TintedIcon";
+import { useLargeText } from "./useLargeText";
 
 /** A fact on one line: its name on the left and its value on the right, or below if that is long. */
 export function DetailRow({
@@ -39,7 +40,7 @@ export function DetailRow({
   );
 }
 
-interface LinkRowProps extends Omit<TappableProps, "children"> {
+interface RowContents {
   label: string;
   detail?: string;
   icon?: Glyph;
@@ -48,8 +49,54 @@ interface LinkRowProps extends Omit<TappableProps, "children"> {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
-  /** Cuts the label and the detail off after so many lines each. */
+  /** Cuts the label and the detail off after so many lines each, unless text is large. */
   lines?: number;
+}
+
+type LinkRowProps = RowContents & Omit<TappableProps, "children">;
+
+function RowParts({
+  label,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  lines,
+  labelTone,
+}: RowContents & { labelTone?: Tone }): ReactElement {
+  const most = useLargeText() ? undefined : lines;
+  const styles = useStyles();
+  return (
+    <>
+      {icon ? <TintedIcon icon={icon} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <AppText kind="strong" tone={labelTone} numberOfLines={most}>
+          {label}
+        </AppText>
+        {!!detail && (
+          <AppText kind="small" tone="quiet" numberOfLines={most}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+}
+
+/** A row of a card that only tells. With large text, a button in `trailing` goes under its words. */
+export function InfoRow(row: RowContents): ReactElement {
+  const styles = useStyles();
+  const stacked = useLargeText();
+  return (
+    <View style={[styles.grouped, styles.tall, styles.info]}>
+      <View style={[styles.row, styles.bare]}>
+        <RowParts {...row} labelTone={row.tone} trailing={!stacked && row.trailing} />
+      </View>
+      {stacked && row.trailing}
+    </View>
+  );
 }
 
 export function LinkRow({
@@ -72,18 +119,10 @@ export function LinkRow({
       style={[styles.row, grouped && styles.grouped, grouped && styles.tall, style]}
       {...rest}
     >
-      {icon ? <TintedIcon icon={icon} tone={tone} /> : leading}
-      <View style={styles.words}>
-        <AppText kind="strong" tone={grouped ? "text" : tone} numberOfLines={lines}>
-          {label}
-        </AppText>
-        {!!detail && (
-          <AppText kind="small" tone="quiet" numberOfLines={lines}>
-            {detail}
-          </AppText>
-        )}
-      </View>
-      {trailing}
+      <RowParts
+        {...{ label, detail, icon, tone, leading, trailing, lines }}
+        labelTone={grouped ? undefined : tone}
+      />
     </Tappable>
   );
 }
@@ -138,6 +177,7 @@ const useStyles = themedStyles(palette => ({
   grouped: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   tall: { minHeight: TALL_TARGET },
   fact: { flexWrap: "wrap", rowGap: 0, columnGap: SPACE.sm, paddingVertical: SPACE.md },
+  info: { justifyContent: "center", gap: SPACE.sm },
   bare: { paddingVertical: 0 },
   value: { flexGrow: 1, flexShrink: 1, alignItems: "flex-end" },
   words: { flex: 1, minWidth: 0 },

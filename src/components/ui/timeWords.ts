@@ -42,7 +42,7 @@ export function momentWords(moment: Moment, now: number): string {
 }
 
 /** "25 min", "3 h", "2 days": rounded down, and never less than a minute. */
-export function spanWords(milliseconds: number): string {
+export function durationWords(milliseconds: number): string {
   const minutes = Math.max(1, Math.floor(milliseconds / MINUTE));
   if (minutes < 60) return `${minutes} min`;
   const hours = Math.floor(minutes / 60);

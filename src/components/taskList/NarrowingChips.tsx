@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { DuePeriod } from "../../../domain/calendar";
 import { leadsPeople } from "../../../domain/roles";
 import { type TaskConditions, type TaskFilter, conditionsOf } from "../../../domain/taskFilter";
@@ -37,13 +37,17 @@ function choicesOf<Value extends string>(
   ];
 }
 
-interface FilterChipsProps {
+interface NarrowingChipsProps {
   opened: TaskFilter;
   choices: ListChoices;
   onChange: (changed: ListChoices) => void;
 }
 
-export function FinishedChip({ opened, choices, onChange }: FilterChipsProps): ReactElement | null {
+export function FinishedChip({
+  opened,
+  choices,
+  onChange,
+}: NarrowingChipsProps): ReactElement | null {
   if (!leavesStatusOpen(opened)) return null;
   const selected = choices.status === "finished";
   return (
@@ -57,7 +61,12 @@ export function FinishedChip({ opened, choices, onChange }: FilterChipsProps): R
 }
 
 /** There is no chip for what the list was opened on, so its heading always stays true. */
-export function FilterChips({ opened, choices, onChange }: FilterChipsProps): ReactElement {
+export function NarrowingChips({
+  opened,
+  choices,
+  onChange,
+  children,
+}: NarrowingChipsProps & { children?: ReactNode }): ReactElement {
   const viewer = useViewer();
   const conditions = conditionsOf(opened, viewer.id);
   const isFree = (part: keyof TaskConditions): boolean => conditions.every(given => !given[part]);
@@ -96,6 +105,7 @@ export function FilterChips({ opened, choices, onChange }: FilterChipsProps): Re
           onChange={due => onChange({ due })}
         />
       )}
+      {children}
     </ChipRow>
   );
 }
