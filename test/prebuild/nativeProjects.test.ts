@@ -17,6 +17,7 @@ import { promisify } from "node:util";
 import { AndroidConfig } from "expo/config-plugins";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { dependencies, devDependencies } from "../../package.json";
+import { PALETTES } from "../../src/theme";
 
 const copy = mkdtempSync(join(tmpdir(), "team-tasks-prebuild-"));
 const read = path => readFileSync(join(copy, path), "utf8");
@@ -91,6 +92,12 @@ describe("Android", () => {
   test("nothing is backed up, and nothing is sent in clear text", () => {
     expect(application.$["android:allowBackup"]).toBe("false");
     expect(application.$["android:usesCleartextTraffic"]).toBeUndefined();
+  });
+
+  test("the splash has the colour of the first screen, in light and dark", () => {
+    const colours = folder => read(`android/app/src/main/res/${folder}/colors.xml`).toLowerCase();
+    expect(colours("values")).toContain(`"splashscreen_background">${PALETTES.light.canvas}`);
+    expect(colours("values-night")).toContain(`"splashscreen_background">${PALETTES.dark.canvas}`);
   });
 
   test("the system neither darkens the theme nor tints the navigation bar", () => {

@@ -14,7 +14,7 @@ import { PALETTES } from "../../theme";
 void preventAutoHideAsync();
 
 /** Holds the splash until the first screen is the right one, in the right theme. */
-function useSplash(): void {
+function useSplashUntilReady(): void {
   const isPageSettled = useRecentPage();
   const signedIn = useSignIn(state => state.current !== null);
   const isAllowedHere = isOpenToVisitors(useSegments().join("/")) || signedIn;
@@ -49,6 +49,6 @@ function SystemTheme(): ReactElement {
 
 /** What a phone's system shows around the app. Mount it once the fonts have loaded. */
 export function SystemParts(): ReactElement {
-  useSplash();
+  useSplashUntilReady();
   return <SystemTheme />;
 }
