@@ -18,6 +18,10 @@ export function noteReach(reached: boolean): void {
   useConnection.setState({ offline: !reached, outage: false });
 }
 
+export function noteOutage(): void {
+  useConnection.setState(({ offline }) => ({ outage: offline }));
+}
+
 export function useOffline(): boolean {
   return useConnection(connection => connection.offline);
 }

@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { debounce } from "es-toolkit/function";
 import { AppState, type AppStateStatus } from "react-native";
 import { probeServer } from "../api/server";
-import { BRIEF_GAP_MS, noteReach, useConnection } from "../lib/connection";
+import { BRIEF_GAP_MS, noteOutage, noteReach, useConnection } from "../lib/connection";
 import { sendSignOuts } from "./session/signOuts";
 
 const PROBE_EVERY_MS = 3000;
@@ -20,10 +20,7 @@ function noteAppState(state: AppStateStatus): void {
 /** Keeps `useConnection` up to date and tells the cache when the app sleeps. Returns how to stop. */
 export function watchConnection(): () => void {
   // The first probe comes early, so that a brief gap is known to be over before it counts as an outage.
-  const whileOffline = [
-    debounce(probe, FIRST_PROBE_MS),
-    debounce(() => useConnection.setState({ outage: true }), BRIEF_GAP_MS),
-  ];
+  const whileOffline = [debounce(probe, FIRST_PROBE_MS), debounce(noteOutage, BRIEF_GAP_MS)];
   const cancelTimers = (): void => whileOffline.forEach(timer => timer.cancel());
   function follow(offline: boolean): void {
     if (offline) return whileOffline.forEach(start => start());
