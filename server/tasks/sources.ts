@@ -56,18 +56,15 @@ export async function throughTitles(
 /** Goes through these people one by one. Their ids are in the column `people.id`. */
 export function throughPeople(search: TaskSearch, people: People, index: string): TaskSource {
   const { context, viewer } = search;
-  const tasks = sql`${people} as people
-    left join lines as team on team."managerId" = ${viewer.id} and team."personId" = people.id
-    cross join ${sql.raw(`tasks /* indexed by ${index} */`)}`;
-  return context.db
-    .selectFrom({ toOperationNode: () => tasks.toOperationNode() } as unknown as "tasks")
-    .where(
-      allOf([
-        sql`tasks."assigneeId" = people.id`,
-        matching(search, "people.id"),
-        inScopeOf(viewer, sql`team.depth is not null`),
-      ])
-    );
+  const tasks = context.db
+    .selectFrom(sql<{ id: string }>`${people}`.as("people"))
+    .leftJoin("lines as team", join =>
+      join.on("team.managerId", "=", viewer.id).onRef("team.personId", "=", "people.id")
+    )
+    .crossJoin(through("tasks", index))
+    .whereRef("tasks.assigneeId", "=", "people.id") as unknown as TaskSource;
+  const isVisible = inScopeOf(viewer, sql`team.depth is not null`);
+  return tasks.where(allOf([matching(search, "people.id"), isVisible]));
 }
 
 /** Unfinished tasks are few enough to sort, so they have no such indexes by revision. */

@@ -44,6 +44,7 @@ test("Everyone puts the latest picker of many first, also in a search, and pages
     { user: { displayName: "Temp 33" }, own: { late: 1 } },
   ]);
   expect((await lead.get("/team/overview")).reports).toHaveLength(62);
+  expect(JSON.stringify(await lead.get("/team/overview?limit=30")).length).toBeLessThan(20_000);
 });
 
 test("a leaver drops out of the headcount, but keeps a row in the results that they have", async () => {
