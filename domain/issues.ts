@@ -1,3 +1,4 @@
+import { LIMITS } from "./limits";
 import { type Actor, leadsPeople } from "./roles";
 import { containsText } from "./text";
 
@@ -50,6 +51,18 @@ export function mayAddPhotos(actor: Actor, issue: { reporterId: string }): boole
 
 export function isConvertible(issue: { status: IssueStatus; converted: boolean }): boolean {
   return !issue.converted && issue.status !== "resolved";
+}
+
+/** The location is added if there is room for it. The task links to the issue in any case. */
+export function taskDescriptionFor(issue: {
+  description: string;
+  locationText: string | null;
+}): string {
+  const { description, locationText } = issue;
+  const whole = [description, locationText && `Location: ${locationText}`]
+    .filter(Boolean)
+    .join("\n\n");
+  return [...whole].length <= LIMITS.description ? whole : description;
 }
 
 /** Higher is listed first: open before acknowledged, the more severe of each first, resolved last. */

@@ -10,7 +10,7 @@ import { useUserSession } from "../store/session/signIn";
 import { useIsUnsent, useOutboxEntries } from "./useOutbox";
 import { type PagedRead, type Read, usePagedList, useServerData } from "./useServerData";
 
-/** Records that are listed newest first and can be read one by one. */
+/** Records that are listed, and can be read one by one. */
 export interface RecordKind<Item> {
   calls: { list: () => ReadCall<Paged<Item>>; one: (args: ById) => ReadCall<Item> };
   /** What an edit in the outbox does to a record of this kind, if anything. */
@@ -22,11 +22,12 @@ function useEffects<Item>({ effectOf }: RecordKind<Item>, editsSent: number): Re
   return useMemo(() => entries.flatMap(entry => effectOf(entry) ?? []), [entries, effectOf]);
 }
 
-/** The list, with the viewer's edits applied. */
+/** The list, or a `narrowed` one, with the viewer's edits applied. */
 export function useRecordList<Item extends { id: string }>(
-  kind: RecordKind<Item>
+  kind: RecordKind<Item>,
+  narrowed?: ReadCall<Paged<Item>>
 ): PagedRead<Item> {
-  const read = usePagedList(kind.calls.list());
+  const read = usePagedList(narrowed ?? kind.calls.list());
   const effects = useEffects(kind, read.editsSent);
   const data = useMemo(() => rowsWithEdits(read.data, effects), [read.data, effects]);
   return { ...read, data, partial: !read.data };

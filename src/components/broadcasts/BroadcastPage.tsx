@@ -1,4 +1,3 @@
-import { upperFirst } from "es-toolkit/string";
 import type { ReactElement } from "react";
 import { useOpenedBroadcast } from "../../hooks/useBroadcasts";
 import { useCurrentTime } from "../../hooks/useClock";
@@ -9,8 +8,12 @@ import { dueTimeWords } from "../taskList/dueWords";
 import { WaitingPill } from "../taskList/taskPills";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
-import { Column, RaisedCard, Row, Rule } from "../ui/layout";
-import { AudiencePill } from "./BroadcastRow";
+import { Column, RaisedCard, Row } from "../ui/layout";
+import { LinkedText } from "../ui/LinkedText";
+import { Pill } from "../ui/Pill";
+import { RowGroup } from "../ui/RowGroup";
+import { InfoRow } from "../ui/rows";
+import { audienceWords } from "./BroadcastRow";
 
 export function BroadcastPage({ id }: { id: string }): ReactElement {
   const now = useCurrentTime();
@@ -26,29 +29,28 @@ export function BroadcastPage({ id }: { id: string }): ReactElement {
       />
     );
   }
-  const { title, body, author, createdAt } = read.data;
+  const { title, body, team, author, createdAt } = read.data;
   return (
     <FormPage title="Broadcast">
-      <RaisedCard>
-        <Row wrap gap="xs">
-          <AudiencePill broadcast={read.data} />
-          {unsent && <WaitingPill />}
-        </Row>
+      <Column gap="sm">
         <AppText kind="headline" role="heading" aria-level={2} selectable>
           {title}
         </AppText>
-        <Row gap="md">
-          <Avatar name={author.displayName} size={36} />
-          <Column gap="hair" grow>
-            <AppText kind="smallStrong">{author.displayName}</AppText>
-            <AppText kind="small" tone="quiet">
-              {upperFirst(dueTimeWords(createdAt, now))}
-            </AppText>
-          </Column>
+        <Row wrap gap="xs">
+          <Pill label={audienceWords(read.data)} icon={team ? "users" : "radio"} />
+          {unsent && <WaitingPill />}
         </Row>
-        <Rule />
-        <AppText selectable>{body}</AppText>
+      </Column>
+      <RaisedCard>
+        <LinkedText>{body}</LinkedText>
       </RaisedCard>
+      <RowGroup>
+        <InfoRow
+          leading={<Avatar name={author.displayName} />}
+          label={author.displayName}
+          detail={`Sent ${dueTimeWords(createdAt, now)}`}
+        />
+      </RowGroup>
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { Redirect, router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { isConvertible, mayTriage } from "../../../domain/issues";
+import { isConvertible, mayTriage, taskDescriptionFor } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
 import { useIssue } from "../../hooks/useIssues";
 import { useNewRecord } from "../../hooks/useNewRecord";
@@ -12,7 +12,7 @@ import { TaskForm } from "../tasks/TaskForm";
 import { NoIssuePage } from "./IssuePage";
 
 function ConversionForm({ issue }: { issue: Issue }): ReactElement {
-  const { id, title, description, severity, locationText } = issue;
+  const { id, title, severity } = issue;
   const viewer = useViewer();
   const { outbox } = useUserSession();
   const { id: taskId, draftName } = useNewRecord(`issue/convert/${id}`);
@@ -25,15 +25,16 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
     router.dismissTo(`/issue/${id}`);
   }
 
-  const place = locationText && `Location: ${locationText}`;
   return (
     <TaskForm
       title="Convert to task"
       draftName={draftName}
       initial={{
         title,
-        description: [description, place].filter(Boolean).join("\n\n"),
+        description: taskDescriptionFor(issue),
         priority: severity,
+        // Unassigned work is hidden from the managers above whoever made it.
+        assignee: { id: viewer.id, displayName: viewer.displayName },
       }}
       submitLabel="Create task"
       onSubmit={convert}

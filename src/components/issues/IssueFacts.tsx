@@ -1,15 +1,16 @@
+import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { CATEGORY_NAMES } from "../../../domain/issues";
 import type { Issue } from "../../../domain/schemas/issues";
 import { useCurrentTime } from "../../hooks/useClock";
 import { teamInvitation } from "../../store/outbox/issueEdits";
 import { useUserSession } from "../../store/session/signIn";
 import { dueTimeWords } from "../taskList/dueWords";
+import { Avatar } from "../ui/Avatar";
 import { askToConfirm } from "../ui/dialogs";
-import { RaisedCard, Rule } from "../ui/layout";
-import { DetailRow, LinkRow } from "../ui/rows";
-import { CATEGORY_ICONS } from "./issueLooks";
+import { RowGroup } from "../ui/RowGroup";
+import { InfoRow, LinkRow } from "../ui/rows";
+import { taskWords } from "./issueLooks";
 import { TeamSheet } from "./TeamSheet";
 
 function BringInTeam({ issue }: { issue: Issue }): ReactElement {
@@ -47,40 +48,44 @@ function BringInTeam({ issue }: { issue: Issue }): ReactElement {
 }
 
 export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
-  const { category, locationText, reporter, createdAt, teams, converted, taskId } = issue;
+  const now = useCurrentTime();
+  const { locationText, reporter, createdAt, teams, taskId, resolvedAt, resolvedBy } = issue;
+  const task = taskWords(issue);
   return (
-    <RaisedCard>
-      <DetailRow icon={CATEGORY_ICONS[category]} label="Category">
-        {CATEGORY_NAMES[category]}
-      </DetailRow>
-      {locationText !== null && (
-        <DetailRow icon="map-pin" label="Location">
-          {locationText}
-        </DetailRow>
-      )}
-      <DetailRow icon="user" label="Reported by">
-        {`${reporter.displayName}, ${dueTimeWords(createdAt, useCurrentTime())}`}
-      </DetailRow>
-      {teams.length > 0 && (
-        <DetailRow icon="users" label="Teams brought in">
-          {teams.map(team => team.name).join(", ")}
-        </DetailRow>
-      )}
-      {converted && taskId === null && (
-        <DetailRow icon="check-square" label="Task">
-          A task was made from this issue
-        </DetailRow>
-      )}
-      <Rule />
+    <RowGroup>
+      {locationText !== null && <InfoRow icon="map-pin" label={locationText} />}
+      <InfoRow
+        leading={<Avatar name={reporter.displayName} />}
+        label={reporter.displayName}
+        detail={`Reported ${dueTimeWords(createdAt, now)}`}
+      />
       {taskId !== null && (
         <LinkRow
           icon="check-square"
           label="Open the task"
-          detail="Made from this issue"
+          detail={task}
           onPress={() => router.push(`/task/${taskId}`)}
         />
       )}
+      {taskId === null && !!task && (
+        <InfoRow icon="check-square" label={task} detail="Made from this issue" />
+      )}
+      {!!resolvedAt && (
+        <InfoRow
+          icon="check"
+          tone="good"
+          label={resolvedBy ? `Resolved by ${resolvedBy.displayName}` : "Resolved in Notion"}
+          detail={upperFirst(dueTimeWords(resolvedAt, now))}
+        />
+      )}
+      {teams.length > 0 && (
+        <InfoRow
+          icon="users"
+          label={teams.map(team => team.name).join(" · ")}
+          detail="Teams brought in"
+        />
+      )}
       <BringInTeam issue={issue} />
-    </RaisedCard>
+    </RowGroup>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { Issue } from "../../../domain/schemas/issues";
-import { useIssue, useIssuePhotos } from "../../hooks/useIssues";
+import { useIssue } from "../../hooks/useIssues";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { Read } from "../../hooks/useServerData";
 import { useUserSession } from "../../store/session/signIn";
@@ -10,7 +10,8 @@ import { PushedPage } from "../shell/pages";
 import { WaitingPill } from "../taskList/taskPills";
 import { StatusButtons } from "../tasks/StatusButtons";
 import { AppText } from "../ui/AppText";
-import { RaisedCard, Row } from "../ui/layout";
+import { Column, RaisedCard, Row } from "../ui/layout";
+import { LinkedText } from "../ui/LinkedText";
 import { AsOf } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { IssueFacts } from "./IssueFacts";
@@ -24,19 +25,23 @@ function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): Reac
   const choices = useIssueChoices(issue);
   return (
     <PushedPage title="Issue" footer={choices.length > 0 && <StatusButtons choices={choices} />}>
-      <ScrollBody onRefresh={() => queries.refetchQueries({ type: "active" })}>
+      <ScrollBody gap="md" onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
-        <RaisedCard>
+        <Column gap="sm">
+          <AppText kind="headline" role="heading" aria-level={2} selectable>
+            {title}
+          </AppText>
           <Row wrap gap="xs">
             <IssuePills issue={issue} />
             {useHasWaitingEdits(id) && <WaitingPill />}
           </Row>
-          <AppText kind="headline" role="heading" aria-level={2} selectable>
-            {title}
-          </AppText>
-          {!!description && <AppText selectable>{description}</AppText>}
-          <IssuePhotos issueId={id} photos={useIssuePhotos(issue, read.editsSent)} />
-        </RaisedCard>
+        </Column>
+        <IssuePhotos issue={issue} editsSent={read.editsSent} />
+        {!!description && (
+          <RaisedCard>
+            <LinkedText>{description}</LinkedText>
+          </RaisedCard>
+        )}
         <IssueFacts issue={issue} />
         <Discussion type="issue" id={id} title={title} />
       </ScrollBody>

@@ -1,10 +1,11 @@
 import { Image, type ImageSource } from "expo-image";
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { photoUrl } from "../../api/issues";
 import type { IssuePhoto } from "../../hooks/useIssues";
 import { keptPhotoUri } from "../../lib/queuedPhotos";
 import { useOffline } from "../../lib/connection";
+import { backoffMs } from "../../store/outbox/retryQueue";
 import { useAccessToken } from "../../store/session/signIn";
 import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
@@ -34,7 +35,7 @@ function useSource({ id, place }: IssuePhoto, size: PhotoProps["size"]): ImageSo
   }, [keptUri, sent, id, size, token]);
 }
 
-/** Fills its parent. A failed load is tried again with a new token, or when the connection changes. */
+/** Fills its parent. A failed load is tried again after a pause, or when the connection changes. */
 export function Photo({ photo, label, size }: PhotoProps): ReactElement {
   const styles = useStyles();
   const offline = useOffline();
@@ -42,6 +43,12 @@ export function Photo({ photo, label, size }: PhotoProps): ReactElement {
   const [failure, setFailure] = useState<{ source?: ImageSource; offline: boolean }>();
   const [loaded, setLoaded] = useState(false);
   const failed = !!failure && failure.source === source && failure.offline === offline;
+  const failures = useRef(0);
+  useEffect(() => {
+    if (!failed || offline) return;
+    const timer = setTimeout(() => setFailure(undefined), backoffMs(++failures.current));
+    return () => clearTimeout(timer);
+  }, [failed, offline]);
   return (
     <View style={styles.ground}>
       {(failed || !loaded) && <Icon name={failed ? "cloud-off" : "image"} size={24} tone="quiet" />}

@@ -11,7 +11,7 @@ import {
 import { type NewIssue, newIssueSchema } from "../../../domain/schemas/issues";
 import { useFormDraft } from "../../hooks/useDraft";
 import { useNewRecord } from "../../hooks/useNewRecord";
-import { issueReport, photoUpload } from "../../store/outbox/issueEdits";
+import { issueCreation, photoUpload } from "../../store/outbox/issueEdits";
 import { submitNewRecord } from "../../store/outbox/reopening";
 import { draftNames } from "../../store/session/drafts";
 import { useUserSession, useViewer } from "../../store/session/signIn";
@@ -45,7 +45,11 @@ export function ReportIssuePage(): ReactElement {
   async function report(fields: NewIssue): Promise<void> {
     const issue = { ...fields, id };
     const uploads = photos.ids.map(photoId => photoUpload(issue, photoId));
-    await submitNewRecord(outbox, issueReport(issue, viewer), ...uploads);
+    await submitNewRecord(
+      outbox,
+      issueCreation({ ...issue, photoIds: photos.ids }, viewer),
+      ...uploads
+    );
     draft.discard();
     photos.handOver();
     router.replace(`/issue/${id}`);
@@ -54,7 +58,7 @@ export function ReportIssuePage(): ReactElement {
   function startOver(): void {
     form.reset();
     draft.discard();
-    photos.remove(photos.ids);
+    photos.discard();
   }
 
   return (
@@ -68,7 +72,10 @@ export function ReportIssuePage(): ReactElement {
         />
       }
     >
-      <DraftNotice restored={draft.restored || photos.ids.length > 0} onDiscard={startOver} />
+      <DraftNotice
+        restored={draft.restored || photos.ids.length > 0 || photos.busy}
+        onDiscard={startOver}
+      />
       <FormTextField control={control} name="title" label="Title" placeholder="What is wrong?" />
       <FormChoiceGroup
         control={control}

@@ -9,9 +9,10 @@ import { askToConfirm } from "../ui/dialogs";
 /** What this person may do next with the issue, the main step last. */
 export function useIssueChoices(issue: Issue): TaskChoice[] {
   const { outbox } = useUserSession();
-  if (!mayTriage(useViewer()) || issue.status === "resolved") return [];
+  const viewer = useViewer();
+  if (!mayTriage(viewer) || issue.status === "resolved") return [];
 
-  const acknowledge = (): Promise<void> => outbox.add(issueMove(issue, "acknowledged"));
+  const acknowledge = (): Promise<void> => outbox.add(issueMove(issue, "acknowledged", viewer));
   const convert = async (): Promise<void> => router.push(`/issue/convert/${issue.id}`);
 
   async function resolve(): Promise<void> {
@@ -20,7 +21,7 @@ export function useIssueChoices(issue: Issue): TaskChoice[] {
       message: "A resolved issue cannot be reopened.",
       confirmLabel: "Resolve issue",
     });
-    if (agreed) await outbox.add(issueMove(issue, "resolved"));
+    if (agreed) await outbox.add(issueMove(issue, "resolved", viewer));
   }
 
   const step: TaskChoice =

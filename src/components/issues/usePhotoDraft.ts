@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { create } from "zustand";
 import { PHOTO_LIMITS } from "../../../domain/issues";
 import { pluralize } from "../../../domain/text";
 import { useDraft } from "../../hooks/useDraft";
@@ -17,9 +18,14 @@ export interface PhotoDraft {
   problem: string | undefined;
   add: (source: "camera" | "library") => Promise<void>;
   remove: (ids: string[]) => void;
+  /** Removes every photo, those that are still being resized too. */
+  discard: () => void;
   /** Forgets the photos but leaves their files, which are now the outbox's. */
   handOver: () => void;
 }
+
+/** The resizing under way for each draft. It outlasts the page, which may be left and opened again. */
+const useResizing = create<Record<string, AbortController | undefined>>(() => ({}));
 
 function problemWords(unusable: number, surplus: number): string {
   return [
@@ -33,28 +39,33 @@ function problemWords(unusable: number, surplus: number): string {
 
 /** The photos of a report that is being written. They outlast the app, like the rest of the draft. */
 export function usePhotoDraft(draftName: string): PhotoDraft {
-  const { owner } = useUserSession();
+  const { owner, drafts } = useUserSession();
   const [ids = [], setIds] = useDraft<string[]>(draftName);
-  const [busy, setBusy] = useState(false);
+  const job = `${owner}/${draftName}`;
+  const resizing = useResizing(all => all[job]);
   const [cameraDenied, setCameraDenied] = useState(false);
   const [problem, setProblem] = useState<string>();
 
   async function keep(uris: string[]): Promise<void> {
-    const kept = [...ids];
+    if (uris.length === 0) return;
+    const work = new AbortController();
+    const keptIds = (): string[] =>
+      (drafts.store.getState()[draftName] as string[] | undefined) ?? [];
     let [unusable, surplus] = [0, 0];
+    useResizing.setState({ [job]: work });
     for (const uri of uris) {
-      if (kept.length >= PHOTO_LIMITS.perIssue) {
+      if (work.signal.aborted || keptIds().length >= PHOTO_LIMITS.perIssue) {
         surplus += 1;
         dropScratch(uri);
         continue;
       }
-      try {
-        kept.push(await keepAsJpeg(uri));
-        setIds([...kept]);
-      } catch {
-        unusable += 1;
-      }
+      const id = await keepAsJpeg(uri).catch(() => undefined);
+      if (id === undefined) unusable += 1;
+      else if (work.signal.aborted) discardPhoto(id).catch(warnOfStorage);
+      else setIds([...keptIds(), id]);
     }
+    if (work.signal.aborted) return;
+    useResizing.setState({ [job]: undefined });
     setProblem(problemWords(unusable, surplus));
   }
 
@@ -68,7 +79,6 @@ export function usePhotoDraft(draftName: string): PhotoDraft {
       const uris = await pickFor(owner, () =>
         pickPhotos(denied ? "library" : source, PHOTO_LIMITS.perIssue - ids.length)
       );
-      setBusy(true);
       await keep(uris);
     } catch {
       setProblem(
@@ -77,7 +87,6 @@ export function usePhotoDraft(draftName: string): PhotoDraft {
           : "That could not be opened as a photo. Choose a picture."
       );
     }
-    setBusy(false);
   }
 
   function remove(gone: string[]): void {
@@ -87,5 +96,21 @@ export function usePhotoDraft(draftName: string): PhotoDraft {
     for (const id of gone) discardPhoto(id).catch(warnOfStorage);
   }
 
-  return { ids, busy, cameraDenied, problem, add, remove, handOver: () => setIds(undefined) };
+  function discard(): void {
+    resizing?.abort();
+    useResizing.setState({ [job]: undefined });
+    remove(ids);
+  }
+
+  const handOver = (): void => setIds(undefined);
+  return {
+    ids,
+    busy: resizing !== undefined,
+    cameraDenied,
+    problem,
+    add,
+    remove,
+    discard,
+    handOver,
+  };
 }

@@ -1,14 +1,19 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import type { NotionConfig } from "../../../domain/schemas/notion";
 import { pluralize, inThousands } from "../../../domain/text";
 import type { Syncing } from "../../hooks/useNotion";
 import { useCurrentTime } from "../../hooks/useClock";
-import { AppText, SectionLabel } from "../ui/AppText";
+import { SPACE } from "../../theme";
+import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
-import { Column, RaisedCard, Rule } from "../ui/layout";
+import { Column, RaisedCard } from "../ui/layout";
+import { LinkedText } from "../ui/LinkedText";
 import { Pill } from "../ui/Pill";
+import { RowGroup } from "../ui/RowGroup";
 import { DetailRow } from "../ui/rows";
+import { SectionHeading } from "../ui/SectionHeading";
 import { Notice } from "../ui/states";
 import { momentWords } from "../ui/timeWords";
 
@@ -79,24 +84,25 @@ export function SyncCard({
 export function RowProblems({ problems }: Pick<NotionConfig, "problems">): ReactElement | null {
   if (problems.length === 0) return null;
   return (
-    <Column gap="sm">
-      <SectionLabel>Needs attention</SectionLabel>
-      <RaisedCard>
-        {problems.map(({ id, kind, name, message }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Rule />}
-            <Column gap="hair">
-              <AppText kind="strong">
-                {name}
-                {kind === "issue" && " (issue)"}
-              </AppText>
-              <AppText kind="small" tone="quiet" selectable>
-                {message}
-              </AppText>
-            </Column>
-          </Fragment>
+    <View>
+      <SectionHeading title="Needs attention" />
+      <RowGroup>
+        {problems.map(({ id, kind, name, message }) => (
+          <Column key={id} gap="hair" style={styles.problem}>
+            <AppText kind="strong">
+              {name}
+              {kind === "issue" && " (issue)"}
+            </AppText>
+            <LinkedText kind="small" tone="quiet">
+              {message}
+            </LinkedText>
+          </Column>
         ))}
-      </RaisedCard>
-    </Column>
+      </RowGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import {
   SYNCED_FIELDS,
   type SyncedField,
@@ -8,9 +8,11 @@ import {
   typeWords,
 } from "../../../domain/notion";
 import type { NotionConfig, Proposal } from "../../../domain/schemas/notion";
-import { AppText, SectionLabel } from "../ui/AppText";
-import { Column, RaisedCard, Row, Rule } from "../ui/layout";
-import { DetailRow, OptionRow } from "../ui/rows";
+import { AppText } from "../ui/AppText";
+import { Column, RaisedCard, Rule } from "../ui/layout";
+import { RowGroup } from "../ui/RowGroup";
+import { DetailRow, InfoRow, OptionRow } from "../ui/rows";
+import { SectionHeading } from "../ui/SectionHeading";
 import { SelectField } from "../ui/SelectField";
 import { Sheet } from "../ui/Sheet";
 
@@ -20,26 +22,18 @@ export const DATABASE_LABELS: Record<SyncedKind, string> = {
 };
 const LEFT_OUT = "Not synced";
 
-function DatabaseCard({
+function DatabaseSection({
   kind,
-  name,
   children,
 }: {
   kind: SyncedKind;
-  name: string;
   children: ReactNode;
 }): ReactElement {
   return (
-    <Column gap="sm" role="group" aria-label={DATABASE_LABELS[kind]}>
-      <SectionLabel>{DATABASE_LABELS[kind]}</SectionLabel>
-      <RaisedCard>
-        <DetailRow icon="database" label="Name in Notion">
-          {name}
-        </DetailRow>
-        <Rule />
-        {children}
-      </RaisedCard>
-    </Column>
+    <View role="group" aria-label={DATABASE_LABELS[kind]}>
+      <SectionHeading title={DATABASE_LABELS[kind]} />
+      {children}
+    </View>
   );
 }
 
@@ -51,16 +45,20 @@ export function SavedMapping({
   config: NotionConfig;
 }): ReactElement {
   return (
-    <DatabaseCard kind={kind} name={config[`${kind}DatabaseName`] ?? ""}>
-      {Object.entries(SYNCED_FIELDS[kind]).map(([key, { label }]) => (
-        <Row key={key} wrap style={styles.pair}>
-          <AppText kind="small" tone="quiet">
-            {label}
-          </AppText>
-          <AppText kind="smallStrong">{config.fieldMap[kind]?.[key] ?? LEFT_OUT}</AppText>
-        </Row>
-      ))}
-    </DatabaseCard>
+    <DatabaseSection kind={kind}>
+      <RowGroup>
+        <InfoRow
+          icon="database"
+          label={config[`${kind}DatabaseName`] ?? ""}
+          detail="Name in Notion"
+        />
+        {Object.entries(SYNCED_FIELDS[kind]).map(([key, { label }]) => (
+          <DetailRow key={key} label={label}>
+            {config.fieldMap[kind]?.[key] ?? LEFT_OUT}
+          </DetailRow>
+        ))}
+      </RowGroup>
+    </DatabaseSection>
   );
 }
 
@@ -119,18 +117,22 @@ interface MappingPickerProps {
 
 export function MappingPicker({ kind, proposal, onChange }: MappingPickerProps): ReactElement {
   return (
-    <DatabaseCard kind={kind} name={proposal.name}>
-      {Object.entries(SYNCED_FIELDS[kind]).map(([key, field]) => (
-        <PropertyPicker
-          key={key}
-          field={field}
-          properties={proposal.properties}
-          chosen={proposal.fields[key] ?? null}
-          onChoose={id => onChange({ ...proposal, fields: { ...proposal.fields, [key]: id } })}
-        />
-      ))}
-    </DatabaseCard>
+    <DatabaseSection kind={kind}>
+      <RaisedCard>
+        <DetailRow icon="database" label="Name in Notion">
+          {proposal.name}
+        </DetailRow>
+        <Rule />
+        {Object.entries(SYNCED_FIELDS[kind]).map(([key, field]) => (
+          <PropertyPicker
+            key={key}
+            field={field}
+            properties={proposal.properties}
+            chosen={proposal.fields[key] ?? null}
+            onChoose={id => onChange({ ...proposal, fields: { ...proposal.fields, [key]: id } })}
+          />
+        ))}
+      </RaisedCard>
+    </DatabaseSection>
   );
 }
-
-const styles = StyleSheet.create({ pair: { justifyContent: "space-between" } });

@@ -14,11 +14,14 @@ function issueEdit({ id }: Named, edit: Omit<IssueEdit, "kind" | "topics" | "abo
   return { kind: "issue", topics: ["issues"], about: [id], ...edit };
 }
 
-export function issueReport(fields: NewIssue & Named, reporter: PersonRef): IssueEdit {
-  const { id, title, description, locationText } = fields;
+export function issueCreation(fields: NewIssue & Named, reporter: PersonRef): IssueEdit {
+  const { id, title, description, category, severity, locationText } = fields;
   const now = isoNow();
   const shown: Issue = {
-    ...fields,
+    id,
+    title,
+    category,
+    severity,
     description: description ?? "",
     locationText: locationText || null,
     status: "open",
@@ -59,9 +62,18 @@ export function photoUpload({ id, title }: Named, photoId: string): Edit<null> {
   };
 }
 
-export function issueMove(issue: Named, status: IssueStatus): IssueEdit {
+export function endOfPhotos(issue: Named): IssueEdit {
   return issueEdit(issue, {
-    shown: { status },
+    shown: { photosToCome: 0 },
+    call: issueCalls.stopAwaitingPhotos(issue.id),
+    summary: `Removing the unsent photos of “${issue.title}”`,
+  });
+}
+
+export function issueMove(issue: Named, status: IssueStatus, by: PersonRef): IssueEdit {
+  const resolvedBy = { id: by.id, displayName: by.displayName };
+  return issueEdit(issue, {
+    shown: { status, ...(status === "resolved" && { resolvedAt: isoNow(), resolvedBy }) },
     call: issueCalls.edit(issue.id, { status }),
     summary: `“${issue.title}” to ${ISSUE_STATUS_NAMES[status]}`,
   });
@@ -95,6 +107,6 @@ export function effectOnIssues(entry: OutboxEntry): RecordEdit<Issue> | undefine
   if (entry.kind === "issue") return entry as IssueEdit;
   const sourceIssueId = entry.kind === "task" && (entry as TaskEdit).shown.sourceIssueId;
   if (!sourceIssueId) return undefined;
-  const shown = { status: "acknowledged", converted: true, taskId: entry.creates } as const;
-  return { shown, about: [sourceIssueId] };
+  const task = { converted: true, taskId: entry.creates, taskStatus: "open" } as const;
+  return { shown: { ...task, status: "acknowledged" }, about: [sourceIssueId] };
 }

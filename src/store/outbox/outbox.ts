@@ -23,7 +23,7 @@ export interface Outbox {
   firstInLine: () => OutboxEntry | undefined;
   /** Treats a waiting edit as rejected, so that one the server keeps failing on stops no others. */
   skip: (key: string) => Promise<void>;
-  /** Forgets a rejected edit, or gives up on an upload. */
+  /** Forgets a rejected edit, or gives up on an upload, even one that is under way. */
   dismiss: (key: string) => Promise<void>;
   /** Follows what another browser tab has done with an edit: queued, settled or (with no entry) dropped it. */
   follow: (key: string, theirs?: OutboxEntry) => Promise<void>;
@@ -38,7 +38,7 @@ export interface OutboxOptions {
   clock: Clock;
   newKey: () => string;
   restMs: (failuresInARow: number) => number;
-  send: (entry: OutboxEntry) => Promise<unknown>;
+  send: (entry: OutboxEntry, signal?: AbortSignal) => Promise<unknown>;
   /** The server has accepted or rejected the edit. */
   onAnswered: (entry: OutboxEntry) => void;
   /** The edit will never be sent again, so whatever it holds on to can go. */
@@ -53,6 +53,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const failedUploads = new Map<string, number>();
   let editsSent = entries().reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
   let closed = false;
+  let upload: { key: string; stop: AbortController } | undefined;
 
   const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
   const firstInLine = (): OutboxEntry | undefined => entries().find(isInLine);
@@ -96,14 +97,14 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     await list.replace([{ ...entry, problem }]);
   }
 
-  async function attempt(entry: OutboxEntry): Promise<boolean> {
+  async function attempt(entry: OutboxEntry, signal?: AbortSignal): Promise<boolean> {
     await saved.written();
     if (closed) return false;
     const call = withoutReplacedAssignments(entry, entries());
     let answer: unknown;
     let failure: Error | undefined;
     try {
-      answer = call && (await send({ ...entry, call }));
+      answer = call && (await send({ ...entry, call }, signal));
       failure = refusalIn(entry, answer);
     } catch (error) {
       failure = error as Error;
@@ -125,6 +126,14 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     return true;
   }
 
+  async function attemptUpload(entry: OutboxEntry): Promise<boolean> {
+    upload = { key: entry.key, stop: new AbortController() };
+    store.setState({ uploading: entry.photoId });
+    const dealtWith = await attempt(entry, upload.stop.signal);
+    store.setState({ uploading: undefined });
+    return dealtWith;
+  }
+
   /** The photo that has failed least, among those whose record the server already has. */
   function nextUpload(): OutboxEntry | undefined {
     const waiting = entries().filter(isWaiting);
@@ -136,7 +145,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   }
 
   // Photos have a queue of their own, so that a slow or failing upload holds up no other edit.
-  const uploadQueue = createRetryQueue({ next: nextUpload, attempt, restMs });
+  const uploadQueue = createRetryQueue({ next: nextUpload, attempt: attemptUpload, restMs });
   const editQueue = createRetryQueue({ next: firstInLine, attempt, restMs });
 
   function retry(): void {
@@ -186,7 +195,9 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     },
     async dismiss(key) {
       const gone = entries().filter(entry => entry.key === key);
-      await remove(gone);
+      const removing = remove(gone);
+      if (upload?.key === key) upload.stop.abort();
+      await removing;
       gone.forEach(onReleased);
     },
     close() {

@@ -13,6 +13,8 @@ export interface OutboxState {
   delayed: boolean;
   /** "failing" if the last attempt did not get through; "replaying" if it did, and more follow. */
   flow: "idle" | "replaying" | "failing";
+  /** The id of the photo that is being sent. */
+  uploading?: string;
 }
 
 /** The outbox's entries: in memory, on disk and on screen. Each write resolves once it is on disk. */

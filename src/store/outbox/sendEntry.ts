@@ -12,7 +12,8 @@ export interface Sender {
 /** Sends an edit with the key that applies it once, how long it has waited, and where it was made. */
 export async function sendEntry(
   { call, clock, deviceId }: Sender,
-  entry: OutboxEntry
+  entry: OutboxEntry,
+  signal?: AbortSignal
 ): Promise<unknown> {
   // Any answer tells the time, and so whether the device's clock was set while the edit waited.
   if (clock.isUnsureSince(entry.stamp)) await call(authCalls.health());
@@ -21,5 +22,5 @@ export async function sendEntry(
     "Waited-Ms": String(clock.since(entry.stamp)),
     "Device-Id": deviceId,
   };
-  return call({ ...entry.call, headers });
+  return call({ ...entry.call, headers, signal });
 }

@@ -76,10 +76,10 @@ function openPersonalOutbox(
     clock,
     newKey: newId,
     restMs: backoffMs,
-    async send(entry) {
+    async send(entry, signal) {
       const body = entry.photoId ? await photoBody(entry.photoId) : entry.call.body;
       const sender = { call: server.call, clock, deviceId: deviceId() };
-      return sendEntry(sender, { ...entry, call: { ...entry.call, body } });
+      return sendEntry(sender, { ...entry, call: { ...entry.call, body } }, signal);
     },
     onAnswered({ topics, state, summary, problem }) {
       cache.refresh(...topics);
