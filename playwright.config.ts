@@ -9,5 +9,10 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
-  use: { viewport: { width: 390, height: 844 }, actionTimeout: 20_000, launchOptions },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    actionTimeout: 20_000,
+    launchOptions,
+  },
 });

@@ -15,5 +15,11 @@ const SUITES = {
 };
 
 export default defineConfig(({ mode }) => ({
-  test: { testTimeout: 120_000, hookTimeout: 120_000, ...SUITES[mode] },
+  // Times are written in the style of the locale.
+  test: {
+    env: { LC_ALL: "en_GB.UTF-8" },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    ...SUITES[mode],
+  },
 }));

@@ -98,6 +98,17 @@ export function compareText(a: string, b: string): number {
   return Number(first > second) - Number(first < second);
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u202b\u202e\u2067]/;
+
+/**
+ * For a name or title inside one of the app's own lines. Without this, Arabic or Hebrew would
+ * reorder the words and numbers around it, or turn the whole line right to left.
+ */
+export function isolated(text: string): string {
+  // A left-to-right mark, and then the text between the two characters that isolate it.
+  return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}
+
 /** "1,200". Asking Intl for it takes a slow handheld longer than drawing the tile. */
 export function inThousands(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ",");

@@ -178,3 +178,27 @@ test("what is transparent in a picture is stored as white", async ({ server, com
   const stored = await download(server.url, company.lead, `/media/${(await keys())[0]}`);
   expect((await sharp(stored).stats()).channels[0].min).toBeGreaterThan(250);
 });
+
+test("an upload that is under way says so, and stops when its photo is removed", async ({
+  company,
+  device,
+}) => {
+  const page = await device(company.picker);
+  await page.route("**/photos?*", () => {});
+  await openIssues(page);
+  await startReport(page, "Cracked tote");
+  await attach(page, "Choose photos", await smallPhoto());
+  await expect(button(page, "Remove photo 1")).toBeEnabled();
+  await button(page, "Submit report").click();
+  await expect(page.getByText("Uploading. 1 photo to go.")).toBeVisible();
+  expect(await company.lead.all("/issues")).toMatchObject([{ photosToCome: 1 }]);
+
+  await button(page, "Remove unsent photos").click();
+  await Promise.all([
+    page.waitForEvent("requestfailed", request => request.url().includes("/photos?")),
+    button(page, "Remove").click(),
+  ]);
+  await expect
+    .poll(() => company.lead.all("/issues"))
+    .toMatchObject([{ photoKeys: [], photosToCome: 0 }]);
+});

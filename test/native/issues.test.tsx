@@ -117,14 +117,15 @@ test("offline, a lead opens a listed issue, converts and resolves it, and it all
   expect(screen.queryByRole("button", { name: "Convert to task" })).toBeNull();
   await tap("Resolve");
   await tap("Resolve issue");
-  await screen.findByText("Resolved");
+  await screen.findByText("Resolved by Lena Lead");
 
   site.wifi.mend();
   phone.setRadio(true);
   await outboxDrained();
   const { status, taskId } = await site.lead.get(`/issues/${id}`);
   expect(status).toBe("resolved");
-  expect(await site.lead.get(`/tasks/${taskId}`)).toMatchObject({ priority: "high" });
+  const task = await site.lead.get(`/tasks/${taskId}`);
+  expect(task).toMatchObject({ priority: "high", assigneeId: site.lead.id });
 });
 
 test("a picker brings in a team but cannot triage, and an unseen issue is not found", async () => {
@@ -217,6 +218,10 @@ test("a photo that will not upload can be given up, and the report stays", async
   await tap("Remove unsent photos");
   await tap("Remove");
   await outboxDrained();
-  expect(await newestIssue()).toMatchObject({ title: "Cracked tote", photoKeys: [] });
+  expect(await newestIssue()).toMatchObject({
+    title: "Cracked tote",
+    photoKeys: [],
+    photosToCome: 0,
+  });
   await waitFor(() => expect(phone.files.size).toBe(0));
 });

@@ -3,6 +3,7 @@ import { type ReactElement, useContext, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { upperFirst } from "es-toolkit/string";
 import { useCurrentTime } from "../../hooks/useClock";
+import { deviceTimeStyle } from "../../lib/timeStyle";
 import { dueTimeWords } from "../taskList/dueWords";
 import { ActionButton } from "../ui/buttons";
 import { SelectField } from "../ui/SelectField";
@@ -19,7 +20,7 @@ function askInTwoSteps(start: Date, onPicked: (moment: Date) => void): void {
     onValueChange: (_, day) =>
       DateTimePickerAndroid.open({
         mode: "time",
-        is24Hour: true,
+        is24Hour: !deviceTimeStyle().twelveHour,
         value: day,
         onValueChange: (_, moment) => onPicked(moment),
       }),

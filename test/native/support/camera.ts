@@ -9,6 +9,8 @@ const blank = () => ({
   /** Android ends the "process" behind the picker, or only its "screen", which keeps the result. */
   ends: null,
   pending: [],
+  /** A promise that holds up the resizer. */
+  resizing: undefined,
   opened: [],
 });
 export const camera = blank();
@@ -59,6 +61,7 @@ jest.mock("expo-image-manipulator", () => {
         return editing;
       },
       async renderAsync() {
+        await mockCamera.resizing;
         const { info } = await image.clone().toBuffer({ resolveWithObject: true });
         async function saveAsync({ format, compress }) {
           const bytes = await image.toFormat(format, { quality: compress * 100 }).toBuffer();

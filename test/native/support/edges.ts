@@ -32,6 +32,11 @@ AppState.addEventListener = (type, listener) => ({
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB" }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+
 // Android's picker is a native dialog: a test answers through the options that `open` was given.
 jest.mock("@react-native-community/datetimepicker/src/DateTimePickerAndroid", () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },

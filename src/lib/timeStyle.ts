@@ -1,0 +1,4 @@
+import { once } from "es-toolkit/function";
+import { type TimeStyle, timeStyleOf } from "./localeTimeStyle";
+
+export const deviceTimeStyle: () => TimeStyle = once(() => timeStyleOf());
