@@ -28,7 +28,10 @@ test("an Arabic name keeps its line in order, and only web links open", async ({
 
   const page = await device(lead);
   await page.getByRole("tab", { name: "Issues" }).click();
-  const [name, time] = await leftEdges(page.getByText(/أحمد.* · /), ["أحمد", ":"]);
+  const [name, time] = await leftEdges(
+    page.getByRole("button", { name: /^Dent/ }).getByText(/أحمد/),
+    ["أحمد", ":"]
+  );
   expect(name).toBeLessThan(time);
 
   await page.goto(`/app/task/${task.id}`);

@@ -17,7 +17,7 @@ const DAY_FIRST = ["Wednesday 10 March", "00:05", "Fri 12 Mar 12:00", "8 Jan 202
 test.each([
   ["en-US", ["Wednesday, March 10", "12:05 AM", "Fri, Mar 12 12:00 PM", "Jan 8, 2028 4:47 PM"]],
   ["en-GB", DAY_FIRST],
-  ["fa-IR", DAY_FIRST],
+  ["pl-PL", DAY_FIRST],
   ["ar-EG", ["Wednesday 10 March", "12:05 AM", "Fri 12 Mar 12:00 PM", "8 Jan 2028 4:47 PM"]],
   ["ja-JP", ["Wednesday, March 10", "00:05", "Fri, Mar 12 12:00", "Jan 8, 2028 16:47"]],
 ])("times follow the clock style and date order of %s", (locale, words) => {

@@ -1,11 +1,10 @@
+import { upperFirst } from "es-toolkit/string";
 import { router } from "expo-router";
 import { type ReactElement, memo } from "react";
 import { AUDIENCE_NAMES } from "../../../domain/broadcasts";
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useIsUnsent } from "../../hooks/useOutbox";
-import { WaitingPill } from "../taskList/taskPills";
-import { Pill } from "../ui/Pill";
 import { RecordRow } from "../ui/RecordRow";
 import { momentWords } from "../ui/timeWords";
 
@@ -38,9 +37,7 @@ export const BroadcastRow = memo(function BroadcastRow({
       detail={team ? `${sent} · ${team.name}` : sent}
       chosen={onChoose && chosen}
       onPress={() => (onChoose ? onChoose(id) : router.push(`/broadcast/${id}`))}
-    >
-      {state === "unread" && <Pill label="Unread" tone="info" />}
-      {unsent && <WaitingPill />}
-    </RecordRow>
+      news={state === "read" ? [] : [{ label: upperFirst(state), tone: "info" }]}
+    />
   );
 });

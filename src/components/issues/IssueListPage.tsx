@@ -43,6 +43,7 @@ export function IssueListPage(): ReactElement {
         title="Issues"
         floating={
           <ActionButton
+            kind={chosen.id ? "secondary" : "primary"}
             icon="plus"
             label="Report issue"
             onPress={() => router.push("/issue/new")}

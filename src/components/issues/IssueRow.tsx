@@ -7,8 +7,6 @@ import { pluralize } from "../../../domain/text";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useIssuePhotos } from "../../hooks/useIssues";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
-import { WaitingPill } from "../taskList/taskPills";
-import { Pill } from "../ui/Pill";
 import { RecordRow } from "../ui/RecordRow";
 import { momentWords } from "../ui/timeWords";
 import { CATEGORY_ICONS, isPressing, taskWords } from "./issueLooks";
@@ -21,7 +19,7 @@ interface IssueRowProps {
   onChoose?: (id: string) => void;
 }
 
-/** It counts the photos instead of showing them, to spare the warehouse's Wi-Fi. */
+/** It shows no thumbnails, to spare the warehouse's Wi-Fi. */
 export const IssueRow = memo(function IssueRow({
   issue,
   editsSent,
@@ -37,7 +35,6 @@ export const IssueRow = memo(function IssueRow({
     locationText,
     reporter.displayName,
     momentWords(createdAt, useCurrentTime()),
-    photos.length > 0 && pluralize(photos.length, "photo"),
   ]);
   const spoken = compact([
     title,
@@ -46,6 +43,7 @@ export const IssueRow = memo(function IssueRow({
     CATEGORY_NAMES[category],
     task,
     ...facts,
+    photos.length > 0 && pluralize(photos.length, "photo"),
     failed ? "upload failed" : waiting && "waiting to sync",
   ]);
   return (
@@ -57,11 +55,12 @@ export const IssueRow = memo(function IssueRow({
       detail={facts.join(" · ")}
       chosen={onChoose && chosen}
       onPress={() => (onChoose ? onChoose(id) : router.push(`/issue/${id}`))}
-    >
-      {isPressing(issue) && <Pill tone="danger" label="High" />}
-      {!!task && <Pill tone={issue.taskStatus === "done" ? "good" : "quiet"} label={task} />}
-      {failed && <Pill icon="alert-circle" tone="warning" label="Upload failed" />}
-      {waiting && !failed && <WaitingPill />}
-    </RecordRow>
+      news={compact([
+        isPressing(issue) && { label: "High", tone: "danger" },
+        task && { label: task, tone: issue.taskStatus === "done" ? "good" : "info" },
+        failed && { label: "Upload failed", tone: "warning" },
+        waiting && !failed && { label: "Waiting to sync", tone: "info" },
+      ] as const)}
+    />
   );
 });

@@ -1,8 +1,9 @@
-import { Children, type ReactElement, type ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SPACE, TALL_TARGET, type Tone } from "../../theme";
 import { AppText } from "./AppText";
 import type { Glyph } from "./Icon";
+import { Pill } from "./Pill";
 import { useHasColumns } from "./room";
 import { Tappable, type TappableProps } from "./Tappable";
 import { themedStyles } from "./themed";
@@ -15,8 +16,8 @@ interface RecordRowProps extends Omit<TappableProps, "children"> {
   title: string;
   /** Where, who and when. */
   detail: string;
-  /** Pills, for what is unusual about the record. */
-  children?: ReactNode;
+  /** What is unusual about the record. It leads the second line, in colour. */
+  news: { label: string; tone: Tone }[];
   /** Its page is open beside the list. */
   chosen?: boolean;
 }
@@ -27,7 +28,7 @@ export function RecordRow({
   tone,
   title,
   detail,
-  children,
+  news,
   chosen,
   ...rest
 }: RecordRowProps): ReactElement {
@@ -46,18 +47,27 @@ export function RecordRow({
         <AppText kind="strong" numberOfLines={oneLine ? 1 : 3}>
           {title}
         </AppText>
-        {oneLine && <View style={styles.inlinePills}>{children}</View>}
+        {oneLine && (
+          <View style={styles.pills}>
+            {news.map(item => (
+              <Pill key={item.label} {...item} />
+            ))}
+          </View>
+        )}
         <AppText
           kind="small"
           tone="quiet"
           numberOfLines={oneLine ? 1 : 3}
           style={oneLine && styles.column}
         >
-          {detail}
+          {!oneLine &&
+            news.map(({ label, tone }) => (
+              <AppText key={label} kind="smallStrong" tone={tone}>{`${label} · `}</AppText>
+            ))}
+          <AppText kind="small" tone="quiet">
+            {detail}
+          </AppText>
         </AppText>
-        {!oneLine && Children.toArray(children).length > 0 && (
-          <View style={styles.pills}>{children}</View>
-        )}
       </View>
     </Tappable>
   );
@@ -75,7 +85,6 @@ const useStyles = themedStyles(palette => ({
   chosen: { backgroundColor: palette.tint.brand },
   words: { flex: 1, minWidth: 0 },
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  column: { width: "42%", flexShrink: 0 },
-  inlinePills: { flexDirection: "row", flexGrow: 1, gap: SPACE.xs },
-  pills: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, paddingTop: SPACE.xs },
+  column: { width: "36%", flexShrink: 0 },
+  pills: { flexDirection: "row", flexGrow: 1, gap: SPACE.xs },
 }));
