@@ -2,6 +2,7 @@ import { isPlainObject } from "es-toolkit/predicate";
 import { lowerCase, upperFirst } from "es-toolkit/string";
 import { ROLE_NAMES, type Role } from "./roles";
 import type { AuditEntry, AuditFields } from "./schemas/audit";
+import { isolated } from "./text";
 
 /** One field of an entry. It has no `before` when the entry only sets it, as a creation does. */
 export interface FieldChange {
@@ -95,13 +96,13 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
   if (CHOICES.includes(field)) return upperFirst(lowerCase(String(value)));
   if (Array.isArray(value)) return value.map(one => valueWords(field, one, voice)).join(", ");
   if (field === "weekdays") return WEEKDAYS[Number(value) - 1] ?? String(value);
-  if (!isPlainObject(value)) return String(value);
+  if (!isPlainObject(value)) return isolated(String(value));
   // Inside a group, such as a Notion mapping, a key does not say what kind of value it holds.
   const parts = Object.entries(value).map(
     ([key, part]) => `${labelOf(key)}: ${valueWords("", part, voice)}`
   );
   const recordName = value.id ? (value.displayName ?? value.name ?? value.title) : undefined;
-  return String(recordName ?? parts.join(", "));
+  return recordName ? isolated(String(recordName)) : parts.join(", ");
 }
 
 function changesIn({ before, after }: AuditEntry, voice: Voice): FieldChange[] {
@@ -121,10 +122,10 @@ function recordWords(entry: AuditEntry, { onItsPage }: Voice): string {
   const { entityType, entityId, entityName, actorId, source } = entry;
   if (entityType === "user") {
     const own = entityId === actorId && source === "app";
-    return own ? "their own account" : `the account of ${entityName}`;
+    return own ? "their own account" : `the account of ${isolated(entityName)}`;
   }
   const kind = lowerCase(entityType);
-  return onItsPage ? `this ${kind}` : `the ${kind} “${entityName}”`;
+  return onItsPage ? `this ${kind}` : `the ${kind} “${isolated(entityName)}”`;
 }
 
 function doerOf({ action, actor, source }: AuditEntry): string {
@@ -141,7 +142,7 @@ export function auditWording(entry: AuditEntry, voice: Voice): AuditWording {
   const deed = DEEDS[entry.action] ?? DEEDS[verb] ?? `recorded “${lowerCase(verb)}” for %`;
   const delayed = Date.parse(entry.at) - Date.parse(entry.madeAt) > NOTABLE_DELAY_MS;
   return {
-    sentence: `${doerOf(entry)} ${deed.split("%").join(recordWords(entry, voice))}`,
+    sentence: `${isolated(doerOf(entry))} ${deed.split("%").join(recordWords(entry, voice))}`,
     changes: changesIn(entry, voice),
     ...(delayed && { arrival: `Received ${voice.time(entry.at)}` }),
   };

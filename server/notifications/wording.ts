@@ -2,7 +2,7 @@ import { uniqBy } from "es-toolkit/array";
 import { UNDATED } from "../../domain/calendar";
 import { type NotificationEvent, ruleOf } from "../../domain/notifications";
 import type { Notification } from "../../domain/schemas/notifications";
-import { pluralize } from "../../domain/text";
+import { isolated, pluralize } from "../../domain/text";
 import { wallClock } from "../common/zones";
 import { isoTime } from "../db/isoTime";
 import type { NotificationRow } from "../db/tables";
@@ -70,8 +70,8 @@ export function wordingOf(events: [ToldEvent, ...ToldEvent[]], zone: string): Wo
   const count = uniqBy(events, one => one.subject).length;
   const [one, noun] = NOUNS[about];
   const what = count === 1 ? one : pluralize(count, noun);
-  const title = headingOf(events, count)(first.senderName ?? "Notion", what, count);
-  if (count > 1) return { title, body: `${first.title} and ${count - 1} more` };
+  const title = headingOf(events, count)(isolated(first.senderName ?? "Notion"), what, count);
+  if (count > 1) return { title, body: `${isolated(first.title)} and ${count - 1} more` };
   // Without a link, the detail is the title itself.
   const detail = about === "nothing" ? null : events.findLast(told => told.detail)?.detail;
   return { title, body: detail ? `${first.title}: ${detail}` : first.title };

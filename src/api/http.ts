@@ -19,6 +19,8 @@ export interface ServerCall {
   headers?: Record<string, string>;
   /** For a call that the server may take longer than ten seconds over. */
   timeoutMs?: number;
+  /** Stops an upload. */
+  signal?: AbortSignal;
   /** Told how many bytes of the answer have arrived. */
   onProgress?: (bytes: number) => void;
 }
@@ -64,6 +66,7 @@ export function createCaller(
     body,
     headers,
     timeoutMs,
+    signal,
     onProgress,
   }: ServerCall) => {
     const isUpload = body instanceof FormData;
@@ -76,6 +79,7 @@ export function createCaller(
         url: path,
         params,
         data: body,
+        signal,
         onDownloadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
         timeout: timeoutMs ?? (isUpload ? UPLOAD_PATIENCE_MS : CALL_PATIENCE_MS),
         headers: {

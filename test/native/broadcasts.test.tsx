@@ -31,7 +31,7 @@ test("the Dashboard shows three unread, and reading one offline lowers the count
   }
   await openApp("/", { as: site.picker });
   await screen.findByRole("tab", { name: "Broadcasts, 4 unread" });
-  expect(screen.getAllByText(/^Note/).map(text => text.props.children)).toEqual([
+  expect((await screen.findAllByText(/^Note/)).map(text => text.props.children)).toEqual([
     "Note 4",
     "Note 3",
     "Note 2",

@@ -10,6 +10,7 @@ import { WaitingPill } from "../taskList/taskPills";
 import { AppText } from "../ui/AppText";
 import { Avatar } from "../ui/Avatar";
 import { Column, RaisedCard, Row } from "../ui/layout";
+import { LinkedText } from "../ui/LinkedText";
 import { SectionHeading } from "../ui/SectionHeading";
 import { momentWords } from "../ui/timeWords";
 import { CardList } from "./CardList";
@@ -31,7 +32,7 @@ function CommentRow({ comment }: { comment: Comment }): ReactElement {
             tone="quiet"
           >{` · ${momentWords(createdAt, useCurrentTime())}`}</AppText>
         </AppText>
-        <AppText selectable>{body}</AppText>
+        <LinkedText>{body}</LinkedText>
         {useHasWaitingEdits(id) && <WaitingPill />}
       </Column>
     </Row>

@@ -6,9 +6,9 @@ import { useTask } from "../../hooks/useTask";
 import { useUserSession } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
 import { PushedPage } from "../shell/pages";
-import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/buttons";
 import { RaisedCard } from "../ui/layout";
+import { LinkedText } from "../ui/LinkedText";
 import { AsOf } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { MoreActions } from "./MoreActions";
@@ -42,7 +42,7 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
         <TaskFacts task={task} />
         {!!task.description && (
           <RaisedCard>
-            <AppText selectable>{task.description}</AppText>
+            <LinkedText>{task.description}</LinkedText>
           </RaisedCard>
         )}
         <TaskFootnote task={task} />

@@ -5,6 +5,7 @@ import { PRIORITY_NAMES, TASK_STATUS_NAMES } from "../../../domain/tasks";
 import { type TaskChanges, patchOf } from "../../store/outbox/taskEdits";
 import { dueTimeWords } from "../taskList/dueWords";
 import { momentWords } from "../ui/timeWords";
+import { isolated } from "../../../domain/text";
 
 type Wording = (values: TaskChanges, now: number) => string | null | undefined;
 
@@ -34,5 +35,5 @@ export function authorWords(
   { by, source, madeAt }: Omit<Clash["changes"][number], "field">,
   now: number
 ): string {
-  return `${source === "notion" ? "Someone in Notion" : by.displayName}, ${momentWords(madeAt, now)}`;
+  return `${source === "notion" ? "Someone in Notion" : isolated(by.displayName)}, ${momentWords(madeAt, now)}`;
 }

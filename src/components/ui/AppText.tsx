@@ -13,13 +13,19 @@ interface AppTextProps extends TextProps {
 }
 
 const BETWEEN_FACTS = " · ";
+const BEFORE_FIRST_ENGLISH_WORD = /^[^a-z]+?(?=[’ (]+[a-z])/i;
+/** These kinds hold a bare title or name, which may well be a sentence that runs right to left. */
+const TITLE_KINDS: TextKind[] = ["strong", "headline"];
 
-/** A line that is put together from several facts keeps their order, whatever their scripts. */
-function withFactsInOrder(line: ReactNode): ReactNode {
+/** A line of facts, or a sentence that starts with a name, keeps its order in any script. */
+function inReadingOrder(line: ReactNode, kind: TextKind): ReactNode {
+  if (kind === "body") return line;
   if (Array.isArray(line))
     return line.map(part => (typeof part === "string" ? isolated(part) : part));
-  if (typeof line !== "string" || !line.includes(BETWEEN_FACTS)) return line;
-  return line.split(BETWEEN_FACTS).map(isolated).join(BETWEEN_FACTS);
+  if (typeof line !== "string" || isolated(line) === line) return line;
+  if (line.includes(BETWEEN_FACTS))
+    return line.split(BETWEEN_FACTS).map(isolated).join(BETWEEN_FACTS);
+  return TITLE_KINDS.includes(kind) ? line : line.replace(BEFORE_FIRST_ENGLISH_WORD, isolated);
 }
 
 export function AppText({
@@ -37,7 +43,7 @@ export function AppText({
       style={[styles.base, typefaces[kind], ink, centered && styles.centered, style]}
       {...rest}
     >
-      {kind === "body" ? children : withFactsInOrder(children)}
+      {inReadingOrder(children, kind)}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import { calendarAt } from "../../../domain/calendar";
+import { deviceTimeStyle } from "../../lib/timeStyle";
 
-// Spelt out, because Intl's first use holds up the first screen.
+// The app speaks English in every locale, so it takes only the style of times from the device.
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 const MONTHS =
   "January February March April May June July August September October November December".split(
@@ -10,15 +11,28 @@ const MINUTE = 60_000;
 
 type Moment = string | number;
 
-/** "14:02" */
+/** "14:02", or "2:02 PM". */
 export function clockWords(moment: Moment): string {
-  return new Date(moment).toTimeString().slice(0, 5);
+  const date = new Date(moment);
+  const time = date.toTimeString().slice(0, 5);
+  if (!deviceTimeStyle().twelveHour) return time;
+  const hour = date.getHours();
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
 }
 
-/** "Wednesday 6 January" */
+/** A date in the device's order, with either its weekday or its year. */
+function dateWords(date: Date, beside: "weekday" | "year", letters?: number): string {
+  const { monthFirst } = deviceTimeStyle();
+  const month = MONTHS[date.getMonth()]?.slice(0, letters);
+  const day = monthFirst ? `${month} ${date.getDate()}` : `${date.getDate()} ${month}`;
+  const weekday = WEEKDAYS[date.getDay()]?.slice(0, letters);
+  const parts = beside === "year" ? [day, date.getFullYear()] : [weekday, day];
+  return parts.join(monthFirst ? ", " : " ");
+}
+
+/** "Wednesday 6 January", or "Wednesday, January 6". */
 export function longDateWords(moment: Moment): string {
-  const date = new Date(moment);
-  return `${WEEKDAYS[date.getDay()]} ${date.getDate()} ${MONTHS[date.getMonth()]}`;
+  return dateWords(new Date(moment), "weekday");
 }
 
 /** "today", "tomorrow", "yesterday", "Fri 8 Jan", or "8 Jan 2028" in another year. */
@@ -29,10 +43,8 @@ export function dayWords(moment: Moment, now: number): string {
   if (day.today === today) return "today";
   if (day.today === tomorrow) return "tomorrow";
   if (day.tomorrow === today) return "yesterday";
-  const dayAndMonth = `${date.getDate()} ${MONTHS[date.getMonth()]?.slice(0, 3)}`;
-  return date.getFullYear() === new Date(now).getFullYear()
-    ? `${WEEKDAYS[date.getDay()]?.slice(0, 3)} ${dayAndMonth}`
-    : `${dayAndMonth} ${date.getFullYear()}`;
+  const isThisYear = date.getFullYear() === new Date(now).getFullYear();
+  return dateWords(date, isThisYear ? "weekday" : "year", 3);
 }
 
 /** "14:02" today, else with its day: "yesterday 14:02". */
