@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { useBroadcastList } from "../../src/hooks/useBroadcasts";
 import { useComments } from "../../src/hooks/useComments";
 import { useTeamOverview } from "../../src/hooks/useCounts";
+import { useIssueList } from "../../src/hooks/useIssues";
 import { useAssignees } from "../../src/hooks/usePeople";
 import { useTask } from "../../src/hooks/useTask";
 import { useTaskList } from "../../src/hooks/useTaskList";
@@ -92,6 +93,19 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   expect(now.overview.data.totals.open).toBe(5);
   expect(now.teams.data.map(team => team.name)).toEqual(["Packing"]);
   expect(titlesOf(now.broadcasts)).toEqual(["Fire drill"]);
+});
+
+test("a picker's open issue list stays live, and is still there after a restart offline", async () => {
+  let probe = await openProbe(() => useIssueList(), { as: site.picker });
+  await savedHolds({ teams: "Packing" });
+  await site.picker.post("/issues", { title: "Bent upright", category: "damage", severity: "low" });
+  await waitFor(() => expect(titlesOf(probe.now)).toEqual(["Bent upright"]));
+  await savedHolds({ issues: "Bent upright" });
+  await killApp();
+
+  site.wifi.cut();
+  probe = await openProbe(() => useIssueList());
+  expect(titlesOf(probe.now)).toEqual(["Bent upright"]);
 });
 
 test("what another version of the app saved is not shown, and is fetched afresh", async () => {

@@ -29,7 +29,7 @@ export const ALWAYS_HELD = {
   teams: holdList(teamCalls.list({})),
   audiences: holdList(broadcastCalls.teams({}), { isFor: mayBroadcast }),
   broadcasts: holdFirstPage(broadcastCalls.list()),
-  issues: holdFirstPage(issueCalls.list(), { isFor: leadsPeople }),
+  issues: holdFirstPage(issueCalls.list()),
 };
 
 const ROWS = new Map(Object.entries(ALWAYS_HELD).map(([row, { key }]) => [hashKey(key), row]));

@@ -25,7 +25,8 @@ function keepFresh(read: HeldRead, context: KeepContext): () => void {
   async function fetchNow(): Promise<void> {
     if (read.restoredLate) await context.restoreLateRows();
     if (signal.aborted) return;
-    if (!isFor(context.viewer)) return cache.queries.removeQueries(filter);
+    // It is dropped after a change of role, though never from under a screen that shows it.
+    if (!isFor(context.viewer)) return cache.queries.removeQueries({ ...filter, type: "inactive" });
     missedInBackground = !read.inBackground && !focusManager.isFocused();
     const query = cache.queries.getQueryCache().find(filter);
     // A screen that shows it keeps it fresh already.
