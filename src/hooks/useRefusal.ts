@@ -1,13 +1,15 @@
 import { type Href, router } from "expo-router";
+import { useEffect } from "react";
 import type { Task } from "../../domain/schemas/tasks";
 import { discardPhoto } from "../lib/queuedPhotos";
-import { dependsOn } from "../store/outbox/answers";
+import { dependsOn, refusalMessage } from "../store/outbox/answers";
 import { type ClashChoices, clashChoices } from "../store/outbox/clashes";
 import type { Edit, OutboxEntry } from "../store/outbox/edits";
 import { type ReopenedForm, abandon, reopenedFormFor, reopen } from "../store/outbox/reopening";
 import { draftNames } from "../store/session/drafts";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { warnOfStorage } from "../store/session/userSession";
+import { emptySlot } from "../store/toasts";
 import { useDraft } from "./useDraft";
 import { useOutboxEntries } from "./useOutbox";
 
@@ -48,6 +50,9 @@ export function useRefusal(entry: OutboxEntry): Refusal {
   const [draftPhotos = []] = useDraft<string[]>(
     draftNames.photosOf(draftNames.refused(entry.creates ?? ""))
   );
+
+  // The refusal is on screen in full now, and its toast would outlive settling it.
+  useEffect(() => emptySlot(refusalMessage(entry)), [entry]);
 
   function openInForm(form: ReopenedForm): void {
     reopen(entry, session);

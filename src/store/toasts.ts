@@ -31,6 +31,10 @@ export function isShowing(slot: string): boolean {
   return useToasts.getState().toasts.some(shown => shown.slot === slot);
 }
 
+export function emptySlot(slot: string): void {
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter(shown => shown.slot !== slot) }));
+}
+
 export function dismissToast(id: number): void {
   useToasts.setState(({ toasts }) => ({ toasts: toasts.filter(shown => shown.id !== id) }));
 }

@@ -1,6 +1,7 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createLocalPushGateway } from "../../src/store/notifications/pushGateway";
 import { createNotifier } from "../../src/store/notifications/notifier";
+import { clock } from "../../src/lib/clock";
 import { storedMapOf } from "../../src/lib/storedMap";
 import { memoryDisk } from "./handheld";
 
@@ -148,4 +149,15 @@ test("each launch sets the alarms again, since a force-stop drops them unannounc
   device.restart();
   await device.notifier.schedule(upcoming);
   expect([device.posts, device.pending.size]).toEqual([["a", "a"], 1]);
+});
+
+test("a phone found to be three hours fast sets its reminders again, by its own clock", async () => {
+  const device = handset();
+  const soon = reminder("a");
+  await device.notifier.schedule([soon]);
+  clock.ask()(Date.now() - 3 * 3_600_000);
+  onTestFinished(() => clock.resume(undefined, () => {}));
+  await device.notifier.schedule([soon]);
+  const laterBy = Date.parse(device.pending.get("a").fireAt) - Date.parse(soon.fireAt);
+  expect(laterBy / 3_600_000).toBeCloseTo(3);
 });

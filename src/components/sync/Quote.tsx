@@ -29,5 +29,5 @@ export function CopyButton({ text }: { text: string }): ReactElement {
 }
 
 const useStyles = themedStyles(palette => ({
-  quote: { padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: palette.well },
+  quote: { padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: palette.canvas },
 }));

@@ -50,6 +50,10 @@ export function refusedEntries(
   return [{ ...entry, state: "rejected", problem, clash, recordGone }, ...dependants];
 }
 
+export function refusalMessage({ summary, problem }: OutboxEntry): string {
+  return `Not saved: ${summary}. ${problem}`;
+}
+
 /** A move of several tasks depends on none of them, since the server leaves out one that is absent. */
 export function dependsOn({ key, about }: OutboxEntry, create: OutboxEntry): boolean {
   return key !== create.key && about.length === 1 && about[0] === create.creates;
