@@ -8,7 +8,7 @@ import { isoTime } from "../db/isoTime";
 
 const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 
-/** A record's own entries are few, and keep their order even if the clock has stepped back. */
+/** Holds even if the clock has stepped. It is quick for the whole log, and for one record's few entries. */
 const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
 
 function parseFields(json: string | null): AuditFields | null {
@@ -24,8 +24,9 @@ function indexFor({ entityId, actorId, entityType }: AuditQuery): string {
 
 export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntry>> {
   const index = indexFor(filter);
+  const isWholeLog = index === "audit_by_time" && !filter.from && !filter.to;
   let query = db
-    .selectFrom(through("audit", index))
+    .selectFrom(isWholeLog ? "audit" : through("audit", index))
     .leftJoin("users", "users.id", "audit.actorId")
     .selectAll("audit")
     .select("displayName");
@@ -37,7 +38,7 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));
 
-  const sorting = filter.entityId ? LAST_WRITTEN_FIRST : NEWEST_FIRST;
+  const sorting = filter.entityId || isWholeLog ? LAST_WRITTEN_FIRST : NEWEST_FIRST;
   return readPage(query, sorting, filter, ({ seq, deviceId, displayName, ...row }) => ({
     ...row,
     actor: { id: row.actorId, displayName: displayName ?? "" },

@@ -90,3 +90,13 @@ test("a token or a reset link from a year ahead does not last that year", async 
   expect((await admin.send("POST", "/auth/reset/check", { token })).status).toBe(400);
   expect((await refresh(server, admin)).status).toBe(200);
 });
+
+test("an entry written a year ahead does not stay on top of the audit log", async () => {
+  const server = await startServer();
+  const admin = await server.signIn(ADMIN);
+  server.advance(YEAR);
+  await server.signIn(ADMIN);
+  server.advance(-YEAR);
+  await admin.post("/admin/teams", { name: "Picking" });
+  expect((await admin.get("/audit")).items[0]).toMatchObject({ action: "team.create" });
+});

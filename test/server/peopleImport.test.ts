@@ -227,3 +227,28 @@ test("a long import sends a space for each password, and makes nothing if its ca
   expect(new Set(JSON.parse(text).created.map(person => person.password)).size).toBe(41);
   expect(await emails()).toHaveLength(42);
 });
+
+test("two imports of one file at once make each person once, with a password that works", async () => {
+  const { server, run, emails } = await start();
+  const results = await Promise.all([run(SITE), run(SITE)]);
+  expect(results.map(result => result.unchanged).sort()).toEqual([0, 3]);
+  await Promise.all(results.flatMap(result => result.created).map(server.signIn));
+  expect(await emails()).toHaveLength(4);
+});
+
+test("a manager who is deactivated just before the write stops the import", async () => {
+  const { server, admin, run, emails } = await start();
+  const lead = await hire(server.url, admin, "Lena Lead", 5);
+  const { store } = server.context;
+  const transact = store.transact;
+  store.transact = async work => {
+    store.transact = transact;
+    await admin.patch(`/admin/users/${lead.id}`, { active: false });
+    return transact(work);
+  };
+  expect(await run(`${HEADER}\nAnn,ann@site,6,${lead.email},`)).toMatchObject({
+    created: [],
+    problems: [{ row: 2, message: expect.stringMatching(/is deactivated/) }],
+  });
+  expect(await emails()).toHaveLength(2);
+});

@@ -1,6 +1,9 @@
 import { sortBy } from "es-toolkit/array";
+import { sql } from "kysely";
 import { v7 } from "uuid";
 import type { ImportProblem } from "../../../domain/schemas/peopleImport";
+import { type AuditMark, isStillLogged } from "../../db/auditMarks";
+import { latestEntry } from "../../db/change";
 import { isAmong } from "../../db/sqlParts";
 import type { Db } from "../../db/store";
 import type { Tables, UserRow } from "../../db/tables";
@@ -21,13 +24,16 @@ export type Person = Pick<UserRow, (typeof PERSON_COLUMNS)[number]>;
 
 /** What importing a file would do to the store as it is now. */
 export interface ImportPlan {
+  /** The latest audit entry when the store was read. */
+  readAt: AuditMark;
   existing: Person[];
   added: (Person & Pick<PersonRow, "keys">)[];
   /** Existing people who get a new password. */
   renewed: Person[];
   unchanged: number;
   newTeams: Tables["teams"][];
-  teamNames: Map<string | null, string>;
+  /** The name of each person and team, old and new, by id. */
+  names: Map<string | null, string>;
   problems: ImportProblem[];
 }
 
@@ -55,6 +61,7 @@ export async function planImport(
   file: PeopleFile,
   newPasswords: boolean = false
 ): Promise<ImportPlan> {
+  const readAt = await latestEntry(db);
   const existing = await db.selectFrom("users").select(PERSON_COLUMNS).execute();
   const oldTeams = await db.selectFrom("teams").selectAll().execute();
   const byEmail = new Map(existing.map(person => [person.email, person]));
@@ -97,12 +104,28 @@ export async function planImport(
 
   const renewed = newPasswords ? await neverSignedIn(db, known) : [];
   return {
+    readAt,
     existing,
     added,
     renewed,
     unchanged: known.length - renewed.length,
     newTeams: [...teams.values()].slice(oldTeams.length),
-    teamNames: new Map([...teams.values()].map(team => [team.id, team.name])),
+    names: new Map([
+      ...[...byEmail.values()].map(person => [person.id, person.displayName] as const),
+      ...[...teams.values()].map(team => [team.id, team.name] as const),
+    ]),
     problems: sortBy(problems, ["row"]),
   };
+}
+
+/** False if a person or a team has changed since the plan was made, or someone has signed in. */
+export async function isCurrent(db: Db, { readAt }: ImportPlan): Promise<boolean> {
+  const change = await db
+    .selectFrom("audit")
+    .select("seq")
+    .where("seq", ">", readAt.seq)
+    .where(sql<boolean>`"entityType" in ('user', 'team')`)
+    .limit(1)
+    .executeTakeFirst();
+  return !change && isStillLogged(db, readAt);
 }

@@ -11,32 +11,13 @@ import {
 } from "../../../domain/schemas/peopleImport";
 import { Refusal } from "../../common/refusal";
 import type { Routes } from "../../http/routes";
-import { writeOnce } from "../../http/writeOnce";
-import { type FirstPasswords, makeFirstPasswords } from "./firstPasswords";
-import { type ImportPlan, planImport } from "./plan";
+import { makeFirstPasswords } from "./firstPasswords";
+import { importPeople, resultOf } from "./importPeople";
+import { planImport } from "./plan";
 import { readPeopleFile } from "./rows";
-import { saveImport } from "./save";
 
 /** This many are hashed in about a second. */
 const MOST_PASSWORDS_WITHOUT_PROGRESS = 40;
-
-function resultOf(plan: ImportPlan, passwords?: FirstPasswords): ImportResult {
-  const { existing, added, renewed, unchanged, problems } = plan;
-  if (problems.length > 0) return { created: [], unchanged, newTeams: [], problems };
-  const names = new Map<string | null, string>(
-    [...existing, ...added].map(one => [one.id, one.displayName])
-  );
-  const created = [...added, ...renewed].map((person, index) => ({
-    email: person.email,
-    displayName: person.displayName,
-    password: passwords?.get(person.email)?.password ?? null,
-    isNew: index < added.length,
-    role: person.role,
-    managerName: names.get(person.managerId) ?? null,
-    teamName: plan.teamNames.get(person.teamId) ?? null,
-  }));
-  return { created, unchanged, newTeams: plan.newTeams.map(team => team.name), problems };
-}
 
 /**
  * JSON may begin with spaces, so one is sent for each password that has been hashed. That shows
@@ -90,17 +71,7 @@ export const importRoutes: Routes = (app, context) => {
       const emails = [...preview.added, ...preview.renewed].map(person => person.email);
       const carryOut = async (afterEachHash?: () => void): Promise<ImportResult> => {
         const passwords = await makeFirstPasswords(emails, afterEachHash);
-        return writeOnce(
-          context,
-          request,
-          async change => {
-            // People may have been added, moved or signed in while the passwords were hashed.
-            const plan = await planImport(change.tx, file, newPasswords);
-            if (plan.problems.length === 0) await saveImport(change, plan, passwords);
-            return resultOf(plan, passwords);
-          },
-          async () => ({ created: [], unchanged: file.people.length, newTeams: [], problems: [] })
-        );
+        return importPeople(context, request, { file, passwords, newPasswords });
       };
       if (emails.length <= MOST_PASSWORDS_WITHOUT_PROGRESS) return carryOut();
       return sendWithProgress(reply, carryOut);

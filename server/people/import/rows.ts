@@ -75,5 +75,6 @@ export async function readPeopleFile(csv: string): Promise<PeopleFile> {
       });
     }
   }
+  await setImmediate();
   return file;
 }

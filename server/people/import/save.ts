@@ -1,15 +1,26 @@
 import { sortBy, uniq } from "es-toolkit/array";
 import { isSuperadmin } from "../../../domain/roles";
 import { conflict } from "../../common/refusal";
-import type { Change } from "../../db/change";
+import type { AuditEvent, Change } from "../../db/change";
 import { insertAll } from "../../db/insertAll";
-import type { Tables } from "../../db/tables";
+import type { Tables, UserRow } from "../../db/tables";
 import { storePasswords } from "../../passwords/setPassword";
 import { audited, newUserRow } from "../accounts";
 import { linesFor, recountReach } from "../lines";
 import { toUser } from "../users";
 import type { FirstPasswords } from "./firstPasswords";
 import type { ImportPlan, Person } from "./plan";
+
+/** All that an import writes, worked out beforehand so that the write holds others up only briefly. */
+export interface ImportWrites {
+  teams: Tables["teams"][];
+  users: UserRow[];
+  lines: Tables["lines"][];
+  /** The people whose subtree grows. */
+  managerIds: string[];
+  entries: AuditEvent[];
+  renewed: (Person & { passwordHash: string })[];
+}
 
 /** A new Superadmin is above the people who were there before, too. */
 function newLines({ existing, added }: ImportPlan): Tables["lines"][] {
@@ -22,48 +33,51 @@ function newLines({ existing, added }: ImportPlan): Tables["lines"][] {
   ];
 }
 
-/** Writes in bulk, since making 2,000 people one by one would hold everyone else up for seconds. */
-export async function saveImport(
-  change: Change,
-  plan: ImportPlan,
-  passwords: FirstPasswords
-): Promise<void> {
-  const { tx, now, audit } = change;
+function auditEntries({ newTeams, names }: ImportPlan, users: UserRow[]): AuditEvent[] {
+  return [
+    ...newTeams.map(({ id, name }) => {
+      const after = { name, leadUserId: null, lead: null };
+      return { action: "team.create", entityId: id, entityName: name, after };
+    }),
+    ...users.map(row => {
+      const managerName = names.get(row.managerId) ?? null;
+      const after = audited(
+        toUser({ ...row, managerName, teamName: names.get(row.teamId) ?? null })
+      );
+      return { action: "user.create", entityId: row.id, entityName: row.displayName, after };
+    }),
+  ];
+}
+
+export function writesFor(plan: ImportPlan, passwords: FirstPasswords, now: number): ImportWrites {
   const hashFor = ({ email }: Person): string => {
     const hash = passwords.get(email)?.hash;
     if (hash) return hash;
     throw conflict(`The account ${email} changed during the import. Send the file again`);
   };
-
-  await insertAll(tx, "teams", plan.newTeams);
-  for (const { id, name } of plan.newTeams) {
-    const after = { name, leadUserId: null, lead: null };
-    audit({ action: "team.create", entityId: id, entityName: name, after });
-  }
-
   // In order of rank, so that each manager is stored before their reports.
-  const rows = sortBy(plan.added, ["role"]).map(person =>
+  const users = sortBy(plan.added, ["role"]).map(person =>
     newUserRow(person, person.keys, hashFor(person), now)
   );
-  await insertAll(tx, "users", rows);
   const lines = newLines(plan);
-  await insertAll(tx, "lines", lines);
-  const managers = uniq(lines.filter(line => line.depth > 0).map(line => line.managerId));
-  await recountReach(tx, managers);
+  return {
+    teams: plan.newTeams,
+    users,
+    lines,
+    managerIds: uniq(lines.filter(line => line.depth > 0).map(line => line.managerId)),
+    entries: auditEntries(plan, users),
+    renewed: plan.renewed.map(person => ({ ...person, passwordHash: hashFor(person) })),
+  };
+}
 
-  const names = new Map<string | null, string>(
-    [...plan.existing, ...rows].map(one => [one.id, one.displayName])
-  );
-  for (const row of rows) {
-    const managerName = names.get(row.managerId) ?? null;
-    const teamName = plan.teamNames.get(row.teamId) ?? null;
-    const after = audited(toUser({ ...row, managerName, teamName }));
-    audit({ action: "user.create", entityId: row.id, entityName: row.displayName, after });
-  }
-
-  await storePasswords(
-    change,
-    plan.renewed.map(person => ({ ...person, passwordHash: hashFor(person) }))
-  );
-  if (rows.length > 0) change.announce({ topic: "people", lineOf: managers });
+/** Writes in bulk, since making 2,000 people one by one would hold everyone else up for seconds. */
+export async function saveImport(change: Change, writes: ImportWrites): Promise<void> {
+  const { tx, audit, announce } = change;
+  await insertAll(tx, "teams", writes.teams);
+  await insertAll(tx, "users", writes.users);
+  await insertAll(tx, "lines", writes.lines);
+  await recountReach(tx, writes.managerIds);
+  for (const entry of writes.entries) audit(entry);
+  await storePasswords(change, writes.renewed);
+  if (writes.users.length > 0) announce({ topic: "people", lineOf: writes.managerIds });
 }
