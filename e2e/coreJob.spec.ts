@@ -32,8 +32,8 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   await lead.getByRole("radio", { name: "Tomorrow" }).click();
   await button(lead, "Create task").click();
   await expect(lead.getByRole("heading", { name: TITLE })).toBeVisible();
-  await expect(words(lead, "Tomorrow 17:00")).toBeVisible();
-  await expect(words(lead, "Picking")).toBeVisible();
+  await expect(words(lead, "Due tomorrow 17:00")).toBeVisible();
+  await expect(words(lead, "Assignee · Picking")).toBeVisible();
 
   await expectTiles(picker, { "My tasks": 1, "High priority": 1, Overdue: 0 });
   await tile(picker, "My tasks").click();

@@ -12,7 +12,7 @@ import { Column, RaisedCard, Row } from "../ui/layout";
 import { LinkedText } from "../ui/LinkedText";
 import { Pill } from "../ui/Pill";
 import { RowGroup } from "../ui/RowGroup";
-import { InfoRow } from "../ui/rows";
+import { StaticRow } from "../ui/rows";
 import { audienceWords } from "./BroadcastRow";
 
 export function BroadcastPage({ id }: { id: string }): ReactElement {
@@ -45,7 +45,7 @@ export function BroadcastPage({ id }: { id: string }): ReactElement {
         <LinkedText>{body}</LinkedText>
       </RaisedCard>
       <RowGroup>
-        <InfoRow
+        <StaticRow
           leading={<Avatar name={author.displayName} />}
           label={author.displayName}
           detail={`Sent ${dueTimeWords(createdAt, now)}`}

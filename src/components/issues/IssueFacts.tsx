@@ -9,7 +9,7 @@ import { dueTimeWords } from "../taskList/dueWords";
 import { Avatar } from "../ui/Avatar";
 import { askToConfirm } from "../ui/dialogs";
 import { RowGroup } from "../ui/RowGroup";
-import { InfoRow, LinkRow } from "../ui/rows";
+import { StaticRow, LinkRow } from "../ui/rows";
 import { taskWords } from "./issueLooks";
 import { TeamSheet } from "./TeamSheet";
 
@@ -53,8 +53,8 @@ export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
   const task = taskWords(issue);
   return (
     <RowGroup>
-      {locationText !== null && <InfoRow icon="map-pin" label={locationText} />}
-      <InfoRow
+      {locationText !== null && <StaticRow icon="map-pin" label={locationText} />}
+      <StaticRow
         leading={<Avatar name={reporter.displayName} />}
         label={reporter.displayName}
         detail={`Reported ${dueTimeWords(createdAt, now)}`}
@@ -68,10 +68,10 @@ export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
         />
       )}
       {taskId === null && !!task && (
-        <InfoRow icon="check-square" label={task} detail="Made from this issue" />
+        <StaticRow icon="check-square" label={task} detail="Made from this issue" />
       )}
       {!!resolvedAt && (
-        <InfoRow
+        <StaticRow
           icon="check"
           tone="good"
           label={resolvedBy ? `Resolved by ${resolvedBy.displayName}` : "Resolved in Notion"}
@@ -79,7 +79,7 @@ export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
         />
       )}
       {teams.length > 0 && (
-        <InfoRow
+        <StaticRow
           icon="users"
           label={teams.map(team => team.name).join(" · ")}
           detail="Teams brought in"

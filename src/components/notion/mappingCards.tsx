@@ -11,7 +11,7 @@ import type { NotionConfig, Proposal } from "../../../domain/schemas/notion";
 import { AppText } from "../ui/AppText";
 import { Column, RaisedCard, Rule } from "../ui/layout";
 import { RowGroup } from "../ui/RowGroup";
-import { DetailRow, InfoRow, OptionRow } from "../ui/rows";
+import { DetailRow, StaticRow, OptionRow } from "../ui/rows";
 import { SectionHeading } from "../ui/SectionHeading";
 import { SelectField } from "../ui/SelectField";
 import { Sheet } from "../ui/Sheet";
@@ -47,7 +47,7 @@ export function SavedMapping({
   return (
     <DatabaseSection kind={kind}>
       <RowGroup>
-        <InfoRow
+        <StaticRow
           icon="database"
           label={config[`${kind}DatabaseName`] ?? ""}
           detail="Name in Notion"

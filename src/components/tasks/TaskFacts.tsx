@@ -21,7 +21,7 @@ import { ActionButton } from "../ui/buttons";
 import { Column, Row } from "../ui/layout";
 import { Pill } from "../ui/Pill";
 import { RowGroup } from "../ui/RowGroup";
-import { InfoRow, LinkRow } from "../ui/rows";
+import { StaticRow, LinkRow } from "../ui/rows";
 import { AssigneeSheet } from "./AssigneeSheet";
 import { askToGiveUp, givesUp } from "./givingUp";
 
@@ -51,7 +51,7 @@ function DueRow({ task }: TaskProps): ReactElement {
   const due = task.dueAt === null ? "No due date" : `Due ${dueTimeWords(task.dueAt, now)}`;
   if (task.finishedAt) {
     return (
-      <InfoRow
+      <StaticRow
         icon={task.status === "done" ? "check" : "x"}
         label={label}
         detail={due}
@@ -59,8 +59,8 @@ function DueRow({ task }: TaskProps): ReactElement {
       />
     );
   }
-  if (tone === "danger") return <InfoRow icon="clock" tone={tone} label={label} detail={due} />;
-  return <InfoRow icon="clock" label={due} />;
+  if (tone === "danger") return <StaticRow icon="clock" tone={tone} label={label} detail={due} />;
+  return <StaticRow icon="clock" label={due} />;
 }
 
 function AssigneeRow({ task }: TaskProps): ReactElement {
@@ -86,7 +86,7 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
 
   return (
     <>
-      <InfoRow
+      <StaticRow
         leading={
           <Avatar
             name={assignee?.displayName ?? "?"}
@@ -119,7 +119,7 @@ export function TaskFacts({ task }: TaskProps): ReactElement {
   return (
     <RowGroup>
       {task.status === "blocked" && (
-        <InfoRow
+        <StaticRow
           icon="pause"
           tone="warning"
           label={blockedReason ? `“${blockedReason}”` : blockedWords(task, now)}

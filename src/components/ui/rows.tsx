@@ -86,7 +86,7 @@ function RowParts({
 }
 
 /** A row of a card that only tells. With large text, a button in `trailing` goes under its words. */
-export function InfoRow(row: RowContents): ReactElement {
+export function StaticRow(row: RowContents): ReactElement {
   const styles = useStyles();
   const stacked = useLargeText();
   return (
