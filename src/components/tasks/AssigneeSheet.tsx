@@ -1,17 +1,20 @@
+import { compact } from "es-toolkit/array";
 import { type ReactElement, useState } from "react";
-import { ROLE_NAMES } from "../../../domain/roles";
+import { isAway } from "../../../domain/presence";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Candidate } from "../../../domain/schemas/team";
 import { mayUnassign } from "../../../domain/tasks";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
+import { type Listed, awayWords, postWords } from "../team/personWords";
 import { Avatar } from "../ui/Avatar";
 import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
 import { Notice } from "../ui/states";
 
 /** The viewer can be chosen before their load is known, and with no connection. */
-type Assignable = Pick<Candidate, "id" | "displayName" | "role"> & Partial<Pick<Candidate, "load">>;
+type Assignable = Listed & Partial<Pick<Candidate, "load" | "awayUntil">>;
 
 interface AssigneeSheetProps {
   current: PersonRef | null;
@@ -19,24 +22,31 @@ interface AssigneeSheetProps {
   onClose: () => void;
 }
 
-/** "Senior Picker · 7 open · 2 overdue" */
-function standingWords({ role, load }: Assignable): string {
-  return [ROLE_NAMES[role], load && `${load.open} open`, load?.overdue && `${load.overdue} overdue`]
-    .filter(Boolean)
-    .join(" · ");
+/** "Senior Picker · Picking A · 7 open · 2 overdue", after any absence. */
+function standingWords(person: Assignable, listed: readonly Assignable[], now: number): string {
+  const { load } = person;
+  return compact([
+    awayWords(person, now),
+    postWords(person, listed),
+    load && `${load.open} open`,
+    load?.overdue && `${load.overdue} overdue`,
+  ]).join(" · ");
 }
 
-/** The viewer first, then the active people under them. */
+/** The viewer first, then the active people under them. Whoever is away comes last. */
 export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps): ReactElement {
   const viewer = useViewer();
   const [q, setQ] = useState("");
   const found = useAssignees({ q });
-  const viewerFirst = (people: Assignable[] = []): Assignable[] => [
-    people.find(({ id }) => id === viewer.id) ?? viewer,
-    ...people.filter(({ id }) => id !== viewer.id),
-  ];
+  const now = useCurrentTime();
+  const isAbsent = ({ awayUntil = null }: Assignable): boolean => isAway({ awayUntil }, now);
+  function viewerFirst(people: Assignable[] = []): Assignable[] {
+    const self = people.find(({ id }) => id === viewer.id) ?? viewer;
+    return isAbsent(self) ? people : [self, ...people.filter(person => person !== self)];
+  }
   const offline = found.fetchStatus === "paused";
   const listsViewer = !q && (found.data !== undefined || offline);
+  const listed = listsViewer ? viewerFirst(found.data) : found.data;
 
   function choose(person: PersonRef | null): void {
     onClose();
@@ -49,7 +59,7 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
       searchLabel="Search people"
       onSearch={setQ}
       onClose={onClose}
-      query={{ ...found, data: listsViewer ? viewerFirst(found.data) : found.data }}
+      query={{ ...found, data: listed }}
       header={
         mayUnassign(viewer) && (
           <>
@@ -70,9 +80,11 @@ export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps
       }
       renderItem={person => (
         <OptionRow
-          leading={<Avatar name={person.displayName} />}
+          leading={
+            <Avatar name={person.displayName} tone={isAbsent(person) ? "quiet" : undefined} />
+          }
           label={person.id === viewer.id ? `${person.displayName} (you)` : person.displayName}
-          detail={standingWords(person)}
+          detail={standingWords(person, listed ?? [], now)}
           selected={current?.id === person.id}
           onPress={() => choose(person)}
         />

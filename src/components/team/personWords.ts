@@ -1,0 +1,43 @@
+import { compact } from "es-toolkit/array";
+import { calendarAt } from "../../../domain/calendar";
+import { type Presence, isAway, isConnected } from "../../../domain/presence";
+import { ROLE_NAMES } from "../../../domain/roles";
+import type { Candidate } from "../../../domain/schemas/team";
+import { foldText } from "../../../domain/text";
+import { dayWords, momentWords } from "../ui/timeWords";
+
+/** "Away until Tue 12 Jan", with a time only if they return in the middle of a day. */
+export function awayWords({ awayUntil }: Partial<Presence>, now: number): string | undefined {
+  if (!awayUntil || !isAway({ awayUntil }, now)) return undefined;
+  const returns = Date.parse(awayUntil);
+  const words = calendarAt(returns).today === returns ? dayWords : momentWords;
+  return `Away until ${words(returns, now)}`;
+}
+
+/** "Connected", "Last seen 13:10", or only the day if that was not today. */
+export function seenWords(person: Presence, now: number): string {
+  if (!person.lastSeenAt) return "Not seen yet";
+  if (isConnected(person, now)) return "Connected";
+  const day = dayWords(person.lastSeenAt, now);
+  return `Last seen ${day === "today" ? momentWords(person.lastSeenAt, now) : day}`;
+}
+
+export type Listed = Pick<Candidate, "id" | "displayName" | "role" | "email" | "team" | "manager">;
+
+const DISTINCTIONS: ((person: Listed) => string | undefined)[] = [
+  ({ team }) => team?.name,
+  ({ manager }) => (manager ? `reports to ${manager.displayName}` : undefined),
+  ({ email }) => email,
+];
+
+/** Their role and team. Beside a namesake in the same team, their manager or else their email. */
+export function postWords(person: Listed, listed: readonly Listed[]): string {
+  const name = foldText(person.displayName);
+  const namesakes = listed.filter(
+    one => one.id !== person.id && foldText(one.displayName) === name
+  );
+  const distinction = DISTINCTIONS.find(wordsFor =>
+    namesakes.every(other => wordsFor(person) && wordsFor(other) !== wordsFor(person))
+  );
+  return compact([ROLE_NAMES[person.role], distinction?.(person)]).join(" · ");
+}
