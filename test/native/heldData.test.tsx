@@ -96,7 +96,7 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
 });
 
 test("a picker's open issue list stays live, and is still there after a restart offline", async () => {
-  let probe = await openProbe(() => useIssueList(), { as: site.picker });
+  let probe = await openProbe(() => useIssueList({}), { as: site.picker });
   await savedHolds({ teams: "Packing" });
   await site.picker.post("/issues", { title: "Bent upright", category: "damage", severity: "low" });
   await waitFor(() => expect(titlesOf(probe.now)).toEqual(["Bent upright"]));
@@ -104,7 +104,7 @@ test("a picker's open issue list stays live, and is still there after a restart 
   await killApp();
 
   site.wifi.cut();
-  probe = await openProbe(() => useIssueList());
+  probe = await openProbe(() => useIssueList({}));
   expect(titlesOf(probe.now)).toEqual(["Bent upright"]);
 });
 
