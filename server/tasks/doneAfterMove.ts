@@ -37,7 +37,7 @@ export async function recordDoneAfterMove(
   const task = await tx.selectFrom("tasks").selectAll().where("id", "=", id).executeTakeFirst();
   if (!task || task.stage === Stage.Deleted || task.assigneeId === actor.id) return false;
 
-  const { [id]: entries = [] } = await entriesSince(change, { [id]: seenRevision });
+  const { [id]: entries = [] } = await entriesSince(change, [task], { [id]: seenRevision });
   const seen = { revision: seenRevision, entries };
   const move = unseenChanges(seen).findLast(entry => entry.before.assigneeId === actor.id);
   if (!move) return false;

@@ -4,6 +4,7 @@ import type { PersonRef } from "../../domain/schemas/common";
 import type { Change } from "../db/change";
 import { prepared } from "../db/prepared";
 import { isAmong, through } from "../db/sqlParts";
+import type { TaskRow } from "../db/tables";
 
 /** One of a task's audit entries. */
 export interface TaskEntry {
@@ -31,12 +32,22 @@ const findEntries = prepared((db, { ids, from }: { ids: string[]; from: number }
 
 /** Each task's entries, oldest first, from the revision that the author saw, that one included. */
 export async function entriesSince(
-  { tx, actor, deviceId }: Change,
-  seenRevisions: Record<string, number>
+  { tx, actor, deviceId, madeAt }: Change,
+  tasks: TaskRow[],
+  seenRevisions: Record<string, number | undefined>
 ): Promise<Record<string, TaskEntry[]>> {
-  const ids = Object.keys(seenRevisions);
+  // Most edits follow the latest change and know of it. Its entry can then neither refuse nor date them.
+  const ids = tasks
+    .filter(({ id, revision, updatedAt }) => {
+      const seen = seenRevisions[id];
+      return seen !== undefined && (seen < revision || madeAt < updatedAt);
+    })
+    .map(task => task.id);
   if (ids.length === 0) return {};
-  const rows = await findEntries(tx, { ids, from: Math.min(...Object.values(seenRevisions)) });
+  const rows = await findEntries(tx, {
+    ids,
+    from: Math.min(...ids.map(id => seenRevisions[id] ?? 0)),
+  });
   const entries = rows
     .filter(row => row.seq >= (seenRevisions[row.entityId] ?? 0))
     .sort((a, b) => a.seq - b.seq)

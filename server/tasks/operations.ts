@@ -100,7 +100,7 @@ export async function createTask(
 export async function updateTask(change: Change, id: string, patch: TaskPatch): Promise<Task> {
   const before = await readTaskRow(change.tx, change.actor, id);
   const { seenRevision: revision, status = before.status, assigneeId = before.assigneeId } = patch;
-  const entries = revision === undefined ? {} : await entriesSince(change, { [id]: revision });
+  const entries = await entriesSince(change, [before], { [id]: revision });
   const seen = { revision, entries: entries[id] };
   checkClashes(change, before, patch, seen);
   checkStatusMove(change.actor, before, status);

@@ -1,5 +1,4 @@
 import { sortBy, uniq } from "es-toolkit/array";
-import { pickBy } from "es-toolkit/object";
 import { findClashes } from "../../domain/clashes";
 import type { Actor } from "../../domain/roles";
 import type { MovedTasks, Reassignment, SkippedTask } from "../../domain/schemas/tasks";
@@ -42,9 +41,8 @@ export async function reassignTasks(change: Change, move: Reassignment): Promise
   const ids = uniq(move.taskIds);
   const rows = await findTaskRows(change.tx, change.actor, ids);
   const found = new Map(rows.map(row => [row.id, row]));
-  const revisions = pickBy(seenRevisions ?? {}, (_, id) => found.has(id)) as Record<string, number>;
-  const entries = await entriesSince(change, revisions);
-  const seenOf = (id: string): Seen => ({ revision: revisions[id], entries: entries[id] });
+  const entries = await entriesSince(change, rows, seenRevisions ?? {});
+  const seenOf = (id: string): Seen => ({ revision: seenRevisions?.[id], entries: entries[id] });
 
   const skipped: SkippedTask[] = [];
   const moving: NamedTaskRow[] = [];
