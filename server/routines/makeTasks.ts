@@ -18,8 +18,8 @@ import { assigneeIdsOf } from "./records";
 import { type Occurrence, scheduleAt } from "./schedule";
 
 // A transaction ends at either of these, so that the 06:00 rush holds up nobody's call for long.
-const ROUTINES_PER_BATCH = 20;
-const TASKS_PER_BATCH = 60;
+const ROUTINES_PER_BATCH = 10;
+const TASKS_PER_BATCH = 40;
 
 /** The second test finds a routine that was last checked while the clock was ahead. */
 const findToCheck = prepared((db, { now }: { now: number }) =>
