@@ -33,7 +33,7 @@ export interface UserRow {
   pushEnabled: Flag;
   pushAssignments: Flag;
   pushReminders: Flag;
-  pushUpdates?: Flag;
+  pushUpdates: Flag;
   /** The zone that their device last reported. */
   timeZone: string | null;
   /** They are away while this is in the future. */

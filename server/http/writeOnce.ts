@@ -12,7 +12,7 @@ import type { ServerContext } from "../db/context";
 const LONGEST_HEADER = 200;
 const LONGEST_WAIT_MS = 366 * 86_400_000;
 
-function headerOf(request: FastifyRequest, name: string): string | undefined {
+function boundedHeader(request: FastifyRequest, name: string): string | undefined {
   const value = request.headers[name.toLowerCase()]?.toString();
   if (value && value.length > LONGEST_HEADER) {
     throw invalid(name, `${name} can have at most ${LONGEST_HEADER} characters`);
@@ -22,12 +22,12 @@ function headerOf(request: FastifyRequest, name: string): string | undefined {
 
 /** The sender gives a duration, not a time, so that a device's wrong clock changes nothing. */
 function originOf({ clock }: ServerContext, request: FastifyRequest): Origin {
-  const waited = Math.round(Number(headerOf(request, "Waited-Ms") ?? 0));
+  const waited = Math.round(Number(boundedHeader(request, "Waited-Ms") ?? 0));
   if (Number.isNaN(waited))
     throw invalid("Waited-Ms", "Waited-Ms must be a number of milliseconds");
   return {
     madeAt: waited > 0 ? clock() - Math.min(waited, LONGEST_WAIT_MS) : undefined,
-    deviceId: headerOf(request, "Device-Id"),
+    deviceId: boundedHeader(request, "Device-Id"),
   };
 }
 
@@ -70,7 +70,7 @@ export async function writeOnce<Answer extends object | void>(
   recall: (tx: Db, id: string) => Promise<Answer>,
   remember: (answer: Answer) => string | null = idOf
 ): Promise<Answer> {
-  const key = headerOf(request, "Idempotency-Key");
+  const key = boundedHeader(request, "Idempotency-Key");
   if (!key) return writeFor(context, request, apply);
   const userId = request.viewer.id;
   const fingerprint = await fingerprintOf(request);

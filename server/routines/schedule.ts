@@ -2,8 +2,8 @@ import { range } from "es-toolkit/math";
 import { wallClock } from "../common/zones";
 import type { RoutineRow } from "../db/tables/routines";
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 86_400_000;
 
 export type Schedule = Pick<RoutineRow, "weekdays" | "startTime" | "dueTime" | "timeZone">;
 
@@ -16,20 +16,20 @@ export interface Occurrence {
 }
 
 function sinceMidnight(time: string): number {
-  return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
+  return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MS_PER_MINUTE;
 }
 
 /** A time that the clocks repeat is its first showing. One that they skip is read by the old clock. */
 function instantOf(wall: number, zone: string): number {
-  const [byOldClock, byNewClock] = [wall - DAY_MS, wall + DAY_MS].map(
+  const [byOldClock, byNewClock] = [wall - MS_PER_DAY, wall + MS_PER_DAY].map(
     near => wall - (wallClock(near, zone) - near)
   ) as [number, number];
   return [byOldClock, byNewClock].find(time => wallClock(time, zone) === wall) ?? byOldClock;
 }
 
 function occurrenceOn(day: number, { startTime, dueTime, timeZone }: Schedule): Occurrence {
-  const start = day * DAY_MS + sinceMidnight(startTime);
-  const due = (dueTime > startTime ? day : day + 1) * DAY_MS + sinceMidnight(dueTime);
+  const start = day * MS_PER_DAY + sinceMidnight(startTime);
+  const due = (dueTime > startTime ? day : day + 1) * MS_PER_DAY + sinceMidnight(dueTime);
   const [startAt, dueAt] = [instantOf(start, timeZone), instantOf(due, timeZone)];
   // A start in the skipped hour can land after the due time. The turn then keeps its usual length.
   return { day, startAt, dueAt: dueAt > startAt ? dueAt : startAt + due - start };
@@ -41,9 +41,9 @@ export function scheduleAt(
   now: number
 ): { current?: Occurrence; nextStartAt: number } {
   const weekdays = JSON.parse(schedule.weekdays) as number[];
-  const today = Math.floor(wallClock(now, schedule.timeZone) / DAY_MS);
+  const today = Math.floor(wallClock(now, schedule.timeZone) / MS_PER_DAY);
   const occurrences = range(today - 1, today + 8)
-    .filter(day => weekdays.includes(new Date(day * DAY_MS).getUTCDay() || 7))
+    .filter(day => weekdays.includes(new Date(day * MS_PER_DAY).getUTCDay() || 7))
     .slice(0, 3)
     .map(day => occurrenceOn(day, schedule));
   return {
