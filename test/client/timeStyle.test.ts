@@ -1,5 +1,6 @@
 import { expect, test, vi } from "vitest";
 import { longDateWords, momentWords } from "../../src/components/ui/timeWords";
+import { inClockStyle } from "../../src/lib/clockStyle";
 import { timeStyleOf } from "../../src/lib/localeTimeStyle";
 import { deviceTimeStyle } from "../../src/lib/timeStyle";
 
@@ -24,4 +25,9 @@ test.each([
   vi.mocked(deviceTimeStyle).mockReturnValue(timeStyleOf(locale));
   const moments = MOMENTS.map(moment => momentWords(moment.getTime(), NOW));
   expect([longDateWords(NOW), ...moments]).toEqual(words);
+});
+
+test("the time in a reminder from the server follows the clock style too", () => {
+  vi.mocked(deviceTimeStyle).mockReturnValue(timeStyleOf("en-US"));
+  expect(["Due at 16:47", "Reminder"].map(inClockStyle)).toEqual(["Due at 4:47 PM", "Reminder"]);
 });

@@ -1,4 +1,5 @@
 import { calendarAt } from "../../../domain/calendar";
+import { inClockStyle } from "../../lib/clockStyle";
 import { deviceTimeStyle } from "../../lib/timeStyle";
 
 // The app speaks English in every locale, so it takes only the style of times from the device.
@@ -13,11 +14,7 @@ type Moment = string | number;
 
 /** "14:02", or "2:02 PM". */
 export function clockWords(moment: Moment): string {
-  const date = new Date(moment);
-  const time = date.toTimeString().slice(0, 5);
-  if (!deviceTimeStyle().twelveHour) return time;
-  const hour = date.getHours();
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
+  return inClockStyle(new Date(moment).toTimeString().slice(0, 5));
 }
 
 /** A date in the device's order, with either its weekday or its year. */

@@ -1,6 +1,7 @@
 import type { Notification, Reminder } from "../../../domain/schemas/notifications";
 import type { AlertTray, PhoneAlert } from "../../lib/alertTray.types";
 import { clock } from "../../lib/clock";
+import { inClockStyle } from "../../lib/clockStyle";
 import type { StoredMap } from "../../lib/storedMap";
 
 const IDS_REMEMBERED = 500;
@@ -66,7 +67,7 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
         // The phone's clock is behind the server's.
         if (pending.has(id)) await withdraw(id);
         if (handed.has(id)) return;
-        const alert = { id, title, body, href: hrefOf(about) };
+        const alert = { id, title: inClockStyle(title), body, href: hrefOf(about) };
         if (await tray.isAllowed()) await tray.post(alert).catch(() => showInApp(alert));
         else showInApp(alert);
         handed.add(id);
@@ -81,7 +82,12 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
         for (const { taskId, ...reminder } of wanted) {
           // The phone rings by its own clock, however wrong that is.
           const fireAt = new Date(Date.parse(reminder.fireAt) - clock.skew()).toISOString();
-          const alert = { ...reminder, fireAt, href: hrefOf({ issueId: null, taskIds: [taskId] }) };
+          const alert = {
+            ...reminder,
+            title: inClockStyle(reminder.title),
+            fireAt,
+            href: hrefOf({ issueId: null, taskIds: [taskId] }),
+          };
           const hasRung = handed.has(alert.id) && !pending.has(alert.id);
           const isPast = Date.parse(reminder.fireAt) <= clock.now();
           if (hasRung || isPast || isSame(setSinceLaunch.get(alert.id), alert)) continue;
