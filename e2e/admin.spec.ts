@@ -86,7 +86,7 @@ test("deactivating a lead names their unassigned tasks, reports and team, and le
   await page.goto(`/app/admin/users/${lead.id}`);
   await button(page, "Deactivate").click();
   await expect(page.getByRole("dialog")).toContainText(
-    /1 unassigned task .* 2 direct reports will need a new manager. Picking will need a new lead/
+    /1 unassigned task .*2 direct reports will need a new manager.*Picking will need a new lead/s
   );
   await button(page.getByRole("dialog"), "Deactivate").click();
   await button(page, /^Made 1 unassigned task, Find/).click();

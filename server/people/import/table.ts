@@ -23,7 +23,7 @@ const NOT_UTF8 = "This file is not UTF-8 text. In the spreadsheet, save it as â€
 const NO_HEADER = "There is no header row with the columns Name, Email, Role, Manager and Team";
 const OPEN_QUOTE = "A cell starts with a quotation mark, but does not end with one";
 const SPILLS = "This row has more cells than the header. Put quotes around text with a separator";
-const TOO_MANY = `A file can hold at most ${inThousands(IMPORT_LIMITS.people)} people. Split it, with the managers in the first part`;
+const OVER_PEOPLE_LIMIT = `A file can hold at most ${inThousands(IMPORT_LIMITS.people)} people. Split it, with the managers in the first part`;
 
 export interface Table {
   rows: { row: number; cells: Record<Column, string> }[];
@@ -90,14 +90,15 @@ export function readTable(csv: string): Table {
   if (problem) return unreadable(top, problem);
   const misquoted = errors.find(({ row = top }) => row >= top);
   if (misquoted) return unreadable(misquoted.row ?? top, OPEN_QUOTE);
-  if (meta.truncated && /@/.test(text.slice(meta.cursor))) return unreadable(MOST_ROWS, TOO_MANY);
+  if (meta.truncated && /@/.test(text.slice(meta.cursor)))
+    return unreadable(MOST_ROWS, OVER_PEOPLE_LIMIT);
 
   const columns = header.map(columnOf);
   const table: Table = { rows: [], problems: [] };
   for (const [index, cells] of data.entries()) {
     if (index <= top || cells.every(isBlank) || cells.join() === header.join()) continue;
     if (table.rows.length + table.problems.length === IMPORT_LIMITS.people) {
-      return unreadable(index, TOO_MANY);
+      return unreadable(index, OVER_PEOPLE_LIMIT);
     }
     const cell = (column: Column): string => {
       const value = cells[columns.indexOf(column)] ?? "";

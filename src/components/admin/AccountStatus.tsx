@@ -30,7 +30,7 @@ function leftBehind({ unfinishedTasks, unassignedTasks, reports, teamsLed }: Acc
     reports > 0 && `${pluralize(reports, "direct report")} will need a new manager.`,
     ...teamsLed.map(team => `${team.name} will need a new lead.`),
   ];
-  return needs.filter(Boolean).join(" ") || "No tasks are left.";
+  return needs.filter(Boolean).join("\n") || "No tasks are left.";
 }
 
 /** Whether the person can sign in, and what they would leave behind. */
@@ -46,7 +46,7 @@ export function AccountStatus({ account }: { account: Account }): ReactElement {
   async function deactivate(): Promise<void> {
     const agreed = await askToConfirm({
       title: `Deactivate ${displayName}?`,
-      message: `${who} will be signed out everywhere, until the account is reactivated. ${leftBehind(account)}`,
+      message: `${who} will be signed out everywhere, until the account is reactivated.\n\n${leftBehind(account)}`,
       confirmLabel: "Deactivate",
       danger: true,
     });

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ROLE_NAMES } from "../../../domain/roles";
 import { useUserList } from "../../hooks/useAdmin";
+import { SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { ActionButton } from "../ui/buttons";
+import { Row } from "../ui/layout";
 import { NotLoaded } from "../ui/Loaded";
-import { DetailRow } from "../ui/rows";
 import { RowGroup } from "../ui/RowGroup";
 import { SectionHeading } from "../ui/SectionHeading";
 
@@ -25,9 +26,12 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactElement {
       {!!members?.length && (
         <RowGroup>
           {members.map(({ id, displayName, role }) => (
-            <DetailRow key={id} label={ROLE_NAMES[role]}>
-              {displayName}
-            </DetailRow>
+            <Row key={id} wrap style={styles.member}>
+              <AppText kind="strong">{displayName}</AppText>
+              <AppText kind="small" tone="quiet">
+                {ROLE_NAMES[role]}
+              </AppText>
+            </Row>
           ))}
         </RowGroup>
       )}
@@ -42,3 +46,12 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  member: {
+    justifyContent: "space-between",
+    rowGap: 0,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+});

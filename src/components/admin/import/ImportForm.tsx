@@ -84,7 +84,7 @@ export function ImportForm({
         hint="Nothing is made until you have seen the preview."
         placeholder="Name, Email, Role, Manager, Team"
         multiline
-        numberOfLines={6}
+        numberOfLines={5}
         autoCapitalize="none"
         autoCorrect={false}
         value={pasted}

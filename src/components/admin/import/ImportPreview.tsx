@@ -13,7 +13,7 @@ import { Notice } from "../../ui/states";
 import { SaveButton } from "../SaveButton";
 import { type ImportLine, ImportList } from "./ImportList";
 
-function linesOf({ problems, newTeams, created }: ImportResult): ImportLine[] {
+function previewLines({ problems, newTeams, created }: ImportResult): ImportLine[] {
   return [
     ...problems.map(({ row, message }) => ({
       section: "Problems",
@@ -32,7 +32,7 @@ function linesOf({ problems, newTeams, created }: ImportResult): ImportLine[] {
   ].map((line, index) => ({ ...line, id: String(index) }));
 }
 
-function summaryOf({ problems, created, newTeams, unchanged }: ImportResult): string {
+function previewSummary({ problems, created, newTeams, unchanged }: ImportResult): string {
   if (problems.length > 0) return "Nothing has been made. Mend these rows, then try again.";
   const added = created.filter(person => person.isNew).length;
   const teams = newTeams.length > 0 ? ` and ${pluralize(newTeams.length, "team")}` : "";
@@ -83,7 +83,7 @@ function Footer({
 export function ImportPreview(importing: ImportPreviewProps): ReactElement {
   const { preview, progress, checking, check, startAgain } = importing;
   const { file, problems, unchanged } = preview;
-  const lines = useMemo(() => linesOf(preview), [preview]);
+  const lines = useMemo(() => previewLines(preview), [preview]);
   const isRunning = progress !== undefined;
   return (
     <PushedPage
@@ -93,7 +93,7 @@ export function ImportPreview(importing: ImportPreviewProps): ReactElement {
       footer={<Footer {...importing} />}
     >
       <ImportList lines={lines}>
-        <Notice tone={problems.length > 0 ? "danger" : "info"} message={summaryOf(preview)} />
+        <Notice tone={problems.length > 0 ? "danger" : "info"} message={previewSummary(preview)} />
         {problems.length === 0 && (unchanged > 0 || file.newPasswords) && (
           <RowGroup>
             <SwitchRow
