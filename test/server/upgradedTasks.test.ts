@@ -52,6 +52,7 @@ test("stored tasks get the time of their last change of status, and the upgrade 
       at: at(n),
     },
   }));
+  for (const task of tasks) task.revision = audit.findLast(one => one.entityId === task.id).seq;
   const admin = await upgrade({ tasks, audit });
 
   expect(await admin.all("/tasks")).toMatchObject([
