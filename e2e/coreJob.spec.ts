@@ -43,7 +43,6 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   await button(picker, "Send").click();
   await expect(field(picker, "Add a comment")).toHaveValue("");
   await button(picker, "Mark done").click();
-  await button(picker.getByRole("dialog"), "Mark done").click();
 
   await expect(words(lead, "Status: from In progress to Done")).toBeVisible();
   await expect(words(lead, "Status: from Open to In progress")).toBeVisible();
@@ -60,13 +59,12 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   await expect(stranger.getByText(TITLE)).toHaveCount(0);
 });
 
-test("from the Dashboard a picker finishes a task in three taps", async ({ company, device }) => {
+test("from the Dashboard a picker finishes a task in two taps", async ({ company, device }) => {
   const task = await company.lead.post("/tasks", { title: TITLE, assigneeId: company.picker.id });
   const page = await device(company.picker);
 
   await tile(page, "My tasks").click();
   await button(page, `Done: ${TITLE}`).click();
-  await button(page, "Mark done").click();
 
   await expect.poll(() => company.lead.get(`/tasks/${task.id}`)).toMatchObject({ status: "done" });
 });
@@ -148,6 +146,11 @@ test("a lead reassigns, blocks, finishes, reopens, cancels and deletes from Task
   await expect(words(page, `Assignee: from Pia Picker to ${colleague.displayName}`)).toBeVisible();
 
   await fromMenu("Mark blocked");
+  await button(page, "Save the reason").click();
+  await expect(words(page, "Tap a reason above, or type one")).toBeVisible();
+  await field(page, "Another reason").fill(" Scanner is flat ");
+  await page.keyboard.press("Enter");
+  await expect(words(page, "“Scanner is flat”")).toBeVisible();
   await expect(button(page, "Mark done")).toBeHidden();
   // The second tap lands on the button that has taken Resume's place.
   await button(page, "Resume").dblclick();

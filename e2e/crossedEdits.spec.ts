@@ -164,7 +164,6 @@ test.describe("when the Wi-Fi returns 40 minutes later", () => {
     for (const page of [handheld, desk]) await openTask(page, task);
     const mend = await cutCalls(handheld);
     await button(handheld, "Mark done").click();
-    await button(handheld.getByRole("dialog"), "Mark done").click();
     await expect(handheld.getByText("1 edit waiting")).toBeVisible();
     await jumpClock(server);
     await handheld.clock.setSystemTime(Date.now() + 3 * HOUR);

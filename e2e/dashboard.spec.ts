@@ -96,7 +96,6 @@ test("counts say when they lack a waiting edit, and take it in once it is sent",
 
   const mend = await cutCalls(page);
   await button(page, "Done: Seal the trailer").click();
-  await button(page, "Mark done").click();
   await expect(words(page, "1 waiting change not counted yet")).toBeVisible();
   await expect(taskRow(page, "Seal the trailer")).toBeHidden();
 

@@ -116,7 +116,6 @@ test("a report made offline survives a reload and a failed upload, and adds no p
 
   await button(page, "Back").click();
   await button(page, "Done: Count aisle 4").click();
-  await button(page, "Mark done").click();
   await expect.poll(async () => (await lead.get(`/tasks/${task.id}`)).status).toBe("done");
 
   await openIssues(page);

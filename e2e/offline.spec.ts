@@ -17,7 +17,6 @@ test("acceptance check 7: a task finished offline is done on a second device aft
 
   await handheld.context().setOffline(true);
   await finish.click();
-  await handheld.getByRole("button", { name: "Mark done" }).click();
   await expect(handheld.getByText(BANNER)).toBeVisible();
   await expect(handheld.getByText("1 edit waiting")).toBeVisible();
   await expect(finish).toBeHidden();

@@ -85,20 +85,16 @@ test("an empty list offers a lead a way to create, and a failed one does not loo
   await expect(page.getByLabel("Title")).toBeVisible();
 });
 
-test("a picker is asked before a task is finished for good, and has no lead's buttons", async ({
-  company,
-  device,
-}) => {
+test("a picker can undo a Done, and has no lead's buttons", async ({ company, device }) => {
   const { lead, picker } = company;
   const { id } = await lead.post("/tasks", { title: "Clear dock 4", assigneeId: picker.id });
   const page = await openTasks(device, picker);
   await button(page, "Done: Clear dock 4").click();
-  await button(page, "Not yet").click();
+  await button(page, "Undo").click();
   await titlesOn(page).toEqual(["Clear dock 4"]);
   await expect(button(page, /New task|Move tasks/)).toHaveCount(0);
 
   await button(page, "Done: Clear dock 4").click();
-  await button(page, "Mark done").click();
   await expect(page.getByText("Nothing left to do")).toBeVisible();
   await expect.poll(async () => (await lead.get(`/tasks/${id}`)).status).toBe("done");
 });
@@ -115,7 +111,10 @@ test("a lead's slip can be taken back, and an edit made offline is marked until 
   await page.context().setOffline(true);
   await button(page, "Done: Plan the shift").click();
   await titlesOn(page).toEqual([]);
-  await button(page, "Reopen").click();
+  await button(page, "Undo").click();
+  await rows(page).click();
+  await button(page, "Start").click();
+  await button(page, "Back").click();
   await expect(rows(page)).toHaveText([/Plan the shift.*Waiting to sync/]);
   await page.context().setOffline(false);
   await expect(rows(page)).not.toContainText("Waiting to sync");

@@ -8,6 +8,7 @@ import {
   type TaskFields,
   creation,
   deletion,
+  finishing,
   reassignment,
   statusChange,
   taskPatch,
@@ -24,6 +25,8 @@ export interface TaskActions {
   /** Only what differs from `seen` is sent. */
   edit: (seen: Task, changes: TaskChanges) => Promise<void>;
   setStatus: (seen: Task, status: TaskStatus) => Promise<void>;
+  /** Marks it done, with a few seconds for Undo before it is sent. */
+  finish: (seen: Task) => Promise<void>;
   /** At most LIMITS.tasksPerMove. Any that has moved on since it was seen is left out, and named. */
   move: (seen: readonly Task[], assignee: PersonRef | null) => Promise<void>;
   remove: (task: Task) => Promise<void>;
@@ -41,6 +44,7 @@ export function useTaskActions(): TaskActions {
         if (edit) await outbox.add(edit);
       },
       setStatus: (seen, status) => outbox.add(statusChange(seen, status)),
+      finish: seen => outbox.add(finishing(seen)),
       move: (seen, assignee) => outbox.add(reassignment(seen, assignee)),
       remove: task => outbox.add(deletion(task)),
     }),

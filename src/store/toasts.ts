@@ -6,6 +6,10 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
   /** It replaces the toast in the same slot. By default that is one with the same message. */
   slot?: string;
+  /** It stays until its slot is emptied, however many others come. */
+  lasting?: boolean;
+  /** The person closed it without taking its action. */
+  onDismiss?: () => void;
 }
 
 export interface ShownToast extends Toast {
@@ -19,12 +23,11 @@ export const useToasts = create<{ toasts: ShownToast[] }>(() => ({ toasts: [] })
 
 export function showToast(toast: Toast): void {
   const { slot = toast.message } = toast;
-  useToasts.setState(({ toasts }) => ({
-    toasts: [
-      ...toasts.filter(shown => shown.slot !== slot),
-      { ...toast, slot, id: ++lastId },
-    ].slice(-MOST_AT_ONCE),
-  }));
+  useToasts.setState(({ toasts }) => {
+    const all = [...toasts.filter(shown => shown.slot !== slot), { ...toast, slot, id: ++lastId }];
+    const pushedOut = all.filter(shown => !shown.lasting).slice(0, -MOST_AT_ONCE);
+    return { toasts: all.filter(shown => !pushedOut.includes(shown)) };
+  });
 }
 
 export function isShowing(slot: string): boolean {

@@ -60,7 +60,6 @@ test("a lead assigns a task, the picker finishes it, and another team's lead fin
   await type("Add a comment", "Two short in bin C");
   await tap("Send");
   await tap("Mark done");
-  fireEvent.press(screen.getAllByLabelText("Mark done").at(-1));
   await screen.findByText("Done: Recount aisle 14");
 
   await onAnotherPhone(path, site.lead);

@@ -1,12 +1,15 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { pluralize } from "../../../domain/text";
 import { useWaitingCount } from "../../hooks/useOutbox";
-import { signOut } from "../../store/session/signIn";
+import { signOut, useUserSession } from "../../store/session/signIn";
 import { ActionButton } from "../ui/buttons";
 import { askToConfirm } from "../ui/dialogs";
 
 export function SignOutButton(): ReactElement {
   const unsent = useWaitingCount();
+  const { outbox } = useUserSession();
+  // A shift's last Done goes now, so that it is not left behind when the handheld is passed on.
+  useEffect(() => outbox.endUndo(), [outbox]);
 
   async function leave(): Promise<void> {
     const agreed =

@@ -7,18 +7,18 @@ import { useOnPageChange } from "../ui/useOnPageChange";
 const GLANCE_MS = 2000;
 
 /** Time counts only while the app is in view. Once seen, a toast does not follow to the next page. */
-function ToastTimer({ id, tone, message, action }: ShownToast): null {
+function ToastTimer({ id, tone, message, action, lasting }: ShownToast): null {
   const inView = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const shownForMs = action || tone === "danger" ? 8000 : 4000;
   const seen = useRef(false);
   useEffect(() => {
-    if (!inView) return;
+    if (!inView || lasting) return;
     const timers = [
       setTimeout(() => (seen.current = true), GLANCE_MS),
       setTimeout(() => dismissToast(id), shownForMs),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [id, inView, shownForMs]);
+  }, [id, inView, lasting, shownForMs]);
   useOnPageChange(() => seen.current && tone !== "danger" && dismissToast(id));
   useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
   return null;

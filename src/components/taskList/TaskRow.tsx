@@ -5,6 +5,7 @@ import type { Task } from "../../../domain/schemas/tasks";
 import { isStatusMove } from "../../../domain/tasks";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session/signIn";
 import { SPACE, TARGET } from "../../theme";
 import { ActionButton, IconButton } from "../ui/buttons";
@@ -14,7 +15,6 @@ import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 import { type News, assigneeNews, dueNews, spokenTask, stateNews } from "./taskNews";
 import { ColumnFacts, StackedFacts } from "./taskRowLayouts";
-import { useFinishTask } from "./useFinishTask";
 
 interface TaskRowProps {
   task: Task;
@@ -40,7 +40,7 @@ const pushTask = (id: string): void => router.push(`/task/${id}`);
 
 function DoneButton({ task, small }: { task: Task; small: boolean }): ReactElement {
   const styles = useStyles();
-  const finish = useFinishTask();
+  const { finish } = useTaskActions();
   const button = {
     "aria-label": `Done: ${task.title}`,
     label: "Done",

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import type { Task } from "../../../domain/schemas/tasks";
 import type { Read } from "../../hooks/useServerData";
 import { useTask } from "../../hooks/useTask";
@@ -11,6 +11,7 @@ import { RaisedCard } from "../ui/layout";
 import { LinkedText } from "../ui/LinkedText";
 import { AsOf } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
+import { BlockedSheet } from "./BlockedSheet";
 import { MoreActions } from "./MoreActions";
 import { NoTaskPage } from "./NoTaskPage";
 import { StatusButtons } from "./StatusButtons";
@@ -20,7 +21,8 @@ import { useTaskChoices } from "./useTaskChoices";
 
 function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
   const { queries } = useUserSession().cache;
-  const { usual, other } = useTaskChoices(task);
+  const [blocking, setBlocking] = useState<Task>();
+  const { usual, other } = useTaskChoices(task, () => setBlocking(task));
   return (
     <PushedPage
       title="Task"
@@ -49,6 +51,7 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
         <Discussion type="task" id={task.id} title={task.title} />
         <TaskHistory id={task.id} />
       </ScrollBody>
+      {blocking && <BlockedSheet task={blocking} onClose={() => setBlocking(undefined)} />}
     </PushedPage>
   );
 }

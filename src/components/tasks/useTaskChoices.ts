@@ -4,7 +4,6 @@ import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
 import { useLeavePage } from "../shell/PageHeading";
-import { useFinishTask } from "../taskList/useFinishTask";
 import { askToConfirm } from "../ui/dialogs";
 import type { Glyph } from "../ui/Icon";
 
@@ -12,7 +11,7 @@ export interface TaskChoice {
   label: string;
   icon: Glyph;
   danger?: boolean;
-  take: () => Promise<void>;
+  take: () => unknown;
 }
 
 const MOVE_LOOKS: Record<TaskStatus, Omit<TaskChoice, "take">> = {
@@ -24,11 +23,13 @@ const MOVE_LOOKS: Record<TaskStatus, Omit<TaskChoice, "take">> = {
 };
 
 /** What this person may do with the task: the usual next steps, and the rarer rest. */
-export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice[]> {
+export function useTaskChoices(
+  task: Task,
+  askWhyBlocked: () => void
+): Record<"usual" | "other", TaskChoice[]> {
   const viewer = useViewer();
-  const { setStatus, remove } = useTaskActions();
+  const { setStatus, finish, remove } = useTaskActions();
   const leave = useLeavePage();
-  const finish = useFinishTask();
 
   const isSure = (verb: string, message: string): Promise<boolean> =>
     askToConfirm({
@@ -41,6 +42,7 @@ export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice
 
   async function moveTo(status: TaskStatus): Promise<void> {
     if (status === "done") return finish(task);
+    if (status === "blocked") return askWhyBlocked();
     if (
       status !== "cancelled" ||
       (await isSure("Cancel", "A cancelled task cannot be reopened."))
@@ -65,6 +67,9 @@ export function useTaskChoices(task: Task): Record<"usual" | "other", TaskChoice
     status === "cancelled" || (status === "blocked" && task.status === "open");
   const moves = nextStatuses(viewer, task);
   const other = moves.filter(isRare).map(choiceOf);
+  if (task.status === "blocked") {
+    other.unshift({ label: "Change the reason", icon: "pause", take: askWhyBlocked });
+  }
   if (mayDelete(viewer, task)) {
     other.push({ label: "Delete task", icon: "trash-2", danger: true, take: deleteTask });
   }

@@ -15,7 +15,8 @@ const GLYPHS: Record<Toast["tone"], Glyph> = {
   info: "bell",
 };
 
-function ToastBar({ toast: { id, tone, message, action } }: { toast: ShownToast }): ReactElement {
+function ToastBar({ toast }: { toast: ShownToast }): ReactElement {
+  const { id, tone, message, action, onDismiss } = toast;
   const styles = useStyles();
   const failed = tone === "danger";
   const ink = failed ? "onBrand" : "onToast";
@@ -44,7 +45,10 @@ function ToastBar({ toast: { id, tone, message, action } }: { toast: ShownToast 
         tone={ink}
         icon="x"
         label="Dismiss"
-        onPress={() => dismissToast(id)}
+        onPress={() => {
+          dismissToast(id);
+          onDismiss?.();
+        }}
       />
     </View>
   );

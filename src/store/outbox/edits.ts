@@ -29,6 +29,8 @@ export interface Edit<Shown = unknown> {
   seenRevisions?: Record<string, number>;
   /** The values that a form's changed fields had, for opening that form again. */
   replaces?: unknown;
+  /** It stays on the device for a few seconds, while this message offers Undo. */
+  undoable?: { message: string };
 }
 
 export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {

@@ -1,10 +1,11 @@
 import type { StoreApi } from "zustand/vanilla";
 import { isRejection } from "../../api/serverError";
 import { isAsGoodAsSent, refusalIn, refusedEntries, splitMove } from "./answers";
-import { type Edit, type OutboxEntry, isWaiting, newEntry } from "./edits";
+import { type Edit, type OutboxEntry, isWaiting, newEntry, touches } from "./edits";
 import { withoutReplacedAssignments } from "./replacedAssignments";
 import { createRetryQueue } from "./retryQueue";
 import { type OutboxState, openEntryList } from "./outboxEntries";
+import { type UndoPeriods, createUndoPeriods } from "./undoPeriods";
 import type { Clock } from "../../lib/clock";
 import type { StoredMap } from "../../lib/storedMap";
 
@@ -17,6 +18,9 @@ export interface Outbox {
   add: (edit: Edit) => Promise<void>;
   /** Queues edits in place of rejected ones, whose photos are left for their new owner. */
   replace: (rejected: OutboxEntry[], edits: Edit[]) => Promise<void>;
+  /** Takes an edit back, if it is still undoable. */
+  undo: (key: string) => Promise<void>;
+  endUndo: UndoPeriods["end"];
   /** Tries whatever waits now, without sitting out the backoff. */
   retry: () => void;
   /** The edit that is sent next, and that all the others wait for. */
@@ -64,10 +68,10 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   /** Records the server's answer to the first of these, and what follows from it for the rest. */
   function settle(answered: OutboxEntry, ...others: OutboxEntry[]): Promise<void> {
     const settled = [answered, ...others];
-    const more = entries().some(
+    const next = entries().find(
       entry => isInLine(entry) && !settled.some(({ key }) => key === entry.key)
     );
-    const flow = more ? "replaying" : "idle";
+    const flow = next && !next.undoable ? "replaying" : "idle";
     const saving = list.replace(settled, answered.photoId ? undefined : flow);
     onAnswered(answered);
     return saving;
@@ -146,7 +150,10 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
 
   // Photos have a queue of their own, so that a slow or failing upload holds up no other edit.
   const uploadQueue = createRetryQueue({ next: nextUpload, attempt: attemptUpload, restMs });
-  const editQueue = createRetryQueue({ next: firstInLine, attempt, restMs });
+  const nextEdit = (): OutboxEntry | undefined =>
+    firstInLine()?.undoable ? undefined : firstInLine();
+  const editQueue = createRetryQueue({ next: nextEdit, attempt, restMs });
+  const undoPeriods = createUndoPeriods(list, editQueue.run);
 
   function retry(): void {
     editQueue.run();
@@ -157,7 +164,11 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     const isRepeat = (entry: OutboxEntry): boolean =>
       entry.state !== "rejected" && entry.creates === edit.creates;
     if (edit.creates && entries().some(isRepeat)) return saved.written();
-    const saving = list.append(newEntry(edit, newKey(), entries(), clock));
+    // A further change to the same record builds on the earlier one, which can then not be undone.
+    undoPeriods.end(({ kind, about }) => kind === edit.kind && about.some(id => touches(edit, id)));
+    const entry = newEntry(edit, newKey(), entries(), clock);
+    const saving = list.append(entry);
+    undoPeriods.start(entry);
     (edit.photoId ? uploadQueue : editQueue).run();
     return saving;
   }
@@ -168,6 +179,11 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     store,
     retry,
     firstInLine,
+    async undo(key) {
+      await remove(entries().filter(entry => entry.key === key && entry.undoable));
+      retry();
+    },
+    endUndo: undoPeriods.end,
     async skip(key) {
       const entry = entryAt(key);
       if (entry?.state === "waiting") await settle(...refusedEntries(entry, SKIPPED, entries()));
@@ -178,12 +194,14 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       if (!ours && theirs && theirs.state !== "sent") {
         // Both tabs send it, since either may be closed. Its key applies it once.
         list.adopt(theirs);
+        undoPeriods.start(theirs);
         retry();
       }
       if (!ours || ours.state === "sent" || ours.state === theirs?.state) return;
       if (!theirs) await remove([ours]);
       else if (theirs.state === "sent") await accept({ ...ours, about: theirs.about });
       else if (theirs.state === "rejected") await settle(theirs);
+      if (ours.undoable) retry();
     },
     editsSent: () => editsSent,
     forgetSent: () => remove(sentEntries()),
@@ -204,6 +222,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       closed = true;
       editQueue.stop();
       uploadQueue.stop();
+      undoPeriods.stop();
       list.stop();
       return saved.written();
     },

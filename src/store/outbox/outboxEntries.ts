@@ -26,13 +26,20 @@ export interface EntryList {
   /** Takes in an entry that is on disk already. */
   adopt: (entry: OutboxEntry) => void;
   replace: (changed: OutboxEntry[], flow?: OutboxState["flow"]) => Promise<void>;
+  /** Ends their Undo. The disk need not know, since nothing that is read from it can be undone. */
+  makeFinal: (ending: OutboxEntry[]) => void;
   remove: (gone: OutboxEntry[]) => Promise<void>;
   stop: () => void;
+}
+
+function final(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, undoable: undefined };
 }
 
 export async function openEntryList(saved: StoredMap<OutboxEntry>): Promise<EntryList> {
   let entries = Object.values(await saved.readAll())
     .map(upgradeEntry)
+    .map(final)
     .sort((a, b) => a.position - b.position);
   const store = createStore<OutboxState>(() => ({ entries, delayed: false, flow: "idle" }));
   let progress: ReturnType<typeof setTimeout> | undefined;
@@ -41,7 +48,9 @@ export async function openEntryList(saved: StoredMap<OutboxEntry>): Promise<Entr
   function show(flow = store.getState().flow): void {
     clearTimeout(progress);
     progress = undefined;
-    const anyWaiting = entries.some(isWaiting);
+    // The seconds for Undo are no delay, for that edit or for those behind it.
+    const first = entries.find(isWaiting);
+    const anyWaiting = first !== undefined && !first.undoable;
     store.setState(({ delayed }) => ({ entries, flow, delayed: delayed && anyWaiting }));
     if (anyWaiting) {
       noticing ??= setTimeout(() => store.setState({ delayed: true }), NOTICEABLE_WAIT_MS);
@@ -74,6 +83,10 @@ export async function openEntryList(saved: StoredMap<OutboxEntry>): Promise<Entr
         progress ??= setTimeout(() => show(), REPLAY_SHOWN_EVERY_MS);
       else show(flow);
       return saved.put(byKey);
+    },
+    makeFinal(ending) {
+      entries = entries.map(entry => (ending.includes(entry) ? final(entry) : entry));
+      show();
     },
     remove(gone) {
       if (gone.length > 0) {

@@ -111,6 +111,10 @@ export function statusChange(seen: ShownTask, status: TaskStatus): TaskEdit {
   return fieldEdit(seen, { status }, ["status"]);
 }
 
+export function finishing(seen: ShownTask): TaskEdit {
+  return { ...statusChange(seen, "done"), undoable: { message: `Done: ${seen.title}` } };
+}
+
 export function moveSummary(count: number, assignee: PersonRef | null | undefined): string {
   return `Move of ${pluralize(count, "task")} to ${assignee?.displayName ?? "nobody"}`;
 }

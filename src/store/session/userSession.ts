@@ -18,6 +18,7 @@ import { type Drafts, openDrafts } from "./drafts";
 import { backoffMs } from "../outbox/retryQueue";
 import { type Outbox, openOutbox } from "../outbox/outbox";
 import { sendEntry } from "../outbox/sendEntry";
+import { offerUndo } from "../outbox/undoToasts";
 import { type Pushes, startPushes } from "../notifications/pushes";
 import { openStayConnected } from "../notifications/stayConnected";
 import { storageOwner } from "../../lib/storageOwner";
@@ -151,6 +152,7 @@ export async function startUserSession(
     }),
     outbox.store.subscribe(({ flow }) => cache.defer(flow === "replaying")),
     shareWithOtherTabs(outbox, personId),
+    offerUndo(outbox),
     useConnection.subscribe(({ offline }) => offline || resume()),
     focusManager.subscribe(awake => awake && outbox.retry()),
   ];

@@ -1,0 +1,66 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { blockedFormSchema } from "../../../domain/schemas/taskForm";
+import type { Task } from "../../../domain/schemas/tasks";
+import { useFormDraft } from "../../hooks/useDraft";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { ActionButton } from "../ui/buttons";
+import { FormTextField } from "../ui/formFields";
+import type { Glyph } from "../ui/Icon";
+import { Column } from "../ui/layout";
+import { LinkRow } from "../ui/rows";
+import { Sheet } from "../ui/Sheet";
+
+const USUAL_REASONS: [string, Glyph][] = [
+  ["Stock is missing", "package"],
+  ["Equipment is not available", "tool"],
+  ["No space, or no access", "slash"],
+  ["Waiting for someone", "user"],
+  ["Not safe to carry on", "alert-triangle"],
+];
+
+interface BlockedSheetProps {
+  /** As it was when the sheet opened. */
+  task: Task;
+  onClose: () => void;
+}
+
+/** Asks why a task is blocked. A usual reason is one tap. */
+export function BlockedSheet({ task, onClose }: BlockedSheetProps): ReactElement {
+  const { edit } = useTaskActions();
+  const form = useForm({ resolver: zodResolver(blockedFormSchema), defaultValues: { reason: "" } });
+  const draft = useFormDraft(`blocked/${task.id}`, form);
+
+  function block(blockedReason: string): void {
+    void edit(task, { status: "blocked", blockedReason });
+    draft.discard();
+    onClose();
+  }
+  const submit = (): void => void form.handleSubmit(({ reason }) => block(reason))();
+
+  return (
+    <Sheet title="What is in the way?" onClose={onClose}>
+      <Column gap="hair">
+        {USUAL_REASONS.map(([reason, icon]) => (
+          <LinkRow
+            key={reason}
+            icon={icon}
+            label={reason}
+            trailing={null}
+            onPress={() => block(reason)}
+          />
+        ))}
+      </Column>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Another reason"
+        placeholder="In a few words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <ActionButton label="Save the reason" onPress={submit} />
+    </Sheet>
+  );
+}
