@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { Fragment, type ReactElement, useEffect } from "react";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { SuperadminsOnly } from "../src/components/admin/SuperadminsOnly";
 import { AppFrame } from "../src/components/shell/AppFrame";
 import { PageLayer } from "../src/components/shell/PageLayer";
@@ -30,6 +30,9 @@ const PAGE_OPTIONS = {
   // In a browser any other kind takes the page under it out of the layout, and its list loses its place.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 } as const;
+
+// A keyboard that outlives its field would cover the next page.
+const PAGE_LISTENERS = { blur: () => Keyboard.dismiss() };
 
 interface RoutedScreen {
   route: { name: string };
@@ -69,7 +72,11 @@ export default function AppRoot(): ReactElement {
             <SyncBanners />
           </SignedInOnly>
           <BesideRail>
-            <Stack screenOptions={PAGE_OPTIONS} screenLayout={layered} />
+            <Stack
+              screenOptions={PAGE_OPTIONS}
+              screenListeners={PAGE_LISTENERS}
+              screenLayout={layered}
+            />
           </BesideRail>
           <SignInRouting />
           <SystemParts />

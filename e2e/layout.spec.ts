@@ -40,7 +40,7 @@ test("a phone shows eight tasks under their days, and a row says only what is ne
     status: "blocked",
     blockedReason: "No truck",
   });
-  await expect(taskRow(page, "Bay 0")).toHaveText(/“No truck”Blocked 1 min$/);
+  await expect(taskRow(page, "Bay 0")).toHaveText(/Blocked 1 min · “No truck”$/);
   await page.getByRole("tab", { name: "Dashboard" }).click();
   await expect(button(page, "My tasks, +1 blocked")).toBeVisible();
   await expect(rows(page).first()).toHaveText(/^Bay 1/);

@@ -36,7 +36,7 @@ test("a refused sign-in says why and keeps what was typed, and a sloppy email st
   await expect(page.getByRole("alert")).toContainText("Can't reach the server");
   await mend();
   await field(page, "Password").press("Enter");
-  await expect(page.getByRole("heading", { name: /^Good \w+, Pia$/ })).toBeVisible();
+  await expect(page.getByText(/^Good \w+, Pia ·/)).toBeVisible();
 });
 
 test("on a shared handheld the next person sees none of the last one's rows or drafts", async ({

@@ -55,3 +55,12 @@ test("a finger that lands on a row which has just moved does nothing", async () 
   fireEvent.press(await button(/^Wrap pallet 7,/), finger);
   await waitFor(() => expect(currentPath()).toBe(`/task/${task.id}`));
 });
+
+test("opening another page puts the keyboard away", async () => {
+  await openApp("/tasks", { as: site.lead });
+  const profile = await button("Profile");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  fireEvent.press(profile);
+  await button("Sign out");
+  expect(dismissKeyboard).toHaveBeenCalled();
+});

@@ -78,7 +78,7 @@ function useOpenIssues(): Need | undefined {
 
 /** What waits for a manager's decision. With nothing, it takes no room. */
 export function NeedsYou(): ReactElement | null {
-  const needs = compact([useBlockedWork(), ...useOwnerlessWork(), useOpenIssues()]);
+  const needs = compact([useBlockedWork(), useOpenIssues(), ...useOwnerlessWork()]);
   if (needs.length === 0) return null;
   return (
     <View>

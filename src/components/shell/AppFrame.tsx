@@ -2,14 +2,13 @@ import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSchemeInForce } from "../../store/appearance";
 import { PALETTES } from "../../theme";
 import { ConfirmDialog } from "../ui/dialogs";
 import { OverlayArea } from "../ui/Overlay";
 import { SchemeContext } from "../ui/themed";
-import { useOnPageChange } from "../ui/useOnPageChange";
 import { FONT_FILES } from "./fontFiles";
 import { ToastTimers } from "./ToastTimers";
 
@@ -17,12 +16,6 @@ const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.canvas } },
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.canvas } },
 };
-
-/** A keyboard that outlives its field would cover the next page. */
-function KeyboardCloser(): null {
-  useOnPageChange(() => Platform.OS !== "web" && Keyboard.dismiss());
-  return null;
-}
 
 /** Keeps the whole app clear of the status bar and the keyboard, and gives it its theme and fonts. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
@@ -48,7 +41,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           </OverlayArea>
           <ConfirmDialog />
           <ToastTimers />
-          <KeyboardCloser />
         </KeyboardAvoidingView>
       </ThemeProvider>
     </SchemeContext>

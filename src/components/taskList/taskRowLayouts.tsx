@@ -34,8 +34,11 @@ function RoutineMark(): ReactElement {
 
 /** A phone's row: the title over a line of news. */
 export function StackedFacts({ task, due, assignee, states, hasRoom }: RowFacts): ReactElement {
-  const pill = states.find(({ tone }) => hasRoom && (tone === "danger" || tone === "warning"));
-  const line = compact([due, assignee, ...states.filter(state => state !== pill)]);
+  // With a reason, being blocked gets a line of its own. It comes first among the states.
+  const blocked = task.blockedReason ? states[0] : undefined;
+  const others = states.filter(state => state !== blocked);
+  const pill = others.find(({ tone }) => hasRoom && (tone === "danger" || tone === "warning"));
+  const line = compact([due, assignee, ...others.filter(state => state !== pill)]);
   return (
     <>
       <View style={styles.fill}>
@@ -56,8 +59,11 @@ export function StackedFacts({ task, due, assignee, states, hasRoom }: RowFacts)
             )}
           </AppText>
         )}
-        {!!task.blockedReason && (
-          <AppText kind="small" numberOfLines={2}>{`“${task.blockedReason}”`}</AppText>
+        {blocked && (
+          <AppText kind="small" numberOfLines={2}>
+            <NewsText {...blocked} />
+            {` · “${task.blockedReason}”`}
+          </AppText>
         )}
       </View>
       {pill && (
