@@ -21,7 +21,7 @@ import {
 } from "./sources";
 
 /** Finished tasks gather for years, so fewer people's fit in a batch. */
-const PEOPLE_PER_BATCH = { finished: 150, unfinished: 1500 };
+const PEOPLE_PER_BATCH = { finished: 100, unfinished: 1500 };
 const FEW_MATCHES = 1000;
 
 function nameOf(stage: Stage): keyof TaskCount {
