@@ -24,13 +24,16 @@ import { meets } from "../tasks/conditions";
 import { BY_ASSIGNEE_AND_FINISH, inBatches, teamOf, throughPeople } from "../tasks/sources";
 import { type Branch, chooseRows, findManager, headcountOf, rollUp, rowFor } from "./rollUp";
 
-/** A batch covers this many days of one person's work, all told. */
-const PERSON_DAYS_PER_BATCH = 15_000;
+/** The number of people in a batch, times the number of days. */
+const PERSON_DAYS_PER_BATCH = 9000;
 
-/** One person's finished tasks, as "time,outcome,time,outcome…" with outcomes by their place here. */
+/** A task is given the first of these that fits it, and SQL names that by its place here. */
 const NARROWEST_FIRST: Outcome[] = ["late", "onTime", "cancelled", "done"];
 
-/** One row for each person serves the sums by person and by day, which is far quicker than grouping by both. */
+/**
+ * Each person's finished tasks, as the text "time,outcome,time,outcome". One row for each person
+ * serves the sums by person and by day, and is far quicker than grouping by both.
+ */
 async function* finishedWork(
   context: ServerContext,
   viewer: Viewer,
