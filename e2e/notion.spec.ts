@@ -37,6 +37,7 @@ test("acceptance check 9 and acceptance check 10: a title edited and a page dele
   await office.getByRole("textbox", { name: "Issue database" }).fill(notion.issues.id);
   await button(office, "Continue to the mapping").click();
   await expect(button(office, "Due: Due")).toBeVisible();
+  await expect(office.getByText(/will make up to 1 page in Notion/)).toBeVisible();
   await expectAccessible(office);
   await button(office, "Save and sync").click();
   await expect(office.getByText("1 record linked", { exact: true })).toBeVisible({
