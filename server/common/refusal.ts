@@ -31,8 +31,8 @@ export function notAllowed(message: string): Refusal {
 }
 
 /** Also the answer for what is out of scope, so that the two cannot be told apart. */
-export function notFound(what: string): Refusal {
-  return new Refusal(404, "not_found", `This ${what} does not exist, or you cannot see it`);
+export function notFound(what: string, fields?: Record<string, string>): Refusal {
+  return new Refusal(404, "not_found", `This ${what} does not exist, or you cannot see it`, fields);
 }
 
 export function conflict(message: string, fields?: Record<string, string>): Refusal {

@@ -9,22 +9,16 @@ import { Refusal } from "../common/refusal";
 import { type Change, madeNoEarlierThan } from "../db/change";
 import { isoTime } from "../db/isoTime";
 import type { TaskRow } from "../db/tables";
-import type { TaskEntry } from "./entriesSince";
 import { type NamedTaskRow, toTask } from "./records";
+import type { Seen, TaskEntry } from "./seen";
 
-/** The task as an edit's author saw it, and its entries from then on. */
-export interface Seen {
-  revision?: number;
-  entries?: TaskEntry[];
-}
-
-export function unseenChanges({ revision = 0, entries = [] }: Seen): TaskEntry[] {
+export function unseenChanges({ revision = 0, entries }: Seen): TaskEntry[] {
   return entries.filter(entry => entry.revision > revision && !entry.own);
 }
 
 /** An edit was made no earlier than the task, or than the revision that its author saw. */
 export function dateOfEdit(change: Change, task: TaskRow, { revision, entries }: Seen): number {
-  const seenEntry = entries?.find(entry => entry.revision === revision);
+  const seenEntry = entries.find(entry => entry.revision === revision);
   return madeNoEarlierThan(change, Math.max(task.createdAt, seenEntry?.madeAt ?? 0));
 }
 

@@ -4,8 +4,8 @@ import type { Change } from "../db/change";
 import { Stage } from "../db/tables";
 import { tell } from "../notifications/send";
 import { dateOfEdit, unseenChanges } from "./crossedEdits";
-import { entriesSince } from "./entriesSince";
 import { announceTaskChange } from "./save";
+import { readSeen } from "./seen";
 
 const ACTION = "task.done_after_move";
 
@@ -37,11 +37,11 @@ export async function recordDoneAfterMove(
   const task = await tx.selectFrom("tasks").selectAll().where("id", "=", id).executeTakeFirst();
   if (!task || task.stage === Stage.Deleted || task.assigneeId === actor.id) return false;
 
-  const { [id]: entries = [] } = await entriesSince(change, [task], { [id]: seenRevision });
-  const seen = { revision: seenRevision, entries };
+  const seenOf = await readSeen(change, [task], { [id]: seenRevision });
+  const seen = seenOf(task);
   const move = unseenChanges(seen).findLast(entry => entry.before.assigneeId === actor.id);
   if (!move) return false;
-  const recorded = entries.some(
+  const recorded = seen.entries.some(
     entry => entry.action === ACTION && entry.by.id === actor.id && entry.revision > move.revision
   );
   if (recorded) return true;

@@ -12,16 +12,17 @@ import {
   nextStatuses,
 } from "../../domain/tasks";
 import type { Commentable } from "../comments/comments";
-import { conflict, invalid, notAllowed } from "../common/refusal";
+import { type Refusal, conflict, invalid, notAllowed, notFound } from "../common/refusal";
 import type { Change } from "../db/change";
 import { isoTime } from "../db/isoTime";
 import { prepared } from "../db/prepared";
 import { Stage, type TaskRow } from "../db/tables";
 import { type AssigneeColumns, checkedAssignee, findPerson } from "./assignees";
+import { atStage, inScopeOf } from "./conditions";
 import { checkClashes, dateOfEdit } from "./crossedEdits";
-import { entriesSince } from "./entriesSince";
-import { type NamedTaskRow, readTaskRow, toTask } from "./records";
+import { type NamedTaskRow, findTaskRows, readTaskRow, toTask } from "./records";
 import { type TaskWrite, announceTaskChange, saveTasks } from "./save";
+import { readSeen } from "./seen";
 
 /** For a task that comes from an issue, a routine or Notion. */
 type Provenance = Partial<Pick<TaskRow, "sourceIssueId" | "routineId" | "status">>;
@@ -99,9 +100,9 @@ export async function createTask(
 
 export async function updateTask(change: Change, id: string, patch: TaskPatch): Promise<Task> {
   const before = await readTaskRow(change.tx, change.actor, id);
-  const { seenRevision: revision, status = before.status, assigneeId = before.assigneeId } = patch;
-  const entries = await entriesSince(change, [before], { [id]: revision });
-  const seen = { revision, entries: entries[id] };
+  const { seenRevision, status = before.status, assigneeId = before.assigneeId } = patch;
+  const seenOf = await readSeen(change, [before], { [id]: seenRevision });
+  const seen = seenOf(before);
   checkClashes(change, before, patch, seen);
   checkStatusMove(change.actor, before, status);
   if (patch.blockedReason && status !== "blocked") {
@@ -116,13 +117,26 @@ export async function updateTask(change: Change, id: string, patch: TaskPatch): 
   return saveOne(change, { before, after, madeAt });
 }
 
+/** Whoever would see a task but for its deletion may learn that their own is not needed. */
+async function nothingToDelete({ tx, actor }: Change, id: string): Promise<Refusal> {
+  const deleted = await tx
+    .selectFrom("tasks")
+    .select("id")
+    .where("id", "=", id)
+    .where(atStage(Stage.Deleted))
+    .where(inScopeOf(actor))
+    .executeTakeFirst();
+  return notFound("task", deleted && { deleted: "It has been deleted already" });
+}
+
 export async function deleteTask(change: Change, id: string): Promise<void> {
-  const before = await readTaskRow(change.tx, change.actor, id);
+  const [before] = await findTaskRows(change.tx, change.actor, [id]);
+  if (!before) throw await nothingToDelete(change, id);
   if (!mayDelete(change.actor, before)) {
     throw notAllowed("Only its creator, or an Area Manager or above, can delete a task");
   }
   const after = { ...before, stage: Stage.Deleted };
-  await saveOne(change, { before, after, madeAt: dateOfEdit(change, before, {}) });
+  await saveOne(change, { before, after, madeAt: dateOfEdit(change, before, { entries: [] }) });
 }
 
 export const TASK_COMMENTS: Commentable<NamedTaskRow> = {

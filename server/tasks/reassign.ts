@@ -7,17 +7,16 @@ import { Refusal, conflict } from "../common/refusal";
 import type { Change } from "../db/change";
 import type { Db } from "../db/store";
 import { checkedAssignee } from "./assignees";
-import { type Seen, dateOfEdit, unseenChanges } from "./crossedEdits";
-import { entriesSince } from "./entriesSince";
+import { dateOfEdit, unseenChanges } from "./crossedEdits";
 import { type NamedTaskRow, findTaskRows, toTask } from "./records";
 import { saveTasks } from "./save";
+import { type Seen, readSeen } from "./seen";
 
 function whySkip(
-  task: NamedTaskRow | undefined,
+  task: NamedTaskRow,
   { assigneeId, onlyUnfinished }: Reassignment,
   seen: Seen
 ): SkippedTask["reason"] | undefined {
-  if (!task) return "gone";
   const changedSince = task.revision > (seen.revision ?? Infinity);
   if (!isUnfinished(task) && (onlyUnfinished || changedSince)) return "finished";
   if (!changedSince) return undefined;
@@ -41,14 +40,13 @@ export async function reassignTasks(change: Change, move: Reassignment): Promise
   const ids = uniq(move.taskIds);
   const rows = await findTaskRows(change.tx, change.actor, ids);
   const found = new Map(rows.map(row => [row.id, row]));
-  const entries = await entriesSince(change, rows, seenRevisions ?? {});
-  const seenOf = (id: string): Seen => ({ revision: seenRevisions?.[id], entries: entries[id] });
+  const seenOf = await readSeen(change, rows, seenRevisions);
 
   const skipped: SkippedTask[] = [];
   const moving: NamedTaskRow[] = [];
   for (const taskId of ids) {
     const task = found.get(taskId);
-    const reason = whySkip(task, move, seenOf(taskId));
+    const reason = task ? whySkip(task, move, seenOf(task)) : "gone";
     if (reason && !seenRevisions) throw nothingMoved(taskId, task);
     if (reason) skipped.push({ taskId, reason });
     else if (task) moving.push(task);
@@ -61,7 +59,7 @@ export async function reassignTasks(change: Change, move: Reassignment): Promise
     moving.map(before => ({
       before,
       after: { ...before, ...assignee },
-      madeAt: dateOfEdit(change, before, seenOf(before.id)),
+      madeAt: dateOfEdit(change, before, seenOf(before)),
     }))
   );
   return { items: saved.map(toTask), ...(seenRevisions && { skipped }) };

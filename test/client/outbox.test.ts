@@ -4,6 +4,7 @@ import { newComment } from "../../src/store/outbox/commentEdits";
 import { backoffMs } from "../../src/store/outbox/retryQueue";
 import { taskPatch, deletion, reassignment, statusChange } from "../../src/store/outbox/taskEdits";
 import { withEdits } from "../../src/store/outbox/taskOverlay";
+import { hire } from "../support/client";
 import { memoryDisk } from "./handheld";
 import { gate, setUpSite } from "./site";
 
@@ -217,6 +218,21 @@ test("deleting a task that someone else has deleted is no failure", async () => 
   await handheld.outbox.add(deletion(task));
   await handheld.drained();
   expect(handheld.entries()).toMatchObject([{ state: "sent" }]);
+});
+
+test("deleting a task that has only gone out of sight is refused", async () => {
+  const { admin, picker } = site;
+  const area = await hire(site.server.url, admin, "Ann Area", 3, admin);
+  const task = await admin.post("/tasks", { title: "Still to do", assigneeId: area.id });
+  const handheld = await site.handheldOf(area);
+  await admin.patch(`/tasks/${task.id}`, { assigneeId: picker.id });
+  await handheld.outbox.add(deletion(task));
+  await handheld.drained();
+  expect(handheld.entries()).toMatchObject([{ state: "rejected", recordGone: true }]);
+
+  const whileHidden = await area.send("DELETE", `/tasks/${task.id}`);
+  await admin.delete(`/tasks/${task.id}`);
+  expect((await area.send("DELETE", `/tasks/${task.id}`)).body).toEqual(whileHidden.body);
 });
 
 const assigneesOf = async task =>

@@ -73,6 +73,23 @@ test("a task made offline is edited at revision 0", async () => {
   expect((await lead.send("PATCH", path, { priority: "low", seenRevision: 0 })).status).toBe(409);
 });
 
+test("an edit made at a revision that the store has lost overwrites no later change", async () => {
+  const { supervisor, lead, picker, task, path } = await withTask();
+  await supervisor.patch(path, { description: "Do not ship", assigneeId: lead.id });
+  const { revision: ofAnotherTask } = await lead.post("/tasks", { title: "Another" });
+  const { revision } = await supervisor.patch(path, { priority: "high" });
+
+  for (const seenRevision of [ofAnotherTask, revision + 40]) {
+    const edit = await lead.send("PATCH", path, { description: "On dock 2", seenRevision });
+    expect(edit.body.fields).toEqual({ description: "Sue Supervisor changed the description" });
+    const seenRevisions = { [task.id]: seenRevision };
+    const move = { taskIds: [task.id], assigneeId: picker.id, seenRevisions };
+    expect((await lead.post("/tasks/reassign", move)).skipped).toHaveLength(1);
+    const untouched = { title: `Ship ${seenRevision}`, seenRevision };
+    expect((await lead.patch(path, untouched)).title).toBe(untouched.title);
+  }
+});
+
 test("Done after someone else's Start is no clash, unless they blocked it on the way", async () => {
   const { lead, picker, path, stale } = await withTask();
   const other = await lead.post("/tasks", { title: "Other", assigneeId: picker.id });

@@ -27,7 +27,7 @@ export function refusalIn({ creates }: OutboxEntry, answer: unknown): ServerErro
 export function isAsGoodAsSent({ call }: OutboxEntry, refusal: ServerError): boolean {
   // A key is taken only by a success: here an earlier sending, with an assignment since replaced.
   const sentBefore = refusal.status === 409 && "Idempotency-Key" in refusal.fields;
-  const deletedAlready = refusal.status === 404 && call.method === "DELETE";
+  const deletedAlready = call.method === "DELETE" && "deleted" in refusal.fields;
   return refusal.code === ErrorCode.AlreadyApplied || sentBefore || deletedAlready;
 }
 
