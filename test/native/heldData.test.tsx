@@ -10,6 +10,7 @@ import { useTeams } from "../../src/hooks/useTeams";
 import { useConnection } from "../../src/lib/connection";
 import { POLL_EVERY_MS } from "../../src/store/cache/cache";
 import { newComment } from "../../src/store/outbox/commentEdits";
+import { creation } from "../../src/store/outbox/taskEdits";
 import { signOut } from "../../src/store/session/signIn";
 import { newId } from "../../src/lib/newId";
 import { connect, hire } from "../support/client";
@@ -93,6 +94,26 @@ test("a supervisor who opened nothing has tasks, people, teams and broadcasts af
   expect(now.overview.data.totals.open).toBe(5);
   expect(now.teams.data.map(team => team.name)).toEqual(["Packing"]);
   expect(titlesOf(now.broadcasts)).toEqual(["Fire drill"]);
+});
+
+test("a task that a lead made, and that was then finished, is not in their lists offline", async () => {
+  const { lead, picker } = site;
+  await openProbe(() => null, { as: lead });
+  const ids = [newId(), newId()];
+  for (const [n, title] of ["Long done", "Still open"].entries()) {
+    const fields = { title, description: "", priority: "medium", dueAt: null, assignee: picker };
+    await act(() => currentUserSession().outbox.add(creation(ids[n], fields, lead)));
+  }
+  await outboxDrained();
+  await picker.patch(`/tasks/${ids[0]}`, { status: "done" });
+  await picker.patch(`/tasks/${ids[1]}`, { title: "Renamed" });
+  await savedHolds({ visible: "Renamed" });
+  await killApp();
+  site.wifi.cut();
+
+  const probe = await openProbe(() => useTaskList({ view: "unfinished" }));
+  await screen.findByText(BANNER);
+  expect(titlesOf(probe.now)).toEqual(["Renamed"]);
 });
 
 test("a picker's open issue list stays live, and is still there after a restart offline", async () => {

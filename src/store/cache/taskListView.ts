@@ -59,16 +59,19 @@ function corrections(facts: TaskListFacts): Map<string, Task | undefined> {
   // No refetch is coming, so whatever the device has learnt since the rows were fetched counts too.
   const sets = held.map(set => ({ ...set, ids: new Set(set.answer.tasks.map(task => task.id)) }));
   for (const { id } of rows) if (!known.has(id)) corrected.set(id, undefined);
-  for (const [id, copy] of known) {
+  // A task that was made here may have no copy at all, and is then older than every set.
+  for (const id of new Set([...known.keys(), ...edited])) {
+    const copy = known.get(id);
+    const fetchedAt = copy?.fetchedAt ?? 0;
     const isHeld = sets.some(set => set.ids.has(id));
-    if (copy.fetchedAt < facts.fetchedAt && !isHeld && !edited.has(id)) continue;
+    if (fetchedAt < facts.fetchedAt && !isHeld && !edited.has(id)) continue;
     const task = withEdits(copy, byTask.get(id));
     // A newer set that should hold the task and does not shows that it was finished or taken away.
     const hasLeft = sets.some(
       set =>
         task !== undefined &&
         !set.ids.has(id) &&
-        copy.fetchedAt < set.fetchedAt &&
+        fetchedAt < set.fetchedAt &&
         wouldHold(set.answer, task) &&
         !byTask.get(id)?.some(edit => isMissingFrom(edit, set.editsSent))
     );
