@@ -99,7 +99,7 @@ test("a picker can undo a Done, and has no lead's buttons", async ({ company, de
   await expect.poll(async () => (await lead.get(`/tasks/${id}`)).status).toBe("done");
 });
 
-test("a lead's slip can be taken back, and an edit made offline is marked until it is sent", async ({
+test("a lead's Done can be taken back, and an edit made offline is marked until it is sent", async ({
   company,
   device,
 }) => {

@@ -11,7 +11,6 @@ export const importOptionsSchema = z.strictObject({
   /** Also gives new passwords to the people in the file who have never signed in. */
   newPasswords: z.stringbool().optional(),
 });
-export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
 /** `row` counts as a spreadsheet does, from 1 at the top of the file. */
 const problemSchema = z.object({ row: z.number(), message: z.string() });

@@ -8,14 +8,14 @@ import { isoTime } from "../db/isoTime";
 
 const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 
-/** Holds even if the clock has stepped. It is quick for the whole log, and for one record's few entries. */
+/** This order stays right if the clock steps, but is quick only for the whole log or one record. */
 const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
 
 function parseFields(json: string | null): AuditFields | null {
   return json === null ? null : (JSON.parse(json) as AuditFields);
 }
 
-/** That of the narrowest filter. */
+/** Picks the index of whichever filter leaves the fewest entries. */
 function indexFor({ entityId, actorId, entityType }: AuditQuery): string {
   if (entityId) return "audit_by_entity";
   if (actorId) return "audit_by_actor";

@@ -18,8 +18,8 @@ async function countAttempt({ db, clock }: ServerContext, subject: string): Prom
   const { count, expiresAt } = await db
     .insertInto("attempts")
     .values({ subject, count: 1, expiresAt: now + WINDOW_MS })
-    .onConflict(clash =>
-      clash.column("subject").doUpdateSet({
+    .onConflict(taken =>
+      taken.column("subject").doUpdateSet({
         count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
         expiresAt: sql`case when ${lapsed} then excluded."expiresAt" else attempts."expiresAt" end`,
       })

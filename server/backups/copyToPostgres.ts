@@ -6,10 +6,10 @@ import { sqliteFile } from "../db/sqlite";
 import type { Db } from "../db/store";
 
 const BATCH_ROWS = 5000;
-/** Photos make some rows large. */
+/** A batch is limited in bytes too, because a row that holds a photo is large. */
 const BATCH_BYTES = 4 * 1024 * 1024;
 
-export type Report = (line: string) => void;
+export type LogLine = (line: string) => void;
 
 function* batchesOf(rows: Iterable<unknown[]>): Generator<unknown[][]> {
   let batch: unknown[][] = [];
@@ -31,7 +31,7 @@ async function copyTable(
   source: Database.Database,
   tx: Db,
   { name, columns }: TableMetadata,
-  report: Report
+  log: LogLine
 ): Promise<void> {
   const table = sql.table(name);
   const names = columns.map(column => `"${column.name}"`).join();
@@ -53,7 +53,7 @@ async function copyTable(
     const before = copied;
     copied += batch.length;
     if (tenthOf(copied) > tenthOf(before)) {
-      report(`${name}: ${inThousands(copied)} of ${inThousands(total)} rows`);
+      log(`${name}: ${inThousands(copied)} of ${inThousands(total)} rows`);
     }
   }
 }
@@ -83,14 +83,14 @@ async function sharedTables(source: Database.Database, tx: Db): Promise<TableMet
 }
 
 /** Copies every row of the embedded store in `folder`. Both stores must be of the same format. */
-export async function copyToPostgres(folder: string, tx: Db, report: Report): Promise<void> {
+export async function copyToPostgres(folder: string, tx: Db, log: LogLine): Promise<void> {
   const source = new Database(sqliteFile(folder), { readonly: true });
   try {
     const tables = await sharedTables(source, tx);
     const names = tables.map(table => `"${table.name}"`);
     await withoutForeignKeys(tx, names, async () => {
-      for (const table of tables) await copyTable(source, tx, table, report);
-      report("Checking the references between tables");
+      for (const table of tables) await copyTable(source, tx, table, log);
+      log("Checking the references between tables");
     });
     // Without statistics, the first queries would be planned for empty tables.
     await sql.raw(`analyze ${names.join()}`).execute(tx);

@@ -9,7 +9,7 @@ import { hasPeople } from "../people/firstSuperadmin";
 import { resetScopes } from "../people/lines";
 import type { Settings } from "../common/settings";
 import { checksumFile, checksumOf, withDraftIn } from "./backupFiles";
-import { type Report, copyToPostgres } from "./copyToPostgres";
+import { type LogLine, copyToPostgres } from "./copyToPostgres";
 
 async function checkVacant(dataDir: string): Promise<void> {
   const notEmpty = `the store in ${dataDir} is not empty. Stop the server and move that folder aside`;
@@ -67,7 +67,7 @@ async function restoreEmbedded(settings: Settings, folder: string): Promise<void
   });
 }
 
-async function restorePostgres(settings: Settings, folder: string, report: Report): Promise<void> {
+async function restorePostgres(settings: Settings, folder: string, log: LogLine): Promise<void> {
   const checkEmpty = async (db: Db): Promise<void> => {
     const { rows } = await sql`select where to_regclass('users') is not null`.execute(db);
     if (rows.length === 0 || !(await hasPeople(db))) return;
@@ -79,23 +79,23 @@ async function restorePostgres(settings: Settings, folder: string, report: Repor
 
   await withDraftIn(settings.DATA_DIR, async draft => {
     await prepareCopy(settings, folder, draft);
-    report("The backup is sound. Copying its tables");
+    log("The backup is sound. Copying its tables");
     const { store } = await openContext(settings);
     await store
       .transact(async tx => {
         await checkEmpty(tx);
-        await copyToPostgres(draft, tx, report);
+        await copyToPostgres(draft, tx, log);
       })
       .finally(store.close);
   });
 }
 
 /** Fills an empty store of either kind from a backup, whole or not at all. */
-export async function restore(settings: Settings, folder: string, report: Report): Promise<void> {
+export async function restore(settings: Settings, folder: string, log: LogLine): Promise<void> {
   if (![sqliteFile(folder), checksumFile(folder)].every(existsSync)) {
     throw new Error("it holds no complete backup made by `team-tasks backup`");
   }
   await (settings.DATABASE_URL
-    ? restorePostgres(settings, folder, report)
+    ? restorePostgres(settings, folder, log)
     : restoreEmbedded(settings, folder));
 }

@@ -43,7 +43,7 @@ export async function createBroadcast(change: Change, fields: NewBroadcast): Pro
   const added = await tx
     .insertInto("broadcasts")
     .values({ number, id, teamId, authorId: actor.id, title, body, createdAt: now })
-    .onConflict(clash => clash.column("id").doNothing())
+    .onConflict(taken => taken.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A broadcast with this id already exists");
 

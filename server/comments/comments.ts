@@ -82,7 +82,7 @@ export async function addComment<Parent extends CommentParent>(
   const added = await tx
     .insertInto("comments")
     .values({ seq, id, parentType: kind.type, parentId, authorId: actor.id, body, createdAt })
-    .onConflict(clash => clash.column("id").doNothing())
+    .onConflict(taken => taken.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A comment with this id already exists");
   await kind.announce(change, parent);

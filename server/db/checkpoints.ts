@@ -19,19 +19,19 @@ async function checkpointIfDue(db: Db): Promise<void> {
  */
 export function checkpointsFor(db: Db): { soon(): void; cancel(): void } {
   let timer: NodeJS.Timeout | undefined;
-  let turn: NodeJS.Immediate | undefined;
+  let immediate: NodeJS.Immediate | undefined;
   const run = (): void => {
     timer = undefined;
     // The log keeps every commit, so a failure only leaves the work for next time.
     checkpointIfDue(db).catch(() => {});
   };
   // A timer that fell due during a long write would otherwise run ahead of the waiting calls.
-  const runAfterWaitingCalls = (): void => void (turn = setImmediate(run));
+  const runAfterWaitingCalls = (): void => void (immediate = setImmediate(run));
   return {
     soon: () => void (timer ??= setTimeout(runAfterWaitingCalls, DELAY_MS)),
     cancel: () => {
       clearTimeout(timer);
-      clearImmediate(turn);
+      clearImmediate(immediate);
     },
   };
 }

@@ -12,7 +12,7 @@ async function signingSecret(db: Db): Promise<string> {
   await db
     .insertInto("secrets")
     .values({ name: "signing", value: randomBytes(32).toString("base64url") })
-    .onConflict(clash => clash.doNothing())
+    .onConflict(taken => taken.doNothing())
     .execute();
   const stored = db.selectFrom("secrets").select("value").where("name", "=", "signing");
   return (await stored.executeTakeFirstOrThrow()).value;

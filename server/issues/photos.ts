@@ -32,7 +32,7 @@ export async function addPhoto(
   const added = await change.tx
     .insertInto("photos")
     .values({ key, issueNumber: issue.number, ...jpegs })
-    .onConflict(clash => clash.column("key").doNothing())
+    .onConflict(taken => taken.column("key").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("A photo with this id already exists");
   // A photo that needed a second try still takes the place that the report gave it.

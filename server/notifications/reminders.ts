@@ -39,7 +39,7 @@ function needsReminders({ stage, dueAt }: Remindable, now: number): boolean {
   return stage === Stage.Unfinished && dueAt !== UNDATED && dueAt > now;
 }
 
-/** Those whose time has not passed. */
+/** Leaves out the reminders whose time has passed. */
 export function remindersFor(task: Remindable, zone: string, now: number): ReminderRow[] {
   const { number: taskNumber, assigneeId: userId, dueAt } = task;
   if (!userId || !needsReminders(task, now)) return [];
@@ -52,7 +52,7 @@ const findZones = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom("users").select(["id", "timeZone"]).where(isAmong("id", ids))
 );
 
-/** For tasks that have no reminders. */
+/** It only adds reminders, so the tasks must have none yet. */
 export async function scheduleReminders(
   { context, tx, now }: Change,
   tasks: TaskRow[]

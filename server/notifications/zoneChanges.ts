@@ -17,7 +17,7 @@ const addUnlessKept = prepared((db, { userId, taskNumber, kind, fireAt }: Remind
   db
     .insertInto("reminders")
     .values({ userId, taskNumber, kind, fireAt, sent: 0 })
-    .onConflict(clash => clash.doNothing())
+    .onConflict(taken => taken.doNothing())
 );
 
 /** Moves the reminders of a person's next few tasks into their zone. Says whether more are left. */
@@ -77,7 +77,7 @@ export async function followZone(
     await tx
       .insertInto("zoneChanges")
       .values({ userId, ...start })
-      .onConflict(clash => clash.column("userId").doUpdateSet(start))
+      .onConflict(taken => taken.column("userId").doUpdateSet(start))
       .execute();
   });
   for (let done = 0; done < BATCHES_AT_ONCE && (await retimeBatch(context, userId)); done++) {

@@ -46,8 +46,8 @@ async function queueStep(target: SyncTarget, after: number, upTo: number): Promi
     await context.db
       .insertInto("notionLinks")
       .values(some)
-      .onConflict(clash =>
-        clash.columns(["sourceId", "recordId"]).doUpdateSet(eb => ({
+      .onConflict(taken =>
+        taken.columns(["sourceId", "recordId"]).doUpdateSet(eb => ({
           queueRank: eb.ref("excluded.queueRank"),
           queuedAt: eb.ref("excluded.queuedAt"),
         }))

@@ -48,8 +48,7 @@ export function valuesOf(record: SyncedRecord): Values {
 /**
  * Notion's times are whole minutes, and a tie goes to the app. Changes from Notion do not count as
  * app edits, unless the page has `rejoined`, since they then came from another page.
- * With `onlyField`, only edits of
- * that field count, so that a default which nobody chose never wins.
+ * With `onlyField`, only edits of that field count, so that a default which nobody chose never wins.
  */
 async function notionIsNewer(
   { context, source }: SyncTarget,

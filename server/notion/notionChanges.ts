@@ -82,7 +82,7 @@ async function queueRankFor(
   return settled || waiting ? undefined : QueueRank.AppEdit;
 }
 
-/** A listing may trail recent writes, so it only says which pages are worth reading restarted. */
+/** A listing may trail recent writes, so it only says which pages are worth reading again. */
 async function queueDiffering(target: SyncTarget, pages: Page[]): Promise<void> {
   if (pages.length === 0) return;
   const { context, source, adapter } = target;

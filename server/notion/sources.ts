@@ -178,8 +178,8 @@ export async function saveSources(
   await tx
     .insertInto("notionSync")
     .values({ ...saved, id: 1, version: 1, wanted: 0, leaseUntil: 0, pausedUntil: 0 })
-    .onConflict(clash =>
-      clash
+    .onConflict(taken =>
+      taken
         .column("id")
         .doUpdateSet(eb => ({ ...saved, version: eb("notionSync.version", "+", 1) }))
     )

@@ -13,7 +13,7 @@ import type { RoutineRow } from "../db/tables/routines";
 import { assigneeColumns } from "../tasks/assignees";
 import { newTaskRow } from "../tasks/operations";
 import { type TaskWrite, saveTasks } from "../tasks/save";
-import { type Candidate, findAssignable, standInsFor } from "./people";
+import { type RoutineAssignee, findAssignable, standInsFor } from "./people";
 import { assigneeIdsOf } from "./records";
 import { type Occurrence, scheduleAt } from "./schedule";
 
@@ -61,9 +61,9 @@ async function whoIsOwed(
   { tx, now }: Change,
   routine: RoutineRow,
   { day }: Occurrence
-): Promise<Candidate[]> {
+): Promise<RoutineAssignee[]> {
   const { number, ownerId } = routine;
-  const isThere = (person: Candidate): boolean =>
+  const isThere = (person: RoutineAssignee): boolean =>
     person.active === 1 && (person.awayUntil ?? 0) <= now;
   const given = new Set((await findGiven(tx, { number, day })).map(row => row.assigneeId));
   const ids = assigneeIdsOf(routine).filter(id => !given.has(id));
@@ -106,7 +106,7 @@ async function makeBatch(change: Change, numbers: number[]): Promise<number[]> {
 }
 
 /**
- * Makes the tasks of every routine whose turn has come. Writers run one at a time and each task is
+ * Makes the tasks of every routine that has started. Writers run one at a time and each task is
  * recorded with its day and assignee, so a second process, or a second run, makes none again.
  */
 export async function makeRoutineTasks(context: ServerContext): Promise<void> {

@@ -8,7 +8,10 @@ import type { UserRow } from "../db/tables";
 import { isBelow } from "../people/lines";
 import { activeManagersOf } from "../people/managers";
 
-export type Candidate = Pick<UserRow, "id" | "displayName" | "active" | "teamId" | "awayUntil">;
+export type RoutineAssignee = Pick<
+  UserRow,
+  "id" | "displayName" | "active" | "teamId" | "awayUntil"
+>;
 
 const COLUMNS = ["id", "displayName", "active", "teamId", "awayUntil"] as const;
 
@@ -26,7 +29,7 @@ export const findAssignable = prepared((db, given: { ownerId: string; ids: strin
 );
 
 /** The active ones among the owner, the people above them and the Superadmins, in that order. */
-export async function standInsFor(db: Db, ownerId: string): Promise<Candidate[]> {
+export async function standInsFor(db: Db, ownerId: string): Promise<RoutineAssignee[]> {
   const line = [ownerId, ...(await activeManagersOf(db, ownerId)).map(manager => manager.id)];
   const people = await db
     .selectFrom("users")

@@ -7,7 +7,7 @@ const MS_PER_DAY = 86_400_000;
 
 export type Schedule = Pick<RoutineRow, "weekdays" | "startTime" | "dueTime" | "timeZone">;
 
-/** One day's turn of a routine. */
+/** A routine on one of its days. */
 export interface Occurrence {
   /** The local date on which it starts, in days since 1970. */
   day: number;
@@ -31,11 +31,11 @@ function occurrenceOn(day: number, { startTime, dueTime, timeZone }: Schedule): 
   const start = day * MS_PER_DAY + sinceMidnight(startTime);
   const due = (dueTime > startTime ? day : day + 1) * MS_PER_DAY + sinceMidnight(dueTime);
   const [startAt, dueAt] = [instantOf(start, timeZone), instantOf(due, timeZone)];
-  // A start in the skipped hour can land after the due time. The turn then keeps its usual length.
+  // A start in the skipped hour can land after the due time. It then keeps its usual length.
   return { day, startAt, dueAt: dueAt > startAt ? dueAt : startAt + due - start };
 }
 
-/** The turn that has started and is not yet due, if there is one, and when the next one starts. */
+/** The occurrence that has started and is not yet due, if there is one, and when the next one starts. */
 export function scheduleAt(
   schedule: Schedule,
   now: number

@@ -10,9 +10,9 @@ import { type Change, madeNoEarlierThan } from "../db/change";
 import { isoTime } from "../db/isoTime";
 import type { TaskRow } from "../db/tables";
 import { type NamedTaskRow, toTask } from "./records";
-import type { Seen, TaskEntry } from "./seen";
+import type { Seen, AuditedChange } from "./seen";
 
-export function unseenChanges({ revision = 0, entries }: Seen): TaskEntry[] {
+export function unseenChanges({ revision = 0, entries }: Seen): AuditedChange[] {
   return entries.filter(entry => entry.revision > revision && !entry.own);
 }
 
@@ -22,7 +22,7 @@ export function dateOfEdit(change: Change, task: TaskRow, { revision, entries }:
   return madeNoEarlierThan(change, Math.max(task.createdAt, seenEntry?.madeAt ?? 0));
 }
 
-function whoDidWhat({ actor }: Change, { changed, by: entry }: FieldClash<TaskEntry>): string {
+function whoDidWhat({ actor }: Change, { changed, by: entry }: FieldClash<AuditedChange>): string {
   const deed =
     changed === "status"
       ? `marked it ${TASK_STATUS_NAMES[entry.after.status as TaskStatus].toLowerCase()}`

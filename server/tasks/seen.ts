@@ -7,7 +7,7 @@ import { isAmong, through } from "../db/sqlParts";
 import type { TaskRow } from "../db/tables";
 
 /** One of a task's audit entries. */
-export interface TaskEntry {
+export interface AuditedChange {
   revision: number;
   action: string;
   by: PersonRef;
@@ -22,7 +22,7 @@ export interface TaskEntry {
 /** The revision that an edit's author saw, if they said, and the entries that can bear on the edit. */
 export interface Seen {
   revision?: number;
-  entries: TaskEntry[];
+  entries: AuditedChange[];
 }
 
 const findEntries = prepared((db, { ids }: { ids: string[] }) =>
@@ -39,7 +39,7 @@ const findEntries = prepared((db, { ids }: { ids: string[] }) =>
 async function readEntries(
   { tx, actor, deviceId }: Change,
   ids: string[]
-): Promise<Record<string, TaskEntry[]>> {
+): Promise<Record<string, AuditedChange[]>> {
   if (ids.length === 0) return {};
   const entries = (await findEntries(tx, { ids }))
     .sort((a, b) => a.seq - b.seq)
@@ -64,7 +64,11 @@ async function readEntries(
  * A revision that the task never had was lost to a restore or a failover. Nothing then shows which
  * changes its author knows of, so they are taken to have seen only the task as it was made.
  */
-function survivingRevision(task: TaskRow, entries: TaskEntry[], seen?: number): number | undefined {
+function survivingRevision(
+  task: TaskRow,
+  entries: AuditedChange[],
+  seen?: number
+): number | undefined {
   const isKnown = !seen || seen === task.revision || entries.some(one => one.revision === seen);
   return isKnown ? seen : task.number;
 }

@@ -23,7 +23,7 @@ export interface TaskSearch {
 }
 
 export type SortedBy = "due" | "revision";
-export type People = Expression<{ id: string }>;
+export type PeopleQuery = Expression<{ id: string }>;
 
 function matching({ viewer, all, stage }: TaskSearch, assignee?: string): Condition {
   const ofStage = stage === Stage.Finished ? FINISHED : UNFINISHED;
@@ -54,7 +54,7 @@ export async function throughTitles(
 }
 
 /** Goes through these people one by one. Their ids are in the column `people.id`. */
-export function throughPeople(search: TaskSearch, people: People, index: string): TaskSource {
+export function throughPeople(search: TaskSearch, people: PeopleQuery, index: string): TaskSource {
   const { context, viewer } = search;
   const tasks = context.db
     .selectFrom(sql<{ id: string }>`${people}`.as("people"))
@@ -75,7 +75,7 @@ export function indexBy(column: "assignee" | "creator", stage: Stage, by: Sorted
 export const BY_ASSIGNEE_AND_FINISH = "finished_by_assignee_finish";
 
 /** This person and everyone under them. */
-export function teamOf(db: Db, managerId: string): People {
+export function teamOf(db: Db, managerId: string): PeopleQuery {
   return db.selectFrom("lines").select("personId as id").where("managerId", "=", managerId);
 }
 
@@ -83,7 +83,11 @@ export function teamOf(db: Db, managerId: string): People {
  * Conditions on `people.id` that cut these people into batches. A whole company's work takes long
  * to read, so other calls get a turn between them.
  */
-export async function* inBatches(db: Db, people: People, size: number): AsyncGenerator<Condition> {
+export async function* inBatches(
+  db: Db,
+  people: PeopleQuery,
+  size: number
+): AsyncGenerator<Condition> {
   for (let from = ""; ; await setImmediate()) {
     const onward: Condition = sql`people.id >= ${from}`;
     const { rows } = await sql<{ id: string }>`select id from ${people} as people where ${onward}
@@ -102,7 +106,7 @@ export function namesOneAssignee({ all }: TaskSearch): boolean {
 }
 
 /** The few people to whom `assigneeId=inactive` or `assigneeId=away` narrows a list. */
-export function absentPeople({ context, viewer, all }: TaskSearch): People | undefined {
+export function absentPeople({ context, viewer, all }: TaskSearch): PeopleQuery | undefined {
   const users = context.db.selectFrom("users").select("id");
   if (all.some(one => one.assigneeId === "inactive")) return users.where("active", "=", sql.lit(0));
   if (all.some(one => one.assigneeId === "away"))
@@ -117,7 +121,7 @@ export function absentPeople({ context, viewer, all }: TaskSearch): People | und
 export function byAssignee(
   search: TaskSearch,
   by: SortedBy
-): { people: People; rest?: TaskSource } {
+): { people: PeopleQuery; rest?: TaskSource } {
   const { context, viewer, all, stage } = search;
   const under = all.find(one => one.under)?.under;
   const people = absentPeople(search) ?? (under && teamOf(context.db, under));

@@ -14,7 +14,7 @@ import { useDraft } from "./useDraft";
 import { useOutboxEntries } from "./useOutbox";
 
 /** What the author of a refused edit can do about it. */
-export interface Refusal {
+export interface RefusalActions {
   /** Present if it crossed someone else's change. Pass one of its edits to `settle`. */
   choices?: ClashChoices;
   /** The photos that wait with a refused report. */
@@ -42,7 +42,7 @@ function hrefOf(target: ReopenedForm): Href {
   }
 }
 
-export function useRefusal(entry: OutboxEntry): Refusal {
+export function useRefusal(entry: OutboxEntry): RefusalActions {
   const session = useUserSession();
   const viewer = useViewer();
   const target = reopenedFormFor(entry);

@@ -7,7 +7,7 @@ const TOLERANCE_MS = 2000;
 const SLOWEST_USEFUL_ANSWER_MS = 10_000;
 const RECORDS_KEPT = 100;
 
-/** A stretch that the app slept or was closed through, in which the device's clock may have been set. */
+/** A period for which the app slept or was closed, in which the device's clock may have been set. */
 interface Pause {
   endedAt: number;
   length: number;

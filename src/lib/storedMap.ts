@@ -27,7 +27,7 @@ export function storedMapOf<Row>({
 }: StoredMapOptions): StoredMap<Row> {
   let writes = Promise.resolve();
 
-  function inTurn(write: () => Promise<void>): Promise<void> {
+  function enqueue(write: () => Promise<void>): Promise<void> {
     writes = writes
       .then(write)
       .catch(() => makeRoom().then(write))
@@ -53,10 +53,10 @@ export function storedMapOf<Row>({
         prefix + name,
         JSON.stringify(row),
       ]);
-      return inTurn(() => disk.multiSet(pairs));
+      return enqueue(() => disk.multiSet(pairs));
     },
     remove: names =>
-      names.length ? inTurn(() => disk.multiRemove(names.map(name => prefix + name))) : writes,
+      names.length ? enqueue(() => disk.multiRemove(names.map(name => prefix + name))) : writes,
     written: () => writes,
   };
 }

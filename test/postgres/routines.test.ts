@@ -8,13 +8,13 @@ test("two processes make each routine's tasks once", async () => {
   const { DATABASE_URL } = await scratchStore();
   const pair = await Promise.all(range(2).map(() => serving({ DATABASE_URL })));
   const { lead, picker, colleague } = await buildCompany(pair[0].url);
-  // A turn that started an hour ago and lasts all day, so that no second one begins meanwhile.
+  // An occurrence that started an hour ago and lasts all day, so that no second one begins meanwhile.
   const startTime = new Date(Date.now() - 3_600_000).toISOString().slice(11, 16);
-  const turn = { weekdays: range(1, 8), startTime, dueTime: startTime };
+  const allDay = { weekdays: range(1, 8), startTime, dueTime: startTime };
   const setUp = title =>
     lead.post(
       "/routines",
-      { ...turn, title, assigneeIds: [picker.id, colleague.id] },
+      { ...allDay, title, assigneeIds: [picker.id, colleague.id] },
       { "Time-Zone": "UTC" }
     );
   const made = async () =>

@@ -19,7 +19,7 @@ test("undeclared fields are left out at every depth, also in lists, nullables an
   expect(JSON.parse(serialize({ first: row }))).toEqual({ first: { person } });
 });
 
-/** A copy of the built server in which every person carries their whole row, as after a slip. */
+/** A copy of the built server in which every person carries their whole row, as by mistake. */
 function buildWithSpreadRows() {
   const folder = scratchFolder();
   cpSync("dist/server", folder, { recursive: true });

@@ -72,7 +72,7 @@ test("a routine makes one ordinary task for each assignee on its days, whatever 
   expect(await runAt("2027-03-12T07:00Z")).toHaveLength(4);
 });
 
-test("a turn that has started is made late, one that is past its due time is not, and a night runs into the next day", async () => {
+test("an occurrence that has started is made late, one that is past its due time is not, and a night runs into the next day", async () => {
   const { setUp, runAt } = await withRoutines();
   await setUp({ startTime: "22:00", dueTime: "6:00" });
   await setUp({ startTime: "01:00", dueTime: "05:00" });
@@ -87,7 +87,7 @@ test.each([
   ["short night", "03-28T03:00", "22:00", "06:00", "03-27T22:00", "03-28T05:00"],
   ["long night", "10-31T05:30", "22:00", "06:00", "10-30T21:00", "10-31T06:00"],
   ["whole day", "07-01T04:00", "06:00", "06:00", "06-30T05:00", "07-01T05:00"],
-])("in London, a %s gives one turn", (_name, now, startTime, dueTime, start, due) => {
+])("in London, a %s gives one task", (_name, now, startTime, dueTime, start, due) => {
   const at = time => Date.parse(`2027-${time}Z`);
   const schedule = {
     weekdays: JSON.stringify(EVERY_DAY),

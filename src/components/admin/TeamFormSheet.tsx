@@ -7,7 +7,7 @@ import { useServerForm } from "../../hooks/useServerForm";
 import { showToast } from "../../store/toasts";
 import { FormTextField } from "../ui/formFields";
 import { Sheet } from "../ui/Sheet";
-import { changedFields } from "./changedFields";
+import { changedValues } from "./changedValues";
 import { PersonField } from "./pickerFields";
 import { SaveButton } from "./SaveButton";
 import { TeamMembers } from "./TeamMembers";
@@ -25,7 +25,7 @@ export function TeamFormSheet({ team, onClose }: TeamFormSheetProps): ReactEleme
     defaultValues: { name: team?.name ?? "", leadUserId: team?.leadUserId ?? null },
     async send(body) {
       await write(
-        team ? teamCalls.edit(team.id, changedFields(body, team)) : teamCalls.create(body)
+        team ? teamCalls.edit(team.id, changedValues(body, team)) : teamCalls.create(body)
       );
       onClose();
       showToast({ tone: "good", message: `${body.name} was saved` });

@@ -18,7 +18,7 @@ import { EmailField } from "../passwords/EmailField";
 import { NewPasswordField } from "../passwords/NewPasswordField";
 import { FormPage } from "../shell/pages";
 import { FormChoiceGroup, FormTextField } from "../ui/formFields";
-import { changedFields } from "./changedFields";
+import { changedValues } from "./changedValues";
 import { PersonField, TeamField } from "./pickerFields";
 import { SaveButton } from "./SaveButton";
 
@@ -53,7 +53,7 @@ export function UserForm({ user, children }: UserFormProps): ReactElement {
       const body = fields.role === Role.Superadmin ? { ...fields, managerId: null } : fields;
       const saved = await write(
         opened
-          ? peopleCalls.edit(opened.id, changedFields(body, opened))
+          ? peopleCalls.edit(opened.id, changedValues(body, opened))
           : peopleCalls.create(body as NewUser)
       );
       const news = opened ? "was saved" : "can now sign in";

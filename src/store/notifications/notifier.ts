@@ -39,19 +39,19 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
   /** Android drops the alarms of an app that is force-stopped, yet still lists them as pending. */
   const setSinceLaunch = new Map<string, PhoneAlert>();
   let cleared = false;
-  let turns = saved
+  let queue = saved
     .readAll()
     .then(rows => void (handed = new Set(rows.ids)))
     .then(tray.askPermission)
     .catch(onFailure);
 
-  function inTurn(work: (pending: Map<string, PhoneAlert>) => Promise<void>): Promise<void> {
-    turns = turns
+  function enqueue(work: (pending: Map<string, PhoneAlert>) => Promise<void>): Promise<void> {
+    queue = queue
       .then(tray.pending)
       .then(pending => work(new Map(pending.map(alert => [alert.id, alert]))))
       .then(() => saved.put({ ids: [...handed].slice(-IDS_REMEMBERED) }))
       .catch(onFailure);
-    return turns;
+    return queue;
   }
 
   async function withdraw(id: string): Promise<void> {
@@ -62,7 +62,7 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
 
   return {
     show: ({ id, title, body, ...about }) =>
-      inTurn(async pending => {
+      enqueue(async pending => {
         if (cleared) return;
         // The phone's clock is behind the server's.
         if (pending.has(id)) await withdraw(id);
@@ -74,7 +74,7 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
       }),
 
     schedule: reminders =>
-      inTurn(async pending => {
+      enqueue(async pending => {
         const wanted = !cleared && (await tray.isAllowed()) ? reminders : [];
         for (const id of pending.keys()) {
           if (!wanted.some(reminder => reminder.id === id)) await withdraw(id);
@@ -99,7 +99,7 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
 
     clear() {
       cleared = true;
-      return inTurn(async pending => {
+      return enqueue(async pending => {
         for (const id of pending.keys()) await withdraw(id);
         await tray.clearShown();
       });

@@ -15,6 +15,7 @@ import { serverUrl } from "../../api/serverUrl";
 import { ALL_TOPICS, type ReadCache, createReadCache } from "../cache/cache";
 import { useConnection } from "../../lib/connection";
 import { type Drafts, openDrafts } from "./drafts";
+import { refusalMessage } from "../outbox/answers";
 import { backoffMs } from "../outbox/retryQueue";
 import { type Outbox, openOutbox } from "../outbox/outbox";
 import { sendEntry } from "../outbox/sendEntry";
@@ -82,11 +83,9 @@ function openPersonalOutbox(
       const sender = { call: server.call, clock, deviceId: deviceId() };
       return sendEntry(sender, { ...entry, call: { ...entry.call, body } }, signal);
     },
-    onAnswered({ topics, state, summary, problem }) {
-      cache.refresh(...topics);
-      if (state === "rejected") {
-        showToast({ tone: "danger", message: `Not saved: ${summary}. ${problem}` });
-      }
+    onAnswered(entry) {
+      cache.refresh(...entry.topics);
+      if (entry.state === "rejected") showToast({ tone: "danger", message: refusalMessage(entry) });
     },
     onReleased({ photoId }) {
       if (photoId) discardPhoto(photoId).catch(warnOfStorage);

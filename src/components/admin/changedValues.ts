@@ -1,7 +1,7 @@
 import { pickBy } from "es-toolkit/object";
 
 /** An edit carries only what changed, so that it does not undo another administrator's. */
-export function changedFields<Fields extends Record<string, unknown>>(
+export function changedValues<Fields extends Record<string, unknown>>(
   wanted: Fields,
   opened: Partial<Record<keyof Fields, unknown>>
 ): Partial<Fields> {
