@@ -1,8 +1,6 @@
 import { mayBeSuggested } from "./presence";
 import type { Load, Report } from "./schemas/team";
-import { compareKeys } from "./sortKeys";
 import { type TaskConditions, viewConditions } from "./taskFilter";
-import { compareText } from "./text";
 
 /** What each of the overview's numbers counts, and so the list that it opens. */
 export const LOAD_CONDITIONS: Record<keyof Load, TaskConditions> = {
@@ -46,14 +44,6 @@ export const REPORT_SORT_KEYS: Record<ReportSort, (load: Load) => number[]> = {
   blocked: ({ blocked }) => [-blocked],
   name: () => [],
 };
-
-export function reportOrder(sort: ReportSort): (a: Report, b: Report) => number {
-  const keyOf = (report: Report): number[] => REPORT_SORT_KEYS[sort](wholeLoad(report));
-  return (a, b) =>
-    compareKeys(keyOf(a), keyOf(b)) ||
-    compareText(a.user.displayName, b.user.displayName) ||
-    compareKeys([a.user.id], [b.user.id]);
-}
 
 /**
  * The least loaded of those who are there and are least behind. People who lead others are left

@@ -14,7 +14,7 @@ const VIEW_NAMES: Record<TaskView, string> = {
 };
 
 export default function CountedTasksRoute(): ReactElement {
-  const params = useLocalSearchParams<TaskListParams & { choosing?: string }>();
+  const params = useLocalSearchParams<TaskListParams>();
   const opened = filterInLink(params, useViewer().id);
   const viewName = VIEW_NAMES[opened.view ?? "unfinished"];
   const title = params.title ?? viewName;
@@ -23,9 +23,8 @@ export default function CountedTasksRoute(): ReactElement {
       // A push can point this same screen at other tasks, and the old search must not hide them.
       key={JSON.stringify(opened)}
       title={title}
-      subtitle={opened.view && title !== viewName ? viewName : undefined}
+      subtitle={params.subtitle ?? (opened.view && title !== viewName ? viewName : undefined)}
       opened={opened}
-      startsChoosing={params.choosing === "true"}
     />
   );
 }

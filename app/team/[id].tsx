@@ -1,16 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { daysInLink } from "../../src/components/team/periods";
 import { TeamPage } from "../../src/components/team/TeamPage";
-import { ContentWidth, CoveredBottom } from "../../src/components/ui/pageParts";
 
 export default function TeamBelowRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <CoveredBottom value={useSafeAreaInsets().bottom}>
-      <ContentWidth value="board">
-        <TeamPage managerId={id} />
-      </ContentWidth>
-    </CoveredBottom>
-  );
+  const { id, days } = useLocalSearchParams<{ id: string; days?: string }>();
+  return <TeamPage key={id} managerId={id} days={daysInLink(days)} />;
 }

@@ -29,8 +29,8 @@ export interface ServerCall {
 export type Caller = <Answer = void>(call: ServerCall) => Promise<Answer>;
 
 /** A proxy's 502 and a Wi-Fi portal's page are answers too, but say nothing about the call. */
-function isOurs({ status, data }: AxiosResponse): boolean {
-  if (status === 204) return true;
+function isOurs({ status, data, headers }: AxiosResponse): boolean {
+  if (status === 204 || String(headers["content-type"]).startsWith("text/csv")) return true;
   if (typeof data !== "object" || data === null) return false;
   return status < 300 || (typeof data.code === "string" && typeof data.message === "string");
 }

@@ -6,30 +6,36 @@ import type {
   Away,
   AwayChange,
   OverviewQuery,
-  Report,
   ResultsQuery,
+  RowChoice,
   TeamResults,
-  TeamSearch,
 } from "../../domain/schemas/team";
-import { type ById, type Call, defineRead } from "./call";
+import { type ById, type Call, defineRead, queryParams } from "./call";
 
 export type AssigneeFilter = Partial<Omit<AssigneeSearch, "limit" | "after">>;
-type ReportFilter = Partial<Omit<TeamSearch, "limit" | "after">>;
+
+/** Only results take `days`, and each of the two reads has sorts of its own. */
+export interface TeamArgs extends Partial<RowChoice> {
+  days?: ResultsQuery["days"];
+  sort?: OverviewQuery["sort"] | ResultsQuery["sort"];
+}
+
+/** How many rows are asked for until the list is scrolled. */
+export const FIRST_ROWS = 40;
 
 /** People with their counts of tasks, which is why the topic is "tasks". */
 export const overviewCalls = {
-  overview: defineRead<Overview, Partial<OverviewQuery>>("tasks", "overview", "/team/overview"),
-  results: defineRead<TeamResults, Partial<ResultsQuery> & Pick<ResultsQuery, "days">>(
-    "tasks",
-    "results",
-    "/team/results"
-  ),
+  overview: defineRead<Overview, TeamArgs>("tasks", "overview", "/team/overview"),
+  results: defineRead<TeamResults, TeamArgs>("tasks", "results", "/team/results"),
+  exportResults: (args: TeamArgs): Call<string> => ({
+    path: "/team/results/export",
+    params: queryParams(args),
+  }),
   away: defineRead<Away, ById>("people", "away", "/team/people/:id/away"),
   setAway: (id: string, body: AwayChange): Call<Away> => ({
     method: "PUT",
     path: `/team/people/${id}/away`,
     body,
   }),
-  search: defineRead<Paged<Report>, ReportFilter>("tasks", "reports", "/team/search"),
   assignees: defineRead<Paged<Candidate>, AssigneeFilter>("tasks", "assignees", "/assignees"),
 };

@@ -14,6 +14,7 @@ export const taskCalls = {
   count: defineRead<TaskCount, TaskFilter>("tasks", "count", "/tasks/count"),
   one: defineRead<Task, ById>("tasks", "one", "/tasks/:id"),
   history: defineRead<Paged<AuditEntry>, ById>("tasks", "history", "/tasks/:id/history"),
+  export: (args: ListArgs): Call<string> => ({ path: "/tasks/export", params: queryParams(args) }),
   changes: (args: FeedArgs): Call<TaskFeed> => ({ path: "/tasks", params: queryParams(args) }),
 
   create: (body: NewTask): Call<Task> => ({ method: "POST", path: "/tasks", body }),

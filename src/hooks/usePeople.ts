@@ -1,29 +1,14 @@
-import { useCallback } from "react";
+import { sortBy } from "es-toolkit/array";
+import { useCallback, useMemo } from "react";
 import { isAway } from "../../domain/presence";
-import type { Candidate, Report } from "../../domain/schemas/team";
+import type { Candidate } from "../../domain/schemas/team";
 import { containsText } from "../../domain/text";
 import { type AssigneeFilter, overviewCalls } from "../api/overview";
 import { clock } from "../lib/clock";
 import { ALWAYS_HELD } from "../store/cache/alwaysHeld";
+import { useAwayEdits } from "./useAway";
 import { useHeldList } from "./useHeld";
 import { type PagedRead, usePagedList } from "./useServerData";
-
-function reportId(report: Report): string {
-  return report.user.id;
-}
-
-function lightestFirst(a: Candidate, b: Candidate): number {
-  const now = clock.now();
-  return Number(isAway(a, now)) - Number(isAway(b, now)) || a.load.open - b.load.open;
-}
-
-/** People at any depth under the viewer or `managerId`, by name. Fetches nothing while `q` is blank. */
-export function useTeamSearch(q: string, managerId?: string): PagedRead<Report> {
-  return usePagedList(overviewCalls.search({ q, managerId }), {
-    enabled: q.trim() !== "",
-    idOf: reportId,
-  });
-}
 
 /** Whom the viewer may assign, with their loads. Offline, it searches the people that the device holds. */
 export function useAssignees(search: AssigneeFilter = {}): PagedRead<Candidate> {
@@ -35,9 +20,15 @@ export function useAssignees(search: AssigneeFilter = {}): PagedRead<Candidate> 
       people
         .filter(person => containsText(person.displayName, q))
         .filter(person => !managerId || person.managerId === managerId)
-        .sort(sort === "load" ? lightestFirst : () => 0),
+        .sort((a, b) => (sort === "load" ? a.load.open - b.load.open : 0)),
     [q, sort, managerId]
   );
   // The held loads may be minutes old, and fresh ones would reorder the rows under a finger.
-  return useHeldList(read, ALWAYS_HELD.assignees, searchHeld, { atOnce: sort === "name" });
+  const found = useHeldList(read, ALWAYS_HELD.assignees, searchHeld, { atOnce: sort === "name" });
+  const withAway = useAwayEdits(read);
+  const data = useMemo(() => {
+    const people = found.data?.map(person => withAway(person.id, person));
+    return people && sortBy(people, [person => isAway(person, clock.now())]);
+  }, [found.data, withAway]);
+  return { ...found, data };
 }

@@ -22,6 +22,8 @@ export interface ReadOptions {
   saved?: boolean;
   /** True makes it follow change events also while the app is not in view. */
   inBackground?: boolean;
+  /** For a costly read: how long after one answer a change may fetch the next. */
+  restMs?: number;
 }
 
 /**
@@ -47,11 +49,11 @@ export interface PagedRead<Item> extends Read<Item[]> {
   fetchNextPage: () => void;
 }
 
-function queryOptionsOf({ enabled, saved = true, inBackground }: ReadOptions): {
+function queryOptionsOf({ enabled, saved = true, inBackground, restMs }: ReadOptions): {
   enabled?: boolean;
   meta: QueryMeta;
 } {
-  return { enabled, meta: { saved, inBackground } };
+  return { enabled, meta: { saved, inBackground, restMs } };
 }
 
 function useProgress(

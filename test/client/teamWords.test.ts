@@ -2,7 +2,9 @@ import { expect, test } from "vitest";
 import { dueWords } from "../../src/components/taskList/dueWords";
 import { narrow } from "../../src/components/taskList/listChoices";
 import { filterInLink } from "../../src/components/taskList/taskListHref";
-import { reportSentence, standingOf } from "../../src/components/team/reportWords";
+import { resultFigures } from "../../src/components/team/figures";
+import { postWords } from "../../src/components/team/personWords";
+import { reportFacts, spokenLine } from "../../src/components/team/rowFacts";
 import { momentWords } from "../../src/components/ui/timeWords";
 
 /** A day and time in March 2027, in whatever zone the test runs in. */
@@ -15,37 +17,77 @@ const report = (displayName, own = {}, more = {}) => ({
   own: { ...IDLE, doneToday: 0, oldestOverdueAt: null, nextDueAt: null, ...own },
   below: null,
   flag: null,
+  awayUntil: null,
+  lastSeenAt: at(10, 23, 45),
   ...more,
 });
 
+const newsOf = (row, hasMostRoom = false) =>
+  reportFacts(row, LATE_EVENING, hasMostRoom)
+    .own.news.map(news => news.label)
+    .join(" · ");
+
 test.each([
-  [{ oldestOverdueAt: at(10, 23, 25), nextDueAt: at(11, 6) }, "Oldest is 25 min late"],
-  [{ oldestOverdueAt: at(9, 20) }, "Oldest is 27 h late"],
-  [{ oldestOverdueAt: at(7, 20) }, "Oldest is 3 days late"],
-  [{ nextDueAt: at(10, 23, 55) }, "Next due today 23:55"],
-  [{ nextDueAt: at(11, 0, 10) }, "Next due tomorrow 00:10"],
-  [{ nextDueAt: at(12, 9) }, "Next due Fri 12 Mar 09:00"],
-  [{ open: 2 }, "No deadlines"],
-  [{}, "No open tasks"],
-])("ten minutes before midnight, a card with %o says “%s”", (own, words) => {
-  expect(standingOf(report("Pia", own), LATE_EVENING).label).toBe(words);
+  [{ oldestOverdueAt: at(10, 23, 25), nextDueAt: at(11, 6) }, {}, "25 min late"],
+  [{ oldestOverdueAt: at(9, 20), blocked: 1 }, {}, "27 h late · 1 blocked"],
+  [{ oldestOverdueAt: at(7, 20) }, { awayUntil: at(12, 0) }, "Away until Fri 12 Mar · 3 days late"],
+  [{}, { awayUntil: at(11, 14) }, "Away until tomorrow 14:00"],
+  [{}, { awayUntil: at(10, 14) }, "No open tasks"],
+  [{ nextDueAt: at(11, 6) }, { lastSeenAt: at(10, 13, 10) }, "Last seen 13:10"],
+  [{}, { lastSeenAt: at(9, 13) }, "Last seen yesterday"],
+  [{}, { lastSeenAt: null }, "Not seen yet"],
+  [{ nextDueAt: at(10, 23, 55), dueToday: 1, doneToday: 2 }, {}, "Next due 23:55"],
+  [{ nextDueAt: at(11, 0, 10) }, {}, "Next due tomorrow"],
+  [{ nextDueAt: at(11, 6), doneToday: 2 }, {}, "Today is done"],
+  [{ open: 2 }, {}, "No deadlines"],
+])("ten minutes before midnight, a row with %o and %o says “%s”", (own, more, words) => {
+  expect(newsOf(report("Pia", own, more))).toBe(words);
 });
 
-test("a screen reader hears a card as one sentence", () => {
-  const own = { open: 3, overdue: 1, dueToday: 2, notStarted: 2, blocked: 1, doneToday: 1 };
-  const below = { people: 4, open: 1200, overdue: 0, dueToday: 5 };
-  const user = { displayName: "Lena", role: 5, active: true };
-  const lena = report("Lena", { ...own, oldestOverdueAt: at(10, 20) }, { below, user });
-  expect(reportSentence(lena, LATE_EVENING)).toBe(
-    "Lena, Team Lead: 3 open, 1 overdue, 2 due today; Oldest is 3 h late; 2 not started, 1 blocked; " +
-      "1 of 3 done today; their team of 4 people has 1,200 open, 0 overdue, 5 due today."
-  );
+test("someone marked away on this device is no longer said to have most room", () => {
+  expect(newsOf(report("Pia"), true)).toBe("Most room");
+  expect(newsOf(report("Pia", {}, { awayUntil: at(11, 0) }), true)).toBe("Away until tomorrow");
+});
+
+test("a manager's row tells of their team's progress and blocked work, apart from their own", () => {
+  const below = { people: 4, open: 1200, overdue: 0, dueToday: 5, blocked: 2, doneToday: 3 };
+  const { own, team } = reportFacts(report("Lena", {}, { below }), LATE_EVENING, false);
+  expect(spokenLine("Team", team)).toBe("Team: Team of 4; 2 blocked; 3 of 8 done today");
+  expect(team.figures.map(figure => figure.text)).toEqual(["1,200", "0", "5", "2"]);
+  expect(own.figures.map(figure => figure.text)).toEqual(["0", "0", "0", "0"]);
+});
+
+test.each([
+  [999, 1, "99%"],
+  [29, 71, "29%"],
+  [3, 0, "100%"],
+  [0, 0, "–"],
+])("%i on time and %i late is shown as %s", (onTime, late, text) => {
+  const results = { done: onTime + late + 1, onTime, late, cancelled: 0 };
+  expect(resultFigures(results, { filter: {} }, {})[1].text).toBe(text);
+});
+
+test("namesakes are told apart by their team, else their manager, else their email", () => {
+  const sam = (id, team, manager) => ({
+    id,
+    displayName: id === "a" ? "Sam Lee" : "sam lee",
+    role: 6,
+    email: `${id}@example.test`,
+    team: { name: team },
+    manager: { displayName: manager },
+  });
+  const first = sam("a", "Dock", "Lena");
+  const beside = other => postWords(first, [first, other]);
+  expect(beside(sam("b", "Picking", "Lena"))).toBe("Senior Picker · Dock");
+  expect(beside(sam("b", "Dock", "Omar"))).toBe("Senior Picker · reports to Lena");
+  expect(beside(sam("b", "Dock", "Lena"))).toBe("Senior Picker · a@example.test");
 });
 
 test("finished work is never called late", () => {
   const dueAt = at(9, 8);
   expect(dueWords({ dueAt, status: "blocked" }, LATE_EVENING).label).toBe("39 h late");
-  expect(dueWords({ dueAt, status: "done" }, LATE_EVENING).label).toBe("Due yesterday 08:00");
+  const done = { dueAt, status: "done", finishedAt: at(9, 7) };
+  expect(dueWords(done, LATE_EVENING).label).toBe("Done yesterday 07:00");
 });
 
 test("figures saved on an earlier day say which", () => {
@@ -61,7 +103,15 @@ test("a person's finished tasks come most recent first, and stay theirs", () => 
 });
 
 test("unknown words in a pasted link are left out", () => {
-  expect(filterInLink({ view: "late", status: "blocked,stuck", due: "soon" })).toEqual({
+  expect(
+    filterInLink({
+      view: "late",
+      status: "blocked,stuck",
+      due: "soon",
+      finishedTo: "never",
+      late: "maybe",
+    })
+  ).toEqual({
     status: ["blocked"],
   });
 });

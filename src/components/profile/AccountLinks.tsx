@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { isSuperadmin } from "../../../domain/roles";
 import { useViewer } from "../../store/session/signIn";
 import { ChangePasswordSheet } from "../passwords/ChangePasswordSheet";
+import { AwaySwitch } from "../team/AwaySwitch";
 import { LinkRow } from "../ui/rows";
 import { SettingsGroup } from "./SettingsGroup";
 
@@ -19,6 +20,7 @@ export function AccountLinks(): ReactElement {
             onPress={() => router.push("/admin")}
           />
         )}
+        <AwaySwitch />
         <LinkRow icon="key" label="Change password" onPress={() => setChanging(true)} />
       </SettingsGroup>
       {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}

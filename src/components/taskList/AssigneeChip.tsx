@@ -1,8 +1,10 @@
+import { compact } from "es-toolkit/array";
 import { type ReactElement, useState } from "react";
-import { ROLE_NAMES } from "../../../domain/roles";
 import type { PersonRef } from "../../../domain/schemas/common";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
+import { awayWords, postWords } from "../team/personWords";
 import { Avatar } from "../ui/Avatar";
 import { Chip } from "../ui/chips";
 import type { Glyph } from "../ui/Icon";
@@ -22,6 +24,8 @@ function AssigneeFilterSheet({
 }: AssigneeChipProps & { onClose: () => void }): ReactElement {
   const viewer = useViewer();
   const [q, setQ] = useState("");
+  const now = useCurrentTime();
+  const people = useAssignees({ q });
   const choose = (assignee: PersonRef | undefined): void => {
     onClose();
     onChange(assignee);
@@ -40,7 +44,7 @@ function AssigneeFilterSheet({
       searchLabel="Search people"
       onSearch={setQ}
       onClose={onClose}
-      query={useAssignees({ q })}
+      query={people}
       header={
         !q && (
           <Column gap="hair">
@@ -55,7 +59,9 @@ function AssigneeFilterSheet({
         <OptionRow
           leading={<Avatar name={person.displayName} />}
           label={person.displayName}
-          detail={ROLE_NAMES[person.role]}
+          detail={compact([awayWords(person, now), postWords(person, people.data ?? [])]).join(
+            " · "
+          )}
           selected={value?.id === person.id}
           onPress={() => choose(person)}
         />

@@ -2,34 +2,43 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Task } from "../../../domain/schemas/tasks";
+import type { Share } from "../../../domain/shareOut";
 import { pluralize } from "../../../domain/text";
-import { useTeamOverview } from "../../hooks/useCounts";
+import { useColleague } from "../../hooks/useColleague";
 import { useTaskActions } from "../../hooks/useTaskActions";
+import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
-import { ActionButton } from "../ui/buttons";
+import { ActionButton, IconButton } from "../ui/buttons";
 import { Row } from "../ui/layout";
-import { MoveSheet } from "./MoveSheet";
+import { CandidateRow } from "./CandidateRow";
+import { CandidateSheet } from "./CandidateSheet";
+import { ShareOutSheet } from "./ShareOutSheet";
 
 interface MoveBarProps {
   /** As they were when ticked. */
   chosen: readonly Task[];
+  /** Sharing out is the main action, in place of a move to one person. */
+  sharing?: boolean;
   onDone: () => void;
 }
 
 /** The footer of a list while tasks are being chosen. */
-export function MoveBar({ chosen, onDone }: MoveBarProps): ReactElement {
+export function MoveBar({ chosen, sharing = false, onDone }: MoveBarProps): ReactElement {
+  const viewer = useViewer();
   const { move } = useTaskActions();
-  const [choosingWho, setChoosingWho] = useState(false);
+  const [sheet, setSheet] = useState<"move" | "share">();
   const holders = new Set(chosen.map(task => task.assigneeId));
   const holderId = (holders.size === 1 && [...holders][0]) || undefined;
-  // The trail ends with the holder, so the step before it is their manager.
-  const overview = useTeamOverview(holderId);
-  const trail = overview.data?.trail;
-  // Opening the sheet sooner would swap its people under a finger.
+  const holder = useColleague(holderId ?? viewer.id);
+  // Opening a sheet sooner would swap its people under a finger.
   const findingTeam =
-    !!holderId && !trail && overview.fetchStatus === "fetching" && !overview.error;
-  const nearbyManager = holderId ? (trail?.at(-2) ?? trail?.[0]) : undefined;
+    !!holderId && !holder.data && holder.fetchStatus === "fetching" && !holder.error;
+  const holdersManager = (holderId && holder.data?.manager) || undefined;
+  const nearbyManager = holderId === viewer.id ? viewer : holdersManager;
   const tasks = pluralize(chosen.length, "task");
+  const none = chosen.length === 0;
+  const shown = findingTeam || none ? undefined : sheet;
+  const close = (): void => setSheet(undefined);
 
   function moveTo(assignee: PersonRef): void {
     onDone();
@@ -37,27 +46,59 @@ export function MoveBar({ chosen, onDone }: MoveBarProps): ReactElement {
     void move(chosen, assignee);
   }
 
+  function deal(shares: Share<PersonRef>[]): void {
+    onDone();
+    showToast({ tone: "info", message: `Sharing out ${tasks}` });
+    for (const { person, tasks: dealt } of shares) {
+      const moving = dealt.filter(task => task.assigneeId !== person.id);
+      if (moving.length > 0) void move(moving, person);
+    }
+  }
+
+  function action(opens: "move" | "share", verb: string, isMain: boolean): ReactElement {
+    const label = none ? "Tick tasks" : `${verb} ${tasks}`;
+    return (
+      <ActionButton
+        kind={isMain ? "primary" : "secondary"}
+        label={isMain ? label : verb}
+        aria-label={none && !isMain ? verb : label}
+        disabled={none}
+        busy={sheet === opens && findingTeam}
+        style={isMain ? styles.main : styles.other}
+        onPress={() => setSheet(opens)}
+      />
+    );
+  }
+
   return (
     <Row wrap>
-      <ActionButton kind="secondary" label="Cancel" style={styles.cancel} onPress={onDone} />
-      <ActionButton
-        label={chosen.length > 0 ? `Move ${tasks}` : "Tick tasks to move"}
-        disabled={chosen.length === 0}
-        busy={choosingWho && findingTeam}
-        style={styles.move}
-        onPress={() => setChoosingWho(true)}
-      />
-      {choosingWho && !findingTeam && chosen.length > 0 && (
-        <MoveSheet
-          count={chosen.length}
-          holderId={holderId}
+      <IconButton icon="x" label="Cancel" onPress={onDone} />
+      {sharing ? action("move", "Move", false) : action("share", "Share out", false)}
+      {sharing ? action("share", "Share out", true) : action("move", "Move", true)}
+      {shown === "move" && (
+        <CandidateSheet
+          title={`Move ${tasks} to`}
           nearbyManager={nearbyManager}
-          onChoose={moveTo}
-          onClose={() => setChoosingWho(false)}
+          leftOutId={holderId}
+          renderPerson={(person, words) => (
+            <CandidateRow person={person} {...words} onPress={() => moveTo(person)} />
+          )}
+          onClose={close}
+        />
+      )}
+      {shown === "share" && (
+        <ShareOutSheet
+          tasks={chosen}
+          nearbyManager={nearbyManager}
+          onConfirm={deal}
+          onClose={close}
         />
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ cancel: { flexGrow: 1 }, move: { flexGrow: 6 } });
+const styles = StyleSheet.create({
+  other: { flexGrow: 1, alignSelf: "stretch" },
+  main: { flexGrow: 6 },
+});

@@ -4,6 +4,7 @@ import type { Task } from "../../../domain/schemas/tasks";
 import { type TaskFilter, holdsOnlyUnfinished } from "../../../domain/taskFilter";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { pluralize } from "../../../domain/text";
+import { taskCalls } from "../../api/tasks";
 import { useCalendar } from "../../hooks/useClock";
 import { useTaskCount } from "../../hooks/useTaskCount";
 import { useTaskList } from "../../hooks/useTaskList";
@@ -18,6 +19,7 @@ import { PagedList } from "../ui/PagedList";
 import { useHasColumns, useIsDesk } from "../ui/room";
 import { SearchBox, SearchRow } from "../ui/SearchBox";
 import { EmptyTaskList } from "./EmptyTaskList";
+import { ExportButton } from "./ExportButton";
 import { FinishedChip, NarrowingChips } from "./NarrowingChips";
 import { type ListChoices, narrow } from "./listChoices";
 import { MoveBar } from "./MoveBar";
@@ -32,13 +34,11 @@ interface TaskListPageProps {
   subtitle?: string;
   opened: TaskFilter;
   isTab?: boolean;
-  startsChoosing?: boolean;
 }
 
 function TaskList({
   opened,
   isTab = false,
-  startsChoosing = false,
   chosen,
   ...heading
 }: TaskListPageProps & { chosen: Chosen }): ReactElement {
@@ -52,7 +52,7 @@ function TaskList({
   const { filter, sort } = wanted;
   const list = useTaskList(filter, sort);
   const count = useTaskCount(list, filter);
-  const selection = useSelection(list, wanted, leads && startsChoosing);
+  const selection = useSelection(list, wanted);
   const { ids } = selection;
   const hasRows = !!list.data?.length;
   const Page = isTab ? TabPage : PushedPage;
@@ -108,11 +108,16 @@ function TaskList({
       {...heading}
       count={count ? { figure: count, spoken: pluralize(count, "task") } : undefined}
       actions={
-        columns && (
-          <View style={styles.search}>
-            <SearchBox key={timesCleared} {...search} />
-          </View>
-        )
+        <>
+          {columns && (
+            <View style={styles.search}>
+              <SearchBox key={timesCleared} {...search} />
+            </View>
+          )}
+          {hasRows && (leads || isDesk) && (
+            <ExportButton name="tasks" call={taskCalls.export({ ...filter, sort })} />
+          )}
+        </>
       }
       floating={
         isTab && leads && !isDesk && !ids && list.data?.length !== 0 && <NewTaskButton floats />

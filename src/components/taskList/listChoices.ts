@@ -23,13 +23,13 @@ export function narrow(
   { q, status, priority, due, assignee }: ListChoices
 ): { filter: TaskFilter; sort: TaskSort } {
   const statuses = status === "finished" ? FINISHED : status && [status];
-  const finished = statuses?.every(one => FINISHED.includes(one));
+  const finished = (statuses ?? opened.status)?.every(one => FINISHED.includes(one));
   return {
     filter: {
       ...opened,
       ...(q && { q }),
       ...(statuses && { status: statuses }),
-      ...(finished && { view: undefined }),
+      ...(statuses && finished && { view: undefined }),
       ...(priority && { priority: [priority] }),
       ...(due && { due }),
       ...(assignee && { assigneeId: assignee.id }),

@@ -37,12 +37,10 @@ function tellLargestMove(): void {
 
 export function useSelection(
   list: TaskListRead,
-  { filter, sort }: { filter: TaskFilter; sort: TaskSort },
-  startsChoosing: boolean
+  { filter, sort }: { filter: TaskFilter; sort: TaskSort }
 ): Selection {
-  const [ticks, setTicks] = useState<Ticks | undefined>(startsChoosing ? new Map() : undefined);
-  // Where the page opened for choosing, the latest step was opening it.
-  useBackStep(ticks !== undefined && !startsChoosing, () => setTicks(undefined));
+  const [ticks, setTicks] = useState<Ticks>();
+  useBackStep(ticks !== undefined, () => setTicks(undefined));
   const matchingTasks = useMatchingTasks();
   const { data: rows, hasNextPage } = list;
   const offline = list.fetchStatus === "paused";

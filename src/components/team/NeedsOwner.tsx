@@ -1,78 +1,72 @@
 import type { ReactElement } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { pluralize } from "../../../domain/text";
 import { RADIUS, SPACE } from "../../theme";
-import { AppText, SectionLabel } from "../ui/AppText";
+import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
+import { MovableRow } from "../ui/movedRow";
+import { useHasColumns } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
-import { useTextScale } from "../ui/typeface";
-import type { CountLink, ownerlessLinks } from "./countLinks";
+import type { CountLink } from "./countLinks";
 import { openCounted } from "./destinations";
 
-function Pile({ link, flag }: { link: CountLink; flag: string }): ReactElement | null {
+/** One strip for all the piles, so that it takes little room from the people below. */
+export function NeedsOwner({ piles }: { piles: readonly CountLink[] }): ReactElement {
   const styles = useStyles();
-  const flexBasis = 150 * useTextScale();
-  if (link.count === 0) return null;
-  const tasks = pluralize(link.count, "task");
+  const roomy = useHasColumns() || piles.length === 1;
   return (
-    <Tappable
-      aria-label={`Needs an owner: ${tasks}, ${flag}`}
-      style={[styles.pile, { flexBasis }]}
-      onPress={() => openCounted(link)}
-    >
-      <View style={styles.words}>
-        <AppText kind="heading">{tasks}</AppText>
-        <AppText kind="caption" tone="warning">
-          {flag}
+    <View style={styles.strip}>
+      {!roomy && (
+        <AppText aria-hidden kind="smallStrong" style={styles.name}>
+          {"Need an\nowner"}
         </AppText>
-      </View>
-      <Icon name="chevron-right" size={18} tone="warning" />
-    </Tappable>
-  );
-}
-
-export function NeedsOwner({
-  links: { inactive, unassigned },
-  style,
-}: {
-  links: ReturnType<typeof ownerlessLinks>;
-  style: StyleProp<ViewStyle>;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.panel, style]}>
-      <View style={styles.heading}>
-        <Icon name="user-x" size={14} tone="warning" />
-        <SectionLabel tone="warning">Needs an owner</SectionLabel>
-      </View>
-      <View style={styles.piles}>
-        <Pile link={inactive} flag="unassigned-inactive" />
-        <Pile link={unassigned} flag="unassigned" />
-      </View>
+      )}
+      {piles.map(pile => {
+        const tasks = pluralize(pile.count, "task");
+        return (
+          <MovableRow key={pile.subtitle} place={piles.length}>
+            <Tappable
+              aria-label={`Needs an owner: ${tasks}, ${pile.subtitle}`}
+              style={[styles.pile, roomy && styles.roomy]}
+              onPress={() => openCounted(pile)}
+            >
+              {roomy && <Icon name="user-x" tone="warning" />}
+              <View style={styles.words}>
+                <AppText kind="label">
+                  {roomy ? `${tasks} ${pile.count === 1 ? "needs" : "need"} an owner` : tasks}
+                </AppText>
+                <AppText kind="caption" tone="warning">
+                  {pile.subtitle}
+                </AppText>
+              </View>
+              {piles.length === 1 && <Icon name="chevron-right" size={18} tone="warning" />}
+            </Tappable>
+          </MovableRow>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  panel: {
-    gap: 6,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.card,
+  strip: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.inner,
     backgroundColor: palette.tint.warning,
   },
-  heading: { flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: SPACE.md },
-  piles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  name: { paddingHorizontal: SPACE.sm },
   pile: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.sm,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.card - SPACE.sm,
-    backgroundColor: palette.card,
+    paddingHorizontal: SPACE.xs,
   },
-  words: { flex: 1, minWidth: 0 },
+  roomy: { gap: SPACE.md, paddingHorizontal: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,126 +1,126 @@
 import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { isSuperadmin, leadsPeople } from "../../../domain/roles";
-import { containsText, pluralize } from "../../../domain/text";
-import type { ReportSort } from "../../../domain/workload";
-import { useTeamOverview } from "../../hooks/useCounts";
-import { useUncountedEdits } from "../../hooks/useOutbox";
-import { useTeamSearch } from "../../hooks/usePeople";
+import { ROLE_NAMES, leadsPeople } from "../../../domain/roles";
+import { pluralize } from "../../../domain/text";
+import { overviewCalls } from "../../api/overview";
+import { type TeamChoice, teamQuery, useTeamRows, usualSort } from "../../hooks/useTeamRows";
 import { useViewer } from "../../store/session/signIn";
 import { SPACE } from "../../theme";
-import { AddPeople } from "../admin/AddPeople";
-import { PageToasts } from "../shell/pages";
-import { Column } from "../ui/layout";
-import { AsOf, NotLoaded } from "../ui/Loaded";
+import { type Chosen, ListBesideDetail, useChosen } from "../shell/ListBesideDetail";
+import { PushedPage, TabPage } from "../shell/pages";
+import { ExportButton } from "../taskList/ExportButton";
+import { IconButton } from "../ui/buttons";
 import { Gutters } from "../ui/pageParts";
-import { BlankState, LoadingCards, Notice } from "../ui/states";
-import { ReportGrid } from "./ReportGrid";
-import { TeamHeader } from "./TeamHeader";
-import { TeamHighlights } from "./TeamHighlights";
-import { TeamTools } from "./TeamTools";
-import { useHeldOrder } from "./useHeldOrder";
-import { useStillUnderFinger } from "./useStillUnderFinger";
+import { useHasColumns } from "../ui/room";
+import { SearchBox } from "../ui/SearchBox";
+import { SegmentedSwitch } from "../ui/SegmentedSwitch";
+import { useLargeText } from "../ui/useLargeText";
+import { LaterPersonPage } from "./LaterPersonPage";
+import { type Days, PERIOD_CHOICES } from "./periods";
+import { TeamList } from "./TeamList";
+import { Trail } from "./Trail";
 
 interface TeamPageProps {
   /** Someone under the viewer. Without it, the viewer's own team. */
   managerId?: string;
+  /** The period that it opens on. */
+  days?: Days;
 }
 
-function TeamOverview({ managerId }: TeamPageProps): ReactElement {
-  const viewer = useViewer();
-  const [sort, setSort] = useState<ReportSort>("worst");
-  const [q, setQ] = useState("");
-  const overview = useTeamOverview(managerId);
-  const search = useTeamSearch(q, managerId);
-  const uncounted = useUncountedEdits();
-  const team = overview.data;
-  // A panel that comes or goes moves every card.
-  const [highlighted, holdHighlights] = useStillUnderFinger(team);
+interface TeamOverviewProps {
+  choice: TeamChoice;
+  onChange: (changed: Partial<TeamChoice>) => void;
+  chosen: Chosen;
+}
 
-  // Offline, only the direct reports are here to be searched.
-  const searchesLocally = !!q && !search.data && search.fetchStatus === "paused";
-  const source = q && !searchesLocally ? search : overview;
-  const order = useHeldOrder(
-    source === search ? search.data : team?.reports,
-    { sort, q },
-    source.fetchStatus === "fetching"
-  );
+function TeamOverview({ choice, onChange, chosen }: TeamOverviewProps): ReactElement {
+  const { managerId, days, sort } = choice;
+  const largeText = useLargeText();
+  const columns = useHasColumns() && !largeText;
+  const [searching, setSearching] = useState(false);
+  const { team, rows } = useTeamRows(choice);
+  const manager = managerId ? team?.person.user : undefined;
+  const people = pluralize(team?.headcount.everyone ?? 0, "person", "people");
+  const Page = managerId ? PushedPage : TabPage;
 
-  function blank(): ReactElement {
-    if (!source.data)
-      return <NotLoaded query={source} skeleton={<LoadingCards count={4} height={160} />} />;
-    if (q)
-      return (
-        <BlankState icon="search" title="Nobody by that name" message="Try part of the name." />
-      );
-    if (isSuperadmin(viewer) && !managerId) return <AddPeople />;
-    return (
-      <BlankState
-        icon="users"
-        title="No reports yet"
-        message="People show here once an administrator has set their manager."
-      />
-    );
+  function showPeriod(next: Days): void {
+    const sortStays = !next === !days || sort === "name";
+    onChange({ days: next, sort: sortStays ? sort : usualSort(next) });
   }
 
+  function toggleSearch(): void {
+    setSearching(!searching);
+    onChange({ q: "" });
+  }
+
+  const periods = (
+    <SegmentedSwitch label="Period" choices={PERIOD_CHOICES} value={days} onChange={showPeriod} />
+  );
+  // A phone's heading has room for one button.
+  const exports = days && (columns || !searching);
+  const actions = (
+    <>
+      {exports && (
+        <ExportButton
+          name={`results-${pluralize(days, "day").replace(" ", "-")}`}
+          call={overviewCalls.exportResults(teamQuery(choice))}
+        />
+      )}
+      {columns && <View style={styles.periodsBeside}>{periods}</View>}
+      {(columns || !exports) && (
+        <IconButton
+          icon={searching ? "x" : "search"}
+          label={searching ? "Close the search" : "Find a person"}
+          onPress={toggleSearch}
+        />
+      )}
+    </>
+  );
+
   return (
-    <View
-      style={styles.page}
-      onTouchStart={() => {
-        order.hold();
-        if (team) holdHighlights();
-      }}
+    <Page
+      title={manager ? `${manager.displayName}’s team` : "Team"}
+      subtitle={manager && `${ROLE_NAMES[manager.role]} · ${people}`}
+      actions={actions}
     >
-      <ReportGrid
-        reports={
-          searchesLocally
-            ? order.reports.filter(({ user }) => containsText(user.displayName, q))
-            : order.reports
-        }
-        namesManagers={!!q}
-        header={
-          <>
-            <TeamHeader overview={team} pushed={managerId !== undefined} />
-            <Gutters width="board">
-              <Column style={styles.aboveCards}>
-                <AsOf query={overview} />
-                {uncounted > 0 && (
-                  <Notice
-                    icon="upload-cloud"
-                    message={`${pluralize(uncounted, "waiting change")} not counted yet`}
-                  />
-                )}
-                {highlighted && <TeamHighlights team={highlighted} />}
-                {!!team?.reports.length && (
-                  <TeamTools
-                    sort={sort}
-                    onSort={setSort}
-                    onSearch={setQ}
-                    onResort={order.outOfOrder ? order.release : undefined}
-                  />
-                )}
-                {searchesLocally && (
-                  <Notice message="Offline, the search covers direct reports only." />
-                )}
-              </Column>
-            </Gutters>
-          </>
-        }
-        blank={blank()}
-        onEndReached={q ? search.fetchNextPage : undefined}
-        onRefresh={() => source.refetch().then(order.release)}
-      />
-      <PageToasts />
-    </View>
+      {!columns && !largeText && <Gutters style={styles.periodsUnder}>{periods}</Gutters>}
+      <TeamList team={team} rows={rows} choice={choice} onChange={onChange} chosen={chosen}>
+        {largeText && periods}
+        {searching && (
+          <SearchBox autoFocus label="Name, at any level" onSearch={q => onChange({ q })} />
+        )}
+        {team && managerId && !searching && <Trail trail={team.trail} />}
+      </TeamList>
+    </Page>
   );
 }
 
-export function TeamPage(props: TeamPageProps): ReactElement {
-  return leadsPeople(useViewer()) ? <TeamOverview {...props} /> : <Redirect href="/" />;
+export function TeamPage({ managerId, days }: TeamPageProps): ReactElement {
+  const chosen = useChosen("person");
+  const [choice, setChoice] = useState<TeamChoice>({
+    managerId,
+    days,
+    sort: usualSort(days),
+    everyone: false,
+    q: "",
+  });
+  if (!leadsPeople(useViewer())) return <Redirect href="/" />;
+  return (
+    <ListBesideDetail
+      chosen={chosen}
+      renderDetail={id => <LaterPersonPage key={choice.days} id={id} days={choice.days} />}
+    >
+      <TeamOverview
+        choice={choice}
+        chosen={chosen}
+        onChange={changed => setChoice(current => ({ ...current, ...changed }))}
+      />
+    </ListBesideDetail>
+  );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
-  aboveCards: { paddingVertical: SPACE.md },
+  periodsBeside: { width: 300 },
+  periodsUnder: { paddingBottom: SPACE.sm },
 });

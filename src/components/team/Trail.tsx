@@ -15,7 +15,9 @@ export function Trail({ trail }: { trail: readonly PersonRef[] }): ReactElement 
   // A team that is already open underneath is returned to, with its place kept.
   const climbTo = ({ id }: PersonRef): void => {
     const routes = navigation.getState()?.routes ?? [];
-    const open = routes.findLastIndex(route => (route.params as { id?: string })?.id === id);
+    const open = routes.findLastIndex(
+      ({ name, params }) => name === "team/[id]" && (params as { id?: string }).id === id
+    );
     if (open >= 0) router.dismiss(routes.length - 1 - open);
     else router.replace({ pathname: "/team/[id]", params: { id } });
   };
@@ -42,7 +44,7 @@ export function Trail({ trail }: { trail: readonly PersonRef[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  trail: { columnGap: SPACE.xs, rowGap: 0, marginTop: -SPACE.md },
+  trail: { columnGap: SPACE.xs, rowGap: 0, marginVertical: -SPACE.xs },
   step: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, maxWidth: "100%" },
   name: { textDecorationLine: "underline" },
 });

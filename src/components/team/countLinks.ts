@@ -1,65 +1,83 @@
+import { mapValues } from "es-toolkit/object";
+import { OUTCOME_CONDITIONS, type Outcome } from "../../../domain/results";
 import type { PersonRef } from "../../../domain/schemas/common";
-import type { Load, Overview, Report } from "../../../domain/schemas/team";
-import type { TaskFilter, TaskView } from "../../../domain/taskFilter";
+import type { Load, Overview, Results } from "../../../domain/schemas/team";
+import type { TaskFilter } from "../../../domain/taskFilter";
 import { LOAD_CONDITIONS } from "../../../domain/workload";
+import type { Period } from "./periods";
 
-/** A number on the Team overview, together with the list that it opens. */
-export interface CountLink {
-  count: number;
+/** Whose tasks are counted, and the heading of their list. */
+export interface Whose {
   filter: TaskFilter;
-  /** The heading of the list. */
   title: string;
 }
 
-export type LoadLinks = Record<keyof Load, CountLink>;
-
-function linksOf(load: Load, whose: TaskFilter, title: string): LoadLinks {
-  const link = (count: number, view: TaskView): CountLink => ({
-    count,
-    filter: { ...whose, view },
-    title,
-  });
-  return {
-    open: link(load.open, "unfinished"),
-    overdue: link(load.overdue, "overdue"),
-    dueToday: link(load.dueToday, "dueToday"),
-    blocked: { count: load.blocked, filter: { ...whose, ...LOAD_CONDITIONS.blocked }, title },
-    doneToday: { count: load.doneToday, filter: { ...whose, ...LOAD_CONDITIONS.doneToday }, title },
-  };
+/** A number on the Team overview, together with the list that it opens. */
+export interface CountLink extends Whose {
+  count: number;
+  /** A list that is opened on a view names it by itself. */
+  subtitle?: string;
 }
 
-export function ownLinks({ user, own }: Report): LoadLinks {
-  return linksOf(own, { assigneeId: user.id }, user.displayName);
+export function tasksOf({ id, displayName }: PersonRef): Whose {
+  return { filter: { assigneeId: id }, title: displayName };
 }
 
-/** For everyone under a manager: the totals of their overview, or the lower half of their card. */
-export function teamLinks(
-  manager: PersonRef,
-  load: Load,
-  title: string = `${manager.displayName}’s team`
-): LoadLinks {
-  return linksOf(load, { under: manager.id }, title);
+export function tasksUnder({ id, displayName }: PersonRef): Whose {
+  return { filter: { under: id }, title: `${displayName}’s team` };
 }
 
+const LOAD_LISTS: Record<keyof Load, { filter: TaskFilter; subtitle?: string }> = {
+  open: { filter: { view: "unfinished" } },
+  overdue: { filter: { view: "overdue" } },
+  dueToday: { filter: { view: "dueToday" } },
+  blocked: { filter: LOAD_CONDITIONS.blocked, subtitle: "Blocked" },
+  doneToday: { filter: LOAD_CONDITIONS.doneToday, subtitle: "Due today and done" },
+};
+
+export function loadLinks(load: Load, whose: Whose): Record<keyof Load, CountLink> {
+  return mapValues(LOAD_LISTS, ({ filter, subtitle }, part) => ({
+    count: load[part],
+    filter: { ...whose.filter, ...filter },
+    title: whose.title,
+    subtitle,
+  }));
+}
+
+const OUTCOME_LISTS: Record<Outcome, string> = {
+  done: "Done",
+  onTime: "Done on time",
+  late: "Done late",
+  cancelled: "Cancelled",
+};
+
+export function outcomeLinks(
+  results: Results,
+  whose: Whose,
+  { from, to, name }: Period
+): Record<Outcome, CountLink> {
+  return mapValues(OUTCOME_CONDITIONS, (conditions, outcome) => ({
+    count: results[outcome],
+    filter: { ...whose.filter, ...conditions, finishedFrom: from, finishedTo: to },
+    title: whose.title,
+    subtitle: `${OUTCOME_LISTS[outcome]} · ${name}`,
+  }));
+}
+
+/** The piles of work that need an owner. Each one's subtitle says why, and an empty one is left out. */
 export function ownerlessLinks(
   manager: PersonRef,
   { inactive, away, unassigned }: Overview["needsOwner"]
-): Record<keyof Overview["needsOwner"], CountLink> {
-  return {
-    inactive: {
-      count: inactive,
-      filter: { view: "unfinished", assigneeId: "inactive", under: manager.id },
-      title: "Needs an owner",
-    },
-    away: {
-      count: away,
-      filter: { view: "unfinished", assigneeId: "away", under: manager.id },
-      title: "Due while away",
-    },
-    unassigned: {
-      count: unassigned,
-      filter: { view: "unfinished", assigneeId: "none" },
-      title: "Unassigned",
-    },
-  };
+): CountLink[] {
+  const pile = (count: number, subtitle: string, filter: TaskFilter): CountLink => ({
+    count,
+    filter: { view: "unfinished", ...filter },
+    title: "Needs an owner",
+    subtitle,
+  });
+  return [
+    pile(inactive, "unassigned-inactive", { assigneeId: "inactive", under: manager.id }),
+    pile(away, "away", { assigneeId: "away", under: manager.id }),
+    pile(unassigned, "unassigned", { assigneeId: "none" }),
+  ].filter(link => link.count > 0);
 }

@@ -2,19 +2,18 @@ import { router } from "expo-router";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { taskListHref } from "../taskList/taskListHref";
 import type { CountLink } from "./countLinks";
+import type { Days } from "./periods";
 
-export function openCounted({ filter, title }: CountLink): void {
-  router.push(taskListHref(filter, title));
+export function openCounted({ filter, title, subtitle }: CountLink): void {
+  router.push(taskListHref(filter, title, subtitle));
 }
 
-/** The same list, ready for its tasks to be ticked. */
-export function openToMove({ filter, title }: CountLink): void {
-  const { pathname, params } = taskListHref(filter, title);
-  router.push({ pathname, params: { ...params, choosing: "true" } });
+export function openTeamOf(id: string, days: Days): void {
+  router.push({ pathname: "/team/[id]", params: { id, ...(days && { days }) } });
 }
 
-export function openTeamOf(manager: PersonRef): void {
-  router.push({ pathname: "/team/[id]", params: { id: manager.id } });
+export function openPerson(id: string, days: Days): void {
+  router.push({ pathname: "/team/person/[id]", params: { id, ...(days && { days }) } });
 }
 
 export function openNewTaskFor({ id, displayName }: PersonRef): void {

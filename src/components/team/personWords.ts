@@ -14,12 +14,16 @@ export function awayWords({ awayUntil }: Partial<Presence>, now: number): string
   return `Away until ${words(returns, now)}`;
 }
 
-/** "Connected", "Last seen 13:10", or only the day if that was not today. */
+/** "13:10" today, and otherwise only the day, so that it fits a row. */
+export function timeOrDayWords(moment: string, now: number): string {
+  const day = dayWords(moment, now);
+  return day === "today" ? momentWords(moment, now) : day;
+}
+
 export function seenWords(person: Presence, now: number): string {
   if (!person.lastSeenAt) return "Not seen yet";
   if (isConnected(person, now)) return "Connected";
-  const day = dayWords(person.lastSeenAt, now);
-  return `Last seen ${day === "today" ? momentWords(person.lastSeenAt, now) : day}`;
+  return `Last seen ${timeOrDayWords(person.lastSeenAt, now)}`;
 }
 
 export type Listed = Pick<Candidate, "id" | "displayName" | "role" | "email" | "team" | "manager">;

@@ -16,6 +16,8 @@ interface PickerSheetProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Above the results, such as a "Nobody" option. */
   header?: ReactNode;
+  /** Pinned under the results. It must keep clear of the home bar. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -24,6 +26,7 @@ export function PickerSheet<Item extends { id: string }>({
   searchLabel,
   onSearch,
   onClose,
+  footer,
   ...list
 }: PickerSheetProps<Item>): ReactElement {
   const [searched, setSearched] = useState(false);
@@ -49,6 +52,7 @@ export function PickerSheet<Item extends { id: string }>({
           {...list}
         />
       </Column>
+      {footer}
     </Sheet>
   );
 }

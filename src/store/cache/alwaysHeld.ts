@@ -3,13 +3,16 @@ import { mayBroadcast } from "../../../domain/broadcasts";
 import { leadsPeople } from "../../../domain/roles";
 import { broadcastCalls } from "../../api/broadcasts";
 import { issueCalls } from "../../api/issues";
-import { overviewCalls } from "../../api/overview";
+import { FIRST_ROWS, overviewCalls } from "../../api/overview";
 import { teamCalls } from "../../api/teams";
 import { holdFirstPage, holdList, holdRecord, holdResult } from "./heldRead";
 import { type HeldTasks, syncHeldTasks } from "./heldTasks";
 
 /** Asking the change feed costs little, so it is asked often, and with the phone in a pocket too. */
 const BY_FEED = { pollMs: 30_000, inBackground: true };
+
+/** Results cost the server more than counts do, and change slowly. */
+const RESULTS = { isFor: leadsPeople, lagMs: 300_000 };
 
 /** What the device always holds. Each entry is kept fresh, and saved in a storage row of its name. */
 export const ALWAYS_HELD = {
@@ -25,7 +28,10 @@ export const ALWAYS_HELD = {
     { ...BY_FEED, isFor: leadsPeople, lagMs: 3000, restoredLate: true }
   ),
   assignees: holdList(overviewCalls.assignees({}), { isFor: leadsPeople, lagMs: 120_000 }),
-  overview: holdRecord(overviewCalls.overview({}), { isFor: leadsPeople }),
+  overview: holdRecord(overviewCalls.overview({ limit: FIRST_ROWS }), { isFor: leadsPeople }),
+  resultsToday: holdRecord(overviewCalls.results({ days: 1, limit: FIRST_ROWS }), RESULTS),
+  resultsOfWeek: holdRecord(overviewCalls.results({ days: 7, limit: FIRST_ROWS }), RESULTS),
+  resultsOfMonth: holdRecord(overviewCalls.results({ days: 30, limit: FIRST_ROWS }), RESULTS),
   teams: holdList(teamCalls.list({})),
   audiences: holdList(broadcastCalls.teams({}), { isFor: mayBroadcast }),
   broadcasts: holdFirstPage(broadcastCalls.list()),

@@ -52,6 +52,7 @@ export function createReadCache(): ReadCache {
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   const changed = new Set<Topic>();
   const owed = new WeakSet<Query>();
+  const resting = new Map<Query, ReturnType<typeof setTimeout>>();
   let deferring = false;
   const closedReads = (): Query[] =>
     cache.getAll().filter(read => !read.getObserversCount() && !heldRowOf(read));
@@ -71,6 +72,19 @@ export function createReadCache(): ReadCache {
     }
   }
 
+  function invalidateOnceRested(read: Query): void {
+    if (resting.has(read)) return;
+    const restMs = Number(read.meta?.restMs ?? 0);
+    // A clock that has been set back must not prolong the rest.
+    const left = Math.min(restMs, read.state.dataUpdatedAt + restMs - Date.now());
+    if (left <= 0) return invalidate(read);
+    const timer = setTimeout(() => {
+      resting.delete(read);
+      invalidate(read);
+    }, left);
+    resting.set(read, timer);
+  }
+
   function refreshChanged(): void {
     if (deferring) return;
     const topics = new Set(changed);
@@ -78,14 +92,14 @@ export function createReadCache(): ReadCache {
     cache
       .getAll()
       .filter(read => topics.has(read.queryKey[0] as Topic))
-      .forEach(invalidate);
+      .forEach(invalidateOnceRested);
     for (const listener of listeners) listener(topics);
   }
   const flush = throttle(refreshChanged, BURST_MS, { signal: running.signal });
 
   const unsubscribe = cache.subscribe(({ type, query }) => {
     if (type === "updated" && query.state.fetchStatus === "idle" && owed.delete(query)) {
-      queueMicrotask(() => invalidate(query));
+      queueMicrotask(() => invalidateOnceRested(query));
     }
     if (type === "observerRemoved") {
       closedReads()
@@ -119,6 +133,7 @@ export function createReadCache(): ReadCache {
     close() {
       unsubscribe();
       running.abort();
+      resting.forEach(timer => clearTimeout(timer));
       queries.clear();
     },
   };

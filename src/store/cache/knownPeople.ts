@@ -4,8 +4,9 @@ import type { Task } from "../../../domain/schemas/tasks";
 import type { Candidate, Overview } from "../../../domain/schemas/team";
 import { overviewCalls } from "../../api/overview";
 import { ALWAYS_HELD } from "./alwaysHeld";
+import { cachedAnswers } from "./cachedAnswers";
 import type { ListStart } from "./listStart";
-import type { CachedRecord, Stamped } from "./readOptions";
+import type { Stamped } from "./readOptions";
 
 type KnownPerson = Pick<Candidate, "id" | "managerId"> & Partial<Pick<Candidate, "awayUntil">>;
 
@@ -17,10 +18,9 @@ export interface KnownPeople {
 
 /** The people whom the viewer can assign, and those in any cached overview. */
 export function knownPeople(queries: QueryClient): KnownPeople {
-  const inOverviews = queries
-    .getQueriesData<CachedRecord<Overview>>({ queryKey: overviewCalls.overview.keyPrefix })
-    .flatMap(([, data]) => data?.answer ?? [])
-    .flatMap(({ trail, reports }) => [
+  const inOverviews = cachedAnswers<Overview>(queries, overviewCalls.overview.keyPrefix)
+    .reverse()
+    .flatMap(({ answer: { trail, reports } }) => [
       ...trail,
       ...reports.map(({ user, awayUntil }) => ({ ...user, awayUntil })),
     ]);
