@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { idSchema, instantSchema, line, pagingSchema, personRefSchema } from "./common";
+import {
+  idSchema,
+  instantSchema,
+  line,
+  pagingSchema,
+  personRefSchema,
+  searchSchema,
+} from "./common";
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 export type AuditFields = z.infer<typeof fieldsSchema>;
@@ -29,6 +36,9 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const auditQuerySchema = pagingSchema.extend({
   actorId: idSchema.optional(),
+  source: z.literal("notion", "Can only be notion").optional(),
+  /** Words of a task's title. */
+  q: searchSchema.optional(),
   entityType: line("Entity type", 40).toLowerCase().optional(),
   entityId: line("Entity id", 100).toLowerCase().optional(),
   from: instantSchema.optional(),

@@ -50,6 +50,8 @@ export const issueSchema = z.object({
   resolvedAt: instantSchema.nullable(),
   /** Null too if it was resolved in Notion. */
   resolvedBy: personRefSchema.nullable(),
+  /** It was first made in Notion, so its reporter is the Superadmin who set up the sync. */
+  fromNotion: z.boolean(),
   notionPageId: z.string().nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,

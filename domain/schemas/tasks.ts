@@ -21,6 +21,8 @@ export const taskSchema = z.object({
   creator: personRefSchema,
   teamId: idSchema.nullable(),
   sourceIssueId: idSchema.nullable(),
+  /** It was first made in Notion, so its creator is the Superadmin who set up the sync. */
+  fromNotion: z.boolean(),
   notionPageId: z.string().nullable(),
   notionSyncedAt: instantSchema.nullable(),
   routineId: idSchema.nullable(),

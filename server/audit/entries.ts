@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { AuditEntry, AuditFields, AuditQuery } from "../../domain/schemas/audit";
 import type { Paged } from "../../domain/schemas/common";
 import { type Sorting, readPage } from "../db/paging";
-import { through } from "../db/sqlParts";
+import { contains, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 
@@ -11,13 +11,17 @@ const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending:
 /** This order stays right if the clock steps, but is quick only for the whole log or one record. */
 const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
 
+/** A search shows the entries of this many tasks, the newest that match. */
+const MOST_TASKS_FOUND = 200;
+
 function parseFields(json: string | null): AuditFields | null {
   return json === null ? null : (JSON.parse(json) as AuditFields);
 }
 
 /** Picks the index of whichever filter leaves the fewest entries. */
-function indexFor({ entityId, actorId, entityType }: AuditQuery): string {
-  if (entityId) return "audit_by_entity";
+function indexFor({ entityId, q, source, actorId, entityType }: AuditQuery): string {
+  if (entityId || q) return "audit_by_entity";
+  if (source) return "audit_from_notion";
   if (actorId) return "audit_by_actor";
   return entityType && entityType !== "task" ? "audit_by_type" : "audit_by_time";
 }
@@ -32,6 +36,17 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
     .select("displayName");
   for (const name of ["entityId", "actorId", "entityType"] as const) {
     if (filter[name]) query = query.where(name, "=", filter[name]);
+  }
+  // Notion acts as a Superadmin, but its changes are not that person's.
+  if (filter.source) query = query.where("source", "=", sql.lit("notion"));
+  else if (filter.actorId) query = query.where("source", "<>", sql.lit("notion"));
+  if (filter.q) {
+    const titled = db.selectFrom("tasks").select("id").where(contains("titleKey", filter.q));
+    query = query.where(
+      "entityId",
+      "in",
+      titled.orderBy("number", "desc").limit(sql.lit(MOST_TASKS_FOUND))
+    );
   }
   // Worded as the partial index is, so that it can be used.
   if (index === "audit_by_type") query = query.where("entityType", "<>", sql.lit("task"));

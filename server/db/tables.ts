@@ -68,6 +68,8 @@ export interface TaskRow {
   assigneeId: string | null;
   creatorId: string;
   sourceIssueId: string | null;
+  /** It was first made in Notion. Saving a new task fills this in. */
+  fromNotion?: Flag;
   notionPageId: string | null;
   notionSyncedAt: number | null;
   routineId: string | null;

@@ -15,6 +15,7 @@ import { readTask } from "../tasks/records";
 import { type SeenIssueRow, currentTaskId, readIssue, readIssueRow } from "./records";
 import { announceIssueChange, listKeys, resolution, reviseIssue } from "./save";
 import type { IssueRow } from "../db/tables/issues";
+import { flag } from "../db/tables";
 
 type Editable = Pick<IssueRow, keyof IssuePatch>;
 
@@ -59,6 +60,7 @@ export async function createIssue(
       reporterId: actor.id,
       photoKeys: "[]",
       announcedPhotos: JSON.stringify(uniq(photoIds)),
+      fromNotion: flag(change.source === "notion"),
       notionPageId: null,
       createdAt: change.madeAt,
       updatedAt: now,

@@ -85,6 +85,7 @@ export async function toIssues(db: Db, rows: SeenIssueRow[]): Promise<Issue[]> {
     taskStatus: row.taskStatus,
     resolvedAt: isoTime(row.resolvedAt),
     resolvedBy: personRef(row.resolvedById, row.resolverName),
+    fromNotion: row.fromNotion === 1,
     notionPageId: row.notionPageId,
     createdAt: isoTime(row.createdAt),
     updatedAt: isoTime(row.updatedAt),

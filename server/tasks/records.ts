@@ -52,6 +52,7 @@ export function toTask(row: NamedTaskRow): Task {
     creator: { id: creatorId, displayName: creatorName ?? "" },
     teamId,
     sourceIssueId: row.sourceIssueId,
+    fromNotion: row.fromNotion === 1,
     notionPageId: row.notionPageId,
     notionSyncedAt: isoTime(row.notionSyncedAt),
     routineId: row.routineId,

@@ -9,7 +9,7 @@ import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
-import { Stage, type TaskRow } from "../db/tables";
+import { Stage, type TaskRow, flag } from "../db/tables";
 import { notifyOfTasks } from "../notifications/taskNotices";
 import { personRef } from "../people/users";
 import { type NamedTaskRow, toTask } from "./records";
@@ -35,7 +35,7 @@ function audited(row: NamedTaskRow): AuditFields {
 }
 
 /** Audits one write and fills in the columns that follow from it. Undefined if nothing changes. */
-function withAuditEntry({ audit, now }: Change, task: TaskWrite): TaskWrite | undefined {
+function withAuditEntry({ audit, now, source }: Change, task: TaskWrite): TaskWrite | undefined {
   const { before, after, madeAt } = task;
   const changed = before ? differences(audited(before), audited(after)) : { after: audited(after) };
   if (!changed) return undefined;
@@ -53,7 +53,11 @@ function withAuditEntry({ audit, now }: Change, task: TaskWrite): TaskWrite | un
   const stage = deleted ? Stage.Deleted : isUnfinished(after) ? Stage.Unfinished : Stage.Finished;
   const number = before?.number ?? revision;
   const titleKey = foldText(after.title);
-  return { ...task, after: { ...after, number, revision, stage, titleKey, updatedAt: now } };
+  const fromNotion = before?.fromNotion ?? flag(source === "notion");
+  return {
+    ...task,
+    after: { ...after, number, revision, stage, titleKey, fromNotion, updatedAt: now },
+  };
 }
 
 function withoutPeople(task: NamedTaskRow): TaskRow {

@@ -412,3 +412,21 @@ test("an archived page is kept and a moved one is flagged, each asked after once
   expect((await c.sync()).problems).toEqual([]);
   expect((await c.task(archived)).status).toBe("cancelled");
 });
+
+test("what Notion made is filed as Notion's, and the log finds a task by its title", async () => {
+  const c = await startWithNotion();
+  const ours = await c.app.post("/tasks", { title: "Restock aisle 4 freezer" });
+  c.addPage({ Name: "Theirs" });
+  c.addPage({ Name: "Their issue" }, c.issues);
+  await c.sync();
+  expect(await c.app.all("/tasks?q=theirs")).toMatchObject([{ fromNotion: true }]);
+  expect(await c.app.all("/issues")).toMatchObject([{ fromNotion: true }]);
+  expect(await c.task(ours)).toMatchObject({ fromNotion: false });
+  await c.app.delete(`/tasks/${ours.id}`);
+
+  const logged = async query =>
+    (await c.app.all(`/audit?entityType=task&limit=1&${query}`)).map(entry => entry.entityName);
+  expect(await logged(`actorId=${c.app.id}`)).toEqual([ours.title, ours.title]);
+  expect(await logged("source=notion")).toEqual(["Theirs"]);
+  expect(await logged("q=freezer+RESTOCK")).toEqual([ours.title, ours.title]);
+});

@@ -8,6 +8,7 @@ import { createCoreTables } from "./001/core";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
 import { addInbox } from "./002/inbox";
+import { addNotionOrigin } from "./002/notionOrigin";
 import { updateNotionQueue } from "./002/notionQueue";
 import { addPresence } from "./002/presence";
 import { addRoutines } from "./002/routines";
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     rewriteTextKeys,
     addIssueProgress,
     updateNotionQueue,
+    addNotionOrigin,
     addListIndexes,
   ],
 };

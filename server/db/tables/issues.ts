@@ -23,6 +23,8 @@ export interface IssueRow {
   announcedPhotos: string;
   resolvedAt: number | null;
   resolvedById: string | null;
+  /** It was first made in Notion. The default is 0. */
+  fromNotion?: 0 | 1;
   notionPageId: string | null;
   createdAt: number;
   updatedAt: number;

@@ -8,6 +8,8 @@ import { PersonSheet } from "./PersonSheet";
 
 export interface AuditChoices {
   actor?: PersonRef;
+  fromNotion?: boolean;
+  q?: string;
   entityType?: string;
   /** One record, which stands in for its type. */
   record?: Pick<AuditEntry, "entityId" | "entityName">;
@@ -30,7 +32,7 @@ interface AuditFiltersProps {
 }
 
 export function AuditFilters({ choices, onChange }: AuditFiltersProps): ReactElement {
-  const { actor, entityType, record, period } = choices;
+  const { actor, fromNotion, entityType, record, period } = choices;
   const [pickingActor, setPickingActor] = useState(false);
   return (
     <ChipRow>
@@ -58,12 +60,18 @@ export function AuditFilters({ choices, onChange }: AuditFiltersProps): ReactEle
         />
       )}
       <PeriodChip value={period} onChange={chosen => onChange({ period: chosen })} />
+      <Chip
+        role="checkbox"
+        label="From Notion"
+        selected={fromNotion}
+        onPress={() => onChange({ fromNotion: !fromNotion, actor: undefined })}
+      />
       {pickingActor && (
         <PersonSheet
           title="Actor"
           noOne="Anyone"
           chosenId={actor?.id}
-          onChoose={person => onChange({ actor: person ?? undefined })}
+          onChoose={person => onChange({ actor: person ?? undefined, fromNotion: false })}
           onClose={() => setPickingActor(false)}
         />
       )}

@@ -10,7 +10,7 @@ import { Avatar } from "../ui/Avatar";
 import { askToConfirm } from "../ui/dialogs";
 import { RowGroup } from "../ui/RowGroup";
 import { StaticRow, LinkRow } from "../ui/rows";
-import { taskWords } from "./issueLooks";
+import { reporterName, taskWords } from "./issueLooks";
 import { TeamSheet } from "./TeamSheet";
 
 function BringInTeam({ issue }: { issue: Issue }): ReactElement {
@@ -49,14 +49,14 @@ function BringInTeam({ issue }: { issue: Issue }): ReactElement {
 
 export function IssueFacts({ issue }: { issue: Issue }): ReactElement {
   const now = useCurrentTime();
-  const { locationText, reporter, createdAt, teams, taskId, resolvedAt, resolvedBy } = issue;
+  const { locationText, createdAt, teams, taskId, resolvedAt, resolvedBy } = issue;
   const task = taskWords(issue);
   return (
     <RowGroup>
       {locationText !== null && <StaticRow icon="map-pin" label={locationText} />}
       <StaticRow
-        leading={<Avatar name={reporter.displayName} />}
-        label={reporter.displayName}
+        leading={<Avatar name={reporterName(issue)} />}
+        label={reporterName(issue)}
         detail={`Reported ${dueTimeWords(createdAt, now)}`}
       />
       {taskId !== null && (

@@ -9,7 +9,7 @@ import { useIssuePhotos } from "../../hooks/useIssues";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { RecordRow } from "../ui/RecordRow";
 import { momentWords } from "../ui/timeWords";
-import { CATEGORY_ICONS, isPressing, taskWords } from "./issueLooks";
+import { CATEGORY_ICONS, isPressing, reporterName, taskWords } from "./issueLooks";
 
 interface IssueRowProps {
   issue: Issue;
@@ -26,14 +26,14 @@ export const IssueRow = memo(function IssueRow({
   chosen,
   onChoose,
 }: IssueRowProps): ReactElement {
-  const { id, title, status, severity, category, locationText, reporter, createdAt } = issue;
+  const { id, title, status, severity, category, locationText, createdAt } = issue;
   const photos = useIssuePhotos(issue, editsSent);
   const waiting = useHasWaitingEdits(id);
   const failed = photos.some(photo => photo.place === "failed");
   const task = status !== "resolved" && taskWords(issue);
   const facts = compact([
     locationText,
-    reporter.displayName,
+    reporterName(issue),
     momentWords(createdAt, useCurrentTime()),
   ]);
   const spoken = compact([

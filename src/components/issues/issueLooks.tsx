@@ -33,6 +33,10 @@ const SEVERITY_ICONS: Record<Severity, Glyph> = {
   high: "arrow-up",
 };
 
+export function reporterName({ fromNotion, reporter }: Issue): string {
+  return fromNotion ? "Notion" : reporter.displayName;
+}
+
 /** "Task in progress", or undefined if no task was made from the issue. */
 export function taskWords({ taskStatus }: Issue): string | undefined {
   return taskStatus ? `Task ${TASK_STATUS_NAMES[taskStatus].toLowerCase()}` : undefined;

@@ -35,6 +35,7 @@ export function issueCreation(fields: NewIssue & Named, reporter: PersonRef): Is
     taskStatus: null,
     resolvedAt: null,
     resolvedBy: null,
+    fromNotion: false,
     notionPageId: null,
     createdAt: now,
     updatedAt: now,

@@ -61,6 +61,7 @@ export function creation(id: string, fields: TaskFields, creator: PersonRef): Ta
     teamId: null,
     sourceIssueId: null,
     routineId: null,
+    fromNotion: false,
     notionPageId: null,
     notionSyncedAt: null,
     createdAt: now,
