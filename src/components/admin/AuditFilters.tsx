@@ -62,7 +62,7 @@ export function AuditFilters({ choices, onChange }: AuditFiltersProps): ReactEle
       <PeriodChip value={period} onChange={chosen => onChange({ period: chosen })} />
       <Chip
         role="checkbox"
-        label="From Notion"
+        label="By Notion"
         selected={fromNotion}
         onPress={() => onChange({ fromNotion: !fromNotion, actor: undefined })}
       />
