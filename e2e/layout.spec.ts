@@ -105,7 +105,7 @@ test("the Dashboard leads a manager to blocked work, work with no owner and open
   await expect(rows(page)).toHaveText([/^Bay 0/, /^Bay 1/]);
 
   for (const [need, title] of [
-    ["1 blocked, Pia Picker: “No truck”", /^Bay 0/],
+    [/^1 blocked, \d+ min · .?Pia Picker: “No truck”/, /^Bay 0/],
     [/^1 task needs an owner/, /^Sweep/],
   ]) {
     await button(page, need).click();

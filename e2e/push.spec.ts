@@ -44,7 +44,7 @@ test("a push missed while away arrives at sign-in, and not again after a reload"
   expect(await push("Missed while away").count()).toBe(0);
 });
 
-test("the push for a bulk move opens the person's own unfinished tasks, started ones too", async ({
+test("the push for a bulk move opens the tasks that were moved, started ones too", async ({
   company: { supervisor, lead, picker },
   device,
 }) => {
@@ -57,7 +57,7 @@ test("the push for a bulk move opens the person's own unfinished tasks, started 
     assigneeId: lead.id,
   });
   await page.getByRole("button", { name: "Open", exact: true }).click();
-  await expect(page.getByRole("heading", { name: "Assigned to you" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: /^2 new tasks from / })).toBeVisible();
   await expect(page.getByRole("button", { name: / priority$/ })).toHaveText([/^Fresh/, /^Started/]);
 });
 
@@ -70,5 +70,5 @@ test("many missed pushes share one toast, which counts them and opens them all",
   const page = await device(picker);
   await expect(page.getByRole("alert")).toHaveText([/Bay 6\s+\+ 5 more notifications/]);
   await page.getByRole("button", { name: "Open", exact: true }).click();
-  await expect(page.getByRole("heading", { name: "6 tasks" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Unread: New task/ })).toHaveCount(6);
 });

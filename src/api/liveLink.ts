@@ -44,7 +44,8 @@ export function openLiveLink(
   }
 
   socket.onopen = () => {
-    const hello: ClientMessage = { type: "hello", accessToken: server.session().accessToken };
+    const { accessToken } = server.session();
+    const hello: ClientMessage = { type: "hello", accessToken, inbox: true };
     socket.send(JSON.stringify(hello));
     expectBeat();
   };

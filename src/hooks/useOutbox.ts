@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useOffline } from "../lib/connection";
 import { type OutboxEntry, isMissingFrom, isWaiting, ofKind, touches } from "../store/outbox/edits";
+import { INBOX_MARK } from "../store/outbox/inboxEdits";
 import { useUserSession } from "../store/session/signIn";
 
 /** The entries that pass the test, in order. The list keeps its identity while they are the same. */
@@ -46,9 +47,12 @@ export function useUncountedEdits(): number {
   return useDelayedCount(entry => entry.kind === "task");
 }
 
-/** Every edit that has not reached the server, as for the warning before signing out. */
+/** The edits that have not reached the server, as for the warning before signing out. Reading is none. */
 export function useWaitingCount(): number {
-  return useStore(useUserSession().outbox.store, ({ entries }) => entries.filter(isWaiting).length);
+  return useStore(
+    useUserSession().outbox.store,
+    ({ entries }) => entries.filter(entry => isWaiting(entry) && entry.kind !== INBOX_MARK).length
+  );
 }
 
 /** True while the server does not have this record yet, so that asking for it would be a 404. */

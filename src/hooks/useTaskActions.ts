@@ -2,10 +2,11 @@ import { useMemo } from "react";
 import type { PersonRef } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskStatus } from "../../domain/tasks";
+import { newId } from "../lib/newId";
 import { submitNewRecord } from "../store/outbox/reopening";
+import { routineCreation } from "../store/outbox/routineEdits";
 import {
   type TaskChanges,
-  type TaskFields,
   creation,
   deletion,
   finishing,
@@ -13,6 +14,7 @@ import {
   statusChange,
   taskPatch,
 } from "../store/outbox/taskEdits";
+import type { TaskPlan } from "../store/outbox/taskPlan";
 import { useUserSession, useViewer } from "../store/session/signIn";
 
 /**
@@ -20,8 +22,8 @@ import { useUserSession, useViewer } from "../store/session/signIn";
  * `seen` is the task as the person saw it when they decided, so that nothing newer is overwritten.
  */
 export interface TaskActions {
-  /** Take `id` from `useNewRecord`, so that a double tap makes one task. */
-  create: (id: string, fields: TaskFields) => Promise<void>;
+  /** Take `id` from `useNewRecord`, so that a double tap makes the work once. */
+  create: (id: string, plan: TaskPlan) => Promise<void>;
   /** Only what differs from `seen` is sent. */
   edit: (seen: Task, changes: TaskChanges) => Promise<void>;
   setStatus: (seen: Task, status: TaskStatus) => Promise<void>;
@@ -38,7 +40,13 @@ export function useTaskActions(): TaskActions {
   const viewer = useViewer();
   return useMemo(
     () => ({
-      create: (id, fields) => submitNewRecord(outbox, creation(id, fields, viewer)),
+      create: (id, plan) => {
+        if (plan.repeat) return submitNewRecord(outbox, routineCreation(id, plan, viewer));
+        const more = plan.moreAssignees.map(assignee =>
+          creation(newId(), { ...plan, assignee }, viewer)
+        );
+        return submitNewRecord(outbox, creation(id, plan, viewer), ...more);
+      },
       edit: async (seen, changes) => {
         const edit = taskPatch(seen, changes);
         if (edit) await outbox.add(edit);

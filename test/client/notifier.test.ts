@@ -18,7 +18,8 @@ const push = (id, more = {}) => ({
   title: "Push",
   body: id,
   taskIds: [`task-${id}`],
-  issueId: null,
+  issueIds: [],
+  routineIds: [],
   ...more,
 });
 
@@ -68,13 +69,17 @@ test("the local gateway delivers only while registered, and a tap leads to the r
   expect(gateway.registration()).toBe("token-1");
   await gateway.emit(push("one"));
   await gateway.emit(push("many", { taskIds: ["a", "b"] }));
-  await gateway.emit(push("issue", { taskIds: [], issueId: "i" }));
+  await gateway.emit(push("issue", { taskIds: [], issueIds: ["i"] }));
+  await gateway.emit(push("routine", { taskIds: [], routineIds: ["r"] }));
+  await gateway.emit(push("taken away", { taskIds: [] }));
   await gateway.unregister();
   await gateway.emit(push("late"));
   expect(device.shown.map(alert => alert.href)).toEqual([
     "/task/task-one",
-    "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you",
+    "/inbox/many",
     "/issue/i",
+    "/routines/r",
+    "/inbox",
   ]);
 });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { isSuperadmin, leadsPeople } from "../../../domain/roles";
 import { mayCreateTasks } from "../../../domain/tasks";
 import { pluralize } from "../../../domain/text";
@@ -10,9 +10,10 @@ import { useUserSession, useViewer } from "../../store/session/signIn";
 import { WIDTH } from "../../theme";
 import { AddPeople } from "../admin/AddPeople";
 import { UnreadBroadcasts } from "../broadcasts/UnreadBroadcasts";
+import { RoutinesButton } from "../routines/RoutinesButton";
 import { TabPage } from "../shell/pages";
 import { AfterFirstFrame } from "../ui/AfterFirstFrame";
-import { Column } from "../ui/layout";
+import { Column, Row } from "../ui/layout";
 import { Loaded } from "../ui/Loaded";
 import { ScrollBody } from "../ui/pageParts";
 import { PageRoom, useHasColumns, useIsDesk, usePageRoom } from "../ui/room";
@@ -74,6 +75,7 @@ export function DashboardPage(): ReactElement {
     <TabPage
       title="Dashboard"
       subtitle={`${greetingFor(viewer.displayName, now)} · ${longDateWords(now)}`}
+      actions={mayCreateTasks(viewer) && isDesk && <RoutinesButton />}
     >
       <ScrollBody gap="md" onRefresh={() => queries.refetchQueries({ type: "active" })}>
         {isSuperadmin(viewer) && <AddPeople />}
@@ -90,7 +92,14 @@ export function DashboardPage(): ReactElement {
             </>
           )}
         </Loaded>
-        {mayCreateTasks(viewer) && !isDesk && <NewTaskButton />}
+        {mayCreateTasks(viewer) && !isDesk && (
+          <Row wrap>
+            <View style={styles.main}>
+              <NewTaskButton />
+            </View>
+            <RoutinesButton />
+          </Row>
+        )}
         <AfterFirstFrame>
           <DashboardSections />
         </AfterFirstFrame>
@@ -99,4 +108,4 @@ export function DashboardPage(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ halves: { flexDirection: "row" } });
+const styles = StyleSheet.create({ halves: { flexDirection: "row" }, main: { flexGrow: 1 } });

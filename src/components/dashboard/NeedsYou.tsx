@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { SEVERITY_NAMES } from "../../../domain/issues";
 import { inThousands, pluralize } from "../../../domain/text";
 import { issueCalls } from "../../api/issues";
+import { useCurrentTime } from "../../hooks/useClock";
 import { useTeamOverview } from "../../hooks/useCounts";
 import { usePagedList } from "../../hooks/useServerData";
 import { useTaskCount } from "../../hooks/useTaskCount";
@@ -16,6 +17,7 @@ import { MovableRow } from "../ui/movedRow";
 import { RowGroup } from "../ui/RowGroup";
 import { LinkRow } from "../ui/rows";
 import { SectionHeading } from "../ui/SectionHeading";
+import { durationWords } from "../ui/timeWords";
 
 type Need = ComponentProps<typeof LinkRow> & { id: string };
 
@@ -24,15 +26,18 @@ const BLOCKED = { status: ["blocked"] } as const;
 function useBlockedWork(): Need | undefined {
   const list = useTaskList(BLOCKED);
   const count = useTaskCount(list, BLOCKED);
+  const now = useCurrentTime();
   const first = list.data?.[0];
   if (!first || !count) return undefined;
+  const age = first.blockedAt && durationWords(now - Date.parse(first.blockedAt));
   const why = first.blockedReason ? `“${first.blockedReason}”` : first.title;
   return {
     id: "blocked",
     icon: "pause",
+    lines: 2,
     tone: "warning",
     label: `${inThousands(count)} blocked`,
-    detail: compact([first.assignee?.displayName, why]).join(": "),
+    detail: compact([age, compact([first.assignee?.displayName, why]).join(": ")]).join(" · "),
     onPress: () => router.push(taskListHref(BLOCKED, "Blocked")),
   };
 }

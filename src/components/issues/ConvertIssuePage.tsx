@@ -36,7 +36,6 @@ function ConversionForm({ issue }: { issue: Issue }): ReactElement {
         // Unassigned work is hidden from the managers above whoever made it.
         assignee: { id: viewer.id, displayName: viewer.displayName },
       }}
-      submitLabel="Create task"
       onSubmit={convert}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { Issue } from "../../../domain/schemas/issues";
+import { useReadWhileOpen } from "../../hooks/useInbox";
 import { useIssue } from "../../hooks/useIssues";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import type { Read } from "../../hooks/useServerData";
@@ -22,6 +23,7 @@ import { useIssueChoices } from "./useIssueChoices";
 function LoadedIssue({ issue, read }: { issue: Issue; read: Read<Issue> }): ReactElement {
   const { id, title, description } = issue;
   const { queries } = useUserSession().cache;
+  useReadWhileOpen({ issueId: id });
   const choices = useIssueChoices(issue);
   return (
     <PushedPage title="Issue" footer={choices.length > 0 && <StatusButtons choices={choices} />}>

@@ -35,7 +35,10 @@ function useToggles(): [User, (patch: ProfilePatch) => void] {
 export function NotificationToggles(): ReactElement {
   const [toggles, set] = useToggles();
   return (
-    <SettingsGroup title="Notifications">
+    <SettingsGroup
+      title="Notifications"
+      note="These decide what rings. Your inbox gets everything."
+    >
       <SwitchRow
         icon="bell"
         label="Allow notifications"
@@ -57,6 +60,14 @@ export function NotificationToggles(): ReactElement {
         disabled={!toggles.pushEnabled}
         value={toggles.pushReminders}
         onChange={pushReminders => set({ pushReminders })}
+      />
+      <SwitchRow
+        icon="message-circle"
+        label="Updates"
+        detail="Comments, blocks, changes and issues"
+        disabled={!toggles.pushEnabled}
+        value={toggles.pushUpdates}
+        onChange={pushUpdates => set({ pushUpdates })}
       />
     </SettingsGroup>
   );

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useViewer } from "../../store/session/signIn";
 import { RADIUS } from "../../theme";
+import { Bell } from "../inbox/Bell";
 import { AppText } from "../ui/AppText";
 import { initialsOf } from "../ui/Avatar";
 import { Tappable } from "../ui/Tappable";
@@ -11,17 +12,20 @@ import { themedStyles } from "../ui/themed";
 export function HeadingButtons(): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable aria-label="Profile" style={styles.profile} onPress={() => router.push("/profile")}>
-      <AppText
-        aria-hidden
-        kind="strong"
-        tone="brand"
-        allowFontScaling={false}
-        style={styles.initials}
-      >
-        {initialsOf(useViewer().displayName)}
-      </AppText>
-    </Tappable>
+    <>
+      <Bell />
+      <Tappable aria-label="Profile" style={styles.profile} onPress={() => router.push("/profile")}>
+        <AppText
+          aria-hidden
+          kind="strong"
+          tone="brand"
+          allowFontScaling={false}
+          style={styles.initials}
+        >
+          {initialsOf(useViewer().displayName)}
+        </AppText>
+      </Tappable>
+    </>
   );
 }
 

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit/array";
 import { router } from "expo-router";
 import { type ReactElement, memo } from "react";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { isStatusMove } from "../../../domain/tasks";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
 import { useTaskActions } from "../../hooks/useTaskActions";
+import { useHasUnreadComments } from "../../hooks/useUnread";
 import { useViewer } from "../../store/session/signIn";
 import { SPACE, TARGET } from "../../theme";
 import { ActionButton, IconButton } from "../ui/buttons";
@@ -31,6 +33,7 @@ interface TaskRowProps {
   onTick?: (id: string) => void;
 }
 
+const COMMENTED: News = { label: "New comment", tone: "info" };
 const WAITING: News = { label: "Waiting to sync", tone: "info" };
 
 /** With less room, as with large text, the Done button goes under the title. */
@@ -66,6 +69,7 @@ export const TaskRow = memo(function TaskRow({
   const viewer = useViewer();
   const now = useCurrentTime();
   const waiting = useHasWaitingEdits(task.id);
+  const marks = compact([useHasUnreadComments(task.id) && COMMENTED, waiting && WAITING]);
   const columns = useHasColumns();
   const sideBySide = usePageRoom() >= ROOM_FOR_SIDE;
   const isOwn = task.assigneeId === viewer.id;
@@ -78,7 +82,10 @@ export const TaskRow = memo(function TaskRow({
         role={onTick ? "checkbox" : "button"}
         aria-checked={onTick && ticked}
         aria-expanded={onTick ? undefined : chosen}
-        aria-label={spokenTask(task, viewer.id, now) + (waiting ? ", waiting to sync" : "")}
+        aria-label={[
+          spokenTask(task, viewer.id, now),
+          ...marks.map(({ label }) => label.toLowerCase()),
+        ].join(", ")}
         style={[
           styles.main,
           sideBySide && styles.fill,
@@ -98,7 +105,7 @@ export const TaskRow = memo(function TaskRow({
           task={task}
           due={dueNews(task, now, underHeading)}
           assignee={!columns && (isOwn || oneAssignee) ? undefined : assigneeNews(task, viewer.id)}
-          states={[...stateNews(task, now), ...(waiting ? [WAITING] : [])]}
+          states={[...stateNews(task, now), ...marks]}
           hasRoom={sideBySide && !finishable}
         />
       </Tappable>

@@ -1,17 +1,15 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
-import type { PersonRef } from "../../../domain/schemas/common";
+import { useController } from "react-hook-form";
+import type { TaskFields } from "../../store/outbox/taskEdits";
 import { SelectField } from "../ui/SelectField";
 import { AssigneeSheet } from "./AssigneeSheet";
 
-interface AssigneeFieldProps {
-  value: PersonRef | null;
-  error?: string;
-  onChange: (assignee: PersonRef | null) => void;
-}
-
-export function AssigneeField({ value, error, onChange }: AssigneeFieldProps): ReactElement {
+export function AssigneeField(): ReactElement {
   const [open, setOpen] = useState(false);
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController<TaskFields, "assignee">({ name: "assignee" });
   return (
     <>
       <SelectField
@@ -19,11 +17,8 @@ export function AssigneeField({ value, error, onChange }: AssigneeFieldProps): R
         icon="user"
         placeholder="Nobody"
         value={value?.displayName}
-        error={error}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        error={fieldState.invalid ? "Choose the assignee again" : undefined}
+        onPress={() => setOpen(true)}
       />
       {open && <AssigneeSheet current={value} onChoose={onChange} onClose={() => setOpen(false)} />}
     </>

@@ -1,20 +1,9 @@
-import { compact } from "es-toolkit/array";
-import { type ReactElement, useState } from "react";
-import { isAway } from "../../../domain/presence";
+import type { ReactElement } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";
-import type { Candidate } from "../../../domain/schemas/team";
 import { mayUnassign } from "../../../domain/tasks";
-import { useCurrentTime } from "../../hooks/useClock";
-import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
-import { type Listed, awayWords, postWords } from "../team/personWords";
-import { Avatar } from "../ui/Avatar";
-import { PickerSheet } from "../ui/PickerSheet";
 import { OptionRow } from "../ui/rows";
-import { Notice } from "../ui/states";
-
-/** The viewer can be chosen before their load is known, and with no connection. */
-type Assignable = Listed & Partial<Pick<Candidate, "load" | "awayUntil">>;
+import { AssignableSheet } from "./AssignableSheet";
 
 interface AssigneeSheetProps {
   current: PersonRef | null;
@@ -22,72 +11,29 @@ interface AssigneeSheetProps {
   onClose: () => void;
 }
 
-/** "Senior Picker · Picking A · 7 open · 2 overdue", after any absence. */
-function standingWords(person: Assignable, listed: readonly Assignable[], now: number): string {
-  const { load } = person;
-  return compact([
-    awayWords(person, now),
-    postWords(person, listed),
-    load && `${load.open} open`,
-    load?.overdue && `${load.overdue} overdue`,
-  ]).join(" · ");
-}
-
-/** The viewer first, then the active people under them. Whoever is away comes last. */
 export function AssigneeSheet({ current, onChoose, onClose }: AssigneeSheetProps): ReactElement {
-  const viewer = useViewer();
-  const [q, setQ] = useState("");
-  const found = useAssignees({ q });
-  const now = useCurrentTime();
-  const isAbsent = ({ awayUntil = null }: Assignable): boolean => isAway({ awayUntil }, now);
-  function viewerFirst(people: Assignable[] = []): Assignable[] {
-    const self = people.find(({ id }) => id === viewer.id) ?? viewer;
-    return isAbsent(self) ? people : [self, ...people.filter(person => person !== self)];
-  }
-  const offline = found.fetchStatus === "paused";
-  const listsViewer = !q && (found.data !== undefined || offline);
-  const listed = listsViewer ? viewerFirst(found.data) : found.data;
-
   function choose(person: PersonRef | null): void {
     onClose();
-    onChoose(person && { id: person.id, displayName: person.displayName });
+    onChoose(person);
   }
 
   return (
-    <PickerSheet<Assignable>
+    <AssignableSheet
       title="Assign to"
-      searchLabel="Search people"
-      onSearch={setQ}
       onClose={onClose}
-      query={{ ...found, data: listed }}
-      header={
-        mayUnassign(viewer) && (
-          <>
-            {offline && (!found.data || found.partial) && (
-              <Notice icon="smartphone" message="Showing only the people that this device knows." />
-            )}
-            {!q && (
-              <OptionRow
-                icon="inbox"
-                label="Nobody"
-                detail="Seen only by its creator and Superadmins"
-                selected={current === null}
-                onPress={() => choose(null)}
-              />
-            )}
-          </>
+      firstRow={
+        mayUnassign(useViewer()) && (
+          <OptionRow
+            icon="inbox"
+            label="Nobody"
+            detail="Seen only by its creator and Superadmins"
+            selected={current === null}
+            onPress={() => choose(null)}
+          />
         )
       }
-      renderItem={person => (
-        <OptionRow
-          leading={
-            <Avatar name={person.displayName} tone={isAbsent(person) ? "quiet" : undefined} />
-          }
-          label={person.id === viewer.id ? `${person.displayName} (you)` : person.displayName}
-          detail={standingWords(person, listed ?? [], now)}
-          selected={current?.id === person.id}
-          onPress={() => choose(person)}
-        />
+      renderPerson={(person, row) => (
+        <OptionRow {...row} selected={current?.id === person.id} onPress={() => choose(person)} />
       )}
     />
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useContext, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { upperFirst } from "es-toolkit/string";
 import { useCurrentTime } from "../../hooks/useClock";
+import { inClockStyle } from "../../lib/clockStyle";
 import { deviceTimeStyle } from "../../lib/timeStyle";
 import { dueTimeWords } from "../taskList/dueWords";
 import { ActionButton } from "../ui/buttons";
@@ -10,39 +11,49 @@ import { SelectField } from "../ui/SelectField";
 import { Sheet } from "../ui/Sheet";
 import { SchemeContext, usePalette } from "../ui/themed";
 import type { DueInputProps } from "./dueInputProps";
-import { soonAfter } from "./quickDues";
+import { soonAfter, timeOfDay } from "./quickDues";
+
+/** A day on which no zone changes its clocks, to carry a time of day to and from the picker. */
+const PLAIN_DAY = "2001-01-16";
+
+function askForTime(start: Date, onPicked: (moment: Date) => void): void {
+  DateTimePickerAndroid.open({
+    mode: "time",
+    is24Hour: !deviceTimeStyle().twelveHour,
+    value: start,
+    onValueChange: (_, moment) => onPicked(moment),
+  });
+}
 
 /** Android has no dialog for both, so it asks for the day and then the time. */
 function askInTwoSteps(start: Date, onPicked: (moment: Date) => void): void {
   DateTimePickerAndroid.open({
     mode: "date",
     value: start,
-    onValueChange: (_, day) =>
-      DateTimePickerAndroid.open({
-        mode: "time",
-        is24Hour: !deviceTimeStyle().twelveHour,
-        value: day,
-        onValueChange: (_, moment) => onPicked(moment),
-      }),
+    onValueChange: (_, day) => askForTime(day, onPicked),
   });
 }
 
 /** The phone's own date and time picker. */
-export function DueInput({ value, onChange, ...words }: DueInputProps): ReactElement {
+export function DueInput({ value, timeOnly, onChange, ...words }: DueInputProps): ReactElement {
   const now = useCurrentTime();
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
   const [picking, setPicking] = useState<Date>();
 
+  const inWords = (time: string): string =>
+    timeOnly ? inClockStyle(time) : upperFirst(dueTimeWords(time, now));
+
   function pick(moment: Date): void {
     setPicking(undefined);
-    onChange(new Date(new Date(moment).setSeconds(0, 0)).toISOString());
+    const minute = new Date(moment).setSeconds(0, 0);
+    onChange(timeOnly ? timeOfDay(minute) : new Date(minute).toISOString());
   }
 
   function open(): void {
     Keyboard.dismiss();
-    const start = new Date(value ?? soonAfter(now));
-    if (Platform.OS === "android") askInTwoSteps(start, pick);
+    const start = new Date(timeOnly ? `${PLAIN_DAY}T${value}` : (value ?? soonAfter(now)));
+    if (Platform.OS === "android") (timeOnly ? askForTime : askInTwoSteps)(start, pick);
     else setPicking(start);
   }
 
@@ -50,16 +61,16 @@ export function DueInput({ value, onChange, ...words }: DueInputProps): ReactEle
     <>
       <SelectField
         {...words}
-        icon="calendar"
+        icon={timeOnly ? "clock" : "calendar"}
         placeholder="Not set"
-        value={value ? upperFirst(dueTimeWords(value, now)) : undefined}
+        value={value ? inWords(value) : undefined}
         onPress={open}
       />
       {picking && (
         <Sheet title={words.label} onClose={() => setPicking(undefined)}>
           <DateTimePicker
-            mode="datetime"
-            display="inline"
+            mode={timeOnly ? "time" : "datetime"}
+            display={timeOnly ? "spinner" : "inline"}
             themeVariant={scheme}
             accentColor={palette.brand}
             style={{ alignSelf: "center" }}

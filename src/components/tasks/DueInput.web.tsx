@@ -12,7 +12,7 @@ function dueAtIn({ value, validity }: HTMLInputElement): string | null {
 }
 
 /** The browser's own date and time input, since the phone's picker draws nothing on the web. */
-export function DueInput({ value, onChange, ...words }: DueInputProps): ReactElement {
+export function DueInput({ value, timeOnly, onChange, ...words }: DueInputProps): ReactElement {
   const wells = useWellStyles();
   const input = useRef<HTMLInputElement>(null);
   const [focused, setFocused] = useState(false);
@@ -31,12 +31,16 @@ export function DueInput({ value, onChange, ...words }: DueInputProps): ReactEle
       <View style={[wells.well, focused && wells.focused, !!words.error && wells.invalid]}>
         <input
           ref={input}
-          type="datetime-local"
           aria-label={words.label}
           aria-invalid={!!words.error}
-          max="9999-12-30T23:59"
-          value={value ? lightFormat(value, "yyyy-MM-dd'T'HH:mm") : ""}
-          onChange={({ target }) => onChange(dueAtIn(target))}
+          {...(timeOnly
+            ? { type: "time", value: value ?? "" }
+            : {
+                type: "datetime-local",
+                max: "9999-12-30T23:59",
+                value: value ? lightFormat(value, "yyyy-MM-dd'T'HH:mm") : "",
+              })}
+          onChange={({ target }) => onChange(timeOnly ? target.value : dueAtIn(target))}
           onFocus={() => setFocused(true)}
           onBlur={({ target }) => {
             setFocused(false);

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useRef } from "react";
+import { FormProvider } from "react-hook-form";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isUnfinished } from "../../../domain/tasks";
 import { useTask } from "../../hooks/useTask";
@@ -14,17 +15,20 @@ import { DraftClashes } from "./DraftClashes";
 import { askToGiveUp, givesUp } from "./givingUp";
 import { NoTaskPage } from "./NoTaskPage";
 import { TaskFormFields } from "./TaskFormFields";
+import { useRecentTimes } from "./useRecentTimes";
 
 function EditForm({ task, read }: { task: Task; read: Loadable<Task> }): ReactElement {
   const viewer = useViewer();
   const editing = useTaskEditForm(task);
   const { form, clashes } = editing;
+  const { remember } = useRecentTimes();
   const submitted = useRef(false);
 
   async function save(fields: TaskFields): Promise<void> {
     const givingUp = givesUp(viewer, task, fields.assignee);
     if ((givingUp && !(await askToGiveUp(task))) || submitted.current) return;
     submitted.current = true;
+    remember(editing.changes);
     await editing.save(fields);
     router.dismissTo(givingUp ? "/tasks" : `/task/${task.id}`);
   }
@@ -43,7 +47,10 @@ function EditForm({ task, read }: { task: Task; read: Loadable<Task> }): ReactEl
       <AsOf query={read} />
       <DraftNotice restored={editing.restored} onDiscard={editing.discard} />
       {clashes.length > 0 && <DraftClashes task={task} editing={editing} />}
-      <TaskFormFields control={form.control} assignable={isUnfinished(task)} />
+      <FormProvider {...form}>
+        {/* A finished task stays with whoever did it. */}
+        <TaskFormFields who={isUnfinished(task) ? undefined : null} />
+      </FormProvider>
     </FormPage>
   );
 }

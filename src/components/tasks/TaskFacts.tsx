@@ -8,9 +8,12 @@ import { isUnfinished } from "../../../domain/tasks";
 import { teamCalls } from "../../api/teams";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import { useRoutine } from "../../hooks/useRoutines";
 import { useServerData } from "../../hooks/useServerData";
 import { useTaskActions } from "../../hooks/useTaskActions";
+import type { ShownRoutine } from "../../store/outbox/routineEdits";
 import { useViewer } from "../../store/session/signIn";
+import { RoutineLink } from "../routines/RoutineLink";
 import { useLeavePage } from "../shell/PageHeading";
 import { dueTimeWords, dueWords } from "../taskList/dueWords";
 import { blockedWords } from "../taskList/taskNews";
@@ -113,7 +116,7 @@ function AssigneeRow({ task }: TaskProps): ReactElement {
 }
 
 /** What stops it, by when it is wanted, and whose it is. */
-export function TaskFacts({ task }: TaskProps): ReactElement {
+export function TaskFacts({ task, routine }: TaskProps & { routine?: ShownRoutine }): ReactElement {
   const now = useCurrentTime();
   const { blockedReason, sourceIssueId } = task;
   return (
@@ -128,6 +131,7 @@ export function TaskFacts({ task }: TaskProps): ReactElement {
       )}
       <DueRow task={task} />
       <AssigneeRow task={task} />
+      {routine && <RoutineLink routine={routine} />}
       {sourceIssueId !== null && (
         <LinkRow
           icon="alert-triangle"
@@ -138,6 +142,14 @@ export function TaskFacts({ task }: TaskProps): ReactElement {
       )}
     </RowGroup>
   );
+}
+
+/** The routine is left out if it was stopped, or belongs to someone above the viewer. */
+export function RoutineTaskFacts({
+  task,
+  routineId,
+}: TaskProps & { routineId: string }): ReactElement {
+  return <TaskFacts task={task} routine={useRoutine(routineId).data} />;
 }
 
 export function TaskFootnote({

@@ -1,49 +1,92 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useRef } from "react";
-import { useForm } from "react-hook-form";
-import { taskFormSchema } from "../../../domain/schemas/taskForm";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { taskPlanSchema } from "../../../domain/schemas/taskForm";
+import { pluralize } from "../../../domain/text";
 import { useFormDraft } from "../../hooks/useDraft";
-import type { TaskFields } from "../../store/outbox/taskEdits";
+import type { TaskPlan } from "../../store/outbox/taskPlan";
+import { SPACE } from "../../theme";
 import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { DraftNotice } from "../ui/DraftNotice";
-import { TaskFormFields } from "./TaskFormFields";
+import { countAttempt } from "../ui/errorInView";
+import { Column } from "../ui/layout";
+import { useLargeText } from "../ui/useLargeText";
+import { TaskFormFields, type TaskFormFieldsProps } from "./TaskFormFields";
+import { useRecentTimes } from "./useRecentTimes";
 
-interface TaskFormProps {
+/** Queues the edit and leaves the form. It is called once, however often the button is tapped. */
+type Submit = (plan: TaskPlan) => Promise<void>;
+
+interface TaskFormProps extends Pick<TaskFormFieldsProps, "who" | "when"> {
   title: string;
   subtitle?: string;
+  actions?: ReactNode;
   /** What is typed is kept under this name until it is saved, such as "task/new". */
   draftName: string;
   /** Read once, so that a refetch never resets the form. */
-  initial: Partial<TaskFields>;
-  submitLabel: string;
-  /** Queues the edit and leaves the page. It is called once, however often the button is tapped. */
-  onSubmit: (fields: TaskFields) => Promise<void>;
+  initial: Partial<TaskPlan>;
+  /** By default it says what will be created. */
+  submitLabel?: string;
+  onSubmit: Submit;
+  /** Offers "Create and add another". */
+  onSubmitAndStay?: Submit;
 }
 
-/** The whole page on which a new task is written, from nothing or from an issue. */
+const BLANK_PLAN: TaskPlan = {
+  title: "",
+  description: "",
+  priority: "medium",
+  dueAt: null,
+  assignee: null,
+  moreAssignees: [],
+  repeat: null,
+};
+
+function SubmitButton({ label, onPress }: { label?: string; onPress: () => void }): ReactElement {
+  const [more, repeat] = useWatch<TaskPlan, ["moreAssignees", "repeat"]>({
+    name: ["moreAssignees", "repeat"],
+  });
+  const tasks = more.length > 0 ? pluralize(more.length + 1, "task") : "task";
+  return (
+    <ActionButton
+      label={label ?? `Create ${repeat ? "routine" : tasks}`}
+      style={styles.main}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The whole page on which new tasks or a routine are written. */
 export function TaskForm({
   draftName,
   initial,
   submitLabel,
   onSubmit,
+  onSubmitAndStay,
+  who,
+  when,
   ...heading
 }: TaskFormProps): ReactElement {
-  const { title = "", description = "", priority = "medium" } = initial;
-  const { dueAt = null, assignee = null } = initial;
-  const form = useForm<TaskFields>({
-    resolver: zodResolver(taskFormSchema),
-    defaultValues: { title, description, priority, dueAt, assignee },
+  const form = useForm<TaskPlan>({
+    resolver: zodResolver(taskPlanSchema),
+    defaultValues: { ...BLANK_PLAN, ...initial },
   });
   const draft = useFormDraft(draftName, form);
+  const { remember } = useRecentTimes();
+  const stacked = useLargeText();
   const submitted = useRef(false);
 
-  async function save(fields: TaskFields): Promise<void> {
-    if (submitted.current) return;
-    submitted.current = true;
-    const saving = onSubmit(fields);
-    draft.discard();
-    await saving;
+  function submit(save: Submit): void {
+    void form.handleSubmit(async plan => {
+      if (submitted.current) return;
+      submitted.current = true;
+      remember(plan);
+      const saving = save(plan);
+      draft.discard();
+      await saving;
+    })();
   }
 
   function startOver(): void {
@@ -51,13 +94,35 @@ export function TaskForm({
     draft.discard();
   }
 
+  const buttons = (
+    <Column gap="sm" style={!stacked && styles.across}>
+      {onSubmitAndStay && (
+        <ActionButton
+          kind="secondary"
+          label="Create and add another"
+          style={!stacked && styles.second}
+          onPress={() => {
+            submit(onSubmitAndStay);
+            countAttempt();
+          }}
+        />
+      )}
+      <SubmitButton label={submitLabel} onPress={() => submit(onSubmit)} />
+    </Column>
+  );
+
   return (
-    <FormPage
-      {...heading}
-      footer={<ActionButton label={submitLabel} onPress={() => void form.handleSubmit(save)()} />}
-    >
-      <DraftNotice restored={draft.restored} onDiscard={startOver} />
-      <TaskFormFields control={form.control} autoFocus={!title && !draft.restored} />
-    </FormPage>
+    <FormProvider {...form}>
+      <FormPage {...heading} footer={buttons}>
+        <DraftNotice restored={draft.restored} onDiscard={startOver} />
+        <TaskFormFields who={who} when={when} autoFocus={!initial.title && !draft.restored} />
+      </FormPage>
+    </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  across: { flexDirection: "row" },
+  main: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACE.md },
+  second: { flexGrow: 1, flexBasis: 112, paddingHorizontal: SPACE.sm, paddingVertical: 0 },
+});

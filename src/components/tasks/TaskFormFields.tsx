@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { type Control, Controller } from "react-hook-form";
+import type { ReactElement, ReactNode } from "react";
+import { useFormContext } from "react-hook-form";
 import { PRIORITIES, PRIORITY_NAMES } from "../../../domain/tasks";
 import type { TaskFields } from "../../store/outbox/taskEdits";
 import { FormChoiceGroup, FormTextField } from "../ui/formFields";
@@ -8,18 +8,21 @@ import { DueField } from "./DueField";
 
 const PRIORITY_CHOICES = PRIORITIES.map(value => ({ value, label: PRIORITY_NAMES[value] }));
 
-interface TaskFormFieldsProps {
-  control: Control<TaskFields>;
+export interface TaskFormFieldsProps {
   autoFocus?: boolean;
-  /** False for a finished task, which stays with whoever did it. */
-  assignable?: boolean;
+  /** In place of the field for one assignee. */
+  who?: ReactNode;
+  /** In place of the field for one due time. */
+  when?: ReactNode;
 }
 
+/** The fields of the surrounding form, the most used first. */
 export function TaskFormFields({
-  control,
   autoFocus,
-  assignable = true,
+  who = <AssigneeField />,
+  when = <DueField />,
 }: TaskFormFieldsProps): ReactElement {
+  const { control } = useFormContext<TaskFields>();
   return (
     <>
       <FormTextField
@@ -29,35 +32,13 @@ export function TaskFormFields({
         placeholder="What needs doing?"
         autoFocus={autoFocus}
       />
-      {assignable && (
-        <Controller
-          control={control}
-          name="assignee"
-          render={({ field, fieldState }) => (
-            <AssigneeField
-              value={field.value}
-              error={fieldState.invalid ? "Choose the assignee again" : undefined}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      )}
+      {who}
+      {when}
       <FormChoiceGroup
         control={control}
         name="priority"
         label="Priority"
         choices={PRIORITY_CHOICES}
-      />
-      <Controller
-        control={control}
-        name="dueAt"
-        render={({ field, fieldState }) => (
-          <DueField
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
       />
       <FormTextField
         multiline

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { leadsPeople } from "../../../domain/roles";
 import type { Task } from "../../../domain/schemas/tasks";
+import { useReadWhileOpen } from "../../hooks/useInbox";
 import type { Read } from "../../hooks/useServerData";
 import { useTask } from "../../hooks/useTask";
-import { useUserSession } from "../../store/session/signIn";
+import { useUserSession, useViewer } from "../../store/session/signIn";
 import { Discussion } from "../comments/Discussion";
 import { PushedPage } from "../shell/pages";
 import { IconButton } from "../ui/buttons";
@@ -15,12 +17,14 @@ import { BlockedSheet } from "./BlockedSheet";
 import { MoreActions } from "./MoreActions";
 import { NoTaskPage } from "./NoTaskPage";
 import { StatusButtons } from "./StatusButtons";
-import { TaskFacts, TaskFootnote, TaskTitle } from "./TaskFacts";
+import { RoutineTaskFacts, TaskFacts, TaskFootnote, TaskTitle } from "./TaskFacts";
 import { TaskHistory } from "./TaskHistory";
 import { useTaskChoices } from "./useTaskChoices";
 
 function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
   const { queries } = useUserSession().cache;
+  useReadWhileOpen({ taskId: task.id });
+  const leads = leadsPeople(useViewer());
   const [blocking, setBlocking] = useState<Task>();
   const { usual, other } = useTaskChoices(task, () => setBlocking(task));
   return (
@@ -41,7 +45,11 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
       <ScrollBody gap="md" onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
         <TaskTitle task={task} />
-        <TaskFacts task={task} />
+        {leads && task.routineId ? (
+          <RoutineTaskFacts task={task} routineId={task.routineId} />
+        ) : (
+          <TaskFacts task={task} />
+        )}
         {!!task.description && (
           <RaisedCard>
             <LinkedText>{task.description}</LinkedText>

@@ -1,5 +1,6 @@
+import { router } from "expo-router";
 import type { Task } from "../../../domain/schemas/tasks";
-import { type TaskStatus, mayDelete, nextStatuses } from "../../../domain/tasks";
+import { type TaskStatus, mayCreateTasks, mayDelete, nextStatuses } from "../../../domain/tasks";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useViewer } from "../../store/session/signIn";
 import { showToast } from "../../store/toasts";
@@ -67,6 +68,10 @@ export function useTaskChoices(
     status === "cancelled" || (status === "blocked" && task.status === "open");
   const moves = nextStatuses(viewer, task);
   const other = moves.filter(isRare).map(choiceOf);
+  if (mayCreateTasks(viewer)) {
+    const take = (): void => router.push(`/task/duplicate/${task.id}`);
+    other.unshift({ label: "Duplicate", icon: "copy", take });
+  }
   if (task.status === "blocked") {
     other.unshift({ label: "Change the reason", icon: "pause", take: askWhyBlocked });
   }

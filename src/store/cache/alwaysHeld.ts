@@ -3,7 +3,9 @@ import { mayBroadcast } from "../../../domain/broadcasts";
 import { leadsPeople } from "../../../domain/roles";
 import { broadcastCalls } from "../../api/broadcasts";
 import { issueCalls } from "../../api/issues";
+import { notificationCalls } from "../../api/notifications";
 import { FIRST_ROWS, overviewCalls } from "../../api/overview";
+import { routineCalls } from "../../api/routines";
 import { teamCalls } from "../../api/teams";
 import { holdFirstPage, holdList, holdRecord, holdResult } from "./heldRead";
 import { type HeldTasks, syncHeldTasks } from "./heldTasks";
@@ -32,10 +34,13 @@ export const ALWAYS_HELD = {
   resultsToday: holdRecord(overviewCalls.results({ days: 1, limit: FIRST_ROWS }), RESULTS),
   resultsOfWeek: holdRecord(overviewCalls.results({ days: 7, limit: FIRST_ROWS }), RESULTS),
   resultsOfMonth: holdRecord(overviewCalls.results({ days: 30, limit: FIRST_ROWS }), RESULTS),
+  routines: holdFirstPage(routineCalls.list(), { isFor: leadsPeople, lagMs: 120_000 }),
   teams: holdList(teamCalls.list({})),
   audiences: holdList(broadcastCalls.teams({}), { isFor: mayBroadcast }),
   broadcasts: holdFirstPage(broadcastCalls.list()),
   issues: holdFirstPage(issueCalls.list()),
+  inbox: holdFirstPage(notificationCalls.inbox()),
+  unread: holdRecord(notificationCalls.unread(), { lagMs: 300, pollMs: 60_000 }),
 };
 
 const ROWS = new Map(Object.entries(ALWAYS_HELD).map(([row, { key }]) => [hashKey(key), row]));

@@ -9,7 +9,7 @@ export const POLL_EVERY_MS = 30_000;
 const BURST_MS = 300;
 const CLOSED_READS_KEPT = 60;
 
-export const ALL_TOPICS: Topic[] = ["tasks", "people", "issues", "broadcasts"];
+export const ALL_TOPICS: Topic[] = ["tasks", "people", "issues", "broadcasts", "inbox"];
 
 export interface ReadCache {
   queries: QueryClient;

@@ -3,7 +3,7 @@ import { pluralize } from "../../../domain/text";
 import type { PhoneAlert } from "../../lib/alertTray.types";
 import { openPage } from "../../lib/openPage";
 import { isShowing, showToast } from "../toasts";
-import { ASSIGNED_TO_ME } from "./notifier";
+import { INBOX } from "./links";
 
 export interface AlertToasts {
   show: (alert: PhoneAlert) => void;
@@ -12,17 +12,16 @@ export interface AlertToasts {
 
 /** Alerts that arrive together share a toast, so that none is pushed out unseen by the next. */
 function mergingToasts(): (alert: PhoneAlert) => void {
-  const counts = new Map<string, number>();
+  let count = 0;
   return ({ title, body, href }) => {
-    const list = href.startsWith("/issue") ? "/issues" : ASSIGNED_TO_ME;
-    const earlier = isShowing(list) ? (counts.get(list) ?? 0) : 0;
-    counts.set(list, earlier + 1);
+    const earlier = isShowing(INBOX) ? count : 0;
+    count = earlier + 1;
     const others = earlier > 0 ? `\n+ ${pluralize(earlier, "more notification")}` : "";
     showToast({
       tone: "info",
-      slot: list,
+      slot: INBOX,
       message: `${title}: ${body}${others}`,
-      action: { label: "Open", onPress: () => openPage(earlier > 0 ? list : href) },
+      action: { label: "Open", onPress: () => openPage(earlier > 0 ? INBOX : href) },
     });
   };
 }

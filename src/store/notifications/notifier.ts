@@ -3,9 +3,9 @@ import type { AlertTray, PhoneAlert } from "../../lib/alertTray.types";
 import { clock } from "../../lib/clock";
 import { inClockStyle } from "../../lib/clockStyle";
 import type { StoredMap } from "../../lib/storedMap";
+import { INBOX, linkOf } from "./links";
 
 const IDS_REMEMBERED = 500;
-export const ASSIGNED_TO_ME = "/task/list?view=unfinished&assigneeId=me&title=Assigned+to+you";
 
 /** Shows each push and reminder once, whether the server or the phone's own clock brings it first. */
 export interface Notifier {
@@ -19,14 +19,9 @@ export interface Notifier {
 export interface NotifierOptions {
   tray: AlertTray;
   saved: StoredMap<string[]>;
-  /** For when the system will not show it: in a browser, or without permission. */
+  /** For when the system will not show it: in a browser tab that is in view, or without permission. */
   showInApp: (alert: PhoneAlert) => void;
   onFailure: (error: unknown) => void;
-}
-
-function hrefOf({ issueId, taskIds }: Pick<Notification, "issueId" | "taskIds">): string {
-  if (issueId) return `/issue/${issueId}`;
-  return taskIds.length === 1 ? `/task/${taskIds[0]}` : ASSIGNED_TO_ME;
 }
 
 function isSame(a: PhoneAlert | undefined, b: PhoneAlert): boolean {
@@ -67,7 +62,12 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
         // The phone's clock is behind the server's.
         if (pending.has(id)) await withdraw(id);
         if (handed.has(id)) return;
-        const alert = { id, title: inClockStyle(title), body, href: hrefOf(about) };
+        const alert = {
+          id,
+          title: inClockStyle(title),
+          body,
+          href: linkOf({ id, ...about }) ?? INBOX,
+        };
         if (await tray.isAllowed()) await tray.post(alert).catch(() => showInApp(alert));
         else showInApp(alert);
         handed.add(id);
@@ -86,7 +86,7 @@ export function createNotifier({ tray, saved, showInApp, onFailure }: NotifierOp
             ...reminder,
             title: inClockStyle(reminder.title),
             fireAt,
-            href: hrefOf({ issueId: null, taskIds: [taskId] }),
+            href: `/task/${taskId}`,
           };
           const hasRung = handed.has(alert.id) && !pending.has(alert.id);
           const isPast = Date.parse(reminder.fireAt) <= clock.now();

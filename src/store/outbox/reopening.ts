@@ -8,6 +8,7 @@ import { dependsOn } from "./answers";
 import type { Edit, OutboxEntry } from "./edits";
 import type { Outbox } from "./outbox";
 import { FORM_FIELDS } from "./taskEdits";
+import { planOf } from "./taskPlan";
 
 /** The form in which a refused edit opens again. `again` is the id that the new record keeps. */
 export type ReopenedForm =
@@ -46,6 +47,7 @@ export function reopenedFormFor(entry: OutboxEntry): ReopenedForm | undefined {
   if (kind === "comment") return { form: "comment", parent: shown as Comment };
   if (again && kind === "issue") return { form: "newIssue", again };
   if (again && kind === "broadcast") return { form: "newBroadcast", again };
+  if (again && kind === "routine") return { form: "newTask", again };
   if (again && kind === "task") {
     const issueId = (shown as Task).sourceIssueId;
     return issueId ? { form: "conversion", again, issueId } : { form: "newTask", again };
@@ -56,6 +58,9 @@ export function reopenedFormFor(entry: OutboxEntry): ReopenedForm | undefined {
 
 function valuesOf(create: OutboxEntry, dependants: OutboxEntry[]): object {
   if (create.kind === "broadcast") return pick(create.shown as Broadcast, BROADCAST_FIELDS);
+  if (create.kind === "routine") {
+    return planOf(Object.assign({}, ...[create, ...dependants].map(({ shown }) => shown)));
+  }
   if (create.kind === "task")
     return Object.assign({}, ...[create, ...dependants].map(formFieldsIn));
   const issue = create.shown as Issue;
@@ -102,7 +107,7 @@ export function submitNewRecord(outbox: Outbox, create: Edit, ...more: Edit[]): 
     .getState()
     .entries.find(entry => entry.state === "rejected" && entry.creates === create.creates);
   const dependants = refused ? dependantsOf(refused, outbox) : [];
-  const following = dependants.filter(entry => !formFieldsIn(entry));
+  const following = dependants.filter(entry => !formFieldsIn(entry) && entry.kind !== "routine");
   return outbox.replace(refused ? [refused, ...dependants] : [], [create, ...more, ...following]);
 }
 

@@ -1,0 +1,70 @@
+import { compact } from "es-toolkit/array";
+import { Redirect, router } from "expo-router";
+import type { ReactElement } from "react";
+import { mayCreateTasks } from "../../../domain/tasks";
+import { useHasWaitingEdits } from "../../hooks/useOutbox";
+import { useRoutineList } from "../../hooks/useRoutines";
+import { inClockStyle } from "../../lib/clockStyle";
+import type { ShownRoutine } from "../../store/outbox/routineEdits";
+import { useViewer } from "../../store/session/signIn";
+import { PushedPage } from "../shell/pages";
+import { peopleWords } from "../tasks/peopleWords";
+import { ActionButton } from "../ui/buttons";
+import { PagedList } from "../ui/PagedList";
+import { RecordRow } from "../ui/RecordRow";
+import { BlankState } from "../ui/states";
+import { daysWords, routineDueWords } from "./scheduleWords";
+
+function RoutineRow({ routine }: { routine: ShownRoutine }): ReactElement {
+  const { id, title, owner, assignees } = routine;
+  const isOwn = owner.id === useViewer().id;
+  const waiting = useHasWaitingEdits(id);
+  const detail = compact([
+    `${daysWords(routine)}, ${routineDueWords(routine)}`,
+    peopleWords(assignees),
+    !isOwn && `By ${owner.displayName}`,
+  ]).join(" · ");
+  return (
+    <RecordRow
+      icon="repeat"
+      title={title}
+      detail={detail}
+      news={waiting ? [{ label: "Waiting to sync", tone: "info" }] : []}
+      aria-label={`${title}, ${detail}${waiting ? ", waiting to sync" : ""}`}
+      onPress={() => router.push(`/routines/${id}`)}
+    />
+  );
+}
+
+function RoutineList(): ReactElement {
+  return (
+    <PushedPage
+      title="Routines"
+      floating={
+        <ActionButton
+          icon="plus"
+          label="New routine"
+          onPress={() => router.push("/routines/new")}
+        />
+      }
+    >
+      <PagedList
+        inCard
+        query={useRoutineList()}
+        sectionOf={routine => `From ${inClockStyle(routine.startTime)}`}
+        renderItem={routine => <RoutineRow routine={routine} />}
+        empty={
+          <BlankState
+            icon="repeat"
+            title="No routines yet"
+            message="Set up a job once, and its tasks appear by themselves on the days that you choose."
+          />
+        }
+      />
+    </PushedPage>
+  );
+}
+
+export function RoutineListPage(): ReactElement {
+  return mayCreateTasks(useViewer()) ? <RoutineList /> : <Redirect href="/" />;
+}
