@@ -2,8 +2,11 @@ import type { Notification } from "./schemas/notifications";
 
 export const LIVE_PATH = "/live";
 
-/** The server beats this often, so that a client can tell a dead link from a quiet one. */
-export const BEAT_EVERY_MS = 25_000;
+/**
+ * The server beats this often, so that a client can tell a dead link from a quiet one. It can miss
+ * two, reconnect, and still have an assignment within 30 s.
+ */
+export const BEAT_EVERY_MS = 8000;
 
 /** The close code for a missing, expired or revoked sign-in. */
 export const CLOSED_SIGNED_OUT = 4401;

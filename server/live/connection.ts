@@ -1,14 +1,17 @@
 import type { WebSocket } from "ws";
-import { CLOSED_SIGNED_OUT, type ServerMessage } from "../../domain/live";
+import { BEAT_EVERY_MS, CLOSED_SIGNED_OUT, type ServerMessage } from "../../domain/live";
 import { type SignedIn, whoHolds } from "../auth/sessions";
 import { undelivered } from "../notifications/inbox";
 import type { ServerContext } from "../db/context";
+
+/** Enough to sit out a short gap in the Wi-Fi, or a link that is busy with a photo. */
+const MOST_UNANSWERED_BEATS = 4;
 
 /** One signed-in device's socket. */
 export class Connection {
   /** The notifications sent on this socket; absent while it is not registered for them. */
   private pushed?: Set<string>;
-  private answeredLastBeat = true;
+  private unansweredBeats = 0;
 
   constructor(
     private readonly context: ServerContext,
@@ -17,7 +20,10 @@ export class Connection {
     readonly sessionId: string,
     readonly followsInbox: boolean
   ) {
-    socket.on("pong", () => (this.answeredLastBeat = true));
+    socket.on("pong", () => (this.unansweredBeats = 0));
+    // Each has its own timer, since thousands of beats at one moment would hold up other calls.
+    const beats = setInterval(() => this.beat(), BEAT_EVERY_MS).unref();
+    socket.once("close", () => clearInterval(beats));
   }
 
   send(message: ServerMessage): void {
@@ -29,9 +35,8 @@ export class Connection {
   }
 
   /** A ping finds a dead device. The message is for the app, which cannot see pings. */
-  beat(): void {
-    if (!this.answeredLastBeat) return this.socket.terminate();
-    this.answeredLastBeat = false;
+  private beat(): void {
+    if (this.unansweredBeats++ >= MOST_UNANSWERED_BEATS) return this.socket.terminate();
     this.socket.ping();
     this.send({ type: "beat" });
   }

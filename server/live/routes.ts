@@ -1,6 +1,6 @@
 import websocket from "@fastify/websocket";
 import type { WebSocket } from "ws";
-import { BEAT_EVERY_MS, CLOSED_SIGNED_OUT, LIVE_PATH } from "../../domain/live";
+import { CLOSED_SIGNED_OUT, LIVE_PATH } from "../../domain/live";
 import { type ClientMessage, clientMessageSchema } from "../../domain/schemas/notifications";
 import { bearerOf } from "../auth/guard";
 import type { Routes } from "../http/routes";
@@ -27,14 +27,7 @@ export const liveRoutes: Routes = async (app, context) => {
   const logFailure = (err: unknown): void => app.log.error({ err }, "A live update failed");
   const hub = new Hub(context, logFailure);
   context.store.onEvent(event => hub.gather(event));
-  const beats = setInterval(
-    () => hub.connections.forEach(one => one.beat()),
-    BEAT_EVERY_MS
-  ).unref();
-  app.addHook("onClose", async () => {
-    clearInterval(beats);
-    hub.stop();
-  });
+  app.addHook("onClose", async () => hub.stop());
 
   // The token comes in the first message: a browser cannot set a header, and addresses get logged.
   const attend = (socket: WebSocket): void => {
