@@ -31,12 +31,13 @@ export async function countUnread({ db, clock }: ServerContext, person: Actor): 
 
 /** What came after the person's tap stays unread, however long the tap waited offline. */
 export async function markRead(change: Change, { ids, taskId, issueId }: ReadMark): Promise<void> {
-  const { tx, actor, madeAt } = change;
+  const { tx, actor, now, madeAt } = change;
   const { numUpdatedRows } = await tx
     .updateTable("notifications")
     .set({ read: 1, delivered: 1 })
     .where(eb => eb.and({ userId: actor.id, read: 0 }))
-    .where("addedAt", "<=", madeAt)
+    // One that seems still to come was added while the clock was ahead.
+    .where(eb => eb.or([eb("addedAt", "<=", madeAt), eb("addedAt", ">", now)]))
     .where(
       allOf([
         ids && isAmong("id", ids),

@@ -101,10 +101,16 @@ export async function sendNotices(
       if (!person) continue;
       const rings = person.pushEnabled === 1 && person[TOGGLE_OF_KIND[kind]] === 1;
       const earlier = joinable[userId];
-      const { id, createdAt, place, delivered } =
-        earlier && earlier.place + theirs.length < LIMITS.tasksPerMove
-          ? earlier
-          : { id: ownId ?? randomUUID(), createdAt: now, place: -1, delivered: flag(!rings) };
+      const fresh = {
+        id: ownId ?? randomUUID(),
+        createdAt: now,
+        place: -1,
+        delivered: flag(!rings),
+      };
+      const hasRoom = earlier && earlier.place + theirs.length < LIMITS.tasksPerMove;
+      // New work always rings, so it joins no notification that has rung already.
+      const wouldSilence = kind === "assignment" && earlier?.delivered !== fresh.delivered;
+      const { id, createdAt, place, delivered } = hasRoom && !wouldSilence ? earlier : fresh;
       theirs.forEach(({ event, subject, detail = null }, index) =>
         rows.push({
           ...{ userId, createdAt, id, place: place + 1 + index, senderId, delivered },

@@ -55,7 +55,9 @@ function noticesFor({ before, after }: SavedTask, managerId?: string): Notice[] 
   // A new assignee reads the whole task, so they need no word of what changed in it.
   const assigneeId = handedOver ? null : after.assigneeId;
   const concerned = [assigneeId, after.creatorId, managerId ?? null];
-  add(concerned, planEvents(before, after), after.blockedReason ?? undefined);
+  for (const event of planEvents(before, after)) {
+    add(concerned, [event], (event === "blocked" && after.blockedReason) || undefined);
+  }
   add([assigneeId], assigneeEvents(before, after));
   return notices;
 }
@@ -100,7 +102,7 @@ export async function notifyOfTasks(change: Change, saved: SavedTask[]): Promise
     ({ before, after }) => before?.assigneeId !== after.assigneeId || after.stage === Stage.Deleted
   );
   const formerIds = uniq(compact(were(lost).map(task => task.assigneeId)));
-  if (formerIds.length > 0) change.announce({ topic: "inbox", to: formerIds });
+  if (formerIds.length > 0) change.announce({ topic: "inbox", lineOf: formerIds });
 
   for (const { before, after } of changing("dueAt")) {
     const [userId, { number }] = [before?.assigneeId, after];

@@ -176,5 +176,6 @@ export async function updateUser(
   rescoped = union(rescoped, await viewersOfTasksWith(tx, id, parts));
   await resetScopes(tx, rescoped);
   for (const topic of TOPICS) change.announce({ topic, to: rescoped, lineOf: [id] });
+  change.announce({ topic: "inbox", to: rescoped });
   return user;
 }

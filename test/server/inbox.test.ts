@@ -233,3 +233,27 @@ test("the inbox keeps 30 days whatever the clock does meanwhile, and large moves
   expect(sizes((await carl.get("/notifications")).items)).toEqual([1, 500]);
   expect(sizes(await carl.all("/notifications"))).toEqual([1, 500, 500]);
 });
+
+test("only word of a block quotes its reason", async () => {
+  const { server, lead, picker, path } = await withTask();
+  await picker.patch(path, { status: "in_progress" });
+  await picker.patch(path, { status: "blocked", blockedReason: "No forklift" });
+  server.advance(2 * MINUTE);
+  await picker.patch(path, { dueAt: server.in(DAY) });
+  expect((await updates(lead)).map(one => one.body)).toEqual(["Sweep", "Sweep: No forklift"]);
+});
+
+test.for(["task", "picker"])(
+  "a lead's open inbox is told when the %s leaves the team",
+  async moved => {
+    const { server, admin, lead, picker, otherLead, otherPicker, path } = await withTask();
+    await picker.patch(path, { status: "cancelled" });
+    await server.restart();
+    const live = await openLive(server.url, lead, { inbox: true });
+    expect(await inbox(lead)).toHaveLength(1);
+    if (moved === "task") await admin.patch(path, { assigneeId: otherPicker.id });
+    else await admin.patch(`/admin/users/${picker.id}`, { managerId: otherLead.id });
+    await eventually(() => expect(live.topics()).toContain("inbox"));
+    expect(await inbox(lead)).toEqual([]);
+  }
+);

@@ -222,3 +222,23 @@ test("bad fields and assignees who are not the owner's are refused, with the cau
   });
   await expect(edit).rejects.toThrow(/403.*its owner/);
 });
+
+test("a routine's task rings, also within a minute of one that has rung", async () => {
+  const { server, picker, setUp, runAt } = await withRoutines("2027-03-10T07:00:00Z");
+  const live = await openLive(server.url, picker, { register: true });
+  await setUp();
+  await runAt("2027-03-10T07:00:05Z");
+  await eventually(() => expect(live.notifications()).toHaveLength(1));
+  live.say({ type: "received", id: live.notifications()[0].id });
+  const waiting = server.context.db
+    .selectFrom("notifications")
+    .selectAll()
+    .where("delivered", "=", 0);
+  await eventually(async () => expect(await waiting.execute()).toEqual([]));
+
+  await setUp({ title: "Mop" });
+  await runAt("2027-03-10T07:00:35Z");
+  await eventually(() =>
+    expect(live.notifications().map(one => one.body)).toEqual(["Sweep", "Mop"])
+  );
+});
