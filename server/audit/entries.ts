@@ -6,10 +6,11 @@ import { contains, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { isoTime } from "../db/isoTime";
 
-const NEWEST_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
-
-/** This order stays right if the clock steps, but is quick only for the whole log or one record. */
+/** This order stays right if the clock steps. */
 const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
+
+/** For a period of the whole log, which can only be found by its times. */
+const LATEST_TIME_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 
 /** A search shows the entries of this many tasks, the newest that match. */
 const MOST_TASKS_FOUND = 200;
@@ -53,7 +54,7 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));
 
-  const sorting = filter.entityId || isWholeLog ? LAST_WRITTEN_FIRST : NEWEST_FIRST;
+  const sorting = index === "audit_by_time" && !isWholeLog ? LATEST_TIME_FIRST : LAST_WRITTEN_FIRST;
   return readPage(query, sorting, filter, ({ seq, deviceId, displayName, ...row }) => ({
     ...row,
     actor: { id: row.actorId, displayName: displayName ?? "" },

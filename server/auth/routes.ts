@@ -19,7 +19,7 @@ import {
   signOut,
 } from "./sessions";
 
-export const authRoutes: Routes = (app, context) => {
+export const authRoutes: Routes = async (app, context) => {
   const config = { access: "public" } as const;
   const sessionFor = async (grant: Grant): Promise<Session> => ({
     accessToken: accessTokenFor(app, context, grant),
@@ -67,5 +67,5 @@ export const authRoutes: Routes = (app, context) => {
     async ({ body }, reply) => reply.code(204).send(await signOut(context, body.refreshToken))
   );
 
-  repeat(app, "17 * * * *", lapsedSessionCleaner(context));
+  repeat(app, "17 * * * *", await lapsedSessionCleaner(context));
 };

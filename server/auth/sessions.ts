@@ -12,10 +12,11 @@ import { recordLockout } from "./lockout";
 import { isPassword } from "./passwordHash";
 import { accountWith } from "../people/accountWith";
 
-const HALF_HOUR_MS = 1_800_000;
 const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
-/** Lapsed sign-ins are cleared within hours, so one that seems this long past points to the clock. */
-const LONGEST_CREDIBLE_LAPSE_MS = 31 * 24 * 3_600_000;
+/** Lapsed sign-ins are cleared after a day, so one that seems this long past points to the clock. */
+const LONGEST_CREDIBLE_LAPSE_MS = 2 * 24 * 3_600_000;
+/** The cleaner runs every hour, and believes the clock once it has held for this many runs. */
+export const RUNS_UNTIL_BELIEVED = 24;
 
 /** One device's sign-in. Each refresh moves it on a generation. */
 export interface Grant {
@@ -164,16 +165,27 @@ export async function signOutEverywhere(
 }
 
 /**
- * Makes the hourly job that clears lapsed sign-ins. It goes by the time of its previous run, and
- * only if that was a good while ago, so that a clock that is briefly ahead ends none.
+ * Makes the hourly job that clears lapsed sign-ins. It goes by the earliest time of its last day's
+ * runs, so that a clock that is ahead for less than a day ends none. A start may come with the
+ * wrong clock, so the audit log's latest time stands in for the runs before it.
  */
-export function lapsedSessionCleaner({ db, clock }: ServerContext): () => Promise<void> {
-  let previousRun = clock();
+export async function lapsedSessionCleaner({
+  db,
+  clock,
+}: ServerContext): Promise<() => Promise<void>> {
+  const logged = await db
+    .selectFrom("audit")
+    .select("at")
+    .orderBy("seq", "desc")
+    .limit(1)
+    .execute();
+  let times = logged.map(entry => entry.at);
   return async () => {
-    const lapsedBy = previousRun;
-    previousRun = clock();
-    if (previousRun - lapsedBy < HALF_HOUR_MS) return;
-    await db.deleteFrom("sessions").where("expiresAt", "<=", lapsedBy).execute();
-    await db.deleteFrom("attempts").where("expiresAt", "<=", lapsedBy).execute();
+    times = [...times.slice(-RUNS_UNTIL_BELIEVED), clock()];
+    await db
+      .deleteFrom("sessions")
+      .where("expiresAt", "<=", Math.min(...times))
+      .execute();
+    await db.deleteFrom("attempts").where("expiresAt", "<=", clock()).execute();
   };
 }

@@ -1,11 +1,11 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { lapsedSessionCleaner } from "../../server/auth/sessions";
+import { RUNS_UNTIL_BELIEVED, lapsedSessionCleaner } from "../../server/auth/sessions";
 import { repeat } from "../../server/http/jobs";
 import { REQUESTS_PER_MINUTE } from "../../server/http/rateLimits";
 import { issueLink } from "../../server/passwords/resetLinks";
 import { ADMIN, connect } from "../support/client";
 import { eventually } from "../support/liveSocket";
-import { DAY, HOUR, MINUTE, startServer } from "../support/testServer";
+import { DAY, HOUR, MINUTE, startCompany, startServer } from "../support/testServer";
 
 const YEAR = 365 * DAY;
 
@@ -53,30 +53,31 @@ test("a step back does not lengthen a lockout", async () => {
   expect(await attempt(ADMIN.password)).toBe(200);
 });
 
-test("a clock that is a year ahead for a while signs nobody out", async () => {
+test.for([63, 365])("a clock that is %i days ahead for a shift signs nobody out", async days => {
   const server = await startServer();
   const [active, idle] = [await server.signIn(ADMIN), await server.signIn(ADMIN)];
-  const clean = lapsedSessionCleaner(server.context);
-  server.advance(YEAR);
-  await clean();
+  server.advance(days * DAY);
+  await server.restart();
+  const clean = await lapsedSessionCleaner(server.context);
+  for (let hour = 0; hour < 8; hour++) {
+    await clean();
+    server.advance(HOUR);
+  }
   expect(await refresh(server, active)).toMatchObject({
     status: 503,
     body: { code: "clock_in_doubt" },
   });
-  server.advance(MINUTE);
-  await clean();
-  server.advance(-YEAR);
+  server.advance(-days * DAY);
   await clean();
   for (const device of [active, idle]) expect((await refresh(server, device)).status).toBe(200);
 });
 
-test("if the year has really passed, sign-ins end an hour later", async () => {
+test("if the year has really passed, sign-ins end a day later", async () => {
   const server = await startServer();
   const admin = await server.signIn(ADMIN);
   server.advance(YEAR);
-  const clean = lapsedSessionCleaner(server.context);
-  server.advance(HOUR);
-  await clean();
+  const clean = await lapsedSessionCleaner(server.context);
+  for (let run = 0; run <= RUNS_UNTIL_BELIEVED; run++) await clean();
   expect((await refresh(server, admin)).status).toBe(401);
 });
 
@@ -91,12 +92,32 @@ test("a token or a reset link from a year ahead does not last that year", async 
   expect((await refresh(server, admin)).status).toBe(200);
 });
 
-test("an entry written a year ahead does not stay on top of the audit log", async () => {
+test("an entry written a year ahead does not stay on top of the audit log, filtered or not", async () => {
   const server = await startServer();
   const admin = await server.signIn(ADMIN);
+  const work = async (person, name) => {
+    await person.post("/admin/teams", { name });
+    await person.post("/tasks", { title: `Sweep ${name}` });
+  };
   server.advance(YEAR);
-  await server.signIn(ADMIN);
+  await work(await server.signIn(ADMIN), "Packing");
   server.advance(-YEAR);
-  await admin.post("/admin/teams", { name: "Picking" });
-  expect((await admin.get("/audit")).items[0]).toMatchObject({ action: "team.create" });
+  await work(admin, "Picking");
+  const byAdmin = `actorId=${admin.id}`;
+  const dated = `${byAdmin}&from=${server.in(-DAY)}`;
+  for (const filter of ["", byAdmin, dated, "entityType=team", "entityType=task", "q=sweep"]) {
+    const names = (await admin.all(`/audit?limit=1&${filter}`)).map(entry => entry.entityName);
+    expect(names[0], filter).toMatch(/Picking/);
+    expect(names.join(), filter).toMatch(/Packing/);
+  }
+});
+
+test("a notification from a year ahead can be marked as read", async () => {
+  const { server, lead, picker } = await startCompany();
+  server.advance(YEAR);
+  await (await server.signIn(lead)).post("/tasks", { title: "Sweep", assigneeId: picker.id });
+  server.advance(-YEAR);
+  expect((await picker.get("/notifications/unread")).count).toBe(1);
+  await picker.post("/notifications/read");
+  expect((await picker.get("/notifications/unread")).count).toBe(0);
 });

@@ -5,6 +5,7 @@ import { createIssueTables } from "./001/issues";
 import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
+import { orderAuditByWriting } from "./002/auditOrder";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
 import { addInbox } from "./002/inbox";
@@ -37,6 +38,7 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     addIssueProgress,
     updateNotionQueue,
     addNotionOrigin,
+    orderAuditByWriting,
     addListIndexes,
   ],
 };
