@@ -4,6 +4,7 @@ import { loadAsync } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 import { FONT_FILES } from "./src/components/shell/fontFiles";
+import { fetchLaterRoutesSoon } from "./src/components/shell/LaterScript";
 import { webRoutes } from "./src/components/shell/webRoutes";
 import { restoreSignIn } from "./src/store/session/signIn";
 
@@ -16,4 +17,5 @@ void restoreSignIn().then(() => {
   // `AppFrame` goes on without them if they fail.
   loadAsync(FONT_FILES).catch(() => {});
   registerRootComponent(WebApp);
+  fetchLaterRoutesSoon();
 });

@@ -23,6 +23,11 @@ async function fetchLaterRoutes(): Promise<void> {
   }
 }
 
+/** Fetches the second script once the first screen is up, so that every page opens at once, offline too. */
+export function fetchLaterRoutesSoon(): void {
+  setTimeout(fetchLaterRoutes, FETCH_REST_AFTER_MS);
+}
+
 /** Draws something from the web build's second script, or a page that waits for that script. */
 export function LaterScript({
   children,
@@ -50,5 +55,3 @@ export function LaterScript({
     </FormPage>
   );
 }
-
-setTimeout(fetchLaterRoutes, FETCH_REST_AFTER_MS);
