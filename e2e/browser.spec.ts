@@ -72,6 +72,20 @@ test("an admin form asks before any way out, also when it was opened by its addr
   await expect(page).toHaveURL(/users$/);
 });
 
+test("a screen that has not been opened yet opens offline, since its script is fetched unasked", async ({
+  company: { lead },
+  device,
+}) => {
+  const page = await device(lead);
+  await page.reload();
+  await page.waitForFunction(() =>
+    performance.getEntriesByType("resource").some(file => file.name.includes("laterRoutes"))
+  );
+  await page.context().setOffline(true);
+  await button(page, "Profile").click();
+  await expect(button(page, "Sign out")).toBeVisible();
+});
+
 test("screens whose script could not be fetched open by themselves once the connection is back", async ({
   company: { lead },
   device,
