@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { inThousands } from "../../../domain/text";
@@ -59,7 +59,11 @@ function CountTile({ tile, counts }: { tile: DashboardTile; counts: Dashboard })
 }
 
 /** Each number opens exactly the tasks that it counts. */
-export function CountTiles({ counts }: { counts: Dashboard }): ReactElement {
+export const CountTiles = memo(function CountTiles({
+  counts,
+}: {
+  counts: Dashboard;
+}): ReactElement {
   return (
     <Plate style={styles.plate}>
       {DASHBOARD_TILES.map(tile => (
@@ -67,7 +71,7 @@ export function CountTiles({ counts }: { counts: Dashboard }): ReactElement {
       ))}
     </Plate>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plate: { flexDirection: "row", flexWrap: "wrap" },

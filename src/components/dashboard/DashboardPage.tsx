@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { isSuperadmin, leadsPeople } from "../../../domain/roles";
 import { mayCreateTasks } from "../../../domain/tasks";
@@ -27,7 +27,7 @@ import { NextUp } from "./NextUp";
 import { RunningLate } from "./RunningLate";
 
 /** What needs this person. With room, news and decisions stand beside the tasks. */
-function DashboardSections(): ReactElement {
+const DashboardSections = memo(function DashboardSections(): ReactElement {
   const leads = leadsPeople(useViewer());
   const halves = useHasColumns();
   const room = usePageRoom();
@@ -62,7 +62,7 @@ function DashboardSections(): ReactElement {
       </Column>
     </PageRoom>
   );
-}
+});
 
 export function DashboardPage(): ReactElement {
   const viewer = useViewer();

@@ -1,12 +1,16 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { useLargeText } from "../ui/useLargeText";
 
 /** With large text, one that `floats` keeps only its icon, or it would hide a whole row. */
-export function NewTaskButton({ floats }: { floats?: boolean }): ReactElement {
+export const NewTaskButton = memo(function NewTaskButton({
+  floats,
+}: {
+  floats?: boolean;
+}): ReactElement {
   const Button = useLargeText() && floats ? IconButton : ActionButton;
   return (
     <Button kind="primary" icon="plus" label="New task" onPress={() => router.push("/task/new")} />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { useViewer } from "../../store/session/signIn";
 import { RADIUS } from "../../theme";
 import { Bell } from "../inbox/Bell";
@@ -9,7 +9,7 @@ import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 
 /** What ends the heading of every tab. */
-export function HeadingButtons(): ReactElement {
+export const HeadingButtons = memo(function HeadingButtons(): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -27,7 +27,7 @@ export function HeadingButtons(): ReactElement {
       </Tappable>
     </>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   initials: { fontSize: 15, lineHeight: 20 },

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, memo, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";
 import type { Task } from "../../../domain/schemas/tasks";
 import { useReadWhileOpen } from "../../hooks/useInbox";
@@ -21,10 +21,32 @@ import { RoutineTaskFacts, TaskFacts, TaskFootnote, TaskTitle } from "./TaskFact
 import { TaskHistory } from "./TaskHistory";
 import { useTaskChoices } from "./useTaskChoices";
 
+/** Drawn again only when the task changes, and not as it is fetched or a sheet opens over it. */
+const TaskBody = memo(function TaskBody({ task }: { task: Task }): ReactElement {
+  const leads = leadsPeople(useViewer());
+  return (
+    <>
+      <TaskTitle task={task} />
+      {leads && task.routineId ? (
+        <RoutineTaskFacts task={task} routineId={task.routineId} />
+      ) : (
+        <TaskFacts task={task} />
+      )}
+      {!!task.description && (
+        <RaisedCard>
+          <LinkedText>{task.description}</LinkedText>
+        </RaisedCard>
+      )}
+      <TaskFootnote task={task} />
+      <Discussion type="task" id={task.id} title={task.title} />
+      <TaskHistory id={task.id} />
+    </>
+  );
+});
+
 function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
   const { queries } = useUserSession().cache;
   useReadWhileOpen({ taskId: task.id });
-  const leads = leadsPeople(useViewer());
   const [blocking, setBlocking] = useState<Task>();
   const { usual, other } = useTaskChoices(task, () => setBlocking(task));
   return (
@@ -44,20 +66,7 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
     >
       <ScrollBody gap="md" onRefresh={() => queries.refetchQueries({ type: "active" })}>
         <AsOf query={read} />
-        <TaskTitle task={task} />
-        {leads && task.routineId ? (
-          <RoutineTaskFacts task={task} routineId={task.routineId} />
-        ) : (
-          <TaskFacts task={task} />
-        )}
-        {!!task.description && (
-          <RaisedCard>
-            <LinkedText>{task.description}</LinkedText>
-          </RaisedCard>
-        )}
-        <TaskFootnote task={task} />
-        <Discussion type="task" id={task.id} title={task.title} />
-        <TaskHistory id={task.id} />
+        <TaskBody task={task} />
       </ScrollBody>
       {blocking && <BlockedSheet task={blocking} onClose={() => setBlocking(undefined)} />}
     </PushedPage>

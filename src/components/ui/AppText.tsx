@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, memo } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { isolated } from "../../../domain/text";
 import { TYPE, type TextKind } from "../../theme";
@@ -28,7 +28,7 @@ function inReadingOrder(line: ReactNode, kind: TextKind): ReactNode {
   return TITLE_KINDS.includes(kind) ? line : line.replace(BEFORE_FIRST_ENGLISH_WORD, isolated);
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   kind = "body",
   tone = "text",
   centered,
@@ -46,7 +46,7 @@ export function AppText({
       {inReadingOrder(children, kind)}
     </Text>
   );
-}
+});
 
 /** The title over a card or a group of fields. */
 export function SectionLabel({

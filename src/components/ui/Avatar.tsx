@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { AVATAR_COLOURS, RADIUS, type Tone } from "../../theme";
 import { AppText } from "./AppText";
@@ -24,7 +24,12 @@ function colourOf(name: string): string | undefined {
 }
 
 /** A person's initials on a rounded square. Decorative: their name stands beside it. */
-export function Avatar({ name, tone, size = 40, connected }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  tone,
+  size = 40,
+  connected,
+}: AvatarProps): ReactElement {
   const styles = useStyles();
   const fills = useFills();
   const { tint } = usePalette();
@@ -50,7 +55,7 @@ export function Avatar({ name, tone, size = 40, connected }: AvatarProps): React
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   square: { alignItems: "center", justifyContent: "center" },

@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import { type Ink, useInks } from "./themed";
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** A Feather icon in a fixed box. Decorative: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = "text",
+}: IconProps): ReactElement {
   const ink = useInks()[tone];
   return (
     <Text
@@ -24,6 +28,6 @@ export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactElemen
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ glyph: { fontFamily: Feather.getFontFamily(), flexShrink: 0 } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, type Tone } from "../../theme";
 import { AppText } from "./AppText";
@@ -11,7 +11,7 @@ interface PillProps {
   icon?: Glyph;
 }
 
-export function Pill({ label, tone = "quiet", icon }: PillProps): ReactElement {
+export const Pill = memo(function Pill({ label, tone = "quiet", icon }: PillProps): ReactElement {
   return (
     <View style={[styles.pill, useTints()[tone]]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
@@ -20,7 +20,7 @@ export function Pill({ label, tone = "quiet", icon }: PillProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

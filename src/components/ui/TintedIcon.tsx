@@ -1,11 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../../theme";
 import { type Glyph, Icon } from "./Icon";
 import { useTints } from "./themed";
 
 /** An icon on a rounded square of its own tone. Decorative: words stand beside it. */
-export function TintedIcon({
+export const TintedIcon = memo(function TintedIcon({
   icon,
   tone = "brand",
   size = 40,
@@ -25,6 +25,6 @@ export function TintedIcon({
       <Icon name={icon} tone={tone} size={Math.round(size * 0.46)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ square: { alignItems: "center", justifyContent: "center" } });
