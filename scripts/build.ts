@@ -33,7 +33,7 @@ function buildIfStale(part: string, inputs: string[], settings: string, build: (
 
 buildIfStale("server", ["server"], "", () =>
   buildSync({
-    entryPoints: ["server/cli/cli.ts"],
+    entryPoints: { cli: "server/cli/cli.ts", readThread: "server/db/readThread.mjs" },
     outdir: "dist/server",
     outExtension: { ".js": ".mjs" },
     bundle: true,

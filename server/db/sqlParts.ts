@@ -30,3 +30,11 @@ export function through<Table extends keyof Tables>(table: Table, index: string)
   const hinted = sql.raw(`${table} /* indexed by ${index} */`);
   return { toOperationNode: () => hinted.toOperationNode() } as unknown as Table;
 }
+
+/**
+ * Always holds. It lets the embedded store interrupt a long read as it goes through this column of
+ * whole numbers, so it must be the first condition that a row is put to.
+ */
+export function pacedBy(column: string): Condition {
+  return sql.raw(`true /* paced by ${column} */`);
+}

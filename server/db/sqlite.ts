@@ -6,6 +6,8 @@ import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from "kyse
 import { LRUCache } from "lru-cache";
 import { CATCH_UP, type ChangeEvent } from "./changeEvents";
 import { checkpointsFor } from "./checkpoints";
+import { longReadsFor } from "./longReads";
+import { toSqliteSyntax, withListsAsJson, withTimeChecks } from "./sqliteSyntax";
 import type { Store } from "./store";
 import { guardFiles } from "./storeGuard";
 import type { Tables } from "./tables";
@@ -21,18 +23,6 @@ class AtomicMigrations extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
-}
-
-function toSqliteSyntax(statement: string): string {
-  // A deferred transaction fails, instead of waiting, when another process is writing.
-  if (statement === "begin") return "begin immediate";
-  return statement
-    .replace(/\/\* (indexed by \w+) \*\//g, "$1")
-    .replaceAll("= any(?)", "in (select value from json_each(?))");
-}
-
-function withListsAsJson(parameters: readonly unknown[]): unknown[] {
-  return parameters.map(value => (Array.isArray(value) ? JSON.stringify(value) : value));
 }
 
 type AroundWrite = <Result>(write: () => Result) => Result;
@@ -110,7 +100,8 @@ export function openSqlite(dataDir: string): Store {
   };
   const statements = new LRUCache<string, SqliteStatement>({
     max: 200,
-    memoMethod: text => forKysely(database.prepare(toSqliteSyntax(text)), aroundWrite),
+    memoMethod: text =>
+      forKysely(database.prepare(withTimeChecks(toSqliteSyntax(text))), aroundWrite),
   });
   const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
@@ -122,6 +113,7 @@ export function openSqlite(dataDir: string): Store {
     dialect: "sqlite",
     db,
     transact: work => db.transaction().execute(work),
+    readLong: longReadsFor(db, database, checkInPlace),
     announce,
     onEvent: listener => bus.on("event", listener),
     checkInPlace,

@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import type { Compilable, Kysely } from "kysely";
 import type { ChangeEvent } from "./changeEvents";
 import type { Tables } from "./tables";
 
@@ -14,6 +14,8 @@ export interface Store {
    * Use only `tx` inside, and wait for nothing but queries.
    */
   transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** For a read that may walk many rows, each of which meets `pacedBy`. It holds nobody else up. */
+  readLong<Row>(query: Compilable<Row>): Promise<Row[]>;
   /** Tells every server process, this one included. */
   announce(events: ChangeEvent[]): void;
   onEvent(listener: (event: ChangeEvent) => void): void;

@@ -11,12 +11,13 @@ import { isBelow } from "../people/lines";
  * Who sees a task. It holds for a deleted task too, so callers also name a stage. A statement that
  * has already looked up whether the assignee is the viewer or under them passes `isInTeam`.
  */
-export function inScopeOf(
-  viewer: Actor,
-  isInTeam: Condition = isBelow("tasks.assigneeId", viewer.id, "orSelf")
-): Condition {
+export function inScopeOf(viewer: Actor, isInTeam?: Condition): Condition {
   if (isSuperadmin(viewer)) return sql`true`;
-  return sql`(tasks."creatorId" = ${viewer.id} or ${isInTeam})`;
+  const isCreator = sql`tasks."creatorId" = ${viewer.id}`;
+  // The cheaper test goes first.
+  return isInTeam
+    ? sql`(${isInTeam} or ${isCreator})`
+    : sql`(${isCreator} or ${isBelow("tasks.assigneeId", viewer.id, "orSelf")})`;
 }
 
 export function visibleTo(viewer: Actor): Condition {

@@ -12,6 +12,7 @@ import {
   BY_ASSIGNEE_AND_FINISH,
   type TaskSearch,
   byAssignee,
+  conditionsWithin,
   inBatches,
   indexBy,
   namesOneAssignee,
@@ -28,11 +29,20 @@ function nameOf(stage: Stage): keyof TaskCount {
   return stage === Stage.Finished ? "finished" : "unfinished";
 }
 
+function indexToCount(search: TaskSearch): string {
+  const conditions = conditionsWithin(search);
+  if (conditions.some(one => one.finishedFrom)) return BY_ASSIGNEE_AND_FINISH;
+  const testsTasks = conditions.some(({ assigneeId, under, ...ofTask }) =>
+    Object.values(ofTask).some(value => value !== undefined)
+  );
+  // The index by revision holds nothing to filter by, and so is a third of the size.
+  return indexBy("assignee", search.stage, testsTasks ? "due" : "revision");
+}
+
 /** The sources of a list, but with no task in two of them. */
 async function* disjointSources(search: TaskSearch): AsyncGenerator<TaskSource> {
-  const { context, viewer, all, stage } = search;
-  const hasPeriod = all.some(one => one.finishedFrom);
-  const index = hasPeriod ? BY_ASSIGNEE_AND_FINISH : indexBy("assignee", stage, "due");
+  const { context, viewer, stage } = search;
+  const index = indexToCount(search);
   const only = namesOneAssignee(search)
     ? throughIndex(search, index)
     : await throughTitles(search, Math.min(viewer.reach, FEW_MATCHES));
@@ -55,10 +65,8 @@ export async function countTasks(
   const counts = { unfinished: 0, finished: 0 };
   for (const stage of stagesFor(all)) {
     for await (const source of disjointSources({ context, viewer, all, stage })) {
-      const { count } = await source
-        .select(sql<number>`count(*)`.as("count"))
-        .executeTakeFirstOrThrow();
-      counts[nameOf(stage)] += count;
+      const [row] = await context.store.readLong(source.select(sql<number>`count(*)`.as("count")));
+      counts[nameOf(stage)] += row?.count ?? 0;
     }
   }
   return counts;

@@ -5,7 +5,7 @@ import { type TaskFilter, conditionsOf } from "../../domain/taskFilter";
 import { isStillLogged } from "../db/auditMarks";
 import { latestEntry } from "../db/change";
 import { type Sorting, decodeCursor, encodeCursor } from "../db/paging";
-import { type Condition, allOf, through } from "../db/sqlParts";
+import { type Condition, allOf, pacedBy, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
@@ -75,19 +75,18 @@ async function changes(
     ...conditionsOf(request, viewer.id).map(one => meets(one, viewer.calendar)),
   ]);
 
+  const isLater: Condition = sql`tasks.revision > cast(${position} as bigint)`;
   const changed = Object.values(Stage).map(stage =>
     db
       .selectFrom(through("tasks", "tasks_by_revision"))
-      .where(
-        allOf([atStage(stage), sql`tasks.revision > cast(${position} as bigint)`, followed, seen])
-      )
+      .where(allOf([pacedBy("tasks.number"), atStage(stage), isLater, followed, seen]))
   );
-  const rows = await withPeople(
-    tasksNumbered(db, mergedKeys(db, changed, OLDEST_CHANGE_FIRST, limit))
-  )
-    .select(sql<unknown>`${matches}`.as("kept"))
-    .orderBy("tasks.revision")
-    .execute();
+  const chosen = tasksNumbered(db, mergedKeys(db, changed, OLDEST_CHANGE_FIRST, limit));
+  const rows = await context.store.readLong(
+    withPeople(chosen)
+      .select(sql<unknown>`${matches}`.as("kept"))
+      .orderBy("tasks.revision")
+  );
   const sent = rows.slice(0, limit);
   const more = rows.length > limit;
   const reached = sent.at(-1)?.revision ?? position;

@@ -116,7 +116,7 @@ export async function pageOfTasks(
   }
   if (sources.length === 0) return { rows: [] };
   const chosen = tasksNumbered(context.db, mergedKeys(context.db, sources, sorting, limit));
-  const rows = await sorted(withPeople(chosen), sorting).execute();
+  const rows = await context.store.readLong(sorted(withPeople(chosen), sorting));
   return { rows: rows.slice(0, limit), last: rows.length > limit ? rows[limit - 1] : undefined };
 }
 

@@ -4,7 +4,7 @@ import { isSuperadmin } from "../../domain/roles";
 import type { TaskConditions } from "../../domain/taskFilter";
 import { FINISHED, UNFINISHED } from "../../domain/tasks";
 import type { ServerContext } from "../db/context";
-import { type Condition, allOf, through } from "../db/sqlParts";
+import { type Condition, allOf, pacedBy, through } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import { Stage } from "../db/tables";
 import type { Viewer } from "../http/routes";
@@ -25,14 +25,17 @@ export interface TaskSearch {
 export type SortedBy = "due" | "revision";
 export type PeopleQuery = Expression<{ id: string }>;
 
-function matching({ viewer, all, stage }: TaskSearch, assignee?: string): Condition {
+/** Leaves out a status that the stage implies, since testing it would double the time of a long walk. */
+export function conditionsWithin({ all, stage }: TaskSearch): TaskConditions[] {
   const ofStage = stage === Stage.Finished ? FINISHED : UNFINISHED;
-  const tests = all.map(one => {
-    // Testing for a status that the stage already implies would double the time of a long walk.
-    const isImplied = ofStage.every(status => one.status?.includes(status));
-    return meets(isImplied ? { ...one, status: undefined } : one, viewer.calendar, assignee);
-  });
-  return allOf([atStage(stage), ...tests]);
+  return all.map(one =>
+    ofStage.every(status => one.status?.includes(status)) ? { ...one, status: undefined } : one
+  );
+}
+
+function matching(search: TaskSearch, assignee?: string): Condition {
+  const tests = conditionsWithin(search).map(one => meets(one, search.viewer.calendar, assignee));
+  return allOf([pacedBy("tasks.number"), atStage(search.stage), ...tests]);
 }
 
 function visibleIn(tasks: TaskSource, search: TaskSearch): TaskSource {

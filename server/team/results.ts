@@ -53,7 +53,7 @@ async function* finishedWork(
     .groupBy(sql`people.id`);
   const size = Math.ceil(PERSON_DAYS_PER_BATCH / days);
   for await (const batch of inBatches(context.db, people, size))
-    yield await query.where(batch).execute();
+    yield await context.store.readLong(query.where(batch));
 }
 
 function blankDay({ date, from, to }: LocalDay): DayResults {
