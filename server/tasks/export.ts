@@ -9,7 +9,7 @@ import type { Viewer } from "../http/routes";
 import { ORDERS, type SortKey, pageOfTasks } from "./list";
 import type { NamedTaskRow } from "./records";
 
-const ROWS_PER_READ = 500;
+const ROWS_PER_READ = 250;
 
 function timing({ status, dueAt, finishedAt }: NamedTaskRow): string | null {
   const late = wasLate(status, dueAt, finishedAt);
