@@ -165,7 +165,7 @@ export const TARGET = 48;
 export const TALL_TARGET = 58;
 
 /** How wide content grows on a tablet or desktop. */
-export const WIDTH = { dialog: 420, sheet: 560, page: 760, board: 1240 } as const;
+export const WIDTH = { dialog: 420, sheet: 560, page: 760, wide: 1240 } as const;
 
 /** The window's width from which the desk layout applies, and the widths of its parts. */
 export const DESK = { from: 900, wideFrom: 1200, slimRail: 96, rail: 224, detail: 440 } as const;

@@ -18,7 +18,7 @@ export default function SignedInTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <CoveredBottom value={isDesk ? bottom : 0}>
-      <ContentWidth value={isDesk ? "board" : "page"}>
+      <ContentWidth value={isDesk ? "wide" : "page"}>
         {leadsPeople(useViewer()) && <TeamTabReady />}
         <Tabs
           screenOptions={{ headerShown: false }}

@@ -65,7 +65,7 @@ export async function createIssue(
       createdAt: change.madeAt,
       updatedAt: now,
     })
-    .onConflict(clash => clash.column("id").doNothing())
+    .onConflict(taken => taken.column("id").doNothing())
     .executeTakeFirst();
   if (!added.numInsertedOrUpdatedRows) throw conflict("An issue with this id already exists");
   change.announce({ topic: "issues", lineOf: [actor.id] });
@@ -110,7 +110,7 @@ export async function bringInTeam(change: Change, id: string, teamId: string): P
   const added = await tx
     .insertInto("issueTeams")
     .values({ issueNumber: issue.number, teamId })
-    .onConflict(clash => clash.doNothing())
+    .onConflict(taken => taken.doNothing())
     .executeTakeFirst();
   if (added.numInsertedOrUpdatedRows) {
     const after = { teamId, team: { id: teamId, name: team.name } };

@@ -10,7 +10,7 @@ import { useCurrentTime } from "./useClock";
 
 /** Decoding the answer drops this mark, and without it Excel misreads accents. */
 const BYTE_ORDER_MARK = "\uFEFF";
-const PATIENCE_MS = 300_000;
+const EXPORT_TIMEOUT_MS = 300_000;
 
 /** Fetches a CSV file, and downloads it in a browser or shares it from a phone. */
 export function useCsvExport(name: string): { save: (call: Call<string>) => void; busy: boolean } {
@@ -18,7 +18,7 @@ export function useCsvExport(name: string): { save: (call: Call<string>) => void
   const fileName = `${name}-${lastDays(1, useCurrentTime())[0]?.date}.csv`;
   const { mutate, isPending, isIdle } = useMutation({
     async mutationFn(call: Call<string>) {
-      const text = await server.call({ ...call, timeoutMs: PATIENCE_MS });
+      const text = await server.call({ ...call, timeoutMs: EXPORT_TIMEOUT_MS });
       await saveCsv(fileName, text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text);
     },
     onError(error) {

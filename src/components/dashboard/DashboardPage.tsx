@@ -51,7 +51,7 @@ const DashboardSections = memo(function DashboardSections(): ReactElement {
       </Column>
     );
   return (
-    <PageRoom value={Math.min(room, WIDTH.board) / 2}>
+    <PageRoom value={Math.min(room, WIDTH.wide) / 2}>
       <Column gap="lg" style={styles.halves}>
         <Column gap="xs" grow>
           {leads ? news : tasks}

@@ -69,7 +69,7 @@ export function ListBesideDetail({
   return (
     <View style={styles.panes}>
       <View style={[styles.fill, !!id && !isDesk && styles.hidden]}>
-        <ContentWidth value={isDesk ? "board" : "page"}>
+        <ContentWidth value={isDesk ? "wide" : "page"}>
           <PageRoom value={id && isDesk ? room - DESK.detail : room}>{children}</PageRoom>
         </ContentWidth>
       </View>

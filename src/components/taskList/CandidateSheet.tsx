@@ -6,7 +6,7 @@ import type { Candidate } from "../../../domain/schemas/team";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useAssignees } from "../../hooks/usePeople";
 import { useViewer } from "../../store/session/signIn";
-import { awayWords, postWords, seenWords } from "../team/personWords";
+import { awayWords, postWords, lastSeenWords } from "../team/personWords";
 import { UncountedNotice } from "../team/UncountedNotice";
 import { AppText } from "../ui/AppText";
 import { Chip, ChipRow } from "../ui/chips";
@@ -89,7 +89,7 @@ export function CandidateSheet({
         renderPerson(person, {
           post: postWords(person, all),
           absence:
-            awayWords(person, now) ?? (isSilent(person) ? seenWords(person, now) : undefined),
+            awayWords(person, now) ?? (isSilent(person) ? lastSeenWords(person, now) : undefined),
         })
       }
     />

@@ -27,14 +27,14 @@ export function MoveBar({ chosen, sharing = false, onDone }: MoveBarProps): Reac
   const viewer = useViewer();
   const { move } = useTaskActions();
   const [sheet, setSheet] = useState<"move" | "share">();
-  const holders = new Set(chosen.map(task => task.assigneeId));
-  const holderId = (holders.size === 1 && [...holders][0]) || undefined;
-  const holder = useColleague(holderId ?? viewer.id);
+  const assigneeIds = new Set(chosen.map(task => task.assigneeId));
+  const fromId = (assigneeIds.size === 1 && [...assigneeIds][0]) || undefined;
+  const fromPerson = useColleague(fromId ?? viewer.id);
   // Opening a sheet sooner would swap its people under a finger.
   const findingTeam =
-    !!holderId && !holder.data && holder.fetchStatus === "fetching" && !holder.error;
-  const holdersManager = (holderId && holder.data?.manager) || undefined;
-  const nearbyManager = holderId === viewer.id ? viewer : holdersManager;
+    !!fromId && !fromPerson.data && fromPerson.fetchStatus === "fetching" && !fromPerson.error;
+  const theirManager = (fromId && fromPerson.data?.manager) || undefined;
+  const nearbyManager = fromId === viewer.id ? viewer : theirManager;
   const tasks = pluralize(chosen.length, "task");
   const none = chosen.length === 0;
   const shown = findingTeam || none ? undefined : sheet;
@@ -79,7 +79,7 @@ export function MoveBar({ chosen, sharing = false, onDone }: MoveBarProps): Reac
         <CandidateSheet
           title={`Move ${tasks} to`}
           nearbyManager={nearbyManager}
-          leftOutId={holderId}
+          leftOutId={fromId}
           renderPerson={(person, words) => (
             <CandidateRow person={person} {...words} onPress={() => moveTo(person)} />
           )}

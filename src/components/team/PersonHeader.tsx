@@ -15,7 +15,7 @@ import { Column, Row } from "../ui/layout";
 import { type Shortcut, ShortcutTiles } from "../ui/ShortcutTiles";
 import { AwaySheet } from "./AwaySheet";
 import { openNewTaskFor } from "./destinations";
-import { awayWords, seenWords } from "./personWords";
+import { awayWords, lastSeenWords } from "./personWords";
 
 interface PersonHeaderProps {
   person: KnownColleague;
@@ -57,7 +57,7 @@ export function PersonHeader({ person, onShareOut, onOpenTeam }: PersonHeaderPro
         <Column gap="hair" grow>
           <AppText kind="label">{compact([ROLE_NAMES[user.role], team?.name]).join(" · ")}</AppText>
           <AppText kind="smallStrong" tone={absence ? "warning" : connected ? "good" : "quiet"}>
-            {absence ?? seenWords(person, now)}
+            {absence ?? lastSeenWords(person, now)}
           </AppText>
         </Column>
       </Row>

@@ -20,7 +20,7 @@ export function timeOrDayWords(moment: string, now: number): string {
   return day === "today" ? momentWords(moment, now) : day;
 }
 
-export function seenWords(person: Presence, now: number): string {
+export function lastSeenWords(person: Presence, now: number): string {
   if (!person.lastSeenAt) return "Not seen yet";
   if (isConnected(person, now)) return "Connected";
   return `Last seen ${timeOrDayWords(person.lastSeenAt, now)}`;

@@ -17,7 +17,7 @@ import {
 } from "./countLinks";
 import { type Figure, loadFigures, resultFigures } from "./figures";
 import type { Period } from "./periods";
-import { awayWords, seenWords, timeOrDayWords } from "./personWords";
+import { awayWords, lastSeenWords, timeOrDayWords } from "./personWords";
 
 export interface Progress {
   link: CountLink;
@@ -81,7 +81,7 @@ function ownNews(report: Report, now: number, hasMostRoom: boolean): (News | und
     told(awayWords(report, now), own.open > 0 ? "warning" : "quiet"),
     told(own.oldestOverdueAt && lateWords(own.oldestOverdueAt, now), "danger"),
     counted(own.blocked, "blocked", "warning"),
-    told(!isThere && !isAway(report, now) && seenWords(report, now)),
+    told(!isThere && !isAway(report, now) && lastSeenWords(report, now)),
     told(isThere && hasMostRoom && "Most room", "good"),
   ]);
   return news.length > 0 ? news : [calmNews(report, now)];
