@@ -291,3 +291,30 @@ test("a finger holds the rows' order for a moment, and never their figures", asy
   await page.evaluate(timer => clearInterval(timer), touching);
   await expect.poll(() => namesTopDown(page)).toEqual(["Pia Picker", "Carl Colleague"]);
 });
+
+test("a long list on another tab does not follow every change, and is up to date when it is shown", async ({
+  company,
+  device,
+}) => {
+  const { lead, picker } = company;
+  const description = "Check each label. ".repeat(100);
+  for (let bay = 1; bay <= 20; bay++) await give(lead, picker, `Bay ${bay}`, { description });
+  const page = await openTeam(device, lead);
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await expect(page.getByRole("heading", { name: "20 tasks" })).toBeVisible();
+  await page.getByRole("tab", { name: "Team" }).click();
+
+  let fetches = 0;
+  page.on(
+    "request",
+    request => (fetches += request.url().endsWith("/tasks?view=unfinished&sort=due"))
+  );
+  for (let open = 21; open <= 26; open++) {
+    await give(lead, picker, `Bay ${open}`);
+    await expect(button(page, `Total: ${open} open`)).toBeVisible();
+  }
+  expect(fetches).toBeLessThan(3);
+
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await expect(page.getByRole("heading", { name: "26 tasks" })).toBeVisible();
+});

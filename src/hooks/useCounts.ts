@@ -12,8 +12,8 @@ import { type Read, useServerData } from "./useServerData";
 /** A task is overdue only once its due time has passed, not at it. */
 const JUST_AFTER_MS = 50;
 
-/** A row is about 600 bytes, so a busy team's list takes some 25 KB a second however long it is. */
-const REST_FOR_EACH_ROW_MS = 25;
+/** A row is about 600 bytes, so a busy team's list takes some 20 KB a second however long it is. */
+const REST_FOR_EACH_ROW_MS = 30;
 const REST_OF_RESULTS_MS = 1000;
 
 function useCounts<Counts extends Dashboard | Overview | TeamResults>(

@@ -6,7 +6,8 @@ import {
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
-import { useCallback, useMemo } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useMemo } from "react";
 import type { Paged } from "../../domain/schemas/common";
 import type { ReadCall, ReadKey } from "../api/call";
 import { ServerError, isUnanswered } from "../api/serverError";
@@ -49,11 +50,14 @@ export interface PagedRead<Item> extends Read<Item[]> {
   fetchNextPage: () => void;
 }
 
-function queryOptionsOf({ enabled, saved = true, inBackground, restMs }: ReadOptions): {
+function useQueryOptions({ enabled, saved = true, inBackground, restMs }: ReadOptions): {
   enabled?: boolean;
   meta: QueryMeta;
 } {
-  return { enabled, meta: { saved, inBackground, restMs } };
+  const { cache } = useUserSession();
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("focus", cache.catchUp), [navigation, cache]);
+  return { enabled, meta: { saved, inBackground, restMs, isInView: navigation.isFocused } };
 }
 
 function useProgress(
@@ -79,7 +83,7 @@ export function useServerData<Answer>(
   call: ReadCall<Answer>,
   options: ReadOptions = {}
 ): Read<Answer> {
-  const query = useQuery({ ...recordOptions(useUserSession(), call), ...queryOptionsOf(options) });
+  const query = useQuery({ ...recordOptions(useUserSession(), call), ...useQueryOptions(options) });
   const progress = useProgress(query);
   const { answer, refusal, editsSent = 0 } = query.data ?? {};
   const refused = useMemo(() => refusal && new ServerError(refusal.status, refusal), [refusal]);
@@ -112,7 +116,7 @@ export function usePagedList<Item>(
 ): PagedRead<Item> {
   const query = useInfiniteQuery({
     ...pagedOptions(useUserSession(), call),
-    ...queryOptionsOf(options),
+    ...useQueryOptions(options),
     placeholderData: (rows, last) =>
       last && withoutSearch(last.queryKey) === withoutSearch(call.key) ? rows : undefined,
   });

@@ -71,8 +71,9 @@ export function FigureCells({ line, ...look }: CellsProps & { line: Line }): Rea
   return (
     <View style={[styles.cells, look.layout === "stacked" && styles.wrapping]}>
       {inTable && <ProgressCell progress={line.progress} />}
-      {figures.map(figure => (
-        <FigureCell key={figure.label} figure={figure} {...look} />
+      {/* Keyed by place, so that another period changes each cell's words and mounts nothing. */}
+      {figures.map((figure, column) => (
+        <FigureCell key={column} figure={figure} {...look} />
       ))}
     </View>
   );

@@ -3,6 +3,7 @@ import { throttle } from "es-toolkit/function";
 import type { Topic } from "../../../domain/live";
 import { ServerError, isRejection } from "../../api/serverError";
 import { heldRowOf } from "./alwaysHeld";
+import { createRests } from "./rests";
 
 /** Polling makes up for change events that were lost. */
 export const POLL_EVERY_MS = 30_000;
@@ -17,6 +18,8 @@ export interface ReadCache {
   refresh: (...topics: Topic[]) => void;
   /** Calls the listener with the topics of each refresh. Returns how to stop. */
   onRefresh: (listener: (topics: ReadonlySet<Topic>) => void) => () => void;
+  /** For a screen that has come into view: its long reads follow changes slowly while it is not. */
+  catchUp: () => void;
   /** While deferred, refreshes are saved up, since each edit of a replay would otherwise cause one. */
   defer: (deferred: boolean) => void;
   /** For a change of scope: drops whatever is neither on screen nor always held, and fetches the rest. */
@@ -52,7 +55,7 @@ export function createReadCache(): ReadCache {
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   const changed = new Set<Topic>();
   const owed = new WeakSet<Query>();
-  const resting = new Map<Query, ReturnType<typeof setTimeout>>();
+  const rests = createRests(invalidate);
   let deferring = false;
   const closedReads = (): Query[] =>
     cache.getAll().filter(read => !read.getObserversCount() && !heldRowOf(read));
@@ -72,19 +75,6 @@ export function createReadCache(): ReadCache {
     }
   }
 
-  function invalidateOnceRested(read: Query): void {
-    if (resting.has(read)) return;
-    const restMs = Number(read.meta?.restMs ?? 0);
-    // A clock that has been set back must not prolong the rest.
-    const left = Math.min(restMs, read.state.dataUpdatedAt + restMs - Date.now());
-    if (left <= 0) return invalidate(read);
-    const timer = setTimeout(() => {
-      resting.delete(read);
-      invalidate(read);
-    }, left);
-    resting.set(read, timer);
-  }
-
   function refreshChanged(): void {
     if (deferring) return;
     const topics = new Set(changed);
@@ -92,14 +82,14 @@ export function createReadCache(): ReadCache {
     cache
       .getAll()
       .filter(read => topics.has(read.queryKey[0] as Topic))
-      .forEach(invalidateOnceRested);
+      .forEach(rests.after);
     for (const listener of listeners) listener(topics);
   }
   const flush = throttle(refreshChanged, BURST_MS, { signal: running.signal });
 
   const unsubscribe = cache.subscribe(({ type, query }) => {
     if (type === "updated" && query.state.fetchStatus === "idle" && owed.delete(query)) {
-      queueMicrotask(() => invalidateOnceRested(query));
+      queueMicrotask(() => rests.after(query));
     }
     if (type === "observerRemoved") {
       closedReads()
@@ -122,6 +112,7 @@ export function createReadCache(): ReadCache {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    catchUp: rests.review,
     defer(deferred) {
       deferring = deferred;
       if (!deferred && changed.size > 0) flush();
@@ -133,7 +124,7 @@ export function createReadCache(): ReadCache {
     close() {
       unsubscribe();
       running.abort();
-      resting.forEach(timer => clearTimeout(timer));
+      rests.stop();
       queries.clear();
     },
   };
