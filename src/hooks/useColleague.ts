@@ -1,7 +1,10 @@
+import type { ResultDays } from "../../domain/results";
+import type { DayResults, ResultsRow, TeamResults } from "../../domain/schemas/team";
+import { overviewCalls } from "../api/overview";
 import { ALWAYS_HELD } from "../store/cache/alwaysHeld";
+import { cachedAnswers } from "../store/cache/cachedAnswers";
 import { type KnownColleague, knownColleague } from "../store/cache/knownColleague";
 import { useUserSession } from "../store/session/signIn";
-import { overviewCalls } from "../api/overview";
 import { useAwayEdits } from "./useAway";
 import { useTeamCounts } from "./useCounts";
 import { useHeld } from "./useHeld";
@@ -23,5 +26,23 @@ export function useColleague(id: string): Read<KnownColleague> {
   const held = useHeldColleague(id, !listed && read.fetchStatus === "paused");
   const known = read.error && !read.data ? undefined : (listed ?? held);
   const withAway = useAwayEdits(known ?? read);
-  return { ...read, data: known && withAway(id, known) };
+  return { ...read, data: known && withAway(id, known), dataUpdatedAt: known?.fetchedAt ?? 0 };
+}
+
+type ColleagueResults = ResultsRow & Pick<TeamResults, "from" | "to"> & { byDay?: DayResults[] };
+
+/** Offline, their row in a team's results stands in, which does not tell the days apart. */
+export function useColleagueResults(id: string, days: ResultDays): Read<ColleagueResults> {
+  const { queries } = useUserSession().cache;
+  const call = overviewCalls.results({ managerId: id, days, limit: 1 });
+  const read = useTeamCounts(call);
+  if (read.data || read.fetchStatus !== "paused") {
+    return { ...read, data: read.data && { ...read.data, ...read.data.person } };
+  }
+  for (const { args, answer, fetchedAt } of cachedAnswers<TeamResults>(queries, call.key)) {
+    const row = args.days === String(days) && answer.reports.find(({ user }) => user.id === id);
+    const { from, to } = answer;
+    if (row) return { ...read, data: { ...row, from, to }, dataUpdatedAt: fetchedAt };
+  }
+  return { ...read, data: undefined };
 }

@@ -128,6 +128,9 @@ test("offline after a restart, it shows the last figures and their time", async 
 
   await choose("7 days");
   await button(`${idle.displayName}: 0 done`);
+  await press(new RegExp(`^${idle.displayName}, `));
+  await button("Mark away");
+  await button("Total: 0 done");
 });
 
 test("loading, failure, offline and no reports each have their own look", async () => {

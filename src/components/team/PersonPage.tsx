@@ -8,6 +8,7 @@ import { FINISHED } from "../../../domain/tasks";
 import { taskCalls } from "../../api/tasks";
 import { useCalendar } from "../../hooks/useClock";
 import { useColleague } from "../../hooks/useColleague";
+import type { Read } from "../../hooks/useServerData";
 import { useTaskList } from "../../hooks/useTaskList";
 import type { KnownColleague } from "../../store/cache/knownColleague";
 import { useViewer } from "../../store/session/signIn";
@@ -20,6 +21,7 @@ import { MoveLink } from "../taskList/MoveLink";
 import { dueSection } from "../taskList/taskNews";
 import { TaskRow } from "../taskList/TaskRow";
 import { useSelection } from "../taskList/useSelection";
+import { AsOf } from "../ui/Loaded";
 import { PagedList } from "../ui/PagedList";
 import { useIsDesk } from "../ui/room";
 import { SegmentedSwitch } from "../ui/SegmentedSwitch";
@@ -44,7 +46,13 @@ function listOf(
   return { filter: { assigneeId, status: FINISHED, finishedFrom, finishedTo }, sort: "recent" };
 }
 
-function PersonTasks({ person, opensOn }: { person: KnownColleague; opensOn: Days }): ReactElement {
+interface PersonTasksProps {
+  read: Read<KnownColleague>;
+  person: KnownColleague;
+  opensOn: Days;
+}
+
+function PersonTasks({ read, person, opensOn }: PersonTasksProps): ReactElement {
   const { user, load, people } = person;
   const calendar = useCalendar();
   const [days, setDays] = useState(opensOn);
@@ -87,7 +95,15 @@ function PersonTasks({ person, opensOn }: { person: KnownColleague; opensOn: Day
       {days ? (
         <PersonResults id={user.id} days={days} />
       ) : (
-        <Totals figures={loadFigures(load, tasksOf(user))} />
+        <>
+          <AsOf
+            query={{
+              ...read,
+              dataUpdatedAt: Math.min(read.dataUpdatedAt, list.dataUpdatedAt || Infinity),
+            }}
+          />
+          <Totals figures={loadFigures(load, tasksOf(user))} />
+        </>
       )}
       <UncountedNotice />
     </>
@@ -108,8 +124,8 @@ function PersonTasks({ person, opensOn }: { person: KnownColleague; opensOn: Day
     >
       <PagedList
         inCard
-        // One age is told for the figures and the tasks, so it is the greater of the two.
-        query={{ ...list, dataUpdatedAt: Math.min(list.dataUpdatedAt, person.fetchedAt) }}
+        // The age is told over the figures, so the list must not tell it again.
+        query={{ ...list, dataUpdatedAt: 0 }}
         header={header}
         sectionOf={(task: Task) => (days ? "Finished" : dueSection(task, calendar))}
         sectionAction={!days && <MoveLink selection={selection} />}
@@ -133,7 +149,7 @@ function PersonTasks({ person, opensOn }: { person: KnownColleague; opensOn: Day
 function Person({ id, days }: { id: string; days: Days }): ReactElement {
   const read = useColleague(id);
   if (!read.data) return <MissingPage what="Person" reason="They are not under you." read={read} />;
-  return <PersonTasks person={read.data} opensOn={days} />;
+  return <PersonTasks read={read} person={read.data} opensOn={days} />;
 }
 
 /** Someone under the viewer: their figures, and their tasks by when they are due. */

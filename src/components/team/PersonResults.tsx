@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { ResultDays } from "../../../domain/results";
-import { overviewCalls } from "../../api/overview";
-import { useTeamCounts } from "../../hooks/useCounts";
+import { useColleagueResults } from "../../hooks/useColleague";
+import { AsOf } from "../ui/Loaded";
 import { LoadingCards, Notice } from "../ui/states";
 import { tasksOf } from "./countLinks";
 import { DayChart } from "./DayChart";
@@ -11,7 +11,7 @@ import { Totals } from "./Totals";
 
 /** What one person finished in a period. */
 export function PersonResults({ id, days }: { id: string; days: ResultDays }): ReactElement {
-  const read = useTeamCounts(overviewCalls.results({ managerId: id, days, limit: 1 }));
+  const read = useColleagueResults(id, days);
   if (!read.data) {
     if (read.error) return <Notice tone="danger" message={read.error.message} />;
     if (read.fetchStatus !== "paused") return <LoadingCards count={1} />;
@@ -19,12 +19,13 @@ export function PersonResults({ id, days }: { id: string; days: ResultDays }): R
       <Notice icon="wifi-off" message="These figures will load when the connection is back." />
     );
   }
-  const { person, from, to } = read.data;
-  const whose = tasksOf(person.user);
+  const { user, own, byDay, from, to } = read.data;
+  const whose = tasksOf(user);
   return (
     <>
-      <Totals figures={resultFigures(person.own, whose, { from, to, name: periodName(days) })} />
-      {days > 1 && <DayChart key={from} days={person.byDay} whose={whose} />}
+      <AsOf query={read} />
+      <Totals figures={resultFigures(own, whose, { from, to, name: periodName(days) })} />
+      {byDay && days > 1 && <DayChart key={from} days={byDay} whose={whose} />}
     </>
   );
 }
