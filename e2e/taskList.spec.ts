@@ -108,6 +108,11 @@ test("a lead's Done can be taken back, and an edit made offline is marked until 
   const page = await openTasks(device, lead);
   await titlesOn(page).toEqual(["Plan the shift"]);
 
+  // The task's page is in the second script, which must have come before the connection goes.
+  await rows(page).click();
+  await expect(button(page, "Start")).toBeVisible();
+  await button(page, "Back").click();
+
   await page.context().setOffline(true);
   await button(page, "Done: Plan the shift").click();
   await titlesOn(page).toEqual([]);

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { daysInLink } from "../../../src/components/team/periods";
-import { PersonPage } from "../../../src/components/team/PersonPage";
+import { ColleaguePage } from "../../../src/components/team/ColleaguePage";
 
 export default function PersonRoute(): ReactElement {
   const { id, days } = useLocalSearchParams<{ id: string; days?: string }>();
-  return <PersonPage key={id} id={id.toLowerCase()} days={daysInLink(days)} />;
+  return <ColleaguePage key={id} id={id.toLowerCase()} days={daysInLink(days)} />;
 }

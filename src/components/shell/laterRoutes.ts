@@ -3,4 +3,4 @@ export const everyRoute = require.context("../../../app", true, /\.tsx$/);
 
 // Pages that a screen of the first script draws beside its list.
 export { TaskPage } from "../tasks/TaskPage";
-export { PersonPage } from "../team/PersonPage";
+export { ColleaguePage } from "../team/ColleaguePage";

@@ -16,7 +16,7 @@ import { useHasColumns } from "../ui/room";
 import { SearchBox } from "../ui/SearchBox";
 import { SegmentedSwitch } from "../ui/SegmentedSwitch";
 import { useLargeText } from "../ui/useLargeText";
-import { LaterPersonPage } from "./LaterPersonPage";
+import { LaterColleaguePage } from "./LaterColleaguePage";
 import { type Days, PERIOD_CHOICES } from "./periods";
 import { TeamList } from "./TeamList";
 import { Trail } from "./Trail";
@@ -109,7 +109,7 @@ export function TeamPage({ managerId, days }: TeamPageProps): ReactElement {
   return (
     <ListBesideDetail
       chosen={chosen}
-      renderDetail={id => <LaterPersonPage key={choice.days} id={id} days={choice.days} />}
+      renderDetail={id => <LaterColleaguePage key={choice.days} id={id} days={choice.days} />}
     >
       <TeamOverview
         choice={choice}

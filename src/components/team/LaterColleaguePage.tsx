@@ -1,2 +1,2 @@
 // A phone has one script. The web build fetches this page with its second.
-export { PersonPage as LaterPersonPage } from "./PersonPage";
+export { ColleaguePage as LaterColleaguePage } from "./ColleaguePage";

@@ -3,6 +3,6 @@ import { LaterScript } from "../shell/LaterScript";
 import type { Days } from "./periods";
 
 /** A person's page for the overview, which is in the first script and must not import it. */
-export function LaterPersonPage(page: { id: string; days: Days }): ReactElement {
-  return <LaterScript>{({ PersonPage }) => <PersonPage {...page} />}</LaterScript>;
+export function LaterColleaguePage(page: { id: string; days: Days }): ReactElement {
+  return <LaterScript>{({ ColleaguePage }) => <ColleaguePage {...page} />}</LaterScript>;
 }

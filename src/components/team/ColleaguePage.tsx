@@ -153,6 +153,6 @@ function Person({ id, days }: { id: string; days: Days }): ReactElement {
 }
 
 /** Someone under the viewer: their figures, and their tasks by when they are due. */
-export function PersonPage(page: { id: string; days: Days }): ReactElement {
+export function ColleaguePage(page: { id: string; days: Days }): ReactElement {
   return leadsPeople(useViewer()) ? <Person {...page} /> : <Redirect href="/" />;
 }
