@@ -21,7 +21,7 @@ function RoutineRow({ routine }: { routine: ShownRoutine }): ReactElement {
   const waiting = useHasWaitingEdits(id);
   const detail = compact([
     `${daysWords(routine)}, ${routineDueWords(routine)}`,
-    peopleWords(assignees),
+    peopleWords(assignees.filter(person => person.active)) || "No active assignee",
     !isOwn && `By ${owner.displayName}`,
   ]).join(" · ");
   return (

@@ -29,6 +29,15 @@ export function AssigneesSheet({ chosen, onChange, onClose }: AssigneesSheetProp
     <AssignableSheet
       title="One task each for"
       onClose={onClose}
+      firstRow={
+        <LinkRow
+          icon="x"
+          label="Untick all"
+          trailing={null}
+          disabled={chosen.length === 0}
+          onPress={() => onChange([])}
+        />
+      }
       footer={
         <Footer>
           <ActionButton

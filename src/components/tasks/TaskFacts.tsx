@@ -153,10 +153,10 @@ export function RoutineTaskFacts({
 }
 
 export function TaskFootnote({
-  task: { creator, createdAt, notionSyncedAt },
+  task: { creator, createdAt, fromNotion, notionSyncedAt },
 }: TaskProps): ReactElement {
   const now = useCurrentTime();
-  const created = `Created by ${creator.displayName}, ${dueTimeWords(createdAt, now)}`;
+  const created = `Created ${fromNotion ? "in Notion" : `by ${creator.displayName}`}, ${dueTimeWords(createdAt, now)}`;
   const synced = notionSyncedAt && `Synced with Notion ${dueTimeWords(notionSyncedAt, now)}`;
   return (
     <AppText kind="small" tone="quiet">

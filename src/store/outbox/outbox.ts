@@ -6,6 +6,7 @@ import { withoutReplacedAssignments } from "./replacedAssignments";
 import { createRetryQueue } from "./retryQueue";
 import { type OutboxState, openEntryList } from "./outboxEntries";
 import { type UndoPeriods, createUndoPeriods } from "./undoPeriods";
+import { createUploadQueue } from "./uploadQueue";
 import type { Clock } from "../../lib/clock";
 import type { StoredMap } from "../../lib/storedMap";
 
@@ -54,10 +55,8 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const { saved, clock, newKey, restMs, send, onAnswered, onReleased } = options;
   const list = await openEntryList(saved);
   const { store, entries, remove } = list;
-  const failedUploads = new Map<string, number>();
   let editsSent = entries().reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
   let closed = false;
-  let upload: { key: string; stop: AbortController } | undefined;
 
   const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
   const firstInLine = (): OutboxEntry | undefined => entries().find(isInLine);
@@ -97,7 +96,6 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
 
   async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
     if (!entry.photoId) return store.setState({ entries: entries(), flow: "failing" });
-    failedUploads.set(entry.key, (failedUploads.get(entry.key) ?? 0) + 1);
     await list.replace([{ ...entry, problem }]);
   }
 
@@ -130,26 +128,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     return true;
   }
 
-  async function attemptUpload(entry: OutboxEntry): Promise<boolean> {
-    upload = { key: entry.key, stop: new AbortController() };
-    store.setState({ uploading: entry.photoId });
-    const dealtWith = await attempt(entry, upload.stop.signal);
-    store.setState({ uploading: undefined });
-    return dealtWith;
-  }
-
-  /** The photo that has failed least, among those whose record the server already has. */
-  function nextUpload(): OutboxEntry | undefined {
-    const waiting = entries().filter(isWaiting);
-    const failures = (upload: OutboxEntry): number => failedUploads.get(upload.key) ?? 0;
-    return waiting
-      .filter(entry => entry.photoId)
-      .filter(upload => !waiting.some(({ creates }) => creates && upload.about.includes(creates)))
-      .sort((a, b) => failures(a) - failures(b))[0];
-  }
-
-  // Photos have a queue of their own, so that a slow or failing upload holds up no other edit.
-  const uploadQueue = createRetryQueue({ next: nextUpload, attempt: attemptUpload, restMs });
+  const uploadQueue = createUploadQueue(list, attempt, restMs);
   const nextEdit = (): OutboxEntry | undefined =>
     firstInLine()?.undoable ? undefined : firstInLine();
   const editQueue = createRetryQueue({ next: nextEdit, attempt, restMs });
@@ -214,7 +193,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     async dismiss(key) {
       const gone = entries().filter(entry => entry.key === key);
       const removing = remove(gone);
-      if (upload?.key === key) upload.stop.abort();
+      uploadQueue.abort(key);
       await removing;
       gone.forEach(onReleased);
     },

@@ -28,7 +28,7 @@ export function planOf(
 ): TaskPlan {
   return {
     ...pick(routine, ["title", "description", "priority"]),
-    ...plannedFor(routine.assignees),
+    ...plannedFor(routine.assignees.filter(person => person.active)),
     dueAt: null,
     repeat: pick(routine, ["weekdays", "startTime", "dueTime"]),
   };
