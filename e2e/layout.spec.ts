@@ -89,7 +89,7 @@ test("the keyboard never lands on a tab that is out of sight", async ({ company,
   await page.getByRole("tab", { name: "Dashboard" }).press("Enter");
   await expect(button(page, "Overdue: 0")).toBeVisible();
   await page.keyboard.press("Shift+Tab");
-  await expect(button(page, "New task")).toBeFocused();
+  await expect(button(page, "Routines")).toBeFocused();
 });
 
 test("the Dashboard leads a manager to blocked work, work with no owner and open issues", async ({

@@ -4,6 +4,7 @@ import { jumpClock, serverThatJumps } from "./support/jumpingServer";
 import { DAY, smallHours } from "./support/smallHours";
 import { untilSaved } from "./support/storage";
 import { assignTo, button, cutCalls, field, openTask, taskRow, words } from "./support/taskSteps";
+import { finishAndUndo } from "./support/undo";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const tick = (page, name) => page.getByRole("checkbox", { name });
@@ -102,8 +103,7 @@ test("one job for twelve pickers, who finish it, undo a slip and say what blocks
   expect(await absent.all("/tasks")).toEqual([]);
 
   const done = button(handheld, "Done: Sweep your aisle");
-  await done.click();
-  await button(handheld, "Undo").click();
+  await finishAndUndo(handheld, done);
   const finishing = await tapsIn(handheld, "Done", () => done.click());
   await expect.poll(() => picker.all("/tasks?status=done")).toHaveLength(1);
 

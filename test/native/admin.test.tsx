@@ -76,7 +76,7 @@ test("offline, a toggle moves back and signing out warns of unsent edits", async
   await openApp("/task/new", { as: site.lead });
   await type("Title", "Count aisle 4");
   site.wifi.cut();
-  await press(/^(Save|Create)/);
+  await press("Create task");
   await waitFor(() => expect(currentPath()).not.toBe("/task/new"));
 
   await goTo("/profile");

@@ -139,7 +139,7 @@ test("a rejected edit shows its reason, reverts, and keeps its text until dismis
     { as: site.lead }
   );
   await waitFor(() => expect(probe.now.list.data).toEqual([]));
-  const fields = { ...BLANK, title: "Refused", description: "Long notes" };
+  const fields = { ...BLANK, title: "Refused", description: "Long notes", moreAssignees: [] };
   await act(() => probe.now.actions.create(newId(), { ...fields, assignee: site.otherPicker }));
   expect(probe.seen.some(({ list }) => list.data?.length === 1)).toBe(true);
 

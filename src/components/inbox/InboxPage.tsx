@@ -5,18 +5,23 @@ import { useCurrentTime } from "../../hooks/useClock";
 import { useInbox, useMarkRead } from "../../hooks/useInbox";
 import { useUnreadCount } from "../../hooks/useUnread";
 import { PushedPage } from "../shell/pages";
-import { ActionButton } from "../ui/buttons";
+import { ActionButton, IconButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";
+import { usePageRoom } from "../ui/room";
 import { BlankState } from "../ui/states";
 import { dayWords } from "../ui/timeWords";
 import { unreadWords } from "./Bell";
 import { AlertsOffer } from "./AlertsOffer";
 import { NotificationRow } from "./NotificationRow";
 
+/** With less room, as with large text, Mark all read keeps only its icon. */
+const ROOM_FOR_WORDS = 300;
+
 export function InboxPage(): ReactElement {
   const inbox = useInbox();
   const unread = useUnreadCount();
   const markRead = useMarkRead();
+  const Button = usePageRoom() < ROOM_FOR_WORDS ? IconButton : ActionButton;
   const now = useCurrentTime();
   return (
     <PushedPage
@@ -24,7 +29,12 @@ export function InboxPage(): ReactElement {
       subtitle={unread > 0 ? unreadWords(unread) : inbox.data && "Nothing unread"}
       actions={
         unread > 0 && (
-          <ActionButton kind="secondary" label="Mark all read" onPress={() => markRead({})} />
+          <Button
+            icon="check"
+            kind="secondary"
+            label="Mark all read"
+            onPress={() => markRead({})}
+          />
         )
       }
     >

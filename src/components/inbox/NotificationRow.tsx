@@ -9,11 +9,11 @@ import { linkOf } from "../../store/notifications/links";
 import { RADIUS, SPACE, TALL_TARGET, type Tone } from "../../theme";
 import { AppText } from "../ui/AppText";
 import type { Glyph } from "../ui/Icon";
+import { usePageRoom } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 import { clockWords } from "../ui/timeWords";
 import { TintedIcon } from "../ui/TintedIcon";
-import { useLargeText } from "../ui/useLargeText";
 
 const LOOKS: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   assignment: { icon: "user-check", tone: "brand" },
@@ -23,11 +23,14 @@ const LOOKS: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   issue: { icon: "alert-triangle", tone: "danger" },
 };
 
+/** With less room, the icon is left out and the time leads the second line. */
+const ROOM_FOR_SIDES = 350;
+
 /** An unread one has its colour, a heavier title and a dot. A tap reads it and opens what it names. */
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const styles = useStyles();
   const markRead = useMarkRead();
-  const largeText = useLargeText();
+  const narrow = usePageRoom() < ROOM_FOR_SIDES;
   const { id, kind, body, read, createdAt } = notification;
   const title = inClockStyle(notification.title);
   const time = clockWords(createdAt);
@@ -37,14 +40,14 @@ export function NotificationRow({ notification }: { notification: Notification }
 
   const contents = (
     <>
-      {!largeText && <TintedIcon {...LOOKS[kind]} {...(read && { tone: "quiet" })} />}
+      {!narrow && <TintedIcon {...LOOKS[kind]} {...(read && { tone: "quiet" })} />}
       <View style={styles.words}>
         <View style={styles.top}>
           <AppText kind={read ? "label" : "strong"} tone={ink} style={styles.words}>
             {title}
           </AppText>
           <View style={styles.when}>
-            {!largeText && (
+            {!narrow && (
               <AppText kind="small" tone="quiet">
                 {time}
               </AppText>
@@ -52,8 +55,8 @@ export function NotificationRow({ notification }: { notification: Notification }
             {!read && <View style={styles.dot} />}
           </View>
         </View>
-        <AppText kind="small" tone={ink} numberOfLines={largeText ? 6 : 3}>
-          {largeText ? `${time} · ${body}` : body}
+        <AppText kind="small" tone={ink} numberOfLines={narrow ? 6 : 3}>
+          {narrow ? `${time} · ${body}` : body}
         </AppText>
       </View>
     </>

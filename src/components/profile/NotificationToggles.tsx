@@ -7,6 +7,27 @@ import { showToast } from "../../store/toasts";
 import { SwitchRow } from "../ui/rows";
 import { SettingsGroup } from "./SettingsGroup";
 
+const KINDS = [
+  {
+    name: "pushAssignments",
+    icon: "user-check",
+    label: "Assignments",
+    detail: "When a task is given to you",
+  },
+  {
+    name: "pushReminders",
+    icon: "clock",
+    label: "Reminders",
+    detail: "At 08:00 on the day, and two hours before",
+  },
+  {
+    name: "pushUpdates",
+    icon: "message-circle",
+    label: "Updates",
+    detail: "Comments, blocks, changes and issues",
+  },
+] as const;
+
 const mutationKey = ["notification toggles"];
 
 /** A toggle moves at once, and moves back if the server does not take it. */
@@ -45,30 +66,15 @@ export function NotificationToggles(): ReactElement {
         value={toggles.pushEnabled}
         onChange={pushEnabled => set({ pushEnabled })}
       />
-      <SwitchRow
-        icon="user-check"
-        label="Assignments"
-        detail="When a task is given to you"
-        disabled={!toggles.pushEnabled}
-        value={toggles.pushAssignments}
-        onChange={pushAssignments => set({ pushAssignments })}
-      />
-      <SwitchRow
-        icon="clock"
-        label="Reminders"
-        detail="At 08:00 on the day, and two hours before"
-        disabled={!toggles.pushEnabled}
-        value={toggles.pushReminders}
-        onChange={pushReminders => set({ pushReminders })}
-      />
-      <SwitchRow
-        icon="message-circle"
-        label="Updates"
-        detail="Comments, blocks, changes and issues"
-        disabled={!toggles.pushEnabled}
-        value={toggles.pushUpdates}
-        onChange={pushUpdates => set({ pushUpdates })}
-      />
+      {KINDS.map(({ name, ...row }) => (
+        <SwitchRow
+          key={name}
+          {...row}
+          disabled={!toggles.pushEnabled}
+          value={toggles[name]}
+          onChange={on => set({ [name]: on })}
+        />
+      ))}
     </SettingsGroup>
   );
 }

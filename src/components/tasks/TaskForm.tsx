@@ -11,7 +11,7 @@ import { FormPage } from "../shell/pages";
 import { ActionButton } from "../ui/buttons";
 import { DraftNotice } from "../ui/DraftNotice";
 import { countAttempt } from "../ui/errorInView";
-import { Column } from "../ui/layout";
+import { Row } from "../ui/layout";
 import { useLargeText } from "../ui/useLargeText";
 import { TaskFormFields, type TaskFormFieldsProps } from "./TaskFormFields";
 import { useRecentTimes } from "./useRecentTimes";
@@ -75,7 +75,7 @@ export function TaskForm({
   });
   const draft = useFormDraft(draftName, form);
   const { remember } = useRecentTimes();
-  const stacked = useLargeText();
+  const largeText = useLargeText();
   const submitted = useRef(false);
 
   function submit(save: Submit): void {
@@ -94,21 +94,23 @@ export function TaskForm({
     draft.discard();
   }
 
+  const addAnother = onSubmitAndStay && (
+    <ActionButton
+      kind="secondary"
+      label="Create and add another"
+      style={!largeText && styles.second}
+      onPress={() => {
+        submit(onSubmitAndStay);
+        countAttempt();
+      }}
+    />
+  );
+  // With large text, a second pinned button would leave no room above the keyboard.
   const buttons = (
-    <Column gap="sm" style={!stacked && styles.across}>
-      {onSubmitAndStay && (
-        <ActionButton
-          kind="secondary"
-          label="Create and add another"
-          style={!stacked && styles.second}
-          onPress={() => {
-            submit(onSubmitAndStay);
-            countAttempt();
-          }}
-        />
-      )}
+    <Row style={styles.buttons}>
+      {!largeText && addAnother}
       <SubmitButton label={submitLabel} onPress={() => submit(onSubmit)} />
-    </Column>
+    </Row>
   );
 
   return (
@@ -116,13 +118,14 @@ export function TaskForm({
       <FormPage {...heading} footer={buttons}>
         <DraftNotice restored={draft.restored} onDiscard={startOver} />
         <TaskFormFields who={who} when={when} autoFocus={!initial.title && !draft.restored} />
+        {largeText && addAnother}
       </FormPage>
     </FormProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  across: { flexDirection: "row" },
+  buttons: { alignItems: "stretch" },
   main: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACE.md },
   second: { flexGrow: 1, flexBasis: 112, paddingHorizontal: SPACE.sm, paddingVertical: 0 },
 });
