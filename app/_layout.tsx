@@ -27,7 +27,7 @@ const visitorQueries = createQueries();
 
 const PAGE_OPTIONS = {
   headerShown: false,
-  // In a browser any other kind takes the page under it out of the layout, and its list loses its place.
+  // In a browser, any other presentation hides the page below, and its list loses its place.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 } as const;
 

@@ -25,7 +25,7 @@ export function calendarAt(now: number, zone?: ContextOptions<Date>): Calendar {
 }
 
 export interface LocalDay {
-  /** As in 2027-03-10. */
+  /** The date is written as 2027-03-10. */
   date: string;
   from: number;
   to: number;

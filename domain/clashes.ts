@@ -30,7 +30,7 @@ export interface FieldClash<Unseen> {
   by: Unseen;
 }
 
-/** What stands in a patch's way among the changes that its author had not seen, in their order. */
+/** Finds the changes that a patch's author had not seen and that clash with it, in their order. */
 export function findClashes<Unseen extends { after: AuditFields }>(
   task: TaskValues,
   patch: TaskPatch,

@@ -8,7 +8,7 @@ export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
 export const SEVERITIES = ["low", "medium", "high"] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-/** In the order that an issue goes through them. */
+/** The statuses are listed in the order that an issue goes through them. */
 export const ISSUE_STATUSES = ["open", "acknowledged", "resolved"] as const;
 export type IssueStatus = (typeof ISSUE_STATUSES)[number];
 

@@ -52,7 +52,7 @@ export function canHold(property: { type: string }, field: SyncedField): boolean
   return field.types.some(type => type === property.type);
 }
 
-/** Such as "status or select". */
+/** Words the property types that can hold a field, such as "status or select". */
 export function typeWords({ types }: SyncedField): string {
   return types.map(type => PROPERTY_TYPE_NAMES[type]).join(" or ");
 }

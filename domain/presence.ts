@@ -17,7 +17,7 @@ function wasSeenWithin(span: number, { lastSeenAt }: Presence, now: number): boo
   return lastSeenAt !== null && now - Date.parse(lastSeenAt) <= span;
 }
 
-/** Seen in this step or the one before, since an open app calls at least once a minute. */
+/** An open app calls every minute, so it was seen in this five-minute step or the one before. */
 export function isConnected(person: Presence, now: number): boolean {
   return wasSeenWithin(2 * LAST_SEEN_STEP_MS, person, now);
 }

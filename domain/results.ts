@@ -6,7 +6,7 @@ export type ResultDays = (typeof RESULT_DAYS)[number];
 
 export type Outcome = keyof Results;
 
-/** What each result counts. With a period's `finishedFrom` and `finishedTo`, the list it opens. */
+/** What each result counts. Add a period's `finishedFrom` and `finishedTo` to get its list. */
 export const OUTCOME_CONDITIONS: Record<Outcome, TaskConditions> = {
   done: { status: ["done"] },
   onTime: { status: ["done"], late: false },

@@ -109,7 +109,7 @@ export function isolated(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
 
-/** "1,200". Asking Intl for it takes a slow handheld longer than drawing the tile. */
+/** Writes 1200 as "1,200". It avoids Intl, which is slow on a handheld. */
 export function inThousands(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
 }

@@ -41,7 +41,7 @@ buildIfStale("server", ["server"], "", () =>
     format: "esm",
     platform: "node",
     target: "node20",
-    // Bundled, the libraries take 10 MB less memory. These are native, or loaded on demand.
+    // Bundling saves 10 MB of memory. These are left out, as they are native or loaded on demand.
     external: [
       "better-sqlite3",
       "@node-rs/argon2",
@@ -54,7 +54,7 @@ buildIfStale("server", ["server"], "", () =>
     minifyWhitespace: true,
     minifySyntax: true,
     lineLimit: 120,
-    // For the CommonJS libraries, which ask for Node's own modules.
+    // CommonJS libraries need `require` to load Node's own modules.
     banner: { js: 'const require = (await import("node:module")).createRequire(import.meta.url);' },
   })
 );

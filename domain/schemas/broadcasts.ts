@@ -16,7 +16,7 @@ export const broadcastSchema = z.object({
   authorId: idSchema,
   author: personRefSchema,
   createdAt: instantSchema,
-  /** By the caller. */
+  /** Whether the caller has read it. */
   read: z.boolean(),
 });
 export type Broadcast = z.infer<typeof broadcastSchema>;

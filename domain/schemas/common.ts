@@ -50,7 +50,7 @@ export const instantSchema = z
   .overwrite(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00"))
   .check(z.iso.datetime({ offset: true, error: NOT_A_TIME }))
   .refine(text => {
-    // In UTC, since that is how the time is sent back. What is no date has its message above.
+    // The year is checked in UTC, as the time is sent back. Text that is no date is refused above.
     const year = new Date(text).getUTCFullYear();
     return !(year < 1900 || year > 2999);
   }, "Must be between the years 1900 and 2999");

@@ -48,7 +48,7 @@ export const issueSchema = z.object({
   /** The status of the latest task made from it, for everyone who sees the issue. */
   taskStatus: z.enum(TASK_STATUSES).nullable(),
   resolvedAt: instantSchema.nullable(),
-  /** Null too if it was resolved in Notion. */
+  /** It is also null if the issue was resolved in Notion. */
   resolvedBy: personRefSchema.nullable(),
   /** It was first made in Notion, so its reporter is the Superadmin who set up the sync. */
   fromNotion: z.boolean(),

@@ -31,7 +31,7 @@ const fieldMapSchema = z
   .partial();
 
 export const notionSetupSchema = notionDatabasesSchema.extend({
-  /** A field that it does not name keeps its property. Without it, all get the proposed ones. */
+  /** A field that is left out keeps its property. With no map, the proposed ones are used. */
   fieldMap: fieldMapSchema.nullish(),
 });
 export type NotionSetup = z.infer<typeof notionSetupSchema>;

@@ -24,7 +24,7 @@ export const routineSchema = z.object({
   /** 1 is Monday. They are the days on which it starts. */
   weekdays: z.array(z.number()),
   startTime: z.string(),
-  /** On the next day, if it is at or before the start time. */
+  /** It falls on the next day if it is at or before the start time. */
   dueTime: z.string(),
   timeZone: z.string(),
   ownerId: idSchema,

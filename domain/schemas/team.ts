@@ -6,12 +6,12 @@ import { colleagueSchema, nameSearchSchema, userSchema } from "./people";
 import { freshnessSchema } from "./taskLists";
 
 const loadSchema = z.object({
-  /** Unfinished: not started, in progress or blocked. */
+  /** Counts the unfinished tasks: not started, in progress or blocked. */
   open: z.number(),
   overdue: z.number(),
   dueToday: z.number(),
   blocked: z.number(),
-  /** Due today and done. */
+  /** Counts the tasks that are due today and done. */
   doneToday: z.number(),
 });
 export type Load = z.infer<typeof loadSchema>;
@@ -58,7 +58,7 @@ export type RowChoice = z.infer<typeof rowChoiceSchema>;
 const teamPageSchema = freshnessSchema.extend({
   /** From the caller down to the manager whose team this is. */
   trail: z.array(colleagueSchema),
-  /** How many rows there are without a search: of direct reports, and of the whole subtree. */
+  /** Counts the direct reports and the whole subtree, whatever is being searched for. */
   headcount: z.object({ direct: z.number(), everyone: z.number() }),
   next: z.string().nullable(),
 });
@@ -125,7 +125,7 @@ export const awaySchema = personRefSchema.extend({ awayUntil: presenceShape.away
 export type Away = z.infer<typeof awaySchema>;
 
 export const assigneeSearchSchema = nameSearchSchema.extend({
-  /** Either way, people who are away come last. */
+  /** In either order, people who are away come last. */
   sort: z.enum(["name", "load"]).default("name"),
   /** Only this manager's direct reports, such as a late picker's colleagues. */
   managerId: idSchema.optional(),

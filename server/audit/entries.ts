@@ -9,7 +9,7 @@ import { isoTime } from "../db/isoTime";
 /** This order stays right if the clock steps. */
 const LAST_WRITTEN_FIRST: Sorting = { by: { seq: "number" }, descending: true };
 
-/** For a period of the whole log, which can only be found by its times. */
+/** A period of the whole log can only be found by time, so it is sorted by time. */
 const LATEST_TIME_FIRST: Sorting = { by: { at: "number", seq: "number" }, descending: true };
 
 /** A search shows the entries of this many tasks, the newest that match. */
@@ -49,7 +49,7 @@ export function listEntries(db: Db, filter: AuditQuery): Promise<Paged<AuditEntr
       titled.orderBy("number", "desc").limit(sql.lit(MOST_TASKS_FOUND))
     );
   }
-  // Worded as the partial index is, so that it can be used.
+  // The condition repeats that of the partial index, so that the index can be used.
   if (index === "audit_by_type") query = query.where("entityType", "<>", sql.lit("task"));
   if (filter.from) query = query.where("at", ">=", Date.parse(filter.from));
   if (filter.to) query = query.where("at", "<=", Date.parse(filter.to));

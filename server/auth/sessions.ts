@@ -13,7 +13,7 @@ import { isPassword } from "./passwordHash";
 import { accountWith } from "../people/accountWith";
 
 const IDLE_LIFE_MS = 60 * 24 * 3_600_000;
-/** Lapsed sign-ins are cleared after a day, so one that seems this long past points to the clock. */
+/** Lapsed sign-ins are cleared after a day, so an older one suggests that the clock is wrong. */
 const LONGEST_CREDIBLE_LAPSE_MS = 2 * 24 * 3_600_000;
 /** The cleaner runs every hour, and believes the clock once it has held for this many runs. */
 export const RUNS_UNTIL_BELIEVED = 24;

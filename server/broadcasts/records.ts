@@ -73,7 +73,7 @@ export async function summariseUnread(db: Db, viewer: Actor): Promise<UnreadSumm
     .clearSelect()
     .select(eb => eb.fn.countAll<number>().as("count"))
     .executeTakeFirstOrThrow();
-  // No more than there are, so that the search stops at the last one.
+  // The limit is no higher than the unread count, so that the search stops at the last one.
   const wanted = Math.min(count, UNREAD_ON_DASHBOARD);
   const newest = unread.orderBy("number", "desc").limit(sql.lit(wanted));
   return { count, latest: (await newest.execute()).map(toBroadcast) };

@@ -17,7 +17,7 @@ export interface Tally extends Load {
   highPriority: number;
   highPriorityInProgress: number;
   highPriorityBlocked: number;
-  /** Of unfinished tasks: the earliest due time, and the earliest to come. `UNDATED` if none. */
+  /** The earliest due time of an unfinished task, and the next one to come, or `UNDATED`. */
   firstDue: number;
   nextDue: number;
 }

@@ -65,7 +65,7 @@ export class TaskGroups {
     }
   }
 
-  /** With null, the unassigned tasks. */
+  /** Passing null gives the unassigned tasks. */
   assignedTo(assigneeId: string | null): TaskGroup {
     return groupIn(this.byAssignee, assigneeId);
   }

@@ -7,7 +7,7 @@ export interface ChangeEvent {
   topic: Topic | "notifications" | "heldNotifications" | "sessions";
   everyone?: true;
   to?: string[];
-  /** These people, everyone above them, and the Superadmins. */
+  /** The event goes to these people, everyone above them, and the Superadmins. */
   lineOf?: string[];
 }
 

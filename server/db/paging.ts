@@ -61,7 +61,7 @@ export function onePage<Db, Table extends keyof Db, Row>(
   const rest = after
     ? query.where(beyond(sorting, decodeCursor("after", after, Object.values(sorting.by))))
     : query;
-  // A literal, because SQLite plans again for each limit that is bound.
+  // The limit is a literal, because SQLite plans the query again for each limit that is bound.
   return sorted(rest, sorting).limit(sql.lit(limit + 1));
 }
 

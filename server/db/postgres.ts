@@ -12,7 +12,7 @@ const WRITE_LOCK = 7_465_616;
 const RELISTEN_AFTER_MS = 1000;
 const HEARTBEAT_MS = 5000;
 
-/** Until the connection ends. Without it, one that only listens would pass for a silent one. */
+/** Runs until the connection ends, so that one which only listens is not taken for a dead one. */
 async function keepAsking(client: pg.Client): Promise<never> {
   for (;;) {
     await sleep(HEARTBEAT_MS, undefined, { ref: false });
@@ -61,7 +61,7 @@ export function openPostgres(connectionString: string): Store {
     // A process that is cut off while it holds the write lock would stop every other one's writes.
     idle_in_transaction_session_timeout: 30_000,
   });
-  // A lost connection fails its own query. Unheard, the event would end the process too.
+  // A lost connection fails its own query. With no listener, its error would also end the process.
   pool.on("error", () => {}).on("connect", client => client.on("error", () => {}));
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });

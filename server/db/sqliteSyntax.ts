@@ -8,7 +8,7 @@ export function toSqliteSyntax(statement: string): string {
     .replaceAll("= any(?)", "in (select value from json_each(?))");
 }
 
-/** Has about one row in 256 check the time. */
+/** Makes about one row in 256 check whether the read has run out of time. */
 export function withTimeChecks(statement: string): string {
   return statement.replace(/true \/\* paced by ([\w.]+) \*\//g, "($1 & 255 or in_time())");
 }

@@ -14,7 +14,7 @@ export interface Store {
    * Use only `tx` inside, and wait for nothing but queries.
    */
   transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
-  /** For a read that may walk many rows, each of which meets `pacedBy`. It holds nobody else up. */
+  /** Runs a read of many rows without holding up other calls. The query must use `pacedBy`. */
   readLong<Row>(query: Compilable<Row>): Promise<Row[]>;
   /** Tells every server process, this one included. */
   announce(events: ChangeEvent[]): void;

@@ -11,7 +11,7 @@ import type { RoutineTables } from "./tables/routines";
 
 // Times are epoch milliseconds. A column ending in `Key` holds folded text, to search and sort by.
 
-/** SQLite binds no booleans. */
+/** SQLite cannot bind booleans, so they are stored as numbers. */
 export type Flag = 0 | 1;
 
 export function flag(value: boolean): Flag {
@@ -42,7 +42,7 @@ export interface UserRow {
   lastSeenAt: number | null;
   /** How many people are under them. */
   reach: number;
-  /** A new one makes their change feed start again. */
+  /** Changing it makes the person's change feed start again. */
   scopeVersion: string;
   createdAt: number;
 }

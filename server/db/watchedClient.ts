@@ -32,7 +32,7 @@ export class WatchedClient extends pg.Client {
     const socket = new Socket();
     const name = `team-tasks-${randomUUID()}`;
     const { connectionString: url = "" } = config;
-    // In the address, since a name given there would replace one given as an option.
+    // The name goes in the address, since one given there would override one given as an option.
     const connectionString = `${url}${url.includes("?") ? "&" : "?"}application_name=${name}`;
     super({ ...config, connectionString, stream: () => socket });
     socket.setTimeout(SILENCE_MS).on("timeout", async () => {

@@ -4,7 +4,7 @@ import type { Sharp } from "sharp";
 import { PHOTO_LIMITS } from "../../domain/issues";
 import { Refusal, invalid } from "../common/refusal";
 
-/** Square, and sharp at a third of a phone's width. */
+/** A thumbnail is square, and large enough to look sharp at a third of a phone's width. */
 const THUMB_SIDE = 320;
 const QUALITIES = [85, 60, 30];
 const PHOTO_DECODERS = ["Jpeg", "Png", "Webp"].map(format => `VipsForeignLoad${format}Buffer`);

@@ -60,7 +60,7 @@ export const photoRoutes: Routes = async (app, context) => {
         const upload = await receivePhoto(request);
         await readForPhotos(context.db, viewer, params.id);
         const jpegs = await toJpegPair(upload);
-        // Stands for the photo, so that a key that comes back with another one is told apart.
+        // The hash stands for the photo, so that a key that is reused for another photo is refused.
         request.body = createHash("sha256").update(upload).digest("hex");
         const { id } = await writeOnce(
           context,

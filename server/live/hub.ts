@@ -69,7 +69,7 @@ export class Hub {
 
     for (const connection of await this.audienceOf(notifications)) {
       await connection.deliver();
-      // At 08:00 this is everyone, so requests get their turn in between.
+      // The 08:00 reminders go to everyone, so other requests get a turn between batches.
       await setImmediate();
     }
   }

@@ -7,7 +7,7 @@ import { inInbox } from "./scope";
 
 const PEOPLE_PER_BATCH = 20;
 
-/** More changes than are made while a clock is briefly wrong. */
+/** This is more audit entries than are written while a clock is briefly wrong. */
 export const RECENT_ENTRIES = 1000;
 
 /**

@@ -36,7 +36,7 @@ export async function markRead(change: Change, { ids, taskId, issueId }: ReadMar
     .updateTable("notifications")
     .set({ read: 1, delivered: 1 })
     .where(eb => eb.and({ userId: actor.id, read: 0 }))
-    // One that seems still to come was added while the clock was ahead.
+    // An event that is dated in the future was added while the clock was ahead.
     .where(eb => eb.or([eb("addedAt", "<=", madeAt), eb("addedAt", ">", now)]))
     .where(
       allOf([

@@ -54,7 +54,7 @@ const NOUNS = {
   routine: ["a routine", "routine"],
 } as const;
 
-/** The heading of a notification whose events differ names the weightiest that covers all its records. */
+/** Where events differ, the heading names the most important one that covers every record. */
 function headingOf(events: ToldEvent[], count: number): Heading {
   const covering = (Object.keys(HEADINGS) as (keyof typeof HEADINGS)[]).find(name => {
     const named = events.filter(({ event }) => event === name);

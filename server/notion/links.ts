@@ -9,7 +9,7 @@ import type { LinkRow, QueueRank } from "../db/tables/notion";
 
 export type LinkUpdate = Partial<LinkRow>;
 
-// Written out, since SQLite uses a partial index only for a condition that has no bound values.
+// The value is a literal, since SQLite uses no partial index for a condition with bound values.
 export const HAS_PAGE = sql<boolean>`state = 'live' and "pageCreatedAt" is not null`;
 export const MISSED = sql<boolean>`misses > 0`;
 

@@ -5,7 +5,7 @@ import type { ServerContext } from "../db/context";
 import { hashPassword } from "../auth/passwordHash";
 import { accountWith } from "../people/accountWith";
 
-/** For whoever runs the server: sets a random password, and returns it. */
+/** Sets a random password and returns it, for the `reset-password` command. */
 export async function replacePassword(context: ServerContext, email: string): Promise<string> {
   const account = accountWith(context.db, email);
   const user = await account.executeTakeFirst();

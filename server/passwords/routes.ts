@@ -91,7 +91,8 @@ export const passwordRoutes: Routes = (app, context) => {
       );
       const passwordHash = known && (await hashPassword(body.password));
 
-      // Refused only inside, because to a repeat the current password is no longer current.
+      // The refusal waits until repeats are answered, since a repeat carries the password that it
+      // replaced.
       await writeOnce(
         context,
         request,

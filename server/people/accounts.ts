@@ -121,7 +121,7 @@ function actionsFor(changed: AuditFields): string[] {
   return actions.length > 0 ? actions : ["user.update"];
 }
 
-/** The parts in a task for which it shows one of these fields of the person. */
+/** Says whether a task shows any of these fields of its assignee, of its creator, or of both. */
 function partsShowing(changed: AuditFields): Part[] {
   if ("displayName" in changed) return ["assignee", "creator"];
   return "active" in changed || "teamId" in changed ? ["assignee"] : [];

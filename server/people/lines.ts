@@ -13,7 +13,7 @@ type Placed = Pick<UserRow, "id" | "role" | "managerId">;
 
 /** The person in this column is in the manager's subtree, or with `orSelf` is the manager. */
 export function isBelow(column: string, managerId: string, orSelf?: "orSelf"): Condition {
-  // A scalar, since SQLite rewrites EXISTS as a join and may then walk the wrong index.
+  // This avoids EXISTS, which SQLite rewrites as a join that may walk the wrong index.
   const depth = sql`(select depth from lines as above
     where above."managerId" = ${managerId} and above."personId" = ${sql.ref(column)})`;
   return orSelf ? sql`${depth} is not null` : sql`${depth} > 0`;
@@ -64,7 +64,7 @@ export async function recountReach(tx: Db, managerIds: string[]): Promise<void> 
 export async function redrawLines({ tx }: Change, person: Placed): Promise<string[]> {
   const { id } = person;
   const superadmins = sql`(select id from users where role = ${sql.lit(Role.Superadmin)})`;
-  // Found through their reports' lines, which no change to the person alters.
+  // The subtree is found through their reports' lines, which no change to the person alters.
   const branch = sql`(select id as "personId", 0 as depth from users where id = ${id}
     union all select "personId", depth + 1 from lines
     where "managerId" in (select id from users where "managerId" = ${id}))`;

@@ -56,7 +56,7 @@ const noteChecked = prepared((db, row: Pick<RoutineRow, "number" | "checkedAt" |
     .where("number", "=", row.number)
 );
 
-/** Who is still owed a task for this day. If nobody has one and nobody can, a stand-in is. */
+/** Finds who is owed a task for this day: a stand-in, if no assignee has one or can take one. */
 async function whoIsOwed(
   { tx, now }: Change,
   routine: RoutineRow,

@@ -140,7 +140,7 @@ export async function stopRoutine(change: Change, id: string): Promise<void> {
   announceChange(change, row.ownerId);
 }
 
-/** For an owner who has been deactivated, or can no longer create tasks. */
+/** Passes on the routines of an owner who has been deactivated, or can no longer create tasks. */
 export async function passRoutinesOn(change: Change, ownerId: string): Promise<void> {
   const { tx } = change;
   const rows = await tx.selectFrom("routines").selectAll().where("ownerId", "=", ownerId).execute();
@@ -148,7 +148,8 @@ export async function passRoutinesOn(change: Change, ownerId: string): Promise<v
   const heir = (await standInsFor(tx, ownerId)).find(person => person.id !== ownerId);
   if (!heir) throw conflict("Nobody is left to take over this person's routines");
   for (const row of rows) await saveRoutine(change, row, { ownerId: heir.id });
-  // Sent in nobody's name, since whoever changed the account may be the heir and not know of them.
+  // The notice has no sender, so that the new owner gets it even if they changed the account
+  // themselves.
   const notices = rows.map((row): Notice => ({
     userId: heir.id,
     event: "routine_passed",

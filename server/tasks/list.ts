@@ -50,7 +50,7 @@ const SMALL_TEAM = 100;
 const FEW_MATCHES = 1000;
 /** Reading this many matches costs about as much as going through one person's finished tasks. */
 const MATCHES_PER_PERSON = 20;
-/** What was finished within this long is quicker to sort than to find among years of work. */
+/** The tasks of a period this short are quicker to sort than to find among years of work. */
 const SHORT_PERIOD_MS = 32 * 86_400_000;
 
 const findReach = prepared((db, { id }: { id: string }) =>

@@ -117,7 +117,7 @@ export async function updateTask(change: Change, id: string, patch: TaskPatch): 
   return saveOne(change, { before, after, madeAt });
 }
 
-/** Whoever would see a task but for its deletion may learn that their own is not needed. */
+/** Someone who would otherwise see the task is told that it has been deleted already. */
 async function nothingToDelete({ tx, actor }: Change, id: string): Promise<Refusal> {
   const deleted = await tx
     .selectFrom("tasks")

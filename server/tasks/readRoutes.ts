@@ -22,7 +22,7 @@ import { readTask, readTaskRow } from "./records";
 
 export const taskReadRoutes: Routes = (app, context) => {
   const { db } = context;
-  // Filled before the first request, which would otherwise wait for it.
+  // The cache is filled before the first request, which would otherwise wait for it.
   app.addHook("onReady", async () => void (await currentCounts(context)));
 
   app.get(

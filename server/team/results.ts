@@ -27,7 +27,7 @@ import { type Branch, chooseRows, findManager, headcountOf, rollUp, rowFor } fro
 /** The number of people in a batch, times the number of days. */
 const PERSON_DAYS_PER_BATCH = 9000;
 
-/** A task is given the first of these that fits it, and SQL names that by its place here. */
+/** Each task gets the first of these outcomes that fits it, which SQL returns as its index here. */
 const NARROWEST_FIRST: Outcome[] = ["late", "onTime", "cancelled", "done"];
 
 /**

@@ -8,7 +8,7 @@ const LONGEST_SILENCE_MS = 2 * BEAT_EVERY_MS + 5000;
 
 /** The WebSocket to our server. It reconnects by itself, and says `ready` each time that it has. */
 export interface LiveLink {
-  /** Dropped unless the link is ready. */
+  /** A message is dropped unless the link is ready. */
   send: (message: ClientMessage) => void;
   listen: (listener: (message: ServerMessage) => void) => () => void;
   close: () => void;

@@ -45,7 +45,7 @@ export function useReadWhileOpen(
   const news = [...shown.map(item => item.id), hasComments, unlisted].filter(Boolean).join();
 
   const read = useEffectEvent(() => {
-    // One that waits is enough, and one that was refused would be queued again without end.
+    // One waiting mark is enough, and a refused one would otherwise be queued again without end.
     const isQueued = ofKind(outbox.store.getState().entries, INBOX_MARK).some(
       ({ state, shown }) => state !== "sent" && isEqual(shown, mark)
     );

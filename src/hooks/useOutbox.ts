@@ -47,7 +47,7 @@ export function useUncountedEdits(): number {
   return useDelayedCount(entry => entry.kind === "task");
 }
 
-/** The edits that have not reached the server, as for the warning before signing out. Reading is none. */
+/** Counts the edits that have not reached the server, leaving out read marks. */
 export function useWaitingCount(): number {
   return useStore(
     useUserSession().outbox.store,

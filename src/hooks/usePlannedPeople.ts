@@ -14,7 +14,7 @@ export interface PlannedPeopleField {
   setPeople: (people: readonly PersonRef[]) => void;
   /** Whom "All my reports" means. A routine names the absent too, as it skips them day by day. */
   reportsFor: (repeats: boolean) => PersonRef[];
-  /** The form holds exactly those. */
+  /** True when the form's assignees are exactly those people. */
   holdsReports: (repeats: boolean) => boolean;
 }
 

@@ -22,7 +22,7 @@ export interface ClockState {
   setBack: number;
   /** The server's time less the stamp. */
   offset: number;
-  /** Those since the server last told the time. */
+  /** The pauses since the server last told the time. */
   pauses: Pause[];
   /** Time that really passed at a stamp, and that the stamps lack. It is negative if they ran ahead. */
   corrections: { at: number; by: number }[];

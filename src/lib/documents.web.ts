@@ -17,7 +17,7 @@ export async function saveCsv(name: string, text: string): Promise<void> {
 /** A download belongs to the person, and the browser keeps no other copy. */
 export function discardSaved(): void {}
 
-/** In a frame of its own, since expo-print would print the app's screen instead. */
+/** Prints from a separate frame, since expo-print would print the app's screen instead. */
 export async function printPage(html: string): Promise<void> {
   const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, hidden: true });
   frame.addEventListener("load", () => {

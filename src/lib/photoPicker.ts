@@ -16,7 +16,7 @@ const ANDROID_10 = 29;
 
 export async function mayUseCamera(): Promise<boolean> {
   if (!(await requestCameraPermissionsAsync()).granted) return false;
-  // Before Android 10 the camera also needs leave to write to storage.
+  // Before Android 10 the camera also needs permission to write to storage.
   const needsStorage = Platform.OS === "android" && Platform.Version < ANDROID_10;
   return !needsStorage || (await requestMediaLibraryPermissionsAsync(true)).granted;
 }

@@ -6,7 +6,7 @@ import type { Outbox } from "./outbox/outbox";
 import { restoreSignIn, useSignIn } from "./session/signIn";
 
 const TASK = "sync";
-/** The shortest that either system accepts. Each may wait much longer. */
+/** This is the shortest interval that Android or iOS accepts. Either may wait much longer. */
 const INTERVAL_MINUTES = 15;
 const SENDING_PATIENCE_MS = 20_000;
 

@@ -7,12 +7,12 @@ export interface SyncRow {
   actorId: string;
   /** Counts saves of the settings, so that a run notices that its own are out of date. */
   version: number;
-  /** 1 from "Sync now" until a run takes it up. */
+  /** It is 1 from a tap on "Sync now" until a run starts. */
   wanted: 0 | 1;
   nextRunAt: number;
   leaseOwner: string | null;
   leaseUntil: number;
-  /** From Notion's `Retry-After`, for whichever process runs next. */
+  /** Holds Notion's `Retry-After`, so that whichever process runs next honours it. */
   pausedUntil: number;
   lastSyncAt: number | null;
   lastError: string | null;
@@ -46,9 +46,9 @@ export const QueueRank = {
   Unfinished: 3,
   Retry: 4,
   Finished: 5,
-  /** Deferred until the next search for deleted pages. */
+  /** The row waits until the next search for deleted pages. */
   Later: 6,
-  /** Failed its retry too. Deferred for the rest of the run, so that the run can end. */
+  /** The row's retry failed too. It waits out the rest of the run, so that the run can end. */
   NextRun: 7,
 } as const;
 export type QueueRank = (typeof QueueRank)[keyof typeof QueueRank];

@@ -17,7 +17,7 @@ export interface PersonRow {
   role: Role;
   managerEmail: string | null;
   team: ({ name: string } & ReturnType<typeof nameKeys>) | null;
-  /** Worked out here, so that the write holds other people's calls up for less time. */
+  /** These are worked out before the write, so that it holds up other calls for less time. */
   keys: ReturnType<typeof personKeys>;
 }
 

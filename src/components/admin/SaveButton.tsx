@@ -7,7 +7,7 @@ import { NeedsConnection } from "./NeedsConnection";
 
 type SaveButtonProps = Omit<ServerForm<FieldValues, unknown>, "form"> & { label: string };
 
-/** With the reason, if the form was not saved or cannot be. */
+/** A Save button that also shows why the form was not saved, or cannot be. */
 export function SaveButton({ label, submit, busy, problem }: SaveButtonProps): ReactElement {
   return (
     <>

@@ -13,7 +13,7 @@ import { SaveButton } from "./SaveButton";
 import { TeamMembers } from "./TeamMembers";
 
 interface TeamFormSheetProps {
-  /** Absent for a new one. */
+  /** It is absent when a new team is being made. */
   team?: Team;
   onClose: () => void;
 }

@@ -32,9 +32,9 @@ const editedUserSchema = newUserSchema.extend({
 });
 
 interface UserFormProps {
-  /** Absent for a new one. Read once, so that a refetch never resets the form. */
+  /** It is absent for a new account. It is read once, so that a refetch never resets the form. */
   user?: User;
-  /** Above the fields. */
+  /** This is drawn above the fields. */
   children?: ReactNode;
 }
 

@@ -47,7 +47,7 @@ function usePicking({ field, fieldState, initialName }: PickerFieldProps): Picki
 interface PersonFieldProps extends PickerFieldProps {
   label: string;
   among: UserFilter;
-  /** It keeps its choice meanwhile. */
+  /** While it is hidden, the field keeps its choice. */
   hidden?: boolean;
   onChoose?: (person: User | null) => void;
 }

@@ -6,7 +6,7 @@ import { Notice } from "../ui/states";
 
 interface CardListProps<Item> {
   query: PagedRead<Item>;
-  /** Such as "comments". */
+  /** Names the rows in messages, such as "comments". */
   what: string;
   moreLabel: string;
   /** The next page goes above the rows, and so does the button that loads it. */

@@ -3,7 +3,7 @@ import { type ReactElement, memo } from "react";
 import { ActionButton, IconButton } from "../ui/buttons";
 import { useLargeText } from "../ui/useLargeText";
 
-/** With large text, one that `floats` keeps only its icon, or it would hide a whole row. */
+/** With large text, a floating button keeps only its icon, or it would hide a whole row. */
 export const NewTaskButton = memo(function NewTaskButton({
   floats,
 }: {

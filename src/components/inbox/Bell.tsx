@@ -5,7 +5,7 @@ import { openPage } from "../../lib/openPage";
 import { INBOX } from "../../store/notifications/links";
 import { IconButton } from "../ui/buttons";
 
-/** "3 unread" */
+/** Words the count, as in "3 unread". */
 export function unreadWords(count: number): string {
   return `${count < MOST_UNREAD_COUNTED ? count : `${MOST_UNREAD_COUNTED - 1}+`} unread`;
 }

@@ -18,7 +18,7 @@ interface PhotoProps {
   size: "thumb" | "full";
 }
 
-/** Nothing while a photo that is still on this device is being looked up. */
+/** Gives nothing while a photo that is still on this device is being looked up. */
 function useSource({ id, place }: IssuePhoto, size: PhotoProps["size"]): ImageSource | undefined {
   const token = useAccessToken();
   const [keptUri, setKeptUri] = useState<string>();

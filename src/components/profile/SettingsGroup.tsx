@@ -7,9 +7,9 @@ import { SectionHeading } from "../ui/SectionHeading";
 
 interface SettingsGroupProps {
   title: string;
-  /** Under the card. */
+  /** This is drawn under the card. */
   note?: string;
-  /** Rows. */
+  /** The children are the card's rows. */
   children: ReactNode;
 }
 

@@ -16,7 +16,7 @@ const firstRoutes = require.context(
   true,
   /(_layout|\(auth\)\/sign-in|\(tabs\)\/(index|tasks|team)|task\/list|team\/\[id\])\.tsx$/
 );
-// Only for its names: metro.config.js points each of its imports at laterRoutes.ts.
+// Only the file names are used: metro.config.js points each of these imports at laterRoutes.ts.
 const routeNames = require.context("../../../app", true, /\.tsx$/, "lazy").keys();
 
 export const webRoutes = Object.assign(

@@ -16,7 +16,7 @@ interface SignInFrameProps {
   subtitle: string;
   /** The card's fields and buttons. */
   children: ReactNode;
-  /** Under the card. */
+  /** This is drawn under the card. */
   below?: ReactNode;
 }
 

@@ -15,7 +15,7 @@ import type { News } from "./taskNews";
 
 interface CandidateRowProps extends CandidateWords {
   person: Candidate;
-  /** Given while tasks are shared out: what they would get, or null until they are ticked. */
+  /** While tasks are shared out, this is the person's share, or null until they are ticked. */
   share?: Share<Candidate> | null;
   onPress: () => void;
 }

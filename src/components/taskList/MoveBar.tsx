@@ -15,7 +15,7 @@ import { CandidateSheet } from "./CandidateSheet";
 import { ShareOutSheet } from "./ShareOutSheet";
 
 interface MoveBarProps {
-  /** As they were when ticked. */
+  /** The chosen tasks, as they were when they were ticked. */
   chosen: readonly Task[];
   /** Sharing out is the main action, in place of a move to one person. */
   sharing?: boolean;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { SectionLink } from "../ui/SectionHeading";
 import type { Selection } from "./useSelection";
 
-/** The way into ticking tasks for a move, and then the way to tick them all. */
+/** A link that starts ticking tasks for a move, and then offers to tick them all. */
 export function MoveLink({ selection }: { selection: Selection }): ReactElement {
   const { ids, complete, start, selectAll } = selection;
   if (!ids) return <SectionLink label="Move tasks" icon="corner-up-right" onPress={start} />;

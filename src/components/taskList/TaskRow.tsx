@@ -24,7 +24,7 @@ interface TaskRowProps {
   underHeading?: boolean;
   /** The whole list is one person's, so the row does not name them. */
   oneAssignee?: boolean;
-  /** In place of pushing the task's page, as for showing it beside the list. */
+  /** Replaces pushing the task's page, as when the task opens beside the list. */
   onOpen?: (id: string) => void;
   /** It is open beside the list. */
   chosen?: boolean;

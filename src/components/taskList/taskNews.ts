@@ -43,7 +43,7 @@ export function assigneeNews({ assignee }: Task, viewerId: string): News {
   return { label: assignee.id === viewerId ? "You" : assignee.displayName, tone: "quiet" };
 }
 
-/** "Blocked 2 h" */
+/** Says how long a task has been blocked, as in "Blocked 2 h". */
 export function blockedWords({ blockedAt }: Task, now: number): string {
   const { blocked } = TASK_STATUS_NAMES;
   return blockedAt ? `${blocked} ${durationWords(now - Date.parse(blockedAt))}` : blocked;

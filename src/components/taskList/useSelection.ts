@@ -16,7 +16,7 @@ export interface Selection {
   complete: boolean;
   start: () => void;
   stop: () => void;
-  /** For a change of filter: only the ticks on rows that it lists will count. */
+  /** Call it when the filter changes. Only ticks on rows that the new filter lists will count. */
   narrow: () => void;
   toggle: (id: string) => void;
   selectAll: () => Promise<void>;

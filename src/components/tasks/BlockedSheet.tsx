@@ -21,7 +21,7 @@ const USUAL_REASONS: [string, Glyph][] = [
 ];
 
 interface BlockedSheetProps {
-  /** As it was when the sheet opened. */
+  /** The task as it was when the sheet opened. */
   task: Task;
   onClose: () => void;
 }

@@ -10,9 +10,9 @@ const PRIORITY_CHOICES = PRIORITIES.map(value => ({ value, label: PRIORITY_NAMES
 
 export interface TaskFormFieldsProps {
   autoFocus?: boolean;
-  /** In place of the field for one assignee. */
+  /** Replaces the field for one assignee. */
   who?: ReactNode;
-  /** In place of the field for one due time. */
+  /** Replaces the field for one due time. */
   when?: ReactNode;
 }
 

@@ -30,7 +30,7 @@ export function fieldLines(
   return fields.map(line).join("\n");
 }
 
-/** "Sam Supervisor, 10:41" */
+/** Says who made a change and when, as in "Sam Supervisor, 10:41". */
 export function authorWords(
   { by, source, madeAt }: Omit<Clash["changes"][number], "field">,
   now: number

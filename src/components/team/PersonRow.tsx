@@ -19,7 +19,7 @@ import type { RowLayout } from "./rowLayout";
 /** What every row of one list shares. It must be memoised. */
 export interface RowSetting {
   layout: RowLayout;
-  /** Given with rows of results. */
+  /** It is given only when the rows show results. */
   period: Period | undefined;
   /** The rows come from every level, so each has only its own figures and names its manager. */
   flat: boolean;

@@ -10,7 +10,7 @@ export interface FigureColumn<Part = string, Sort = ReportSort | ResultSort> {
   part: Part;
   label: string;
   sort: Sort;
-  /** For any figure above zero. */
+  /** The tone of any figure above zero. */
   tone?: Tone;
 }
 

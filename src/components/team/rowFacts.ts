@@ -40,7 +40,7 @@ export interface RowFacts {
   team: Line | undefined;
   /** They are away or deactivated. */
   absent: boolean;
-  /** A period's results leave it out. */
+  /** It is absent when the row shows a period's results. */
   connected?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { ActionButton } from "./buttons";
 import { Notice } from "./states";
 
 interface DraftNoticeProps {
-  /** Read once, as the form opens. */
+  /** It is read once, as the form opens. */
   restored: boolean;
   onDiscard: () => void;
 }

@@ -8,7 +8,7 @@ export function Plate({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[usePlateStyles().plate, style]} {...rest} />;
 }
 
-/** A `well` holds one figure on the plate. A `lit` one calls for attention, and takes usual tones. */
+/** A `well` holds one figure. A `lit` well calls for attention, and uses the page's tones. */
 export const usePlateStyles = themedStyles(palette => ({
   plate: {
     gap: SPACE.sm,

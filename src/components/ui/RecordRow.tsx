@@ -14,7 +14,7 @@ interface RecordRowProps extends Omit<TappableProps, "children"> {
   icon: Glyph;
   tone?: Tone;
   title: string;
-  /** Where, who and when. */
+  /** Says where the record is from, who made it and when. */
   detail: string;
   /** What is unusual about the record. It leads the second line, in colour. */
   news: { label: string; tone: Tone }[];

@@ -44,7 +44,7 @@ export function Tappable({
   const rowMovedAt = useContext(RowMovedAt);
 
   function press(event?: GestureResponderEvent): void {
-    // In a browser, Enter comes as a bare key event, which has no place.
+    // In a browser, Enter arrives as a key event, which has no position on the screen.
     const tap = event?.nativeEvent && event;
     if (tap && isSecondTap(tap)) return;
     if (tap && rowMovedAt && wasMeantForAnotherRow(tap, rowMovedAt.current)) return;

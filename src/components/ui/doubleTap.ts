@@ -11,7 +11,7 @@ let last = { time: 0, x: 0, y: 0 };
  */
 export function isSecondTap({ timeStamp: time, nativeEvent }: GestureResponderEvent): boolean {
   const { pageX: x, pageY: y, pointerType, detail } = nativeEvent as unknown as PointerEvent;
-  // A keyboard and a screen reader press at no place.
+  // A press from a keyboard or a screen reader has no position, so it is never a double tap.
   if (!x || !y) return false;
   const isSingleClick = pointerType === "mouse" && detail === 1;
   const isClose =

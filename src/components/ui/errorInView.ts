@@ -2,7 +2,7 @@ import { type RefObject, createContext, useContext, useEffect, useRef } from "re
 import type { View } from "react-native";
 import { create } from "zustand";
 
-/** Given by whatever scrolls around a form. */
+/** The scrolling view around a form provides this. */
 export const ScrollToError = createContext<(view: View) => void>(() => {});
 
 const useAttempts = create(() => ({ count: 0 }));

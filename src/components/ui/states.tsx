@@ -15,7 +15,7 @@ interface BlankStateProps {
   /** What to do next. */
   message?: string;
   tone?: Tone;
-  /** A button. */
+  /** A button for the next step. */
   children?: ReactNode;
 }
 
@@ -52,7 +52,7 @@ export function Notice({
   children,
 }: Omit<BlankStateProps, "icon" | "title"> & { icon?: Glyph; message: string }): ReactElement {
   const styles = useStyles();
-  // One that brings its own button is about something else than the form.
+  // A notice with a button of its own is not about the form, so it is not scrolled to.
   const view = useErrorInView(tone === "danger" && !children ? message : undefined);
   return (
     <Row

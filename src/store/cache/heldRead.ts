@@ -21,7 +21,7 @@ export interface FetchContext extends Reader {
 }
 
 export interface HoldOptions {
-  /** Left out, it is held for everyone. */
+  /** Says for whom it is held. By default that is everyone. */
   isFor?: (viewer: Actor) => boolean;
   /** How long after a change of tasks it is fetched again. They change too often to follow at once. */
   lagMs?: number;

@@ -50,7 +50,7 @@ function withinLimits(held: HeldTasks): HeldTasks {
   return tasks.length < held.tasks.length ? cutAt(kept, tasks.at(-1)) : kept;
 }
 
-/** The feed never mentions a task that was left out and has not changed, so a cut set runs down. */
+/** The feed never brings an unchanged task that did not fit, so a partial set only shrinks. */
 function hasRunLow({ tasks, cut }: HeldTasks): boolean {
   return !!cut && countUpTo(tasks, cut.dueTime) < cut.tasksLeft * SHARE_LEFT_AT_REFILL;
 }

@@ -19,7 +19,10 @@ export interface Notifier {
 export interface NotifierOptions {
   tray: AlertTray;
   saved: StoredMap<string[]>;
-  /** For when the system will not show it: in a browser tab that is in view, or without permission. */
+  /**
+   * Shows an alert when the system will not: in a browser tab that is in view, or without
+   * permission.
+   */
   showInApp: (alert: PhoneAlert) => void;
   onFailure: (error: unknown) => void;
 }

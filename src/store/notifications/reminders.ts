@@ -46,7 +46,7 @@ export function keepRemindersScheduled(
     notifyOnChangeProps: ["dataUpdatedAt"],
     async queryFn() {
       const editsSent = outbox.editsSent();
-      // Only the first page: its 50 soonest stay within the 64 that iOS keeps.
+      // Only the first page is read, since its 50 reminders fit in the 64 that iOS keeps.
       return { editsSent, answer: (await server.call(call)).items };
     },
   });

@@ -23,9 +23,9 @@ export function refusalIn({ creates }: OutboxEntry, answer: unknown): ServerErro
   return creates !== undefined && id !== creates ? MADE_ALREADY : undefined;
 }
 
-/** A refusal that leaves things as the edit wanted them. */
+/** True for a refusal that leaves things as the edit wanted them. */
 export function isAsGoodAsSent({ call }: OutboxEntry, refusal: ServerError): boolean {
-  // A key is taken only by a success: here an earlier sending, with an assignment since replaced.
+  // Only a success uses up a key, so this edit was applied before its assignment was replaced.
   const sentBefore = refusal.status === 409 && "Idempotency-Key" in refusal.fields;
   const deletedAlready = call.method === "DELETE" && "deleted" in refusal.fields;
   return refusal.code === ErrorCode.AlreadyApplied || sentBefore || deletedAlready;
@@ -78,7 +78,7 @@ export function splitMove(entry: OutboxEntry, answer: unknown): [OutboxEntry, Ou
     { ...entry, about: moved },
     {
       ...entry,
-      // The same in every browser tab that gets this answer.
+      // The id is the same in every browser tab that gets this answer.
       key: `${entry.key}-left`,
       about: left,
       state: "rejected",

@@ -37,13 +37,13 @@ export interface OutboxEntry<Shown = unknown> extends Edit<Shown> {
   /** Its Idempotency-Key. */
   key: string;
   position: number;
-  /** When it was made, to show. */
+  /** When it was made, as shown to the person. */
   queuedAt: string;
   /** The same moment as the clock stamped it, to tell the server how long it has waited. */
   stamp: number;
   /** A sent edit is kept a while, to lay over whatever was fetched before it. */
   state: "waiting" | "sent" | "rejected";
-  /** It was the nth edit to be sent. */
+  /** Its place in the order in which edits were sent. */
   sentAs?: number;
   /** Why it was rejected, or why a waiting upload last failed. */
   problem?: string;

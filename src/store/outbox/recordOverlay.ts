@@ -3,7 +3,7 @@ import type { Edit } from "./edits";
 /** The part of an edit that says what to show: a whole record if it creates one, else some fields. */
 export type RecordEdit<Item> = Pick<Edit<Partial<Item>>, "shown" | "about" | "creates">;
 
-/** Rows that run newest first, as they will be once the server has had these edits. */
+/** Gives the rows, newest first, as they will be once the server has had these edits. */
 export function rowsWithEdits<Item extends { id: string }>(
   rows: Item[] | undefined,
   edits: RecordEdit<Item>[]

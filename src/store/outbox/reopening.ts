@@ -30,7 +30,7 @@ function formFieldsIn({ kind, shown }: OutboxEntry): Partial<Task> | undefined {
   return Object.keys(fields).length > 0 ? fields : undefined;
 }
 
-/** It changes fields of the task form, on one task that exists. */
+/** True if the edit changes fields of the task form, on one task that exists. */
 export function isFormEdit(entry: OutboxEntry): boolean {
   return entry.call.method === "PATCH" && formFieldsIn(entry) !== undefined;
 }

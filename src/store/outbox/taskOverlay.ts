@@ -13,7 +13,7 @@ export interface TaskCopy {
 
 /** A task as its viewer sees it, with their own edits laid over the server's copy. */
 export interface ShownTask extends Task {
-  /** By field, the revision at which an edit began to cover the copy's newer value from the viewer. */
+  /** For each field, the revision at which a waiting edit began to hide a newer value. */
   coveredSince?: Partial<Record<EditableField, number>>;
 }
 
