@@ -67,8 +67,12 @@ export function DayChart({ days, whose }: { days: DayResults[]; whose: Whose }):
           {inThousands(day.done)}
         </AppText>
         <Bar day={day} most={most} />
-        <AppText kind="micro" tone="quiet" centered numberOfLines={1}>
-          {days.length <= WEEK ? weekday : span ? date : Number(day.date.slice(-2))}
+        <AppText kind="micro" tone="quiet" centered>
+          {days.length <= WEEK
+            ? weekday
+            : span
+              ? date.replace(" ", "\n")
+              : Number(day.date.slice(-2))}
         </AppText>
       </Tappable>
     );

@@ -8,16 +8,18 @@ import { MovableRow } from "../ui/movedRow";
 import { useHasColumns } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
+import { useLargeText } from "../ui/useLargeText";
 import type { CountLink } from "./countLinks";
 import { openCounted } from "./destinations";
 
 /** One strip for all the piles, so that it takes little room from the people below. */
 export function NeedsOwner({ piles }: { piles: readonly CountLink[] }): ReactElement {
   const styles = useStyles();
-  const roomy = useHasColumns() || piles.length === 1;
+  const largeText = useLargeText();
+  const inFull = useHasColumns() || largeText || piles.length === 1;
   return (
     <View style={styles.strip}>
-      {!roomy && (
+      {!inFull && (
         <AppText aria-hidden kind="smallStrong" style={styles.name}>
           {"Need an\nowner"}
         </AppText>
@@ -28,13 +30,13 @@ export function NeedsOwner({ piles }: { piles: readonly CountLink[] }): ReactEle
           <MovableRow key={pile.subtitle} place={piles.length}>
             <Tappable
               aria-label={`Needs an owner: ${tasks}, ${pile.subtitle}`}
-              style={[styles.pile, roomy && styles.roomy]}
+              style={[styles.pile, inFull && styles.inFull]}
               onPress={() => openCounted(pile)}
             >
-              {roomy && <Icon name="user-x" tone="warning" />}
+              {inFull && <Icon name="user-x" tone="warning" />}
               <View style={styles.words}>
                 <AppText kind="label">
-                  {roomy ? `${tasks} ${pile.count === 1 ? "needs" : "need"} an owner` : tasks}
+                  {inFull ? `${tasks} ${pile.count === 1 ? "needs" : "need"} an owner` : tasks}
                 </AppText>
                 <AppText kind="caption" tone="warning">
                   {pile.subtitle}
@@ -59,7 +61,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.inner,
     backgroundColor: palette.tint.warning,
   },
-  name: { paddingHorizontal: SPACE.sm },
+  name: { paddingLeft: SPACE.xs, paddingRight: SPACE.sm },
   pile: {
     flexGrow: 1,
     flexShrink: 1,
@@ -67,6 +69,6 @@ const useStyles = themedStyles(palette => ({
     alignItems: "center",
     paddingHorizontal: SPACE.xs,
   },
-  roomy: { gap: SPACE.md, paddingHorizontal: SPACE.sm },
+  inFull: { gap: SPACE.md, paddingHorizontal: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1 },
 }));
