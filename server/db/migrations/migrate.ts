@@ -1,4 +1,4 @@
-import { Migrator } from "kysely";
+import { Migrator, sql } from "kysely";
 import { mapValues } from "es-toolkit/object";
 import { createBroadcastTables } from "./001/broadcasts";
 import { createIssueTables } from "./001/issues";
@@ -71,7 +71,10 @@ export async function migrate({ db, dialect }: Store): Promise<void> {
       `Upgrading the store to format ${pending.at(-1)}. With years of tasks, this can take a minute.`
     );
   }
+  // Rewriting and sorting every task in memory would leave the server that much larger for good.
+  if (dialect === "sqlite") await sql`pragma temp_store = file`.execute(db);
   const { error } = await migrator.migrateToLatest();
+  if (dialect === "sqlite") await sql`pragma temp_store = memory`.execute(db);
   if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
     throw newerRelease();
   }
