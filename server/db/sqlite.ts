@@ -9,7 +9,7 @@ import { checkpointsFor } from "./checkpoints";
 import { longReadsFor } from "./longReads";
 import { toSqliteSyntax, withListsAsJson, withTimeChecks } from "./sqliteSyntax";
 import type { Store } from "./store";
-import { guardFiles } from "./storeGuard";
+import { guardStore } from "./storeGuard";
 import type { Tables } from "./tables";
 
 const OUTSIDE_WRITES_EVERY_MS = 1000;
@@ -86,7 +86,7 @@ export function openSqlite(dataDir: string): Store {
   const announce = (events: ChangeEvent[]): void => events.forEach(one => bus.emit("event", one));
   // Its first read makes the log file, which the guard needs to find.
   const watch = watchOutsideWrites(database, () => announce(CATCH_UP));
-  const checkInPlace = guardFiles([sqliteFile(dataDir), `${sqliteFile(dataDir)}-wal`]);
+  const checkInPlace = guardStore(database);
 
   // The first check leaves a moved store untouched. The second catches a move during the write.
   const aroundWrite: AroundWrite = write => {
@@ -108,7 +108,7 @@ export function openSqlite(dataDir: string): Store {
   dialect.createAdapter = () => new AtomicMigrations();
 
   const db = new Kysely<Tables>({ dialect });
-  const checkpoints = checkpointsFor(db);
+  const checkpoints = checkpointsFor(db, checkInPlace);
   return {
     dialect: "sqlite",
     db,

@@ -1,5 +1,7 @@
-import { copyFileSync, existsSync, renameSync, rmSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { copyFileSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import Database from "better-sqlite3";
 import { expect, test } from "vitest";
 import { sqliteFile } from "../../server/db/sqlite";
 import { ADMIN, connect, signIn } from "../support/client";
@@ -16,9 +18,14 @@ function swapForCopy(dataDir) {
   renameSync(join(dataDir, "copy"), sqliteFile(dataDir));
 }
 
+function overwrite(dataDir) {
+  writeFileSync(sqliteFile(dataDir), readFileSync(sqliteFile(dataDir)));
+}
+
 test.for([
   ["its folder is moved", dataDir => renameSync(dataDir, `${dataDir} aside`)],
   ["its file is swapped for another", swapForCopy],
+  ["its file is copied over in place", overwrite],
   ["its log is deleted", dataDir => rmSync(`${sqliteFile(dataDir)}-wal`)],
 ])("a server acknowledges no write once %s", async ([, disturb]) => {
   const DATA_DIR = join(scratchFolder(), "data");
@@ -42,6 +49,23 @@ test("a store that is put back takes writes again, and holds none that was refus
   expect(await admin.get("/health")).toEqual({ ok: true });
   await server.restart();
   expect(await admin.all("/tasks")).toMatchObject([{ title: "Saved" }]);
+});
+
+test("a checkpoint, its own or another program's, is not taken for an overwrite", async () => {
+  const DATA_DIR = join(scratchFolder(), "data");
+  const server = await startServer({ env: { DATA_DIR } });
+  const admin = await server.signIn(ADMIN);
+  const other = new Database(sqliteFile(DATA_DIR));
+  for (const mode of ["passive", "restart", "truncate", "truncate"]) {
+    // Long enough for the server to fold its log in by itself.
+    const value = mode.repeat(500_000);
+    await server.context.db.insertInto("secrets").values({ name: randomUUID(), value }).execute();
+    await admin.post("/tasks", { title: "Before" });
+    other.pragma(`wal_checkpoint(${mode})`);
+    await admin.post("/tasks", { title: "After" });
+  }
+  other.close();
+  expect(await admin.get("/health")).toEqual({ ok: true });
 });
 
 test("a move in the middle of a write is noticed before the write is acknowledged", async () => {
