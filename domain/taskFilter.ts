@@ -15,6 +15,7 @@ export interface TaskConditions {
   priority?: readonly Priority[];
   /** A person's id, `none`, `inactive`, or `away`: due before an absent assignee returns. */
   assigneeId?: string;
+  creatorId?: string;
   due?: DuePeriod;
   /** Assigned to anyone in this person's subtree, not to the person. */
   under?: string;
@@ -122,10 +123,11 @@ export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: 
 export function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
   const countable = { status: task.status, priority: task.priority, dueTime: dueTimeOf(task) };
   return conditionsOf(filter, context.viewerId).every(conditions => {
-    const { assigneeId, under, q } = conditions;
+    const { assigneeId, creatorId, under, q } = conditions;
     return (
       testFor(conditions, context.calendar)(countable) &&
       (!assigneeId || isAssignedAs(task, assigneeId, context)) &&
+      (!creatorId || task.creatorId === creatorId) &&
       wasFinishedAs(task, conditions) &&
       (!under || (task.assigneeId !== null && context.isUnder(task.assigneeId, under))) &&
       (!q || containsText(task.title, q))

@@ -82,6 +82,7 @@ test("deactivating a lead names their unassigned tasks, reports and team, and le
   device,
 }) => {
   await lead.post("/tasks", { title: "Find the pallet jack" });
+  await admin.post("/tasks", { title: "Order shrink wrap" });
   const page = await device(admin);
   await page.goto(`/app/admin/users/${lead.id}`);
   await button(page, "Deactivate").click();
@@ -89,8 +90,9 @@ test("deactivating a lead names their unassigned tasks, reports and team, and le
     /1 unassigned task .*2 direct reports will need a new manager.*Picking will need a new lead/s
   );
   await button(page.getByRole("dialog"), "Deactivate").click();
-  await button(page, /^Made 1 unassigned task, Find/).click();
+  await button(page, /^Made 1 unassigned task, Give/).click();
   await expect(page.getByText("Find the pallet jack").last()).toBeVisible();
+  await expect(page.getByText("Order shrink wrap").filter({ visible: true })).toHaveCount(0);
   await button(page, "Back").click();
   await button(page, /^2 direct reports/).click();
   await expect(page.getByRole("button", { name: /, Senior Picker/ })).toHaveText([/Carl/, /Pia/]);

@@ -14,6 +14,7 @@ export const taskFilterSchema = z.strictObject({
       "Must be an id, none, inactive or away"
     )
     .optional(),
+  creatorId: idSchema.optional(),
   due: z.enum(DUE_PERIODS).optional(),
   under: idSchema.optional(),
   q: searchSchema.optional(),

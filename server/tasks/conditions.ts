@@ -82,5 +82,6 @@ export function meets(
     q && contains("tasks.titleKey", q),
     assigneeId && assignedAs(assigneeId, assignee, calendar.now),
     under && isBelow(assignee, under),
+    conditions.creatorId && sql`tasks."creatorId" = ${conditions.creatorId}`,
   ]);
 }

@@ -60,6 +60,10 @@ test("a deactivated lead's account and team say what was left behind", async () 
     reports: 1,
     teamsLed: [{ id: team.id, name: "Picking" }],
   });
+  await admin.post("/tasks", { title: "Nobody's, from someone else" });
+  const left = `view=unfinished&assigneeId=none&creatorId=${lead.id}`;
+  expect(await admin.all(`/tasks?${left}`)).toMatchObject([{ title: "Nobody's" }]);
+  expect(await admin.get(`/tasks/count?${left}`)).toEqual({ unfinished: 1, finished: 0 });
   expect(await admin.get(`/teams/${team.id}`)).toMatchObject({ leadDeactivated: true });
   for (const filter of [`teamId=${team.id}`, `managerId=${lead.id}`]) {
     expect(await admin.all(`/admin/users?active=true&${filter}`)).toMatchObject([

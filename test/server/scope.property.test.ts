@@ -194,6 +194,7 @@ async function checkView(world, viewer) {
       assigneeId: roll.pick(["none", "inactive", "away", viewer.id, roll.pick(naive.people).id]),
       under: roll.pick(naive.people).id,
       q: roll.pick(SEARCHES),
+      creatorId: viewer.id,
     }).filter(() => roll.chance(25));
     const finishParts = Object.entries({
       finishedFrom: server.in(-roll.pick([0, 4 * MINUTE, 20 * HOUR, 40 * DAY])),

@@ -108,6 +108,7 @@ export class NaiveCompany {
       .filter(
         task => !assigneeId || (assignees[assigneeId]?.(task) ?? task.assigneeId === assigneeId)
       )
+      .filter(task => !filter.creatorId || task.creatorId === filter.creatorId)
       .filter(task => !finishedFrom || Date.parse(task.finishedAt) >= Date.parse(finishedFrom))
       .filter(task => !finishedTo || Date.parse(task.finishedAt) < Date.parse(finishedTo))
       .filter(task => late === undefined || this.late(task) === late)

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Account, Team } from "../../../domain/schemas/people";
-import { pluralize } from "../../../domain/text";
+import { isolated, pluralize } from "../../../domain/text";
 import type { Call } from "../../api/call";
 import { peopleCalls } from "../../api/people";
 import { useCurrentTime } from "../../hooks/useClock";
@@ -101,10 +101,14 @@ export function AccountStatus({ account }: { account: Account }): ReactElement {
           <LinkRow
             icon="inbox"
             label={`Made ${pluralize(unassignedTasks, "unassigned task")}`}
-            {...toDo("Find them among all unassigned tasks")}
+            {...toDo("Give them to someone")}
             onPress={() =>
               router.push(
-                taskListHref({ view: "unfinished", assigneeId: "none" }, "All unassigned")
+                taskListHref(
+                  { view: "unfinished", assigneeId: "none", creatorId: id },
+                  "Unassigned",
+                  `Made by ${isolated(displayName)}`
+                )
               )
             }
           />

@@ -36,6 +36,7 @@ export function filterInLink(params: TaskListParams, viewerId: string): TaskFilt
     priority: knownIn(PRIORITIES, params.priority),
     due: knownIn(DUE_PERIODS, params.due)?.[0],
     assigneeId: params.assigneeId === "me" ? viewerId : params.assigneeId,
+    creatorId: params.creatorId,
     under: params.under,
     q: params.q,
     finishedFrom: instantIn(params.finishedFrom),
