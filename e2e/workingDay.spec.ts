@@ -139,7 +139,7 @@ test("a routine is set up offline, reached from its task, changed and stopped", 
   await expectAccessible(page);
   await button(page, "Use 2 people").click();
   await button(page, "Create routine").click();
-  await expect(button(page, /^Count the cage, .*waiting to sync$/)).toBeVisible();
+  await expect(button(page, /^Count the cage, .*Waiting to sync$/)).toBeVisible();
 
   await mend();
   await expect.poll(() => picker.all("/tasks"), { timeout: 30_000 }).toHaveLength(1);

@@ -11,7 +11,8 @@ import { PushedPage } from "../shell/pages";
 import { peopleWords } from "../tasks/peopleWords";
 import { ActionButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";
-import { RecordRow } from "../ui/RecordRow";
+import { useIsDesk } from "../ui/room";
+import { LinkRow } from "../ui/rows";
 import { BlankState } from "../ui/states";
 import { daysWords, routineDueWords } from "./scheduleWords";
 
@@ -23,31 +24,30 @@ function RoutineRow({ routine }: { routine: ShownRoutine }): ReactElement {
     `${daysWords(routine)}, ${routineDueWords(routine)}`,
     peopleWords(assignees.filter(person => person.active)) || "No active assignee",
     !isOwn && `By ${owner.displayName}`,
+    waiting && "Waiting to sync",
   ]).join(" · ");
   return (
-    <RecordRow
+    <LinkRow
       icon="repeat"
-      title={title}
+      label={title}
       detail={detail}
-      news={waiting ? [{ label: "Waiting to sync", tone: "info" }] : []}
-      aria-label={`${title}, ${detail}${waiting ? ", waiting to sync" : ""}`}
       onPress={() => router.push(`/routines/${id}`)}
     />
   );
 }
 
 function RoutineList(): ReactElement {
+  const isDesk = useIsDesk();
+  const add = (
+    <ActionButton
+      kind={isDesk ? "secondary" : "primary"}
+      icon="plus"
+      label="New routine"
+      onPress={() => router.push("/routines/new")}
+    />
+  );
   return (
-    <PushedPage
-      title="Routines"
-      floating={
-        <ActionButton
-          icon="plus"
-          label="New routine"
-          onPress={() => router.push("/routines/new")}
-        />
-      }
-    >
+    <PushedPage title="Routines" {...(isDesk ? { actions: add } : { floating: add })}>
       <PagedList
         inCard
         query={useRoutineList()}
