@@ -108,12 +108,17 @@ function valueWords(field: string, value: unknown, voice: Voice): string {
 function changesIn({ before, after }: AuditEntry, voice: Voice): FieldChange[] {
   const words = (fields: AuditFields | null, field: string): string =>
     valueWords(field, fields?.[field], voice);
+  // On a task's page, a first value needs no "from None", and leaving Blocked implies that its reason goes.
+  const isFirstValue = (field: string): boolean =>
+    !!voice.onItsPage && !PEOPLE.includes(field) && isEmpty(before?.[field]);
+  const isImplied = (field: string): boolean =>
+    !!voice.onItsPage && field === "blockedReason" && !!after?.status && isEmpty(after[field]);
   return Object.keys({ ...after, ...before })
-    .filter(isShown)
+    .filter(field => isShown(field) && !isImplied(field))
     .filter(field => before || !(isEmpty(after?.[field]) || typeof after?.[field] === "boolean"))
     .map(field => ({
       label: labelOf(field),
-      ...(before && { before: words(before, field) }),
+      ...(before && !isFirstValue(field) && { before: words(before, field) }),
       after: words(after, field),
     }));
 }

@@ -50,6 +50,18 @@ test("a change gives each field's before and after in words, and no ids", () => 
   ]);
 });
 
+test("on a task's page a reason is told when it is given, and not again when work resumes", () => {
+  const open = { status: "open", blockedReason: null };
+  const blocked = { status: "blocked", blockedReason: "No truck" };
+  const changes = (before, after) =>
+    words("task.update", { before, after }, { onItsPage: true }).changes;
+  expect(changes(open, blocked)).toEqual([
+    { label: "Status", before: "Open", after: "Blocked" },
+    { label: "Reason", after: "No truck" },
+  ]);
+  expect(changes(blocked, open)).toEqual([{ label: "Status", before: "Blocked", after: "Open" }]);
+});
+
 test("a creation lists only what was given", () => {
   const after = { title: "in_progress", description: "", dueAt: null, deleted: false };
   expect(words("task.create", { after }).changes).toEqual([
