@@ -24,6 +24,8 @@ export interface TaskEditDraft {
   before: Partial<TaskFields>;
   /** The revision that its author saw. */
   revision: number;
+  /** The form's fields at that revision. */
+  seen?: TaskFields;
 }
 
 /** Version 0.1.0 kept only an edit's new values, so each is put to its author as a clash. */

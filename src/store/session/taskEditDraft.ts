@@ -1,7 +1,7 @@
 import { omit, pick } from "es-toolkit/object";
 import { findClashes } from "../../../domain/clashes";
 import { type EditableField, changedFields } from "../../../domain/taskFields";
-import { type TaskFields, patchOf } from "../outbox/taskEdits";
+import { FORM_FIELDS, type TaskFields, patchOf } from "../outbox/taskEdits";
 import { type ShownTask, revisionSeen } from "../outbox/taskOverlay";
 import type { TaskEditDraft } from "./drafts";
 
@@ -29,7 +29,12 @@ export function withField(
   if (differing(task, { [field]: value }).length === 0) return draft && withoutField(draft, field);
   if (draft && field in draft.changes) return { ...draft, changes };
   const before = { ...draft?.before, ...pick(task, [field]) };
-  return { changes, before, revision: revisionSeen(task, differing(task, changes)) };
+  const revision = revisionSeen(task, differing(task, changes));
+  // The earlier revision stays where it can, so that the server finds a field that was changed back.
+  if (draft?.seen && differing(task, pick(draft.seen, [field])).length === 0) {
+    return { ...draft, changes, before, revision: Math.min(draft.revision, revision) };
+  }
+  return { changes, before, revision, seen: pick(task, FORM_FIELDS) };
 }
 
 export function withoutField(draft: TaskEditDraft, field: FormField): TaskEditDraft | undefined {
