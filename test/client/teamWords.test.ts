@@ -37,8 +37,10 @@ test.each([
   [{}, { lastSeenAt: at(9, 13) }, "Last seen yesterday"],
   [{}, { lastSeenAt: null }, "Not seen yet"],
   [{ nextDueAt: at(10, 23, 55), dueToday: 1, doneToday: 2 }, {}, "Next due 23:55"],
-  [{ nextDueAt: at(11, 0, 10) }, {}, "Next due tomorrow"],
-  [{ nextDueAt: at(11, 6), doneToday: 2 }, {}, "Today is done"],
+  [{ nextDueAt: at(11, 0, 10) }, {}, "Next due 00:10"],
+  [{ nextDueAt: at(11, 6), doneToday: 2 }, {}, "Next due 06:00"],
+  [{ nextDueAt: at(11, 17) }, {}, "Next due tomorrow"],
+  [{ nextDueAt: at(11, 17), doneToday: 2 }, {}, "Today is done"],
   [{ open: 2 }, {}, "No deadlines"],
 ])("ten minutes before midnight, a row with %o and %o says “%s”", (own, more, words) => {
   expect(newsOf(report("Pia", own, more))).toBe(words);

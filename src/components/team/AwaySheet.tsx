@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { type ReactElement, useState } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { useSetAway } from "../../hooks/useAway";
@@ -9,13 +8,7 @@ import { ActionButton } from "../ui/buttons";
 import { Column } from "../ui/layout";
 import { LinkRow } from "../ui/rows";
 import { Sheet } from "../ui/Sheet";
-import { longDateWords } from "../ui/timeWords";
-
-const RETURNS = [
-  { days: 1, label: "Back tomorrow" },
-  { days: 2, label: "Back in 2 days" },
-  { days: 7, label: "Back in a week" },
-];
+import { returnChoices } from "./returnChoices";
 
 export function AwaySheet({
   person,
@@ -24,7 +17,7 @@ export function AwaySheet({
   person: PersonRef;
   onClose: () => void;
 }): ReactElement {
-  const { now, today } = useCalendar();
+  const calendar = useCalendar();
   const setAway = useSetAway();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -36,7 +29,7 @@ export function AwaySheet({
 
   function saveTyped(): void {
     if (!typed) setError("Give both a date and a time");
-    else if (Date.parse(typed) <= now) setError("Choose a return time in the future");
+    else if (Date.parse(typed) <= calendar.now) setError("Choose a return time in the future");
     else save(typed);
   }
 
@@ -46,18 +39,9 @@ export function AwaySheet({
         Until the return, there are no reminders, and work that falls due needs an owner.
       </AppText>
       <Column gap="hair">
-        {RETURNS.map(({ days, label }) => {
-          const midnight = addDays(today, days).toISOString();
-          return (
-            <LinkRow
-              key={days}
-              icon="calendar"
-              label={label}
-              detail={longDateWords(midnight)}
-              onPress={() => save(midnight)}
-            />
-          );
-        })}
+        {returnChoices(calendar).map(({ until, ...words }) => (
+          <LinkRow key={words.label} icon="calendar" {...words} onPress={() => save(until)} />
+        ))}
       </Column>
       <DueInput
         label="Or back at"

@@ -4,7 +4,7 @@ import { type Presence, isAway, isConnected } from "../../../domain/presence";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Candidate } from "../../../domain/schemas/team";
 import { foldText } from "../../../domain/text";
-import { dayWords, momentWords } from "../ui/timeWords";
+import { clockWords, dayWords, momentWords } from "../ui/timeWords";
 
 /** "Away until Tue 12 Jan", with a time only if they return in the middle of a day. */
 export function awayWords({ awayUntil }: Partial<Presence>, now: number): string | undefined {
@@ -14,10 +14,17 @@ export function awayWords({ awayUntil }: Partial<Presence>, now: number): string
   return `Away until ${words(returns, now)}`;
 }
 
-/** "13:10" today, and otherwise only the day, so that it fits a row. */
+export const SHIFT_HOURS = 8;
+
+/** A night shift runs across midnight, so nearness is not told by the date. */
+export function isWithinAShift(moment: string, now: number): boolean {
+  return Math.abs(Date.parse(moment) - now) <= SHIFT_HOURS * 3_600_000;
+}
+
+/** "13:10" today or within a shift of now, and otherwise only the day, so that it fits a row. */
 export function timeOrDayWords(moment: string, now: number): string {
   const day = dayWords(moment, now);
-  return day === "today" ? momentWords(moment, now) : day;
+  return day === "today" || isWithinAShift(moment, now) ? clockWords(moment) : day;
 }
 
 export function lastSeenWords(person: Presence, now: number): string {

@@ -17,7 +17,7 @@ import {
 } from "./countLinks";
 import { type Figure, loadFigures, resultFigures } from "./figures";
 import type { Period } from "./periods";
-import { awayWords, lastSeenWords, timeOrDayWords } from "./personWords";
+import { awayWords, isWithinAShift, lastSeenWords, timeOrDayWords } from "./personWords";
 
 export interface Progress {
   link: CountLink;
@@ -68,7 +68,8 @@ function loadLine(load: Load, whose: Whose, news: (News | undefined)[]): Line {
 
 /** For someone about whom there is nothing more pressing to say. */
 function calmNews({ own }: Report, now: number): News | undefined {
-  if (own.doneToday > 0 && own.dueToday === 0) return told("Today is done", "good");
+  const dueSoon = own.nextDueAt && isWithinAShift(own.nextDueAt, now);
+  if (own.doneToday > 0 && own.dueToday === 0 && !dueSoon) return told("Today is done", "good");
   if (own.nextDueAt) return told(`Next due ${timeOrDayWords(own.nextDueAt, now)}`);
   return told(own.open > 0 ? "No deadlines" : "No open tasks");
 }
