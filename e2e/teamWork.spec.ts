@@ -77,7 +77,9 @@ test("someone marked away offline is not recommended, comes last, and their due 
   await expect(personRow(page, "Carl Colleague")).toContainText("Away until");
 
   await mend();
-  await expect(button(page, "Needs an owner: 1 task, away")).toBeVisible({ timeout: 30_000 });
+  await expect(button(page, "Needs an owner: 1 task, assignee away")).toBeVisible({
+    timeout: 30_000,
+  });
   await expect(personRow(page, "Pia Picker")).toContainText("Most room");
   await button(page, "Total: 3 open").click();
   await button(page, "Move tasks").click();

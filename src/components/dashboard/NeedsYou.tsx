@@ -3,11 +3,11 @@ import { router } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
 import { SEVERITY_NAMES } from "../../../domain/issues";
+import type { IssueFilter } from "../../../domain/schemas/issues";
 import { inThousands, pluralize } from "../../../domain/text";
-import { issueCalls } from "../../api/issues";
 import { useCurrentTime } from "../../hooks/useClock";
 import { useTeamOverview } from "../../hooks/useCounts";
-import { usePagedList } from "../../hooks/useServerData";
+import { useIssueList } from "../../hooks/useIssues";
 import { useTaskCount } from "../../hooks/useTaskCount";
 import { useTaskList } from "../../hooks/useTaskList";
 import { useViewer } from "../../store/session/signIn";
@@ -43,23 +43,28 @@ function useBlockedWork(): Need | undefined {
 }
 
 const OWNERLESS = [
-  { id: "inactive", assigneeId: "inactive", detail: "Left by someone who was deactivated" },
-  { id: "away", assigneeId: "away", detail: "Due while their assignee is away" },
-  { id: "unassigned", assigneeId: "none", detail: "Assigned to nobody" },
+  {
+    id: "inactive",
+    assigneeId: "inactive",
+    lack: "a new owner",
+    detail: "Left by someone who was deactivated",
+  },
+  { id: "away", assigneeId: "away", lack: "cover", detail: "Due while their assignee is away" },
+  { id: "unassigned", assigneeId: "none", lack: "an owner", detail: "Assigned to nobody" },
 ] as const;
 
 function useOwnerlessWork(): Need[] {
   const viewer = useViewer();
   const counts = useTeamOverview().data?.needsOwner;
   if (!counts) return [];
-  return OWNERLESS.filter(({ id }) => counts[id] > 0).map(({ id, assigneeId, detail }) => {
+  return OWNERLESS.filter(({ id }) => counts[id] > 0).map(({ id, assigneeId, lack, detail }) => {
     // A task with no assignee is under nobody.
     const under = id === "unassigned" ? undefined : viewer.id;
     return {
       id,
       icon: "user-x",
       tone: "warning",
-      label: `${pluralize(counts[id], "task needs", "tasks need")} an owner`,
+      label: `${pluralize(counts[id], "task needs", "tasks need")} ${lack}`,
       detail,
       onPress: () =>
         router.push(taskListHref({ view: "unfinished", assigneeId, under }, "Needs an owner")),
@@ -67,8 +72,10 @@ function useOwnerlessWork(): Need[] {
   });
 }
 
+const OPEN: IssueFilter = { status: ["open"] };
+
 function useOpenIssues(): Need | undefined {
-  const { data: issues = [], hasNextPage } = usePagedList(issueCalls.list({ status: ["open"] }));
+  const { data: issues = [], hasNextPage } = useIssueList(OPEN);
   const [worst] = issues;
   if (!worst) return undefined;
   return {

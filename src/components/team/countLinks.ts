@@ -77,7 +77,7 @@ export function ownerlessLinks(
   });
   return [
     pile(inactive, "unassigned-inactive", { assigneeId: "inactive", under: manager.id }),
-    pile(away, "away", { assigneeId: "away", under: manager.id }),
+    pile(away, "assignee away", { assigneeId: "away", under: manager.id }),
     pile(unassigned, "unassigned", { assigneeId: "none" }),
   ].filter(link => link.count > 0);
 }
