@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useReadWhileOpen } from "../../hooks/useInbox";
 import { useNotifiedTasks } from "../../hooks/useNotifiedTasks";
 import { useHeldInbox } from "../../hooks/useUnread";
+import { inClockStyle } from "../../lib/clockStyle";
 import { PushedPage } from "../shell/pages";
 import { TaskRow } from "../taskList/TaskRow";
 import { PagedList } from "../ui/PagedList";
@@ -13,7 +14,7 @@ export function NotifiedTasksPage({ id }: { id: string }): ReactElement {
   const tasks = useNotifiedTasks(id, notification?.taskIds);
   useReadWhileOpen({ ids: [id] });
   return (
-    <PushedPage title={notification?.title ?? "Tasks"}>
+    <PushedPage title={notification ? inClockStyle(notification.title) : "Tasks"}>
       <PagedList
         inCard
         query={tasks}

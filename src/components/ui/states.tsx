@@ -8,6 +8,7 @@ import { Column, Row } from "./layout";
 import { RowGroup } from "./RowGroup";
 import { themedStyles, useTints } from "./themed";
 import { TintedIcon } from "./TintedIcon";
+import { useTextScale } from "./typeface";
 
 interface BlankStateProps {
   icon: Glyph;
@@ -44,6 +45,9 @@ export function BlankState({
   );
 }
 
+/** With less room than this beside it, a notice's button goes under its words. */
+const LEAST_WIDTH_OF_WORDS = 100;
+
 /** A tinted line of news within a page. A danger is announced, and scrolled to, when it appears. */
 export function Notice({
   tone = "info",
@@ -54,14 +58,20 @@ export function Notice({
   const styles = useStyles();
   // A notice with a button of its own is not about the form, so it is not scrolled to.
   const view = useErrorInView(tone === "danger" && !children ? message : undefined);
+  const wordsWidth = LEAST_WIDTH_OF_WORDS * useTextScale();
   return (
     <Row
+      wrap={!!children}
       ref={view}
       role={tone === "danger" ? "alert" : "status"}
       style={[styles.notice, useTints()[tone]]}
     >
       <Icon name={icon} size={16} tone={tone} />
-      <AppText kind="smallStrong" tone={tone} style={styles.noticeWords}>
+      <AppText
+        kind="smallStrong"
+        tone={tone}
+        style={[styles.noticeWords, !!children && { minWidth: wordsWidth }]}
+      >
         {message}
       </AppText>
       {children}
