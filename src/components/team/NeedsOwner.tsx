@@ -5,23 +5,27 @@ import { RADIUS, SPACE } from "../../theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { MovableRow } from "../ui/movedRow";
-import { useHasColumns } from "../ui/room";
+import { useHasColumns, usePageRoom } from "../ui/room";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 import { useLargeText } from "../ui/useLargeText";
 import type { CountLink } from "./countLinks";
 import { openCounted } from "./destinations";
 
+/** Without this much room for the name and for each pile, the name goes above the piles. */
+const ROOM_FOR_EACH = 120;
+
 /** One strip for all the piles, so that it takes little room from the people below. */
 export function NeedsOwner({ piles }: { piles: readonly CountLink[] }): ReactElement {
   const styles = useStyles();
   const largeText = useLargeText();
   const inFull = useHasColumns() || largeText || piles.length === 1;
+  const nameAbove = usePageRoom() < (piles.length + 1) * ROOM_FOR_EACH;
   return (
     <View style={styles.strip}>
       {!inFull && (
-        <AppText aria-hidden kind="smallStrong" style={styles.name}>
-          {"Need an\nowner"}
+        <AppText aria-hidden kind="smallStrong" style={[styles.name, nameAbove && styles.above]}>
+          {nameAbove ? "Need an owner" : "Need an\nowner"}
         </AppText>
       )}
       {piles.map(pile => {
@@ -62,6 +66,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.tint.warning,
   },
   name: { paddingLeft: SPACE.xs, paddingRight: SPACE.sm },
+  above: { flexBasis: "100%", paddingTop: SPACE.xs, marginBottom: -SPACE.xs },
   pile: {
     flexGrow: 1,
     flexShrink: 1,
