@@ -45,7 +45,6 @@ function RoutineForm({ routine }: { routine: ShownRoutine }): ReactElement {
   return (
     <TaskForm
       title="Routine"
-      subtitle="Tasks already made do not change"
       actions={<ActionButton kind="danger" label="Stop" onPress={() => void stop()} />}
       draftName={draftName}
       initial={planOf(seen)}
@@ -54,6 +53,7 @@ function RoutineForm({ routine }: { routine: ShownRoutine }): ReactElement {
         <>
           <ScheduleFields withDays />
           {isElsewhere && <Notice icon="globe" message={`These times are in ${timeZone}.`} />}
+          <Notice message="Tasks already made do not change." />
         </>
       }
       submitLabel="Save changes"

@@ -21,7 +21,6 @@ type Submit = (plan: TaskPlan) => Promise<void>;
 
 interface TaskFormProps extends Pick<TaskFormFieldsProps, "who" | "when"> {
   title: string;
-  subtitle?: string;
   actions?: ReactNode;
   /** What is typed is kept under this name until it is saved, such as "task/new". */
   draftName: string;
