@@ -52,6 +52,7 @@ test("a desk shows fourteen tasks, and the keyboard alone opens one beside them"
 }) => {
   const [, second] = await giveBays(company, 16);
   const page = await device(company.lead, DESK);
+  await expect(button(page, "Overdue: 0")).toBeVisible();
   await page.getByRole("tab", { name: "Tasks" }).press("Enter");
   await expect(taskRow(page, "Bay 13")).toBeInViewport({ ratio: 1 });
 
