@@ -83,7 +83,7 @@ export async function readOverview(
   const top = rollUp<Load, Tally>(manager, {
     of: person => person.assigned.tally(calendar),
     sum: sumLoads,
-    keepsListed: own => own.open + own.doneToday > 0,
+    keepsListed: own => own.open > 0,
   });
   const team = everyoneUnder(top);
   const unowned = needsOwner(cache, viewer, manager, team);

@@ -150,7 +150,11 @@ async function checkTeam({ roll, naive }, viewer, manager, moment) {
     team.reports.flatMap(({ own, below }) => (everyone || !below ? [own] : [own, below]));
   expect(sumResults(rowsOf(results))).toEqual(results.totals);
   expect(sumResults(results.byDay)).toEqual(results.totals);
-  expect(sumLoads(rowsOf(overview))).toEqual(overview.totals);
+  // A leaver whose tasks are all finished has no row, though their work counts in today's progress.
+  expect({ ...sumLoads(rowsOf(overview)), doneToday: 0 }).toEqual({
+    ...overview.totals,
+    doneToday: 0,
+  });
 
   const linksOf = (conditions, numbers, whose) =>
     Object.entries(conditions).map(([name, filter]) => [numbers[name], { ...filter, ...whose }]);

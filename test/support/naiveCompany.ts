@@ -161,7 +161,7 @@ export class NaiveCompany {
         doneToday: dueToday.filter(task => task.status === "done").length,
       };
     };
-    const team = this.rows(manager, everyone, load, own => own.open + own.doneToday > 0);
+    const team = this.rows(manager, everyone, load, own => own.open > 0);
     for (const report of team.reports) {
       const person = this.person(report.user.id);
       const theirs = list({ assigneeId: person.id, view: "unfinished" });
