@@ -39,10 +39,10 @@ test.for(FIXTURES)("a store of %s opens whole, and can be worked in", async name
   expect((await lead.get("/team/overview")).totals.open).toBe(1);
 });
 
-test("every earlier format has a fixture, and each ends up with the tables of a new store", async () => {
+test("every format has a fixture, and each ends up with the tables of a new store", async () => {
   const fresh = await startServer({ env: { DATABASE_URL: "" } });
   const formats = await rowsOf(fresh, sql`select name from kysely_migration order by name`);
-  for (const { name } of formats.slice(0, -1)) expect(FIXTURES).toContain(`format-${name}`);
+  expect(FIXTURES).toEqual(formats.map(({ name }) => `format-${name}`));
 
   // A difference means that a released migration was edited, instead of a new one being added.
   const tables = sql`select name, sql from sqlite_schema order by name`;

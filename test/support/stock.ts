@@ -31,6 +31,8 @@ export async function everything(url, admin) {
     photos: await Promise.all(
       photos.map(async path => (await download(url, admin, path)).toString("base64"))
     ),
+    // The next start is worked out from the time of reading.
+    routines: (await admin.all("/routines")).map(({ nextStartAt, ...routine }) => routine),
     broadcasts: await admin.all("/broadcasts"),
     audit: (await admin.all("/audit")).filter(entry => entry.action !== "auth.sign_in"),
   };
