@@ -32,6 +32,7 @@
         scrollbar-color: #7c8b8880 transparent;
       }
     </style>
+    <script src="/app/warmUp.js" async></script>
   </head>
   <body>
     <noscript>Team Tasks needs JavaScript.</noscript>
