@@ -26,7 +26,7 @@ export default function SignedInTabs(): ReactElement {
           backBehavior="history"
           tabBar={({ state, navigation }) =>
             !isDesk && (
-              <TabBar current={state.routes[state.index]?.name} onOpen={navigation.navigate} />
+              <TabBar current={state.routes[state.index]?.name} navigate={navigation.navigate} />
             )
           }
         />

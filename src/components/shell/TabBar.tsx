@@ -1,4 +1,5 @@
-import { type ReactElement, memo } from "react";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { type ReactElement, memo, useCallback } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../theme";
@@ -9,14 +10,22 @@ import { type TabName, useViewersTabs } from "./tabs";
 
 interface TabBarProps {
   current: string | undefined;
-  onOpen: (name: TabName) => void;
+  navigate: BottomTabBarProps["navigation"]["navigate"];
 }
 
 /** Docked at the bottom of a phone. It gives its room to the keyboard. */
-export const TabBar = memo(function TabBar({ current, onOpen }: TabBarProps): ReactElement | null {
+export const TabBar = memo(function TabBar({
+  current,
+  navigate,
+}: TabBarProps): ReactElement | null {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   const tabs = useViewersTabs();
+  // Merging leaves a tab's route as it is, so one that was drawn ahead is not drawn again.
+  const onOpen = useCallback(
+    (name: TabName) => navigate(name, undefined, { merge: true }),
+    [navigate]
+  );
   if (useKeyboardShown()) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom }]}>
