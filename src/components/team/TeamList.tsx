@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, startTransition, useMemo, useOptimistic } from "react";
 import { StyleSheet, View } from "react-native";
 import { isSuperadmin } from "../../../domain/roles";
 import { inThousands } from "../../../domain/text";
@@ -43,6 +43,35 @@ function Nobody({ q, managerId }: TeamChoice): ReactElement {
   );
 }
 
+interface ScopeChipsProps extends Pick<TeamListProps, "choice" | "onChange"> {
+  direct: number;
+  all: number;
+}
+
+function ScopeChips({ choice, direct, all, onChange }: ScopeChipsProps): ReactElement {
+  // The chip shows a choice at once, however long the list under it takes to follow.
+  const [everyone, showEveryone] = useOptimistic(choice.everyone);
+  const chip = (label: string, count: number, value: boolean): ReactElement => (
+    <Chip
+      role="radio"
+      label={`${label} ${inThousands(count)}`}
+      selected={everyone === value}
+      onPress={() =>
+        startTransition(() => {
+          showEveryone(value);
+          onChange({ everyone: value });
+        })
+      }
+    />
+  );
+  return (
+    <ChipRow>
+      {chip(choice.managerId ? "Reports" : "My reports", direct, false)}
+      {chip("Everyone", all, true)}
+    </ChipRow>
+  );
+}
+
 export function TeamList({
   team,
   rows,
@@ -51,7 +80,7 @@ export function TeamList({
   chosen: { id: chosenId, choose },
   children,
 }: TeamListProps): ReactElement {
-  const { days, everyone, q, managerId } = choice;
+  const { days, everyone, q } = choice;
   const layout = useRowLayout();
   const [shown, holdOrder] = useOrderUnderFinger(rows.data, JSON.stringify(choice));
   const overview = team && "needsOwner" in team ? team : undefined;
@@ -72,14 +101,6 @@ export function TeamList({
   const piles = overview ? ownerlessLinks(overview.person.user, overview.needsOwner).length : 0;
   const places = new Map(shown?.map(({ id }, at) => [id, at + piles / 4]));
 
-  const scope = (label: string, count: number, value: boolean): ReactElement => (
-    <Chip
-      role="radio"
-      label={`${label} ${inThousands(count)}`}
-      selected={everyone === value}
-      onPress={() => onChange({ everyone: value })}
-    />
-  );
   const header = (
     <>
       {children}
@@ -87,10 +108,7 @@ export function TeamList({
       <UncountedNotice />
       {team && !q && <TeamSummary team={team} />}
       {all > direct && !q && (
-        <ChipRow>
-          {scope(managerId ? "Reports" : "My reports", direct, false)}
-          {scope("Everyone", all, true)}
-        </ChipRow>
+        <ScopeChips choice={choice} direct={direct} all={all} onChange={onChange} />
       )}
       {direct > 0 && (
         <ColumnHeads
