@@ -1,8 +1,6 @@
 import type { Results } from "./schemas/team";
 import type { TaskConditions } from "./taskFilter";
-
-export const RESULT_DAYS = [1, 7, 30] as const;
-export type ResultDays = (typeof RESULT_DAYS)[number];
+import type { ResultSort } from "./teamChoices";
 
 export type Outcome = keyof Results;
 
@@ -29,9 +27,6 @@ export function sumResults(all: readonly Results[]): Results {
 export function onTimeShare({ onTime, late }: Results): number | null {
   return onTime + late > 0 ? onTime / (onTime + late) : null;
 }
-
-export const RESULT_SORTS = ["late", "done", "onTimeShare", "cancelled", "name"] as const;
-export type ResultSort = (typeof RESULT_SORTS)[number];
 
 /** Whole numbers that put rows in order, lowest first. Names settle a tie. */
 export const RESULT_SORT_KEYS: Record<ResultSort, (results: Results) => number[]> = {

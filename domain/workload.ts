@@ -1,6 +1,7 @@
 import { mayBeSuggested } from "./presence";
 import type { Load, Report } from "./schemas/team";
 import { type TaskConditions, viewConditions } from "./taskFilter";
+import type { ReportSort } from "./teamChoices";
 
 /** What each of the overview's numbers counts, and so the list that it opens. */
 export const LOAD_CONDITIONS: Record<keyof Load, TaskConditions> = {
@@ -32,9 +33,6 @@ export function wholeLoad(report: Report): Load {
 export function todaysProgress({ doneToday, dueToday }: Load): { done: number; of: number } {
   return { done: doneToday, of: doneToday + dueToday };
 }
-
-export const REPORT_SORTS = ["worst", "open", "dueToday", "blocked", "name"] as const;
-export type ReportSort = (typeof REPORT_SORTS)[number];
 
 /** Whole numbers that put rows in order, lowest first. Names settle a tie. */
 export const REPORT_SORT_KEYS: Record<ReportSort, (load: Load) => number[]> = {

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { RESULT_DAYS, RESULT_SORTS } from "../results";
-import { REPORT_SORTS } from "../workload";
+import { RESULT_DAYS, RESULT_SORTS, REPORT_SORTS } from "../teamChoices";
 import { idSchema, instantSchema, pagingSchema, personRefSchema } from "./common";
 import { colleagueSchema, nameSearchSchema, userSchema } from "./people";
 import { freshnessSchema } from "./taskLists";

@@ -1,4 +1,4 @@
-import type { ResultDays } from "../../domain/results";
+import type { ResultDays } from "../../domain/teamChoices";
 import type { DayResults, ResultsRow, TeamResults } from "../../domain/schemas/team";
 import { overviewCalls } from "../api/overview";
 import { ALWAYS_HELD } from "../store/cache/alwaysHeld";

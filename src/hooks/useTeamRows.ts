@@ -1,15 +1,11 @@
 import { useMemo, useState } from "react";
 import { LIMITS } from "../../domain/limits";
-import {
-  RESULT_SORT_KEYS,
-  type ResultDays,
-  type ResultSort,
-  sumResults,
-} from "../../domain/results";
+import { RESULT_SORT_KEYS, sumResults } from "../../domain/results";
+import type { ResultDays, ResultSort, ReportSort } from "../../domain/teamChoices";
 import type { Overview, Report, ResultsRow, TeamResults } from "../../domain/schemas/team";
 import { compareKeys } from "../../domain/sortKeys";
 import { compareText, containsText } from "../../domain/text";
-import { REPORT_SORT_KEYS, type ReportSort, wholeLoad } from "../../domain/workload";
+import { REPORT_SORT_KEYS, wholeLoad } from "../../domain/workload";
 import type { ReadCall } from "../api/call";
 import { FIRST_ROWS, type TeamArgs, overviewCalls } from "../api/overview";
 import { type CachedAnswer, cachedAnswers } from "../store/cache/cachedAnswers";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { ResultDays } from "../../../domain/results";
+import type { ResultDays } from "../../../domain/teamChoices";
 import { useColleagueResults } from "../../hooks/useColleague";
 import { AsOf } from "../ui/Loaded";
 import { LoadingCards, Notice } from "../ui/states";

@@ -1,7 +1,7 @@
-import { type Outcome, type ResultSort, onTimeShare } from "../../../domain/results";
+import { type Outcome, onTimeShare } from "../../../domain/results";
+import type { ResultSort, ReportSort } from "../../../domain/teamChoices";
 import type { Load, Results } from "../../../domain/schemas/team";
 import { inThousands } from "../../../domain/text";
-import type { ReportSort } from "../../../domain/workload";
 import type { Tone } from "../../theme";
 import { type CountLink, type Whose, loadLinks, outcomeLinks } from "./countLinks";
 import type { Period } from "./periods";

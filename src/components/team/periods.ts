@@ -1,4 +1,4 @@
-import { RESULT_DAYS, type ResultDays } from "../../../domain/results";
+import { RESULT_DAYS, type ResultDays } from "../../../domain/teamChoices";
 import type { Choice } from "../ui/chips";
 
 /** How many days of results are shown. Undefined stands for the work that is open now. */

@@ -1,0 +1,10 @@
+/** The periods and orders that the Team overview offers. */
+
+export const RESULT_DAYS = [1, 7, 30] as const;
+export type ResultDays = (typeof RESULT_DAYS)[number];
+
+export const REPORT_SORTS = ["worst", "open", "dueToday", "blocked", "name"] as const;
+export type ReportSort = (typeof REPORT_SORTS)[number];
+
+export const RESULT_SORTS = ["late", "done", "onTimeShare", "cancelled", "name"] as const;
+export type ResultSort = (typeof RESULT_SORTS)[number];
