@@ -124,7 +124,7 @@ test.each(SETTINGS)(
       "Done late",
       "Done on time",
       "Cancelled",
-      "away",
+      "assignee away",
     ])
       expect(counted.get(list), list).toBeGreaterThan(0);
   }
