@@ -13,4 +13,5 @@ export const LIMITS = {
   tasksPerMove: 500,
   assigneesPerRoutine: 200,
   routinesPerOwner: 500,
+  writesPerBatch: 50,
 } as const;

@@ -33,7 +33,10 @@ test("the edits and drafts that version 0.1.0 saved are sent and opened", async 
   const page = await device();
   await page.evaluate(putOnDevice, SAVED);
   const bodies = [];
-  page.on("request", request => bodies.push(request.postData()));
+  page.on("request", request => {
+    const batched = request.url().endsWith("/batch") ? request.postDataJSON().writes : [];
+    bodies.push(request.postData(), ...batched.map(({ body }) => JSON.stringify(body)));
+  });
   await signInOn(page, AMIR);
 
   const amir = await signIn(server.url, AMIR);

@@ -8,6 +8,7 @@ import { authRoutes } from "../auth/routes";
 import { broadcastRoutes } from "../broadcasts/routes";
 import { latestEntry } from "../db/change";
 import { serializerFor } from "./answers";
+import { batchRoutes } from "./batch";
 import { LARGEST_BODY, answerError, answerUnreadable, validatorFor } from "./errors";
 import { limitRates } from "./rateLimits";
 import type { Api, Routes } from "./routes";
@@ -51,6 +52,7 @@ const FEATURES: Routes[] = [
   issueRoutes,
   broadcastRoutes,
   notificationRoutes,
+  batchRoutes,
   auditRoutes,
   notionRoutes,
   liveRoutes,

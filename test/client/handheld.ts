@@ -4,7 +4,7 @@ import { createCaller } from "../../src/api/http";
 import { signedInAs } from "../../src/api/signedIn";
 import { isWaiting } from "../../src/store/outbox/edits";
 import { openOutbox } from "../../src/store/outbox/outbox";
-import { sendEntry } from "../../src/store/outbox/sendEntry";
+import { sendBatch, sendEntry } from "../../src/store/outbox/sendEntry";
 import { createClock } from "../../src/lib/clock";
 import { storedMapOf } from "../../src/lib/storedMap";
 import { creation } from "../../src/store/outbox/taskEdits";
@@ -89,6 +89,7 @@ export async function startHandheld(url, session, { disk = memoryDisk(), restMs 
         newKey: randomUUID,
         restMs,
         send: entry => sendEntry({ call: server.call, clock, deviceId }, entry),
+        sendBatch: entries => sendBatch({ call: server.call, clock, deviceId }, entries),
         onAnswered: entry => handheld.answered.push(entry),
         onReleased: entry => handheld.released.push(entry),
       });

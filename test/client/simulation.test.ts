@@ -119,9 +119,7 @@ test(`1,250 edits from five devices on bad Wi-Fi each apply once, in order, or s
       accepted.filter(entry => entry.typed === entry.mark).map(entry => entry.mark)
     );
     // The edits that carry no text: exactly the accepted ones succeeded, and in order.
-    const succeeded = wifi.requests
-      .filter(({ status }) => status >= 200 && status < 300)
-      .flatMap(({ headers }) => headers["idempotency-key"] ?? []);
+    const succeeded = wifi.edits().flatMap(({ key, status }) => (status < 300 ? key : []));
     // A deletion may find its task gone, and an assignment that a later edit replaces is left out.
     const neededSending = ({ key, shown }) =>
       succeeded.includes(key) || !(shown.deleted || shown.assigneeId);
@@ -137,5 +135,6 @@ test(`1,250 edits from five devices on bad Wi-Fi each apply once, in order, or s
   // The run proves nothing unless it was rough, and most edits still got through.
   expect(applied.length).toBeGreaterThan(400);
   expect(devices.flatMap(({ handheld }) => handheld.rejected()).length).toBeGreaterThan(50);
+  expect(devices.flatMap(({ wifi }) => wifi.sent(/batch/)).length).toBeGreaterThan(50);
   expect(devices.flatMap(({ wifi }) => wifi.sent(/refresh/)).length).toBeGreaterThan(10);
 }, 300_000);

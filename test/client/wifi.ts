@@ -2,6 +2,21 @@ import { once } from "node:events";
 import { createServer, request as forward } from "node:http";
 import { connect } from "node:net";
 
+/** The outbox's edits in a request, whether alone or in a batch. One that was not tried has no status. */
+export function editsIn({ method, url, headers, body, status, answer }) {
+  const key = headers["idempotency-key"];
+  if (url !== "/batch") return key ? [{ key, method, url, body: String(body), status }] : [];
+  const { answers = [] } = JSON.parse(answer || "{}");
+  return JSON.parse(body).writes.map((write, index) => ({
+    key: write.idempotencyKey,
+    method: write.method,
+    url: write.path,
+    body: JSON.stringify(write.body),
+    status: answers[index]?.status,
+    answer: answers[index]?.body,
+  }));
+}
+
 /**
  * A loopback relay to the test's own server that misbehaves on demand. `wifi.fault` is asked about
  * each request, and may answer "drop" (never arrives), "lose" (applied, but the answer is lost),
@@ -24,7 +39,7 @@ export async function startWifi(serverUrl) {
       return;
     }
     const { method, url, headers } = request;
-    const seen = { method, url, headers, body: Buffer.concat(chunks), status: 0 };
+    const seen = { method, url, headers, body: Buffer.concat(chunks), status: 0, answer: "" };
     wifi.requests.push(seen);
     const fault = wifi.down ? "drop" : await wifi.fault(seen);
 
@@ -39,6 +54,7 @@ export async function startWifi(serverUrl) {
     }
     forward({ host, port, method, path: url, headers }, answer => {
       seen.status = answer.statusCode;
+      if (url === "/batch") answer.on("data", chunk => (seen.answer += chunk));
       if (fault === "lose") return answer.resume().on("end", () => request.socket.destroy());
       answer.headers["server-time"] = String(
         Number(answer.headers["server-time"]) + wifi.timeAhead
@@ -70,6 +86,8 @@ export async function startWifi(serverUrl) {
     timeAhead: 0,
     /** The requests so far whose "METHOD /path" matches. */
     sent: pattern => wifi.requests.filter(({ method, url }) => pattern.test(`${method} ${url}`)),
+    /** The edits that the server has answered so far. */
+    edits: () => wifi.requests.flatMap(editsIn).filter(({ status }) => status),
     /** Gives each of the next matching requests one of these faults, in turn. */
     spoil(pattern, ...faults) {
       wifi.fault = ({ method, url }) => pattern.test(`${method} ${url}`) && faults.shift();

@@ -32,6 +32,7 @@ async function table(
     body: { refreshToken: (await server.signIn(spare)).session.refreshToken },
   });
   const comment = { body: "Noted" };
+  const readMark = { method: "POST", path: "/notifications/read", idempotencyKey: "read" };
   return {
     "GET /": [PUBLIC],
     "GET /app": [PUBLIC],
@@ -87,6 +88,8 @@ async function table(
     "GET /tasks/:id/history": [IN_SCOPE, task],
     "GET /tasks/:id/comments": [IN_SCOPE, task],
     "POST /tasks/:id/comments": [IN_SCOPE, { id: task.id, body: comment }],
+
+    "POST /batch": [STAFF, { body: { writes: [readMark] } }],
 
     "GET /routines": [STAFF],
     "POST /routines": [LEADS, caller => ({ body: { ...SWEEP, assigneeIds: [caller.id] } })],

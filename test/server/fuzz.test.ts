@@ -45,6 +45,8 @@ test("no input made from a route's schema gets a 5xx, and each route accepts som
     after: cursors,
     since: cursors,
     key: [photoKey],
+    path: ["/tasks", "/tasks/reassign", `/issues/${issue.id}/comments`, "/team/nowhere"],
+    idempotencyKey: ["first", "second", "k".repeat(300)],
     taskDatabaseId: [company.databases.taskDatabaseId],
     issueDatabaseId: [company.databases.issueDatabaseId],
   };

@@ -71,6 +71,11 @@ export function isWaiting(entry: OutboxEntry): boolean {
   return entry.state === "waiting";
 }
 
+/** Photos wait in a queue of their own. */
+export function isInLine(entry: OutboxEntry): boolean {
+  return isWaiting(entry) && !entry.photoId;
+}
+
 export function touches(edit: Edit, recordId: string): boolean {
   return edit.creates === recordId || edit.about.includes(recordId);
 }

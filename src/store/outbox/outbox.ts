@@ -1,8 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
-import { isRejection } from "../../api/serverError";
-import { isAsGoodAsSent, refusalIn, refusedEntries, splitMove } from "./answers";
-import { type Edit, type OutboxEntry, isWaiting, newEntry, touches } from "./edits";
-import { withoutReplacedAssignments } from "./replacedAssignments";
+import { refusedEntries, splitMove } from "./answers";
+import { type Transport, createAttempts } from "./attempts";
+import { type Edit, type OutboxEntry, isInLine, isWaiting, newEntry, touches } from "./edits";
 import { createRetryQueue } from "./retryQueue";
 import { type OutboxState, openEntryList } from "./outboxEntries";
 import { type UndoPeriods, createUndoPeriods } from "./undoPeriods";
@@ -38,12 +37,11 @@ export interface Outbox {
   close: () => Promise<void>;
 }
 
-export interface OutboxOptions {
+export interface OutboxOptions extends Transport {
   saved: StoredMap<OutboxEntry>;
   clock: Clock;
   newKey: () => string;
   restMs: (failuresInARow: number) => number;
-  send: (entry: OutboxEntry, signal?: AbortSignal) => Promise<unknown>;
   /** The server has accepted or rejected the edit. */
   onAnswered: (entry: OutboxEntry) => void;
   /** The edit will never be sent again, so whatever it holds on to can go. */
@@ -52,13 +50,12 @@ export interface OutboxOptions {
 
 /** One person's unsent edits. It exists only once they have been read, so none can be overtaken. */
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
-  const { saved, clock, newKey, restMs, send, onAnswered, onReleased } = options;
+  const { saved, clock, newKey, restMs, onAnswered, onReleased } = options;
   const list = await openEntryList(saved);
   const { store, entries, remove } = list;
   let editsSent = entries().reduce((most, entry) => Math.max(most, entry.sentAs ?? 0), 0);
   let closed = false;
 
-  const isInLine = (entry: OutboxEntry): boolean => isWaiting(entry) && !entry.photoId;
   const firstInLine = (): OutboxEntry | undefined => entries().find(isInLine);
   const entryAt = (key: string): OutboxEntry | undefined =>
     entries().find(entry => entry.key === key);
@@ -94,44 +91,20 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     await remove(sentEntries().filter(old => (old.sentAs ?? 0) <= editsSent - SENT_EDITS_KEPT));
   }
 
-  async function noteFailure(entry: OutboxEntry, problem: string): Promise<void> {
-    if (!entry.photoId) return store.setState({ entries: entries(), flow: "failing" });
-    await list.replace([{ ...entry, problem }]);
-  }
-
-  async function attempt(entry: OutboxEntry, signal?: AbortSignal): Promise<boolean> {
-    await saved.written();
-    if (closed) return false;
-    const call = withoutReplacedAssignments(entry, entries());
-    let answer: unknown;
-    let failure: Error | undefined;
-    try {
-      answer = call && (await send({ ...entry, call }, signal));
-      failure = refusalIn(entry, answer);
-    } catch (error) {
-      failure = error as Error;
-    }
-    // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
-    if (closed) return false;
-    // Dealt with meanwhile. One that was skipped but got through after all counts as sent.
-    const state = entryAt(entry.key)?.state;
-    if (!state || state === "sent" || (failure && state === "rejected")) return true;
-
-    const refusal = isRejection(failure) ? failure : undefined;
-    if (failure && !refusal) {
-      await noteFailure(entry, failure.message);
-      return false;
-    }
-    if (!refusal || isAsGoodAsSent(entry, refusal)) await accept(entry, answer);
-    else await settle(...refusedEntries(entry, refusal, entries()));
-    if (entry.creates) uploadQueue.run();
-    return true;
-  }
-
+  const { attempt, attemptInLine } = createAttempts(options, {
+    list,
+    isClosed: () => closed,
+    written: saved.written,
+    async conclude(entry, answer, refusal) {
+      if (refusal) await settle(...refusedEntries(entry, refusal, entries()));
+      else await accept(entry, answer);
+      if (entry.creates) uploadQueue.run();
+    },
+  });
   const uploadQueue = createUploadQueue(list, attempt, restMs);
   const nextEdit = (): OutboxEntry | undefined =>
     firstInLine()?.undoable ? undefined : firstInLine();
-  const editQueue = createRetryQueue({ next: nextEdit, attempt, restMs });
+  const editQueue = createRetryQueue({ next: nextEdit, attempt: attemptInLine, restMs });
   const undoPeriods = createUndoPeriods(list, editQueue.run);
 
   function retry(): void {

@@ -18,7 +18,7 @@ import { type Drafts, openDrafts } from "./drafts";
 import { refusalMessage } from "../outbox/answers";
 import { backoffMs } from "../outbox/retryQueue";
 import { type Outbox, openOutbox } from "../outbox/outbox";
-import { sendEntry } from "../outbox/sendEntry";
+import { type Sender, sendBatch, sendEntry } from "../outbox/sendEntry";
 import { offerUndo } from "../outbox/undoToasts";
 import { type Pushes, startPushes } from "../notifications/pushes";
 import { openStayConnected } from "../notifications/stayConnected";
@@ -73,6 +73,7 @@ function openPersonalOutbox(
   server: SignedInServer,
   cache: ReadCache
 ): Promise<Outbox> {
+  const sender = (): Sender => ({ call: server.call, clock, deviceId: deviceId() });
   return openOutbox({
     saved: personalMap("outbox", owner),
     clock,
@@ -80,9 +81,9 @@ function openPersonalOutbox(
     restMs: backoffMs,
     async send(entry, signal) {
       const body = entry.photoId ? await photoBody(entry.photoId) : entry.call.body;
-      const sender = { call: server.call, clock, deviceId: deviceId() };
-      return sendEntry(sender, { ...entry, call: { ...entry.call, body } }, signal);
+      return sendEntry(sender(), { ...entry, call: { ...entry.call, body } }, signal);
     },
+    sendBatch: entries => sendBatch(sender(), entries),
     onAnswered(entry) {
       cache.refresh(...entry.topics);
       if (entry.state === "rejected") showToast({ tone: "danger", message: refusalMessage(entry) });
