@@ -57,6 +57,22 @@ export default defineConfig(
     },
   },
   {
+    files: ["{app,src,domain}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^es-toolkit(/\\w+)?$",
+              message: "Name the function, as in es-toolkit/array/compact, or Metro bundles all.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ["{app,src}/**"],
     ignores: ["src/api/**"],
     rules: {

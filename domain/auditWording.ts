@@ -1,5 +1,6 @@
-import { isPlainObject } from "es-toolkit/predicate";
-import { lowerCase, upperFirst } from "es-toolkit/string";
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject";
+import { lowerCase } from "es-toolkit/string/lowerCase";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { ROLE_NAMES, type Role } from "./roles";
 import type { AuditEntry, AuditFields } from "./schemas/audit";
 import { isolated } from "./text";

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit/util";
+import { attempt } from "es-toolkit/util/attempt";
 import punycode from "punycode.js";
 import { withoutInvisible } from "./text";
 

@@ -1,4 +1,4 @@
-import { minBy } from "es-toolkit/array";
+import { minBy } from "es-toolkit/array/minBy";
 import type { Task } from "./schemas/tasks";
 import { TASK_ORDERS } from "./taskFilter";
 

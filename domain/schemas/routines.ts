@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { PRIORITIES } from "../tasks";

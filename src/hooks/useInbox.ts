@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useIsFocused } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from "react";
 import type { Notification, ReadMark } from "../../domain/schemas/notifications";

@@ -1,4 +1,7 @@
-import { compact, difference, orderBy, union } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
+import { difference } from "es-toolkit/array/difference";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { union } from "es-toolkit/array/union";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { matchesIssueFilter, urgencyOf } from "../../domain/issues";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import type { Task } from "../../domain/schemas/tasks";
 import { notificationCalls } from "../api/notifications";
 import { ALWAYS_HELD } from "../store/cache/alwaysHeld";

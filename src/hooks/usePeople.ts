@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useCallback, useMemo } from "react";
 import { isAway } from "../../domain/presence";
 import type { Candidate } from "../../domain/schemas/team";

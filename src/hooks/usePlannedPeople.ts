@@ -1,4 +1,4 @@
-import { xorBy } from "es-toolkit/array";
+import { xorBy } from "es-toolkit/array/xorBy";
 import { useEffect, useEffectEvent } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { LIMITS } from "../../domain/limits";

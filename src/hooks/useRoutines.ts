@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { routineCalls } from "../api/routines";
 import { ServerError } from "../api/serverError";
 import { type ShownRoutine, effectOnRoutines } from "../store/outbox/routineEdits";

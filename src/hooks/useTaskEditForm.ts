@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { pick } from "es-toolkit/object";
-import { isEqual } from "es-toolkit/predicate";
+import { pick } from "es-toolkit/object/pick";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useEffectEvent, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { taskFormSchema } from "../../domain/schemas/taskForm";

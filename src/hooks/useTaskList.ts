@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { useMemo } from "react";
 import { leadsPeople } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";

@@ -1,5 +1,5 @@
-import { minBy } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { minBy } from "es-toolkit/array/minBy";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 /** A smaller difference between two clocks is put down to the network, or to drift. */
 const TOLERANCE_MS = 2000;

@@ -1,4 +1,5 @@
-import { Mutex, withTimeout } from "es-toolkit/promise";
+import { Mutex } from "es-toolkit/promise/mutex";
+import { withTimeout } from "es-toolkit/promise/withTimeout";
 import { NativeModules } from "react-native";
 import service from "react-native-background-actions";
 import type { ConnectionService } from "./connectionService.types";

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
 import { type TimeStyle, timeStyleOf } from "./localeTimeStyle";
 
 export const deviceTimeStyle: () => TimeStyle = once(() => timeStyleOf());

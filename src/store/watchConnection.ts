@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
-import { debounce } from "es-toolkit/function";
+import { debounce } from "es-toolkit/function/debounce";
 import { AppState, type AppStateStatus } from "react-native";
 import { probeServer } from "../api/server";
 import { BRIEF_GAP_MS, noteOutage, noteReach, useConnection } from "../lib/connection";

@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { auditWording } from "../../../domain/auditWording";

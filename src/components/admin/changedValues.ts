@@ -1,4 +1,4 @@
-import { pickBy } from "es-toolkit/object";
+import { pickBy } from "es-toolkit/object/pickBy";
 
 /** An edit carries only what changed, so that it does not undo another administrator's. */
 export function changedValues<Fields extends Record<string, unknown>>(

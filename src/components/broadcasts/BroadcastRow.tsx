@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { router } from "expo-router";
 import { type ReactElement, memo } from "react";
 import { AUDIENCE_NAMES } from "../../../domain/broadcasts";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { router } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";

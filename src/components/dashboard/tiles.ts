@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import type { Dashboard } from "../../../domain/schemas/taskLists";
 import { type TaskFilter, type TaskView, viewConditions } from "../../../domain/taskFilter";
 import { UNDER_WAY } from "../../../domain/tasks";

@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import type { Issue } from "../../../domain/schemas/issues";

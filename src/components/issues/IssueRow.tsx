@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { router } from "expo-router";
 import { type ReactElement, memo } from "react";
 import { CATEGORY_NAMES, ISSUE_STATUS_NAMES, SEVERITY_NAMES } from "../../../domain/issues";

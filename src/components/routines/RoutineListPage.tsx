@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { Redirect, router } from "expo-router";
 import type { ReactElement } from "react";
 import { mayCreateTasks } from "../../../domain/tasks";

@@ -1,4 +1,4 @@
-import { xor } from "es-toolkit/array";
+import { xor } from "es-toolkit/array/xor";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RADIUS, TARGET } from "../../theme";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { type ReactElement, useState } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { useCurrentTime } from "../../hooks/useClock";

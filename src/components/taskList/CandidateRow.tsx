@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Candidate } from "../../../domain/schemas/team";

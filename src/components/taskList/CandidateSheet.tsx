@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { isAway, mayBeSuggested } from "../../../domain/presence";
 import type { PersonRef } from "../../../domain/schemas/common";

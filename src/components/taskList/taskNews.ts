@@ -1,5 +1,5 @@
-import { compact } from "es-toolkit/array";
-import { upperFirst } from "es-toolkit/string";
+import { compact } from "es-toolkit/array/compact";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { type Calendar, calendarAt } from "../../../domain/calendar";
 import type { Task } from "../../../domain/schemas/tasks";
 import { isDueIn } from "../../../domain/taskFilter";

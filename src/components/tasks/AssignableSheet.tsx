@@ -1,5 +1,5 @@
-import { compact } from "es-toolkit/array";
-import { pick } from "es-toolkit/object";
+import { compact } from "es-toolkit/array/compact";
+import { pick } from "es-toolkit/object/pick";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { isAway } from "../../../domain/presence";
 import { leadsPeople } from "../../../domain/roles";

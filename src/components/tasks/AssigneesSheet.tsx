@@ -1,4 +1,4 @@
-import { xorBy } from "es-toolkit/array";
+import { xorBy } from "es-toolkit/array/xorBy";
 import type { ReactElement, ReactNode } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";
 import { pluralize } from "../../../domain/text";

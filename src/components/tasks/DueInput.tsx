@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type ReactElement, useContext, useState } from "react";
 import { Keyboard, Platform } from "react-native";
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { useCurrentTime } from "../../hooks/useClock";
 import { inClockStyle } from "../../lib/clockStyle";
 import { deviceTimeStyle } from "../../lib/timeStyle";

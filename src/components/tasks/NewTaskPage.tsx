@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import { Redirect, router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import type { PersonRef } from "../../../domain/schemas/common";

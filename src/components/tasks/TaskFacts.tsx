@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { leadsPeople } from "../../../domain/roles";

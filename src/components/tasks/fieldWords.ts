@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { Clash } from "../../../domain/schemas/clashes";
 import { EDITABLE_FIELDS, type EditableField, FIELD_NAMES } from "../../../domain/taskFields";
 import { PRIORITY_NAMES, TASK_STATUS_NAMES } from "../../../domain/tasks";

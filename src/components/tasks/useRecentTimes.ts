@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { useDraft } from "../../hooks/useDraft";
 import { clock } from "../../lib/clock";
 import type { Schedule } from "../../store/outbox/taskPlan";

@@ -1,5 +1,5 @@
-import { chunk } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { chunk } from "es-toolkit/array/chunk";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import type { DayResults } from "../../../domain/schemas/team";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { isConnected } from "../../../domain/presence";

@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit/object";
+import { mapValues } from "es-toolkit/object/mapValues";
 import { OUTCOME_CONDITIONS, type Outcome } from "../../../domain/results";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Load, Overview, Results } from "../../../domain/schemas/team";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { calendarAt } from "../../../domain/calendar";
 import { type Presence, isAway, isConnected } from "../../../domain/presence";
 import { ROLE_NAMES } from "../../../domain/roles";

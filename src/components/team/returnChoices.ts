@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { Calendar } from "../../../domain/calendar";
 import { longDateWords, momentWords } from "../ui/timeWords";
 import { SHIFT_HOURS } from "./personWords";

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { isAway, isConnected, mayBeSuggested } from "../../../domain/presence";
 import { ROLE_NAMES } from "../../../domain/roles";
 import type { Load, Report, Results, ResultsRow } from "../../../domain/schemas/team";

@@ -1,4 +1,4 @@
-import { countBy } from "es-toolkit/array";
+import { countBy } from "es-toolkit/array/countBy";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme";

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 import { createContext, useContext } from "react";
 import { StyleSheet, type TextStyle } from "react-native";
 import { PALETTES, type Palette, type Scheme, TONES } from "../../theme";

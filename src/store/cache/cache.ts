@@ -1,5 +1,5 @@
 import { type Query, QueryCache, QueryClient, focusManager } from "@tanstack/react-query";
-import { throttle } from "es-toolkit/function";
+import { throttle } from "es-toolkit/function/throttle";
 import type { Topic } from "../../../domain/live";
 import { ServerError, isRejection } from "../../api/serverError";
 import { heldRowOf } from "./alwaysHeld";

@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
-import { throttle } from "es-toolkit/function";
+import { throttle } from "es-toolkit/function/throttle";
 import { ALWAYS_HELD } from "./alwaysHeld";
 import type { ReadCache } from "./cache";
 import type { FetchContext, HeldRead } from "./heldRead";

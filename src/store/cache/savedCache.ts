@@ -7,7 +7,8 @@ import {
   focusManager,
   hydrate,
 } from "@tanstack/react-query";
-import { once, throttle } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
+import { throttle } from "es-toolkit/function/throttle";
 import { version as APP_VERSION } from "../../../package.json";
 import { ALWAYS_HELD, heldRowOf } from "./alwaysHeld";
 import { CHARACTERS_PER_ROW } from "./listStart";

@@ -1,5 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
-import { once } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
 import type { Calendar } from "../../../domain/calendar";
 import type { Task } from "../../../domain/schemas/tasks";
 import {

@@ -1,4 +1,5 @@
-import { omit, pick } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
 import type { Actor } from "../../../domain/roles";
 import type { Clash } from "../../../domain/schemas/clashes";
 import type { Task } from "../../../domain/schemas/tasks";

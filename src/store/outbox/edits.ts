@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
 import type { Topic } from "../../../domain/live";
 import type { Clash } from "../../../domain/schemas/clashes";
 import type { ServerCall } from "../../api/http";

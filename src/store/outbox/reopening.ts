@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
 import type { Comment } from "../../../domain/schemas/comments";
 import type { Issue } from "../../../domain/schemas/issues";

@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
 import type { Reassignment, Task, TaskPatch } from "../../../domain/schemas/tasks";
 import { type Edit, type OutboxEntry, isWaiting, ofKind } from "./edits";
 

@@ -1,5 +1,6 @@
-import { pick, pickBy } from "es-toolkit/object";
-import { isEqual } from "es-toolkit/predicate";
+import { pick } from "es-toolkit/object/pick";
+import { pickBy } from "es-toolkit/object/pickBy";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { NewRoutine, Routine } from "../../../domain/schemas/routines";
 import { routineCalls } from "../../api/routines";

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { NewTask, Task, TaskPatch } from "../../../domain/schemas/tasks";
 import {

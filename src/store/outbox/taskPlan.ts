@@ -1,5 +1,5 @@
-import { compact } from "es-toolkit/array";
-import { pick } from "es-toolkit/object";
+import { compact } from "es-toolkit/array/compact";
+import { pick } from "es-toolkit/object/pick";
 import type { PersonRef } from "../../../domain/schemas/common";
 import type { Routine } from "../../../domain/schemas/routines";
 import type { TaskFields } from "./taskEdits";

@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
-import { difference } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
 import { emptySlot, showToast } from "../toasts";
 import { type OutboxEntry, isWaiting } from "./edits";
 import type { Outbox } from "./outbox";

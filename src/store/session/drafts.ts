@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit/object";
+import { mapValues } from "es-toolkit/object/mapValues";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { StoredMap } from "../../lib/storedMap";
 import type { TaskFields } from "../outbox/taskEdits";

@@ -1,4 +1,5 @@
-import { omit, pick } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
+import { pick } from "es-toolkit/object/pick";
 import { findClashes } from "../../../domain/clashes";
 import { type EditableField, changedFields } from "../../../domain/taskFields";
 import { FORM_FIELDS, type TaskFields, patchOf } from "../outbox/taskEdits";

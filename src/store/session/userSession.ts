@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
-import { throttle } from "es-toolkit/function";
+import { throttle } from "es-toolkit/function/throttle";
 import type { Session } from "../../../domain/schemas/auth";
 import { openLiveLink } from "../../api/liveLink";
 import { callSignedOut, probeServer } from "../../api/server";

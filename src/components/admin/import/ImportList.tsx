@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit/function";
+import { noop } from "es-toolkit/function/noop";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../../theme";

@@ -1,4 +1,4 @@
-import { escape } from "es-toolkit/string";
+import { escape } from "es-toolkit/string/escape";
 import Papa from "papaparse";
 import type { ImportedPerson } from "../../../../domain/schemas/peopleImport";
 import { compareText } from "../../../../domain/text";
