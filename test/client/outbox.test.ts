@@ -284,5 +284,6 @@ test("an edit drawn over someone else's change does not pass for having seen it"
   site.wifi.mend();
   await handheld.drained();
   expect(handheld.entries().map(entry => entry.state)).toEqual(["rejected", "rejected", "sent"]);
+  expect(handheld.entries()[0].problem).toMatch(/^It was changed meanwhile\. /);
   expect(await titled("Covered")).toMatchObject([{ description: "Do not ship", priority: "high" }]);
 });

@@ -37,7 +37,9 @@ export function refusedEntries(
   { message, status, clash }: Pick<ServerError, "message" | "status" | "clash">,
   queue: OutboxEntry[]
 ): [OutboxEntry, ...OutboxEntry[]] {
-  const problem = message.replace(/[\da-f-]{36}/g, id =>
+  // The summary has named the task already.
+  const reason = clash ? message.replace(`“${clash.task.title}”`, "It") : message;
+  const problem = reason.replace(/[\da-f-]{36}/g, id =>
     entry.titles?.[id] ? `“${entry.titles[id]}”` : id
   );
   const dependants = queue
