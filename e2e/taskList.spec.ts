@@ -52,6 +52,7 @@ test("search and chips narrow the list, and finished tasks are one chip away", a
   }
 
   await page.getByRole("checkbox", { name: "Finished" }).click();
+  await expect(page.getByRole("button", { name: "Status: Any" })).toContainText("Status");
   await titlesOn(page).toEqual(["Called off", "Done second", "Done first"]);
   await page.getByRole("searchbox").fill(" CAFE ");
   await expect(page.getByText("No tasks match")).toBeVisible();

@@ -28,6 +28,10 @@
         outline: 3px solid #3b82c4;
         outline-offset: -3px;
       }
+      /* A box of several lines grows with its text, as it does on a phone. */
+      textarea:not([rows]) {
+        field-sizing: content;
+      }
       * {
         scrollbar-color: #7c8b8880 transparent;
       }

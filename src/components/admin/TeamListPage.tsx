@@ -2,8 +2,7 @@ import { type ReactElement, useState } from "react";
 import type { Team } from "../../../domain/schemas/people";
 import { useTeamList } from "../../hooks/useAdmin";
 import { teamLeadWords } from "../issues/teamLeadWords";
-import { PushedPage } from "../shell/pages";
-import { ActionButton } from "../ui/buttons";
+import { AddingPage } from "../shell/AddingPage";
 import { PagedList } from "../ui/PagedList";
 import { LinkRow } from "../ui/rows";
 import { SearchBox } from "../ui/SearchBox";
@@ -14,9 +13,9 @@ export function TeamListPage(): ReactElement {
   const [q, setQ] = useState("");
   const [editing, setEditing] = useState<{ team?: Team }>();
   return (
-    <PushedPage
+    <AddingPage
       title="Teams"
-      floating={<ActionButton icon="plus" label="New team" onPress={() => setEditing({})} />}
+      add={{ icon: "plus", label: "New team", onPress: () => setEditing({}) }}
     >
       <PagedList
         inCard
@@ -40,6 +39,6 @@ export function TeamListPage(): ReactElement {
         )}
       />
       {editing && <TeamFormSheet team={editing.team} onClose={() => setEditing(undefined)} />}
-    </PushedPage>
+    </AddingPage>
   );
 }

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useUserList } from "../../hooks/useAdmin";
-import { PushedPage } from "../shell/pages";
-import { ActionButton, IconButton } from "../ui/buttons";
-import { type Choice, ChipRow } from "../ui/chips";
-import { Column } from "../ui/layout";
+import { AddingPage } from "../shell/AddingPage";
+import { IconButton } from "../ui/buttons";
+import type { Choice } from "../ui/chips";
 import { MenuChip } from "../ui/MenuChip";
 import { PagedList } from "../ui/PagedList";
 import { LinkRow } from "../ui/rows";
-import { SearchBox } from "../ui/SearchBox";
+import { SearchRow } from "../ui/SearchBox";
 import { BlankState } from "../ui/states";
 import { personRow } from "./personRow";
 
@@ -28,7 +27,7 @@ export function UserListPage({ title = "Users", managerId }: UserListPageProps):
   const [q, setQ] = useState("");
   const [active, setActive] = useState<boolean | undefined>(managerId ? true : undefined);
   return (
-    <PushedPage
+    <AddingPage
       title={title}
       actions={
         <IconButton
@@ -37,27 +36,22 @@ export function UserListPage({ title = "Users", managerId }: UserListPageProps):
           onPress={() => router.push("/admin/users/import")}
         />
       }
-      floating={
-        <ActionButton
-          icon="user-plus"
-          label="New user"
-          onPress={() => router.push("/admin/users/new")}
-        />
-      }
+      add={{ icon: "user-plus", label: "New user", onPress: () => router.push("/admin/users/new") }}
     >
       <PagedList
         inCard
         query={useUserList({ q, active, managerId })}
         header={
-          <Column gap="xs">
-            <SearchBox label="Search by name or email" onSearch={setQ} />
-            <ChipRow>
-              <MenuChip label="Status" choices={STATUSES} value={active} onChange={setActive} />
-            </ChipRow>
-          </Column>
+          <SearchRow label="Search people" onSearch={setQ}>
+            <MenuChip label="Status" choices={STATUSES} value={active} onChange={setActive} />
+          </SearchRow>
         }
         empty={
-          <BlankState icon="search" title="Nobody matches" message="Try another name or status." />
+          <BlankState
+            icon="search"
+            title="Nobody matches"
+            message="Try another name, email or status."
+          />
         }
         renderItem={person => (
           <LinkRow
@@ -66,6 +60,6 @@ export function UserListPage({ title = "Users", managerId }: UserListPageProps):
           />
         )}
       />
-    </PushedPage>
+    </AddingPage>
   );
 }

@@ -32,7 +32,7 @@ export function UnreadBroadcasts(): ReactElement | null {
               icon="radio"
               label={title}
               detail={sent}
-              lines={1}
+              lines={2}
               aria-label={`${title}, unread, ${sent}`}
               onPress={() => router.push(`/broadcast/${id}`)}
             />

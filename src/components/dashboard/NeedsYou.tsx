@@ -34,7 +34,6 @@ function useBlockedWork(): Need | undefined {
   return {
     id: "blocked",
     icon: "pause",
-    lines: 2,
     tone: "warning",
     label: `${inThousands(count)} blocked`,
     detail: compact([age, compact([first.assignee?.displayName, why]).join(": ")]).join(" · "),
@@ -98,7 +97,7 @@ export function NeedsYou(): ReactElement | null {
       <RowGroup>
         {needs.map(({ id, ...row }, place) => (
           <MovableRow key={id} place={place}>
-            <LinkRow lines={1} {...row} />
+            <LinkRow lines={2} {...row} />
           </MovableRow>
         ))}
       </RowGroup>

@@ -10,6 +10,7 @@ import { RADIUS, SPACE, TALL_TARGET, type Tone } from "../../theme";
 import { AppText } from "../ui/AppText";
 import type { Glyph } from "../ui/Icon";
 import { usePageRoom } from "../ui/room";
+import { ROW_IN_CARD } from "../ui/RowGroup";
 import { Tappable } from "../ui/Tappable";
 import { themedStyles } from "../ui/themed";
 import { clockWords } from "../ui/timeWords";
@@ -76,14 +77,7 @@ export function NotificationRow({ notification }: { notification: Notification }
 }
 
 const useStyles = themedStyles(palette => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    minHeight: TALL_TARGET,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: 10,
-  },
+  row: { ...ROW_IN_CARD, minHeight: TALL_TARGET },
   words: { flex: 1, minWidth: 0 },
   top: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.sm },
   when: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 20 },

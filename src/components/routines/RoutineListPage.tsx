@@ -7,11 +7,9 @@ import { useRoutineList } from "../../hooks/useRoutines";
 import { inClockStyle } from "../../lib/clockStyle";
 import type { ShownRoutine } from "../../store/outbox/routineEdits";
 import { useViewer } from "../../store/session/signIn";
-import { PushedPage } from "../shell/pages";
+import { AddingPage } from "../shell/AddingPage";
 import { peopleWords } from "../tasks/peopleWords";
-import { ActionButton } from "../ui/buttons";
 import { PagedList } from "../ui/PagedList";
-import { useIsDesk } from "../ui/room";
 import { LinkRow } from "../ui/rows";
 import { BlankState } from "../ui/states";
 import { daysWords, routineDueWords } from "./scheduleWords";
@@ -37,17 +35,11 @@ function RoutineRow({ routine }: { routine: ShownRoutine }): ReactElement {
 }
 
 function RoutineList(): ReactElement {
-  const isDesk = useIsDesk();
-  const add = (
-    <ActionButton
-      kind={isDesk ? "secondary" : "primary"}
-      icon="plus"
-      label="New routine"
-      onPress={() => router.push("/routines/new")}
-    />
-  );
   return (
-    <PushedPage title="Routines" {...(isDesk ? { actions: add } : { floating: add })}>
+    <AddingPage
+      title="Routines"
+      add={{ icon: "plus", label: "New routine", onPress: () => router.push("/routines/new") }}
+    >
       <PagedList
         inCard
         query={useRoutineList()}
@@ -61,7 +53,7 @@ function RoutineList(): ReactElement {
           />
         }
       />
-    </PushedPage>
+    </AddingPage>
   );
 }
 

@@ -35,11 +35,12 @@ export const TabButton = memo(function TabButton({
     >
       <View style={[styles.pill, open && styles.open]}>
         <TabIcon name={name} open={open} />
-        <CountBadge count={unread} style={styles.unread} />
+        {!across && <CountBadge count={unread} style={styles.unread} />}
       </View>
       <AppText kind={across ? "strong" : "micro"} tone={open ? "brand" : "quiet"} numberOfLines={1}>
         {label}
       </AppText>
+      {across && <CountBadge count={unread} style={styles.unreadAcross} />}
     </Tappable>
   );
 });
@@ -56,5 +57,6 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.round,
   },
   open: { backgroundColor: palette.tint.brand },
-  unread: { right: 6 },
+  unread: { right: 2 },
+  unreadAcross: { position: "relative", top: 0, right: 0, marginLeft: SPACE.sm },
 }));

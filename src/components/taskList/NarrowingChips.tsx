@@ -3,6 +3,7 @@ import type { DuePeriod } from "../../../domain/calendar";
 import { leadsPeople } from "../../../domain/roles";
 import { type TaskConditions, type TaskFilter, conditionsOf } from "../../../domain/taskFilter";
 import {
+  FINISHED,
   PRIORITIES,
   PRIORITY_NAMES,
   TASK_STATUSES,
@@ -23,8 +24,6 @@ const DUE_CHOICES: Choice<DuePeriod | undefined>[] = [
   { value: "week", label: "Next 7 days" },
   { value: "none", label: "No due date" },
 ];
-
-const STATUS_NAMES = { ...TASK_STATUS_NAMES, finished: "Finished" };
 
 function choicesOf<Value extends string>(
   anyLabel: string,
@@ -70,8 +69,10 @@ export function NarrowingChips({
   const viewer = useViewer();
   const conditions = conditionsOf(opened, viewer.id);
   const isFree = (part: keyof TaskConditions): boolean => conditions.every(given => !given[part]);
+  // The Finished chip says so itself, and this one then chooses among the finished statuses.
+  const finished = choices.status === "finished" ? choices.status : undefined;
   const statuses = leavesStatusOpen(opened)
-    ? [...TASK_STATUSES, "finished" as const]
+    ? TASK_STATUSES.filter(status => !finished || FINISHED.includes(status))
     : UNFINISHED.filter(status =>
         conditions.every(given => given.status?.includes(status) ?? true)
       );
@@ -81,9 +82,9 @@ export function NarrowingChips({
       {statuses.length > 1 && (
         <MenuChip
           label="Status"
-          choices={choicesOf("Unfinished", statuses, STATUS_NAMES)}
-          value={choices.status}
-          onChange={status => onChange({ status })}
+          choices={choicesOf(finished ? "Any" : "Unfinished", statuses, TASK_STATUS_NAMES)}
+          value={finished ? undefined : choices.status}
+          onChange={status => onChange({ status: status ?? finished })}
         />
       )}
       {isFree("priority") && (

@@ -41,10 +41,11 @@ export function AssigneesSheet({ chosen, onChange, onClose }: AssigneesSheetProp
       footer={
         <Footer>
           <ActionButton
+            kind={chosen.length > 0 ? "primary" : "secondary"}
             label={
               chosen.length > 0
                 ? `Use ${pluralize(chosen.length, "person", "people")}`
-                : "Use nobody"
+                : "Leave unassigned"
             }
             onPress={onClose}
           />

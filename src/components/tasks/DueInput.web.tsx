@@ -28,7 +28,13 @@ export function DueInput({ value, timeOnly, onChange, ...words }: DueInputProps)
 
   return (
     <FieldFrame {...words}>
-      <View style={[wells.well, focused && wells.focused, !!words.error && wells.invalid]}>
+      <View
+        style={[
+          wells.well,
+          focused && (words.error ? wells.focusedInvalid : wells.focused),
+          !!words.error && wells.invalid,
+        ]}
+      >
         <input
           ref={input}
           aria-label={words.label}
@@ -55,8 +61,8 @@ export function DueInput({ value, timeOnly, onChange, ...words }: DueInputProps)
             border: 0,
             outline: 0,
             background: "none",
-            // It cannot wrap, so large text grows only as far as the screen allows.
-            font: `min(${TYPE.body.size / 16}rem, 6vw) ${FONT.regular}, sans-serif`,
+            // It cannot wrap, so with a date, large text grows only as far as the screen allows.
+            font: `min(${TYPE.body.size / 16}rem, ${timeOnly ? 12 : 6}vw) ${FONT.regular}, sans-serif`,
             color: usePalette()[value === null ? "quiet" : "text"],
             colorScheme: useContext(SchemeContext),
           }}

@@ -59,6 +59,7 @@ export const useWellStyles = themedStyles(palette => ({
   search: { borderColor: palette.cardEdge, backgroundColor: palette.card },
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
   invalid: { borderColor: palette.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${palette.danger}` },
   input: {
     ...typefaceOf("body"),
     // iOS sets a single line too low when it has a line height.

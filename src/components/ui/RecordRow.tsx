@@ -5,6 +5,7 @@ import { AppText } from "./AppText";
 import type { Glyph } from "./Icon";
 import { Pill } from "./Pill";
 import { useHasColumns } from "./room";
+import { ROW_IN_CARD } from "./RowGroup";
 import { Tappable, type TappableProps } from "./Tappable";
 import { themedStyles } from "./themed";
 import { TintedIcon } from "./TintedIcon";
@@ -74,13 +75,7 @@ export function RecordRow({
 }
 
 const useStyles = themedStyles(palette => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-  },
+  row: ROW_IN_CARD,
   tall: { minHeight: TALL_TARGET },
   chosen: { backgroundColor: palette.tint.brand },
   words: { flex: 1, minWidth: 0 },

@@ -14,6 +14,14 @@ import { themedStyles } from "./themed";
 /** Rows that fill a card from edge to edge bring their own padding. */
 export const InRowGroup = createContext(false);
 
+export const ROW_IN_CARD = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: SPACE.md,
+  paddingHorizontal: SPACE.lg,
+  paddingVertical: SPACE.sm,
+} as const;
+
 /** One card that holds a few rows. Every child gets a rule, so leave out those that draw nothing. */
 export function RowGroup({ children, style, ...rest }: ViewProps): ReactElement {
   const styles = useStyles();

@@ -28,7 +28,13 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={[styles.well, focused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.well,
+          focused && (error ? styles.focusedInvalid : styles.focused),
+          !!error && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} tone="quiet" />}
         <TextInput
           aria-label={label}

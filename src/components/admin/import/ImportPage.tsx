@@ -11,6 +11,7 @@ const PASSWORDS_LOST = {
     "They are shown only once. To get new ones, import the same file again and ask for new passwords.",
   confirmLabel: "Leave",
   cancelLabel: "Stay",
+  danger: true,
 };
 
 export function ImportPage(): ReactElement {
