@@ -40,6 +40,7 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
+  { files: ["public/**"], languageOptions: { globals: globals.browser } },
   { files: ["{app,src}/**"], extends: [reactHooks.configs.flat.recommended] },
   {
     files: SOURCE,
