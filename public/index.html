@@ -32,6 +32,10 @@
       textarea:not([rows]) {
         field-sizing: content;
       }
+      /* After a finger's tap, until a key is pressed. A sheet that opens takes the focus. */
+      [data-tapped] :focus-visible:not(input, textarea) {
+        outline: none;
+      }
       * {
         scrollbar-color: #7c8b8880 transparent;
       }

@@ -10,6 +10,7 @@ import {
 import { TARGET } from "../../theme";
 import { isSecondTap } from "./doubleTap";
 import { RowMovedAt, wasMeantForAnotherRow } from "./movedRow";
+import { pressOnLift } from "./pressOnLift";
 import { giveTapFeedback } from "./tapFeedback";
 import { themedStyles } from "./themed";
 
@@ -63,6 +64,7 @@ export function Tappable({
         pressed && styles[feedback],
         disabled && styles.disabled,
       ]}
+      {...(!disabled && pressOnLift(press))}
       {...(Platform.OS === "web" && role !== "button" && !disabled && pressedBySpace(onPress))}
       {...rest}
     />

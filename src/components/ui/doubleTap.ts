@@ -10,7 +10,8 @@ let last = { time: 0, x: 0, y: 0 };
  * brought under the finger: the next row's Done, a person to move work to, a dialog's answer.
  */
 export function isSecondTap({ timeStamp: time, nativeEvent }: GestureResponderEvent): boolean {
-  const { pageX: x, pageY: y, pointerType, detail } = nativeEvent as unknown as PointerEvent;
+  const { pageX: x, pageY: y } = nativeEvent.changedTouches?.[0] ?? nativeEvent;
+  const { pointerType, detail } = nativeEvent as unknown as PointerEvent;
   // A press from a keyboard or a screen reader has no position, so it is never a double tap.
   if (!x || !y) return false;
   const isSingleClick = pointerType === "mouse" && detail === 1;
