@@ -30,7 +30,11 @@ test("the keyboard reaches every row in order, and keeps its place across a page
   const titles = Array.from({ length: 40 }, (_, n) => `Bay ${n}`);
   for (const title of titles) await lead.post("/tasks", { title, assigneeId: picker.id });
   const page = await device(lead);
+  // On a busy machine a browser may never be idle, and the list must not wait for that.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.reload();
   await page.getByRole("tab", { name: "Tasks" }).press("Space");
+  await expect(button(page, /^Bay 19,/)).toBeAttached();
   await button(page, "Move tasks").focus();
   for (const title of titles) {
     const row = button(page, new RegExp(`^${title},`));

@@ -1,5 +1,12 @@
 import { useIsFocused } from "expo-router";
-import { type ComponentProps, type ReactElement, useDeferredValue, useEffect, useRef } from "react";
+import {
+  type ComponentProps,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import type { PageLayer as PhoneLayer } from "./PageLayer";
 
@@ -15,12 +22,18 @@ export function PageLayer({
   const layer = useRef<View & HTMLElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
   // Moving the focus is slow, so it waits until the page has been drawn.
-  const drawn = useDeferredValue(shown, false);
+  const drawn = useDeferredValue(shown, false) && shown;
   useEffect(() => {
     if (!takesFocus || !drawn || layer.current?.contains(document.activeElement)) return;
     const control = lastFocused.current?.isConnected ? lastFocused.current : layer.current;
     control?.focus({ preventScroll: true });
   }, [takesFocus, drawn]);
+  // A tab that is drawn ahead is also laid out ahead, which the browser skips until it is measured.
+  const filled = useDeferredValue(true, false);
+  const layOut = useEffectEvent(() => shown || layer.current?.firstElementChild?.clientHeight);
+  useEffect(() => {
+    if (filled) layOut();
+  }, [filled]);
   return (
     <View
       ref={layer}
