@@ -1,5 +1,6 @@
 import { compact } from "es-toolkit/array/compact";
-import { useMemo } from "react";
+import { useNavigation } from "expo-router";
+import { useDeferredValue, useMemo } from "react";
 import { leadsPeople } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";
 import type { TaskFilter, TaskSort } from "../../domain/taskFilter";
@@ -7,6 +8,7 @@ import { taskCalls } from "../api/tasks";
 import { ALWAYS_HELD } from "../store/cache/alwaysHeld";
 import { holdsEveryMatch } from "../store/cache/heldTasks";
 import { taskListView } from "../store/cache/taskListView";
+import type { OutboxEntry } from "../store/outbox/edits";
 import { useUserSession, useViewer } from "../store/session/signIn";
 import { useCalendar } from "./useClock";
 import { useHeld, useIsStranded } from "./useHeld";
@@ -16,6 +18,13 @@ import { type PagedRead, usePagedList } from "./useServerData";
 export type TaskListRead = PagedRead<Task>;
 
 const EVERY_EDIT = { editsSent: 0 };
+
+/** A list that is out of view follows an edit only after the page on top has shown it. */
+function useTaskEdits(): OutboxEntry<Partial<Task>>[] {
+  const latest = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
+  const deferred = useDeferredValue(latest);
+  return useNavigation().isFocused() ? latest : deferred;
+}
 
 /**
  * The tasks that match, page by page, with the viewer's edits already applied. When the server does
@@ -27,7 +36,7 @@ export function useTaskList(given: TaskFilter, sort: TaskSort = "due"): TaskList
   const seesOnlyOwn = !leadsPeople(useViewer());
   const calendar = useCalendar();
   const read = usePagedList(taskCalls.list({ ...given, sort }));
-  const edits = useEditsOver<Partial<Task>>(EVERY_EDIT, "task");
+  const edits = useTaskEdits();
   const { data: rows, dataUpdatedAt: fetchedAt, hasNextPage: hasMore, editsSent } = read;
   const paused = read.fetchStatus === "paused";
   const stranded = useIsStranded(read);

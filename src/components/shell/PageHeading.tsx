@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, memo, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { inThousands } from "../../../domain/text";
 import { SPACE } from "../../theme";
@@ -70,7 +70,7 @@ function TabHeading({ subtitle, actions, ...title }: HeadingProps): ReactElement
 }
 
 /** A pushed page has a back button, and a tab has the avatar instead. */
-export function PageHeading({
+export const PageHeading = memo(function PageHeading({
   onBack,
   ...heading
 }: HeadingProps & { onBack?: () => void }): ReactElement {
@@ -99,7 +99,7 @@ export function PageHeading({
       </Row>
     </Gutters>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: 6 },

@@ -5,6 +5,7 @@ import { blockedFormSchema } from "../../../domain/schemas/taskForm";
 import type { Task } from "../../../domain/schemas/tasks";
 import { useFormDraft } from "../../hooks/useDraft";
 import { useTaskActions } from "../../hooks/useTaskActions";
+import { useUserSession } from "../../store/session/signIn";
 import { ActionButton } from "../ui/buttons";
 import { FormTextField } from "../ui/formFields";
 import type { Glyph } from "../ui/Icon";
@@ -26,18 +27,42 @@ interface BlockedSheetProps {
   onClose: () => void;
 }
 
+interface OtherReasonProps {
+  draftName: string;
+  onSave: (reason: string) => void;
+}
+
+/** A component of its own, since a form is drawn again as soon as it opens. */
+function OtherReason({ draftName, onSave }: OtherReasonProps): ReactElement {
+  const form = useForm({ resolver: zodResolver(blockedFormSchema), defaultValues: { reason: "" } });
+  useFormDraft(draftName, form);
+  const submit = (): void => void form.handleSubmit(({ reason }) => onSave(reason))();
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Another reason"
+        placeholder="In a few words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <ActionButton label="Save the reason" onPress={submit} />
+    </>
+  );
+}
+
 /** Asks why a task is blocked. A usual reason is one tap. */
 export function BlockedSheet({ task, onClose }: BlockedSheetProps): ReactElement {
   const { edit } = useTaskActions();
-  const form = useForm({ resolver: zodResolver(blockedFormSchema), defaultValues: { reason: "" } });
-  const draft = useFormDraft(`blocked/${task.id}`, form);
+  const { drafts } = useUserSession();
+  const draftName = `blocked/${task.id}`;
 
   function block(blockedReason: string): void {
     void edit(task, { status: "blocked", blockedReason });
-    draft.discard();
+    drafts.set(draftName, undefined);
     onClose();
   }
-  const submit = (): void => void form.handleSubmit(({ reason }) => block(reason))();
 
   return (
     <Sheet title="What is in the way?" onClose={onClose}>
@@ -52,15 +77,7 @@ export function BlockedSheet({ task, onClose }: BlockedSheetProps): ReactElement
           />
         ))}
       </Column>
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Another reason"
-        placeholder="In a few words"
-        returnKeyType="done"
-        onSubmitEditing={submit}
-      />
-      <ActionButton label="Save the reason" onPress={submit} />
+      <OtherReason draftName={draftName} onSave={block} />
     </Sheet>
   );
 }

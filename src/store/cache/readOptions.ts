@@ -1,4 +1,10 @@
-import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  type UseInfiniteQueryOptions,
+  type UseQueryOptions,
+  focusManager,
+} from "@tanstack/react-query";
+import { delay } from "es-toolkit/promise/delay";
 import { LIMITS } from "../../../domain/limits";
 import type { ErrorAnswer, Paged } from "../../../domain/schemas/common";
 import { type ReadCall, type ReadKey, type Send, withParams } from "../../api/call";
@@ -28,6 +34,8 @@ export async function stamp<Answer>(
   { outbox }: Reader,
   ask: () => Promise<Answer>
 ): Promise<Stamped<Answer>> {
+  // A page asks as it opens, and must be drawn first. A phone runs no timers in the background.
+  if (focusManager.isFocused()) await delay(0);
   const editsSent = outbox.editsSent();
   return { editsSent, answer: await ask() };
 }
