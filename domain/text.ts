@@ -23,6 +23,10 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const UNPLAIN = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
 
+// As strings, these are escaped in the server's bundle, which Node then keeps in half the memory.
+const SINGLE_QUOTES = new RegExp("[‘’‚‛‹›′´`ʻʼ׳]", "g");
+const DOUBLE_QUOTES = new RegExp("[“”„‟«»″״「」『』]", "g");
+
 // From the Indic scripts on, most marks are vowels, which tell words apart and so are kept.
 const ACCENTS = /(?=[\p{Diacritic}\u02ff-\u08ff])\p{Mn}/gu;
 const ARABIC_STRETCH = /\u0640/g;
@@ -53,8 +57,8 @@ function toHiragana(katakana: string): string {
  */
 export function foldText(text: string): string {
   return withoutInvisible(text)
-    .replace(/[‘’‚‛‹›′´`ʻʼ׳]/g, "'")
-    .replace(/[“”„‟«»″״「」『』]/g, '"')
+    .replace(SINGLE_QUOTES, "'")
+    .replace(DOUBLE_QUOTES, '"')
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")

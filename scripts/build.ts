@@ -54,6 +54,7 @@ buildIfStale("server", ["server"], "", () =>
     // Node keeps the source in memory. Names stay, so that a stack trace can be read.
     minifyWhitespace: true,
     minifySyntax: true,
+    legalComments: "external",
     lineLimit: 120,
     // CommonJS libraries need `require` to load Node's own modules.
     banner: { js: 'const require = (await import("node:module")).createRequire(import.meta.url);' },
