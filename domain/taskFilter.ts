@@ -74,15 +74,6 @@ export function wasLate(
   return finishTime > dueTime;
 }
 
-function wasFinishedAs(task: Task, { finishedFrom, finishedTo, late }: TaskConditions): boolean {
-  const time = task.finishedAt ? Date.parse(task.finishedAt) : null;
-  return (
-    (!finishedFrom || (time !== null && time >= Date.parse(finishedFrom))) &&
-    (!finishedTo || (time !== null && time < Date.parse(finishedTo))) &&
-    (late === undefined || late === wasLate(task.status, dueTimeOf(task), time))
-  );
-}
-
 function isDueWhileAway(task: Task, { awayUntil, calendar }: FilterContext): boolean {
   const until = task.assignee?.active && awayUntil?.(task.assignee.id);
   return !!until && Date.parse(until) > Math.max(calendar.now, dueTimeOf(task));
@@ -98,19 +89,26 @@ function isAssignedAs(task: Task, assigneeId: string, context: FilterContext): b
 /** As much of a task as a count looks at. */
 export interface Countable extends Pick<Task, "status" | "priority"> {
   dueTime: number;
+  finishTime: number | null;
 }
 
 /** The test for the conditions that do not depend on people or text. */
 export function testFor(
-  { status, priority, due }: TaskConditions,
+  { status, priority, due, finishedFrom, finishedTo, late }: TaskConditions,
   calendar: Calendar
 ): (task: Countable) => boolean {
   const [from, until] = due ? boundsOf(due, calendar) : [-Infinity, Infinity];
+  const earliest = finishedFrom ? Date.parse(finishedFrom) : -Infinity;
+  const latest = finishedTo ? Date.parse(finishedTo) : Infinity;
+  const isFinishedInPeriod = ({ finishTime }: Countable): boolean =>
+    finishTime !== null && finishTime >= earliest && finishTime < latest;
   return task =>
+    (!(finishedFrom || finishedTo) || isFinishedInPeriod(task)) &&
     task.dueTime >= from &&
     task.dueTime < until &&
     (!status || status.includes(task.status)) &&
-    (!priority || priority.includes(task.priority));
+    (!priority || priority.includes(task.priority)) &&
+    (late === undefined || late === wasLate(task.status, task.dueTime, task.finishTime));
 }
 
 export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: Calendar): boolean {
@@ -121,14 +119,15 @@ export function isDueIn(task: Pick<Task, "dueAt">, period: DuePeriod, calendar: 
 
 /** The phone's twin of the server's SQL; a property test holds the two equal. */
 export function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
-  const countable = { status: task.status, priority: task.priority, dueTime: dueTimeOf(task) };
+  const { status, priority, finishedAt } = task;
+  const finishTime = finishedAt ? Date.parse(finishedAt) : null;
+  const countable = { status, priority, dueTime: dueTimeOf(task), finishTime };
   return conditionsOf(filter, context.viewerId).every(conditions => {
     const { assigneeId, creatorId, under, q } = conditions;
     return (
       testFor(conditions, context.calendar)(countable) &&
       (!assigneeId || isAssignedAs(task, assigneeId, context)) &&
       (!creatorId || task.creatorId === creatorId) &&
-      wasFinishedAs(task, conditions) &&
       (!under || (task.assigneeId !== null && context.isUnder(task.assigneeId, under))) &&
       (!q || containsText(task.title, q))
     );

@@ -10,6 +10,8 @@ import { type Grant, type SignedIn, whoHolds } from "./sessions";
 const ACCESS_LIFE_SECONDS = 15 * 60;
 /** A token with more time left than this was signed while the clock was far ahead. */
 const LONGEST_CREDIBLE_LIFE_SECONDS = 24 * 3600;
+/** A device sends the same token for many minutes, and its signature is checked once. */
+const TOKENS_REMEMBERED = 2000;
 
 interface Claims {
   sid: string;
@@ -52,7 +54,7 @@ export async function requireSignIn(app: Api, context: ServerContext): Promise<v
   await app.register(jwt, {
     secret: context.secret,
     // Expiry is checked above, by the server's own clock.
-    verify: { algorithms: ["HS256"], ignoreExpiration: true },
+    verify: { algorithms: ["HS256"], ignoreExpiration: true, cache: TOKENS_REMEMBERED },
   });
   app.decorateRequest("viewer");
 

@@ -1,22 +1,18 @@
-import { setImmediate } from "node:timers/promises";
-import { memoize } from "es-toolkit/function";
 import { sql } from "kysely";
 import pLimit, { type LimitFunction } from "p-limit";
-import { UNDATED } from "../../domain/calendar";
 import { type AuditMark, isStillLogged } from "../db/auditMarks";
 import { latestEntry } from "../db/change";
 import type { ServerContext } from "../db/context";
 import { prepared } from "../db/prepared";
-import { through } from "../db/sqlParts";
 import type { Db, Store } from "../db/store";
-import { Stage, type TaskRow } from "../db/tables";
-import { atStage } from "../tasks/conditions";
+import { Stage } from "../db/tables";
+import { isCounted, readChangedTasks, readCountedTasks } from "./countedTasks";
 import { OrgChart } from "./orgChart";
-import { TaskGroups } from "./taskGroups";
+import type { TaskGroups } from "./taskGroups";
 
 /**
- * What the tiles and the overview are counted from: the people, the unfinished tasks, and the done
- * ones that could be due today. It holds no task's id or text, so no list can come from it.
+ * What the tiles, the overview and the results are counted from: the people, and the tasks that are
+ * unfinished or lately finished. It holds no task's id or text, so no list can come from it.
  */
 export interface CountsCache {
   chart: OrgChart;
@@ -28,29 +24,15 @@ interface CacheState extends CountsCache {
   readUpTo: number;
   /** Nothing later than this has been read. */
   newest: AuditMark;
-  /** Done tasks that were due before this are left out. */
-  doneFrom: number;
+  /** It holds what is needed for any day that began at this time or later. */
+  from: number;
 }
 
-const ROWS_PER_READ = 2000;
 const HOUR_MS = 3_600_000;
 /** No zone's day began longer ago than this. */
 const LONGEST_DAY_MS = 26 * HOUR_MS;
 /** Longer than a day, so that a clock that steps back does not force a new read. */
-const DONE_KEPT_MS = 36 * HOUR_MS;
-
-const COLUMNS = ["number", "status", "priority", "dueAt", "assigneeId", "creatorId"] as const;
-type CountedRow = Pick<TaskRow, (typeof COLUMNS)[number]>;
-
-const findChangedTasks = prepared((db, { stage, since }: { stage: Stage; since: number }) =>
-  db
-    .selectFrom(through("tasks", "tasks_by_revision"))
-    .select([...COLUMNS, "revision"])
-    .where("stage", "=", stage)
-    .where("revision", ">", since)
-    .orderBy("revision")
-    .limit(sql.lit(ROWS_PER_READ))
-);
+const KEPT_MS = 36 * HOUR_MS;
 
 const findChangeToPeople = prepared((db, { since }: { since: number }) =>
   db
@@ -61,53 +43,11 @@ const findChangeToPeople = prepared((db, { since }: { since: number }) =>
     .limit(sql.lit(1))
 );
 
-/** Each row arrives with its own copy of a few common strings, which would triple the memory. */
-const interned = memoize(<Text>(text: Text): Text => text) as <Text>(text: Text) => Text;
-
-function keep(groups: TaskGroups, row: CountedRow): void {
-  groups.replace(row.number, {
-    dueTime: row.dueAt,
-    status: interned(row.status),
-    priority: interned(row.priority),
-    assigneeId: interned(row.assigneeId),
-    creatorId: interned(row.creatorId),
-  });
-}
-
-async function readChangedTasks(
-  db: Db,
-  { groups, doneFrom }: Pick<CacheState, "groups" | "doneFrom">,
-  stage: Stage,
-  from: number
-): Promise<void> {
-  const isCounted = ({ status, dueAt }: CountedRow): boolean =>
-    stage === Stage.Unfinished ||
-    (stage === Stage.Finished && status === "done" && dueAt >= doneFrom && dueAt < UNDATED);
-  for (let since = from; ; await setImmediate()) {
-    const rows = await findChangedTasks(db, { stage, since });
-    for (const row of rows) {
-      if (isCounted(row)) keep(groups, row);
-      else groups.replace(row.number);
-      since = row.revision;
-    }
-    if (rows.length < ROWS_PER_READ) return;
-  }
-}
-
 async function readAfresh(db: Db, readUpTo: number, now: number): Promise<CacheState> {
-  const tasks = { groups: new TaskGroups(), doneFrom: now - DONE_KEPT_MS };
-  await readChangedTasks(db, tasks, Stage.Unfinished, 0);
-  const done = await db
-    .selectFrom(through("tasks", "finished_by_due"))
-    .select(COLUMNS)
-    .where(atStage(Stage.Finished))
-    .where("status", "=", "done")
-    .where("dueAt", ">=", tasks.doneFrom)
-    .where("dueAt", "<", UNDATED)
-    .execute();
-  for (const row of done) keep(tasks.groups, row);
-  const chart = await OrgChart.read(db, tasks.groups);
-  return { ...tasks, chart, readUpTo, newest: await latestEntry(db) };
+  const from = now - KEPT_MS;
+  const groups = await readCountedTasks(db, from);
+  const chart = await OrgChart.read(db, groups);
+  return { chart, groups, from, readUpTo, newest: await latestEntry(db) };
 }
 
 async function readChanges(
@@ -120,10 +60,10 @@ async function readChanges(
   for (const stage of Object.values(Stage)) await readChangedTasks(db, state, stage, since);
   const peopleChanged = (await findChangeToPeople(db, { since })).length > 0;
   const chart = peopleChanged ? await OrgChart.read(db, groups) : state.chart;
-  const isTimeToTidy = state.doneFrom < now - DONE_KEPT_MS - HOUR_MS;
-  const doneFrom = isTimeToTidy ? now - DONE_KEPT_MS : state.doneFrom;
-  if (isTimeToTidy) groups.forgetDoneDueBefore(doneFrom);
-  return { chart, groups, doneFrom, readUpTo, newest: await latestEntry(db) };
+  const isTimeToTidy = state.from < now - KEPT_MS - HOUR_MS;
+  const from = isTimeToTidy ? now - KEPT_MS : state.from;
+  if (isTimeToTidy) groups.keepOnly(task => isCounted(task, from));
+  return { chart, groups, from, readUpTo, newest: await latestEntry(db) };
 }
 
 interface Kept {
@@ -134,7 +74,7 @@ interface Kept {
 /** What changes during the reads is later than `head`, so the next catch-up reads it again. */
 async function catchUp(db: Db, kept: Kept, now: number): Promise<CacheState> {
   const head = await latestEntry(db);
-  const state = kept.state && kept.state.doneFrom <= now - LONGEST_DAY_MS ? kept.state : undefined;
+  const state = kept.state && kept.state.from <= now - LONGEST_DAY_MS ? kept.state : undefined;
   if (state?.readUpTo === head.seq && state.newest.id === head.id) return state;
   const canGoOn = state && (await isStillLogged(db, state.newest));
   // A read that fails halfway may have taken in writes that the store is about to lose.

@@ -20,8 +20,15 @@ export interface Person {
 export class OrgChart {
   private readonly subtrees = new Map<string, Map<string, Person>>();
 
+  /** Those who are deactivated, or have been marked as away. */
+  readonly perhapsAbsent: Person[];
+
   /** `people` is in order of name. */
-  private constructor(readonly people: Map<string, Person>) {}
+  private constructor(readonly people: Map<string, Person>) {
+    this.perhapsAbsent = [...people.values()].filter(
+      one => !one.user.active || one.awayUntil !== null
+    );
+  }
 
   static async read(db: Db, groups: TaskGroups): Promise<OrgChart> {
     const lines = await db

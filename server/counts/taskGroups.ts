@@ -1,6 +1,7 @@
-import type { Calendar } from "../../domain/calendar";
+import type { Calendar, LocalDay } from "../../domain/calendar";
 import type { Countable } from "../../domain/taskFilter";
 import { isUnfinished } from "../../domain/tasks";
+import { type Finish, finishesOf } from "./finishes";
 import { type Tally, tallyOf } from "./tally";
 
 /** As much of a task as it takes to count it. */
@@ -11,13 +12,24 @@ export interface CachedTask extends Countable {
 
 /** Some tasks, counted again only when they change, one falls due or the day differs. */
 export class TaskGroup {
-  readonly tasks = new Set<CachedTask>();
+  /** In no order. A set would take several times the memory. */
+  readonly tasks: CachedTask[] = [];
   private counted?: Tally;
   private countedAt?: Calendar;
+  private finishes: Finish[] = [];
+  private finishesOn?: LocalDay[];
 
   set(task: CachedTask, present: boolean): void {
-    this.tasks[present ? "add" : "delete"](task);
+    if (present) this.tasks.push(task);
+    else this.tasks.splice(this.tasks.indexOf(task), 1);
     this.counted = undefined;
+    if (!isUnfinished(task)) this.finishesOn = undefined;
+  }
+
+  finishedOn(days: LocalDay[], calendar: Calendar): Finish[] {
+    if (this.finishesOn !== days) this.finishes = finishesOf(this.tasks, days, calendar);
+    this.finishesOn = days;
+    return this.finishes;
   }
 
   tally(calendar: Calendar): Tally {
@@ -27,7 +39,7 @@ export class TaskGroup {
       return counted;
     }
     this.countedAt = calendar;
-    return (this.counted = tallyOf([...this.tasks], calendar));
+    return (this.counted = tallyOf(this.tasks, calendar));
   }
 }
 
@@ -59,10 +71,8 @@ export class TaskGroups {
     this.set(task, true);
   }
 
-  forgetDoneDueBefore(time: number): void {
-    for (const [number, task] of this.byNumber) {
-      if (task.dueTime < time && !isUnfinished(task)) this.replace(number);
-    }
+  keepOnly(isWanted: (task: CachedTask) => boolean): void {
+    for (const [number, task] of this.byNumber) if (!isWanted(task)) this.replace(number);
   }
 
   /** Passing null gives the unassigned tasks. */
@@ -71,6 +81,6 @@ export class TaskGroups {
   }
 
   unfinishedMadeBy(creatorId: string): CachedTask[] {
-    return [...(this.byCreator.get(creatorId)?.tasks ?? [])];
+    return this.byCreator.get(creatorId)?.tasks ?? [];
   }
 }

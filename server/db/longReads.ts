@@ -46,11 +46,9 @@ export function longReadsFor(
     return rows as Row[];
   };
 
-  return query => {
-    const compiled = query.compile();
-    return readHere(compiled).catch((error: unknown) => {
-      if (error instanceof OutOfTime) return inTurn(() => readInThread(compiled));
+  return query =>
+    readHere(query).catch((error: unknown) => {
+      if (error instanceof OutOfTime) return inTurn(() => readInThread(query));
       throw error;
     });
-  };
 }

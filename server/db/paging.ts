@@ -36,8 +36,8 @@ export function decodeCursor(
 /** The rows that come after these sort values. */
 export function beyond({ by, descending }: Sorting, values: SortValue[]): Condition {
   const columns = Object.keys(by).map(column => sql.ref(column));
-  const bound = values.map(value =>
-    typeof value === "number" ? sql`cast(${value} as bigint)` : value
+  const bound = Object.values(by).map((kind, at) =>
+    kind === "number" ? sql`cast(${values[at]} as bigint)` : values[at]
   );
   return sql`(${sql.join(columns)}) ${sql.raw(descending ? "<" : ">")} (${sql.join(bound)})`;
 }
@@ -86,6 +86,21 @@ export async function readPage<Db, Table extends keyof Db, Row, Item>(
   return { items: items.map(toItem), next };
 }
 
+/** The lowest `count`, in order. Sorting all of a company's people would take most of a call's time. */
+function lowest<Row extends { key: SortValue[] }>(rows: Row[], count: number): Row[] {
+  const best = (some: Row[]): Row[] =>
+    some.sort((a, b) => compareKeys(a.key, b.key)).slice(0, count);
+  let kept: Row[] = [];
+  let worst: Row | undefined;
+  for (const row of rows) {
+    if (worst && compareKeys(row.key, worst.key) > 0) continue;
+    if (kept.push(row) < 2 * count) continue;
+    kept = best(kept);
+    worst = kept.at(-1);
+  }
+  return best(kept);
+}
+
 /** The same paging for rows that are in memory. Each row's key is unique, and the lowest comes first. */
 export function pageInMemory<Row>(
   rows: Row[],
@@ -96,7 +111,7 @@ export function pageInMemory<Row>(
   const kinds = keyed[0]?.key.map(value => (typeof value === "number" ? "number" : "text"));
   const start = after && kinds && decodeCursor("after", after, kinds);
   const rest = start ? keyed.filter(({ key }) => compareKeys(key, start) > 0) : keyed;
-  const page = rest.sort((a, b) => compareKeys(a.key, b.key)).slice(0, limit);
+  const page = lowest(rest, limit);
   const last = rest.length > limit ? page.at(-1) : undefined;
   return { items: page.map(({ row }) => row), next: last ? encodeCursor(last.key) : null };
 }

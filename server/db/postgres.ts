@@ -75,7 +75,7 @@ export function openPostgres(connectionString: string): Store {
         await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(tx);
         return work(tx);
       }),
-    readLong: async query => (await db.executeQuery(query.compile())).rows,
+    readLong: async query => (await db.executeQuery(query)).rows,
     announce: events => {
       const payloads = events.flatMap(inSmallPieces).map(event => JSON.stringify(event));
       // The change is already committed, and the apps' polling covers a lost change event.

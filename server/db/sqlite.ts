@@ -80,7 +80,7 @@ export function openSqlite(dataDir: string): Store {
   // A statement that writes many rows keeps its own undo log, which would otherwise go to a file.
   database.pragma("temp_store = memory");
   // In pages. Only for when the checkpoints below do not get their turn.
-  database.pragma("wal_autocheckpoint = 3000");
+  database.pragma("wal_autocheckpoint = 10000");
 
   const bus = new EventEmitter();
   const announce = (events: ChangeEvent[]): void => events.forEach(one => bus.emit("event", one));

@@ -1,4 +1,4 @@
-import type { Compilable, Kysely } from "kysely";
+import type { CompiledQuery, Kysely } from "kysely";
 import type { ChangeEvent } from "./changeEvents";
 import type { Tables } from "./tables";
 
@@ -15,7 +15,7 @@ export interface Store {
    */
   transact<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   /** Runs a read of many rows without holding up other calls. The query must use `pacedBy`. */
-  readLong<Row>(query: Compilable<Row>): Promise<Row[]>;
+  readLong<Row>(query: CompiledQuery<Row>): Promise<Row[]>;
   /** Tells every server process, this one included. */
   announce(events: ChangeEvent[]): void;
   onEvent(listener: (event: ChangeEvent) => void): void;

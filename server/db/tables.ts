@@ -145,6 +145,8 @@ export interface Tables
   sessions: { id: string; userId: string; generation: number; expiresAt: number };
   attempts: { subject: string; count: number; expiresAt: number };
   tasks: TaskRow;
+  /** How many finished tasks have these people and this status. */
+  finishedCounts: Pick<TaskRow, "assigneeId" | "creatorId" | "status"> & { count: number };
   /** Who held a task until this revision, so that the change feed can tell them it has gone. */
   handovers: { taskNumber: number; revision: number; fromId: string };
   comments: {

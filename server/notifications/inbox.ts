@@ -1,20 +1,23 @@
 import { setImmediate } from "node:timers/promises";
 import { compact, groupBy, uniq } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
 import { sql } from "kysely";
 import { ruleOf } from "../../domain/notifications";
+import type { Role } from "../../domain/roles";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Notification, NotificationQuery } from "../../domain/schemas/notifications";
 import type { Task } from "../../domain/schemas/tasks";
 import type { SignedIn } from "../auth/sessions";
 import type { ServerContext } from "../db/context";
 import { isoTime } from "../db/isoTime";
-import { type Sorting, onePage, readPage, toPage } from "../db/paging";
+import { type Sorting, encodeCursor, onePage, readPage, toPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import { type Condition, isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
 import type { NotificationRow } from "../db/tables";
 import { visibleTo } from "../tasks/conditions";
 import { toTask, withPeople } from "../tasks/records";
-import { inInbox, notificationsOf } from "./scope";
+import { type Reader, inInbox, notificationsOf } from "./scope";
 import { type ToldEvent, wordingOf } from "./wording";
 
 const OLDEST_FIRST: Sorting = { by: { createdAt: "number", id: "text" } };
@@ -29,15 +32,29 @@ const RECORDS_PER_PAGE = 500;
 type Heading = Pick<NotificationRow, "id" | "createdAt">;
 type EventRow = ToldEvent & Pick<NotificationRow, "id" | "read"> & { recordId: string | null };
 
-function findEvents(
+const SELECTIONS = {
+  inbox: inInbox,
+  mattering: (): Condition => sql`matters = 1`,
+  waiting: (now: number): Condition => sql`delivered = 0 and (matters = 1 or ${inInbox(now)})
+    and (event <> 'reminder' or (select "dueAt" from tasks where tasks.number = subject) >= ${now})`,
+};
+
+interface Selection {
+  role: Role;
+  only: keyof typeof SELECTIONS;
+}
+
+function rowsOf(
   db: Db,
-  person: SignedIn,
-  only: Condition,
-  page: Heading[]
-): Promise<EventRow[]> {
-  const [times, ids] = [page.map(one => one.createdAt), page.map(one => one.id)];
-  return (
-    notificationsOf(db, person, only)
+  { id, now }: Reader,
+  { role, only }: Selection
+): ReturnType<typeof notificationsOf> {
+  return notificationsOf(db, { id, role }, SELECTIONS[only](now));
+}
+
+const findEvents = prepared(
+  (db, page: Reader & { times: number[]; ids: string[] }, selection: Selection) =>
+    rowsOf(db, page, selection)
       .leftJoin("tasks", on => on.onRef("tasks.number", "=", "subject").on("about", "=", "task"))
       .leftJoin("issues", on => on.onRef("issues.number", "=", "subject").on("about", "=", "issue"))
       .leftJoin("routines", on =>
@@ -50,14 +67,12 @@ function findEvents(
         fn.coalesce("tasks.id", "issues.id", "routines.id").as("recordId"),
         fn.coalesce("tasks.title", "issues.title", "routines.title", "detail").as("title"),
       ])
-      .where(isAmong("notifications.createdAt", times))
+      .where(isAmong("notifications.createdAt", page.times))
       // With `|| ''` the planner tests each row, instead of looking up every pair of time and id.
-      .where(sql<boolean>`notifications.id || '' = any(${ids})`)
+      .where(sql<boolean>`notifications.id || '' = any(${page.ids})`)
       .orderBy("place")
       .$castTo<EventRow>()
-      .execute()
-  );
-}
+);
 
 /** Worded from today's records. Empty if its last record has gone since the heading was read. */
 function worded({ id, createdAt }: Heading, events: EventRow[], zone: string): Notification[] {
@@ -80,24 +95,47 @@ function worded({ id, createdAt }: Heading, events: EventRow[], zone: string): N
   ];
 }
 
-async function readNotifications(
-  { db, settings }: ServerContext,
-  person: SignedIn,
-  only: Condition,
-  sorting: Sorting,
-  paging: Paging
-): Promise<Paged<Notification>> {
-  const headings = notificationsOf(db, person, only)
+type PageShape = Selection & Paging & { sorting: Sorting; records: number };
+
+/** Only the first `records` are looked at, since a few large moves can name many thousands. */
+const findHeadings = prepared((db, reader: Reader, shape: PageShape) => {
+  const { sorting, records, limit, after } = shape;
+  const rows = rowsOf(db, reader, shape).select(["createdAt", "id"]);
+  const headings = db
+    .selectFrom(onePage(rows, sorting, { limit: records - 1, after }).as("first"))
     .select(eb => ["createdAt", "id", eb.fn.countAll<number>().as("records")])
     .groupBy(["createdAt", "id"]);
-  const found = await onePage(headings, sorting, paging).execute();
-  let records = 0;
-  const filledAt = found.findIndex(heading => (records += heading.records) >= RECORDS_PER_PAGE);
-  const limit = filledAt < 0 ? paging.limit : Math.min(paging.limit, filledAt + 1);
-  const { items, next } = toPage(found, sorting, limit);
+  return onePage(headings, sorting, { limit });
+});
+
+async function pageOfHeadings(db: Db, reader: Reader, shape: PageShape): Promise<Paged<Heading>> {
+  const found = await findHeadings(db, reader, shape);
+  const { sorting, records, limit } = shape;
+  const last = found.at(-1);
+  if (!last || found.length > limit || sumBy(found, one => one.records) < records) {
+    return toPage(found, sorting, limit);
+  }
+  const after = encodeCursor([last.createdAt, last.id]);
+  const following = await findHeadings(db, reader, { ...shape, after, records: 1 });
+  return { items: found, next: following.length > 0 ? after : null };
+}
+
+async function readNotifications(
+  { db, settings, clock }: ServerContext,
+  person: SignedIn,
+  only: Selection["only"],
+  sorting: Sorting,
+  { limit, after }: Paging
+): Promise<Paged<Notification>> {
+  const reader = { id: person.id, now: clock() };
+  const selection = { role: person.role, only };
+  const shape = { ...selection, sorting, limit, after, records: RECORDS_PER_PAGE };
+  const { items, next } = await pageOfHeadings(db, reader, shape);
   if (items.length === 0) return { items: [], next };
 
-  const events = groupBy(await findEvents(db, person, only, items), event => event.id);
+  const [times, ids] = [items.map(one => one.createdAt), items.map(one => one.id)];
+  const found = await findEvents(db, { ...reader, times, ids }, selection);
+  const events = groupBy(found, event => event.id);
   const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
   return { items: items.flatMap(one => worded(one, events[one.id] ?? [], zone)), next };
 }
@@ -107,8 +145,7 @@ export function listNotifications(
   person: SignedIn,
   query: NotificationQuery
 ): Promise<Paged<Notification>> {
-  const only: Condition = query.all ? inInbox(context.clock()) : sql`matters = 1`;
-  return readNotifications(context, person, only, NEWEST_FIRST, query);
+  return readNotifications(context, person, query.all ? "inbox" : "mattering", NEWEST_FIRST, query);
 }
 
 export function listTasksOf(
@@ -134,12 +171,15 @@ export async function* undelivered(
   context: ServerContext,
   person: SignedIn
 ): AsyncGenerator<Notification> {
-  const now = context.clock();
-  const waiting: Condition = sql`delivered = 0 and (matters = 1 or ${inInbox(now)})
-    and (event <> 'reminder' or (select "dueAt" from tasks where tasks.number = subject) >= ${now})`;
   for (let after: string | undefined; ; await setImmediate()) {
     const paging = { limit: PER_BATCH, after };
-    const { items, next } = await readNotifications(context, person, waiting, OLDEST_FIRST, paging);
+    const { items, next } = await readNotifications(
+      context,
+      person,
+      "waiting",
+      OLDEST_FIRST,
+      paging
+    );
     yield* items;
     if (!next) return;
     after = next;

@@ -1,32 +1,48 @@
 import { sql } from "kysely";
 import { MOST_UNREAD_COUNTED } from "../../domain/notifications";
-import type { Actor } from "../../domain/roles";
+import type { Actor, Role } from "../../domain/roles";
 import type { ReadMark, Unread } from "../../domain/schemas/notifications";
 import type { Change } from "../db/change";
 import type { ServerContext } from "../db/context";
 import { prepared } from "../db/prepared";
-import { allOf, isAmong } from "../db/sqlParts";
+import { type Condition, allOf, isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { inInbox, notificationsOf } from "./scope";
+import { type Reader, inInbox, notificationsOf } from "./scope";
 
 const MOST_TASKS_FLAGGED = 500;
 
-export async function countUnread({ db, clock }: ServerContext, person: Actor): Promise<Unread> {
-  const unread = notificationsOf(db, person, allOf([inInbox(clock()), sql`read = 0`]));
-  const headings = await unread
+const findUnread = prepared((db, { id, now }: Reader, role: Role) => {
+  const candidates = db
+    .selectFrom("notifications")
+    .select(["createdAt", "id"])
+    .where("userId", "=", id)
+    .where(allOf([inInbox(now), sql`read = 0`]))
+    .groupBy(["createdAt", "id"]);
+  // One record in sight is enough, so the hundreds of a large move are not each looked up.
+  const isOfHeading: Condition = sql`read = 0
+    and "createdAt" = heading."createdAt" and id = heading.id`;
+  const inSight = notificationsOf(db, { id, role }, isOfHeading).select("place");
+  return db
+    .selectFrom(candidates.as("heading"))
     .select("id")
-    .groupBy(["createdAt", "id"])
-    .limit(sql.lit(MOST_UNREAD_COUNTED))
-    .execute();
-  const commented = await unread
+    .where(inSight.limit(sql.lit(1)), "is not", null)
+    .limit(sql.lit(MOST_UNREAD_COUNTED));
+});
+
+const findCommented = prepared((db, { id, now }: Reader, role: Role) =>
+  notificationsOf(db, { id, role }, allOf([inInbox(now), sql`read = 0 and event = 'task_comment'`]))
     .innerJoin("tasks", "tasks.number", "subject")
     .select("tasks.id")
-    .where("event", "=", "task_comment")
     .groupBy("tasks.id")
     .orderBy(eb => eb.fn.max("addedAt"), "desc")
     .limit(sql.lit(MOST_TASKS_FLAGGED))
-    .execute();
-  return { count: headings.length, commentedTaskIds: commented.map(task => task.id) };
+);
+
+export async function countUnread({ db, clock }: ServerContext, person: Actor): Promise<Unread> {
+  const reader = { id: person.id, now: clock() };
+  const unread = await findUnread(db, reader, person.role);
+  const commented = await findCommented(db, reader, person.role);
+  return { count: unread.length, commentedTaskIds: commented.map(task => task.id) };
 }
 
 /** What came after the person's tap stays unread, however long the tap waited offline. */

@@ -125,18 +125,14 @@ export async function sendDueReminders(context: ServerContext): Promise<void> {
   }
 }
 
-/** What a phone hands to its own scheduler, so that it rings while the app is closed. */
-export async function listUpcoming(
-  { db, settings, clock }: ServerContext,
-  person: SignedIn,
-  paging: Paging
-): Promise<Paged<Reminder>> {
+const findUpcoming = prepared((db, { id, now }: { id: string; now: number }, paging: Paging) => {
   const waiting = db
     .selectFrom("users")
     .crossJoin("reminders")
     .select(["userId", "taskNumber", "kind", "fireAt"])
-    .where(eb => eb.and({ "users.id": person.id, pushEnabled: 1, pushReminders: 1, sent: 0 }))
-    .where("fireAt", ">=", clock())
+    .where(eb => eb.and({ "users.id": id, pushEnabled: 1, pushReminders: 1 }))
+    .where("sent", "=", sql.lit(0))
+    .where("fireAt", ">=", now)
     .where("fireAt", ">=", sql<number>`coalesce("awayUntil", 0)`)
     .whereRef("userId", "=", "users.id");
   const withTasks = db
@@ -145,7 +141,16 @@ export async function listUpcoming(
     .selectAll("page")
     .select(["tasks.id as taskId", "title", "dueAt"])
     .whereRef("tasks.number", "=", "taskNumber");
-  const rows = await sorted(withTasks, SOONEST_FIRST).execute();
+  return sorted(withTasks, SOONEST_FIRST);
+});
+
+/** What a phone hands to its own scheduler, so that it rings while the app is closed. */
+export async function listUpcoming(
+  { db, settings, clock }: ServerContext,
+  person: SignedIn,
+  paging: Paging
+): Promise<Paged<Reminder>> {
+  const rows = await findUpcoming(db, { id: person.id, now: clock() }, paging);
   const { items, next } = toPage(rows, SOONEST_FIRST, paging.limit);
   const zone = person.timeZone ?? settings.SITE_TIME_ZONE;
   return {

@@ -8,8 +8,14 @@ import { issueVisibleTo } from "../issues/scope";
 import { routineVisibleTo } from "../routines/records";
 import { visibleTo } from "../tasks/conditions";
 
+/** Who is reading their notifications, and when. */
+export interface Reader {
+  id: string;
+  now: number;
+}
+
 export function inInbox(now: number): Condition {
-  return sql`notifications."createdAt" > ${now - INBOX_DAYS * 86_400_000}`;
+  return sql`notifications."createdAt" > cast(${now} as bigint) - ${sql.lit(INBOX_DAYS * 86_400_000)}`;
 }
 
 /** A person's notification rows, without those whose record is out of their sight today. */

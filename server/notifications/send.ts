@@ -1,5 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { groupBy, keyBy, uniq } from "es-toolkit/array";
+import { sql } from "kysely";
+import { v7 as timeOrderedId } from "uuid";
 import { LIMITS } from "../../domain/limits";
 import {
   NOTIFICATION_EVENTS,
@@ -38,26 +39,34 @@ const findRecipients = prepared((db, { ids }: { ids: string[] }) =>
     .selectFrom("users")
     .select(["id", "pushEnabled", "pushAssignments", "pushReminders", "pushUpdates"])
     .where(isAmong("id", ids))
-    .where("active", "=", 1)
+    .where("active", "=", sql.lit(1))
 );
 
-const findRecent = prepared(
-  (db, given: { ids: string[]; since: number; now: number; sender: string; events: string[] }) =>
-    db
+/** Reads back from each person's newest row, so a busy minute adds nothing to the time. */
+const findLatest = prepared(
+  (db, given: { ids: string[]; since: number; now: number; sender: string; events: string[] }) => {
+    const latest = db
       .selectFrom("notifications")
-      .select(["userId", "createdAt", "id", "delivered"])
-      .select(eb => eb.fn.max("place").as("place"))
-      .where(isAmong("userId", given.ids))
+      .select(["userId", "createdAt", "id", "place"])
+      .where(sql<boolean>`"userId" = users.id`)
       .where("createdAt", ">", given.since)
       .where("createdAt", "<=", given.now)
       .where(eb => eb(eb.fn.coalesce("senderId", eb.val("")), "=", given.sender))
       .where(isAmong("event", given.events))
-      .groupBy(["userId", "createdAt", "id", "delivered"])
-      .orderBy("createdAt")
-      .orderBy("place")
+      .orderBy("createdAt", "desc")
+      .orderBy("id", "desc")
+      .orderBy("place", "desc")
+      .limit(sql.lit(1));
+    return db
+      .selectFrom("users")
+      .crossJoin("notifications as found")
+      .select(["userId", "found.createdAt", "found.id", "place", "delivered"])
+      .where(isAmong("users.id", given.ids))
+      .where(sql<boolean>`(found."userId", found."createdAt", found.id, found.place) = ${latest}`);
+  }
 );
 
-type Joinable = Awaited<ReturnType<typeof findRecent>>[number];
+type Joinable = Awaited<ReturnType<typeof findLatest>>[number];
 
 /** For each of these people, the latest notification that more events of the group would join. */
 async function findJoinable(
@@ -70,7 +79,7 @@ async function findJoinable(
   const all = Object.keys(NOTIFICATION_EVENTS) as NotificationEvent[];
   const events = all.filter(event => ruleOf(event).group === group);
   const since = now - JOIN_WITHIN_MS;
-  const recent = await findRecent(tx, { ids, since, now, sender: senderId ?? "", events });
+  const recent = await findLatest(tx, { ids, since, now, sender: senderId ?? "", events });
   return keyBy(recent, row => row.userId);
 }
 
@@ -102,7 +111,7 @@ export async function sendNotices(
       const rings = person.pushEnabled === 1 && person[TOGGLE_OF_KIND[kind]] === 1;
       const earlier = joinable[userId];
       const fresh = {
-        id: ownId ?? randomUUID(),
+        id: ownId ?? timeOrderedId(),
         createdAt: now,
         place: -1,
         delivered: flag(!rings),

@@ -86,6 +86,7 @@ async function changes(
     withPeople(chosen)
       .select(sql<unknown>`${matches}`.as("kept"))
       .orderBy("tasks.revision")
+      .compile()
   );
   const sent = rows.slice(0, limit);
   const more = rows.length > limit;

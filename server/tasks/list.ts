@@ -1,27 +1,33 @@
 import { compact } from "es-toolkit/array";
-import { isSuperadmin } from "../../domain/roles";
+import type { Calendar } from "../../domain/calendar";
+import type { Role } from "../../domain/roles";
 import type { Paged, Paging } from "../../domain/schemas/common";
 import type { Task } from "../../domain/schemas/tasks";
 import { type TaskFilter, type TaskSort, conditionsOf } from "../../domain/taskFilter";
 import type { ServerContext } from "../db/context";
 import { type Sorting, beyond, decodeCursor, encodeCursor, sorted } from "../db/paging";
-import { prepared } from "../db/prepared";
+import { compiledOnce } from "../db/prepared";
+import type { Dialect } from "../db/store";
 import { Stage, type TaskRow } from "../db/tables";
 import type { Viewer } from "../http/routes";
 import { stagesFor } from "./conditions";
 import { type TaskSource, mergedKeys, tasksNumbered } from "./merging";
 import { type NamedTaskRow, toTask, withPeople } from "./records";
 import {
-  BY_ASSIGNEE_AND_FINISH,
+  SMALL_TEAM,
+  type PlannedSearch,
+  assigneeIndex,
+  coversShortPeriod,
+  narrowLookup,
+  peopleCovered,
+} from "./shortcuts";
+import {
+  type Lookup,
   type SortedBy,
   type TaskSearch,
-  absentPeople,
   byAssignee,
-  indexBy,
-  namesOneAssignee,
-  throughIndex,
+  throughLookup,
   throughPeople,
-  throughTitles,
 } from "./sources";
 
 /** What a task's place in a list depends on. */
@@ -44,26 +50,6 @@ const SORTED_COLUMNS: Record<SortedBy, Sorting["by"]> = {
   revision: { "tasks.revision": "number" },
 };
 
-/** Up to this many people, fetching each one's tasks beats walking the whole company's. */
-const SMALL_TEAM = 100;
-/** With more matches than this in the company, a walk in order soon fills a page. */
-const FEW_MATCHES = 1000;
-/** Reading this many matches costs about as much as going through one person's finished tasks. */
-const MATCHES_PER_PERSON = 20;
-/** The tasks of a period this short are quicker to sort than to find among years of work. */
-const SHORT_PERIOD_MS = 32 * 86_400_000;
-
-const findReach = prepared((db, { id }: { id: string }) =>
-  db.selectFrom("users").select("reach").where("id", "=", id)
-);
-
-function coversShortPeriod({ all, viewer }: TaskSearch): boolean {
-  return all.some(({ finishedFrom, finishedTo }) => {
-    const until = finishedTo ? Date.parse(finishedTo) : viewer.calendar.now;
-    return finishedFrom && until - Date.parse(finishedFrom) <= SHORT_PERIOD_MS;
-  });
-}
-
 /** The indexes by revision hold no due time or title, so these filters would read every row. */
 function isBetterFoundByDue({ all, stage }: TaskSearch): boolean {
   return all.some(({ due, q }) =>
@@ -71,52 +57,72 @@ function isBetterFoundByDue({ all, stage }: TaskSearch): boolean {
   );
 }
 
-/** Together these hold every visible task of the stage that matches. They may overlap. */
-async function sourcesFor(search: TaskSearch, sortedBy: SortedBy): Promise<TaskSource[]> {
-  const { context, viewer, all, stage } = search;
-  const { under, q } = all[0] ?? {};
-  const by = isBetterFoundByDue(search) ? "due" : sortedBy;
-  const isRecent = coversShortPeriod(search);
-  const index = isRecent ? BY_ASSIGNEE_AND_FINISH : indexBy("assignee", stage, by);
-  const personByPerson = (): TaskSource[] => {
-    const { people, rest } = byAssignee(search, isRecent ? "due" : by);
-    return compact([throughPeople(search, people, index), rest]);
-  };
+/** How a stage's tasks are reached: by one lookup, or person by person in an index for this order. */
+type Way = Lookup | { personByPerson: SortedBy; assigneeIndex: string };
 
-  if (namesOneAssignee(search)) return [throughIndex(search, index)];
-  if (absentPeople(search)) return personByPerson();
-  if (under && ((await findReach(context.db, { id: under }))[0]?.reach ?? 0) <= SMALL_TEAM) {
-    return personByPerson();
+async function chooseWay(
+  search: PlannedSearch,
+  dialect: Dialect,
+  sortedBy: SortedBy
+): Promise<Way> {
+  const by = isBetterFoundByDue(search) ? "due" : sortedBy;
+  const covered = await peopleCovered(search);
+  const narrow = await narrowLookup(search, dialect, covered, by);
+  if (narrow) return narrow;
+  if (covered <= SMALL_TEAM) {
+    const personByPerson = coversShortPeriod(search) ? "due" : by;
+    return { personByPerson, assigneeIndex: assigneeIndex(search, by) };
   }
-  const seesFew = !isSuperadmin(viewer) && viewer.reach <= SMALL_TEAM;
-  // Several common words are slow to look up together, and a small team's tasks are soon read.
-  const most = !seesFew ? FEW_MATCHES : q?.includes(" ") ? 0 : viewer.reach * MATCHES_PER_PERSON;
-  const titled = await throughTitles(search, most);
-  if (titled) return [titled];
-  if (seesFew || isRecent) return personByPerson();
-  const byDue = stage === Stage.Finished ? "finished_by_due" : "unfinished_by_due";
-  return [throughIndex(search, by === "due" ? byDue : "tasks_by_revision")];
+  const byDue = search.stage === Stage.Finished ? "finished_by_due" : "unfinished_by_due";
+  return { index: by === "due" ? byDue : "tasks_by_revision" };
 }
+
+/** Together these hold every visible task of the stage that matches. They may overlap. */
+function sourcesOf(search: TaskSearch, way: Way): TaskSource[] {
+  if (!("personByPerson" in way)) return [throughLookup(search, way)];
+  const { people, rest } = byAssignee(search, way.personByPerson);
+  return compact([throughPeople(search, people, way.assigneeIndex), rest]);
+}
+
+interface PageShape extends Omit<PageRequest, "after"> {
+  role: Role;
+  filter: TaskFilter;
+  ways: [Stage, Way][];
+  isFirst: boolean;
+}
+
+const pageQuery = compiledOnce(
+  (db, values: { viewerId: string } & Calendar & Partial<SortKey>, shape: PageShape) => {
+    const { role, filter, ways, isFirst, by, descending, limit } = shape;
+    const viewer = { id: values.viewerId, role, calendar: values };
+    const all = conditionsOf(filter, viewer.id);
+    const sorting = { by: SORTED_COLUMNS[by], descending };
+    const { dueAt, number, revision } = values as SortKey;
+    const onward = beyond(sorting, by === "due" ? [dueAt, number] : [revision]);
+    const sources = ways
+      .flatMap(([stage, way]) => sourcesOf({ db, viewer, all, stage }, way))
+      .map(source => (isFirst ? source : source.where(onward)));
+    return sorted(withPeople(tasksNumbered(db, mergedKeys(db, sources, sorting, limit))), sorting);
+  }
+);
 
 /** Chooses and reads a page in one statement. `last` is where the next page starts, if there is one. */
 export async function pageOfTasks(
-  context: ServerContext,
+  { db, store }: ServerContext,
   viewer: Viewer,
   filter: TaskFilter,
-  { by, descending, after, limit }: PageRequest
+  { after, ...page }: PageRequest
 ): Promise<{ rows: NamedTaskRow[]; last?: SortKey }> {
   const all = conditionsOf(filter, viewer.id);
-  const sorting = { by: SORTED_COLUMNS[by], descending };
-  const onward =
-    after && beyond(sorting, by === "due" ? [after.dueAt, after.number] : [after.revision]);
-  const sources: TaskSource[] = [];
+  const ways: PageShape["ways"] = [];
   for (const stage of stagesFor(all)) {
-    const found = await sourcesFor({ context, viewer, all, stage }, by);
-    sources.push(...found.map(source => (onward ? source.where(onward) : source)));
+    ways.push([stage, await chooseWay({ db, viewer, all, stage }, store.dialect, page.by)]);
   }
-  if (sources.length === 0) return { rows: [] };
-  const chosen = tasksNumbered(context.db, mergedKeys(context.db, sources, sorting, limit));
-  const rows = await context.store.readLong(sorted(withPeople(chosen), sorting));
+  if (ways.length === 0) return { rows: [] };
+  const values = { viewerId: viewer.id, ...viewer.calendar, ...after };
+  const shape = { ...page, role: viewer.role, filter, ways, isFirst: !after };
+  const rows = await store.readLong(pageQuery(db, values, shape));
+  const { limit } = page;
   return { rows: rows.slice(0, limit), last: rows.length > limit ? rows[limit - 1] : undefined };
 }
 
@@ -131,9 +137,9 @@ export async function listTasks(
   viewer: Viewer,
   query: TaskFilter & Paging & { sort?: TaskSort }
 ): Promise<Paged<Task>> {
-  const { limit, after, sort = "due" } = query;
+  const { limit, after, sort = "due", ...filter } = query;
   const request = { ...ORDERS[sort], limit, after: after ? keyIn(after) : undefined };
-  const { rows, last } = await pageOfTasks(context, viewer, query, request);
+  const { rows, last } = await pageOfTasks(context, viewer, filter, request);
   const next = last ? encodeCursor([last.dueAt, last.number, last.revision]) : null;
   return { items: rows.map(toTask), next };
 }

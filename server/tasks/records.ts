@@ -1,10 +1,9 @@
 import type { SelectQueryBuilder } from "kysely";
-import { UNDATED } from "../../domain/calendar";
 import type { Actor } from "../../domain/roles";
 import type { Task } from "../../domain/schemas/tasks";
 import { isAmong } from "../db/sqlParts";
 import type { Db } from "../db/store";
-import { isoTime } from "../db/isoTime";
+import { isoDueTime, isoTime } from "../db/isoTime";
 import { type Flag, Stage, type Tables, type TaskRow } from "../db/tables";
 import { notFound } from "../common/refusal";
 import { visibleTo } from "./conditions";
@@ -42,7 +41,7 @@ export function toTask(row: NamedTaskRow): Task {
     description: row.description,
     priority: row.priority,
     status: row.status,
-    dueAt: row.dueAt === UNDATED ? null : isoTime(row.dueAt),
+    dueAt: isoDueTime(row.dueAt),
     assigneeId,
     assignee:
       assigneeId === null

@@ -7,12 +7,14 @@ import { foldText } from "../../domain/text";
 import { differences } from "../audit/differences";
 import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
+import { isoDueTime } from "../db/isoTime";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
 import { Stage, type TaskRow, flag } from "../db/tables";
 import { notifyOfTasks } from "../notifications/taskNotices";
 import { personRef } from "../people/users";
-import { type NamedTaskRow, toTask } from "./records";
+import { updateFinishedCounts } from "./finishedCounts";
+import type { NamedTaskRow } from "./records";
 import { announceIssueChange } from "../issues/save";
 
 export interface TaskWrite {
@@ -22,16 +24,18 @@ export interface TaskWrite {
   madeAt: number;
 }
 
-const AUDITED_FIELDS = [...EDITABLE_FIELDS, "sourceIssueId", "deleted"] as const;
-
 const UPDATED_COLUMNS = [
   ...EDITABLE_FIELDS,
   ...(["finishedAt", "blockedAt", "revision", "titleKey", "stage", "updatedAt"] as const),
 ];
 
 function audited(row: NamedTaskRow): AuditFields {
-  const assignee = personRef(row.assigneeId, row.assigneeName);
-  return { ...pick(toTask(row), AUDITED_FIELDS), assignee };
+  return Object.assign(pick(row, EDITABLE_FIELDS), {
+    dueAt: isoDueTime(row.dueAt),
+    sourceIssueId: row.sourceIssueId,
+    deleted: row.stage === Stage.Deleted,
+    assignee: personRef(row.assigneeId, row.assigneeName),
+  });
 }
 
 /** Audits one write and fills in the columns that follow from it. Undefined if nothing changes. */
@@ -52,7 +56,7 @@ function withAuditEntry({ audit, now, source }: Change, task: TaskWrite): TaskWr
   });
   const stage = deleted ? Stage.Deleted : isUnfinished(after) ? Stage.Unfinished : Stage.Finished;
   const number = before?.number ?? revision;
-  const titleKey = foldText(after.title);
+  const titleKey = before?.title === after.title ? before.titleKey : foldText(after.title);
   const fromNotion = before?.fromNotion ?? flag(source === "notion");
   return {
     ...task,
@@ -65,10 +69,11 @@ function withoutPeople(task: NamedTaskRow): TaskRow {
   return row;
 }
 
-const updateRow = prepared((db, row: TaskRow) =>
+/** Only what changed is set, since SQLite rewrites every index that holds a column which is set. */
+const updateRow = prepared((db, row: TaskRow, columns: (keyof TaskRow)[]) =>
   db
     .updateTable("tasks")
-    .set(Object.fromEntries(UPDATED_COLUMNS.map(column => [column, row[column]])))
+    .set(Object.fromEntries(columns.map(column => [column, row[column]])))
     .where("number", "=", row.number)
 );
 
@@ -83,7 +88,12 @@ export async function saveTasks(change: Change, wanted: TaskWrite[]): Promise<Na
 
   const created = edits.filter(task => !task.before).map(task => withoutPeople(task.after));
   await insertAll(tx, "tasks", created);
-  for (const { before, after } of edits) if (before) await updateRow(tx, after);
+  for (const { before, after } of edits) {
+    if (!before) continue;
+    const changed = UPDATED_COLUMNS.filter(column => before[column] !== after[column]);
+    await updateRow(tx, after, changed);
+  }
+  await updateFinishedCounts(tx, edits);
 
   const reassigned = edits.filter(({ before, after }) => before?.assigneeId !== after.assigneeId);
   const handovers = reassigned.flatMap(({ before, after: { number, revision } }) =>

@@ -17,19 +17,11 @@ import { type CountsCache, currentCounts } from "../counts/cache";
 import type { Person } from "../counts/orgChart";
 import { type Tally, freshnessOf } from "../counts/tally";
 import type { ServerContext } from "../db/context";
-import { isoTime } from "../db/isoTime";
+import { isoDueTime, isoTime } from "../db/isoTime";
 import type { Viewer } from "../http/routes";
 import { returnTime } from "./away";
 import { lastSeenBy } from "./lastSeen";
-import {
-  type Branch,
-  chooseRows,
-  everyoneUnder,
-  findManager,
-  headcountOf,
-  rollUp,
-  rowFor,
-} from "./rollUp";
+import { type Branch, chooseRows, findManager, headcountOf, rollUp, rowFor } from "./rollUp";
 
 type LoadBranch = Branch<Load, Tally>;
 
@@ -44,7 +36,7 @@ function ownLoad(tally: Tally): OwnLoad {
     notStarted,
     inProgress,
     oldestOverdueAt: overdue > 0 ? isoTime(tally.firstDue) : null,
-    nextDueAt: tally.nextDue === UNDATED ? null : isoTime(tally.nextDue),
+    nextDueAt: isoDueTime(tally.nextDue),
   };
 }
 
@@ -52,24 +44,31 @@ function needsOwner(
   { groups }: CountsCache,
   viewer: Viewer,
   manager: Person,
-  team: LoadBranch[]
+  absent: Person[]
 ): Overview["needsOwner"] {
   const { calendar } = viewer;
   const countUnassigned = (): number =>
     isSuperadmin(viewer)
       ? groups.assignedTo(null).tally(calendar).open
       : groups.unfinishedMadeBy(viewer.id).filter(task => task.assigneeId === null).length;
-  const dueWhileAway = ({ person }: LoadBranch): number => {
+  const dueWhileAway = (person: Person): number => {
     const returns = returnTime(person, calendar.now);
     if (returns === null || !person.user.active) return 0;
-    const tasks = [...person.assigned.tasks];
+    const { tasks } = person.assigned;
     return tasks.filter(task => isUnfinished(task) && task.dueTime < returns).length;
   };
+  const under = absent.filter(person => person !== manager);
   return {
     unassigned: manager.id === viewer.id ? countUnassigned() : 0,
-    inactive: sumBy(team, ({ person, own }) => (person.user.active ? 0 : own.open)),
-    away: sumBy(team, dueWhileAway),
+    inactive: sumBy(under, ({ user, assigned }) =>
+      user.active ? 0 : assigned.tally(calendar).open
+    ),
+    away: sumBy(under, dueWhileAway),
   };
+}
+
+function nextDueIn({ own, reports }: LoadBranch): number {
+  return reports.reduce((soonest, report) => Math.min(soonest, nextDueIn(report)), own.nextDue);
 }
 
 export async function readOverview(
@@ -85,8 +84,9 @@ export async function readOverview(
     sum: sumLoads,
     keepsListed: own => own.open > 0,
   });
-  const team = everyoneUnder(top);
-  const unowned = needsOwner(cache, viewer, manager, team);
+  const team = cache.chart.selfAndBelow(manager.id);
+  const absent = cache.chart.perhapsAbsent.filter(person => team.has(person.id));
+  const unowned = needsOwner(cache, viewer, manager, absent);
   const { items, next } = chooseRows(top, query, REPORT_SORT_KEYS[query.sort]);
 
   const ids = uniq([top, ...top.reports, ...items].map(branch => branch.person.id));
@@ -99,9 +99,7 @@ export async function readOverview(
     lastSeenAt: isoTime(lastSeen.get(branch.person.id) ?? null),
   });
   const direct = new Map(top.reports.map(branch => [branch, reportOn(branch)]));
-  const changesAt = team
-    .concat(top)
-    .map(({ person, own }) => Math.min(own.nextDue, returnTime(person, calendar.now) ?? UNDATED));
+  const returns = absent.map(person => returnTime(person, calendar.now) ?? UNDATED);
   return {
     trail,
     person: reportOn(top),
@@ -111,7 +109,7 @@ export async function readOverview(
     next,
     mostRoom: withMostRoom([...direct.values()], calendar.now) ?? null,
     needsOwner: unowned,
-    ...freshnessOf(changesAt, calendar),
+    ...freshnessOf([nextDueIn(top), ...returns], calendar),
   };
 }
 

@@ -52,10 +52,7 @@ export function rollUp<Numbers, Own extends Numbers>(
   return { person, own, below, whole, headcount, isListed: staysListed || headcount > 0, reports };
 }
 
-export function everyoneUnder<Node extends { reports: Node[] }>(
-  top: Node,
-  found: Node[] = []
-): Node[] {
+function everyoneUnder<Node extends { reports: Node[] }>(top: Node, found: Node[] = []): Node[] {
   for (const report of top.reports) {
     found.push(report);
     everyoneUnder(report, found);

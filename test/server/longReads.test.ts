@@ -15,7 +15,7 @@ function makeEveryReadLong() {
 function countUpTo({ db }, last, selected = sql`count(*)`) {
   const query = sql`with recursive ints (n) as (select 1 union all select n + 1 from ints where n < ${last})
     select ${selected} as answer from ints where ${pacedBy("n")}`;
-  return { compile: () => query.compile(db) };
+  return query.compile(db);
 }
 
 onEmbeddedStore("a long read leaves the store to others while it runs", async () => {
@@ -50,13 +50,7 @@ onEmbeddedStore("lists, counts and the feed answer the same when they take long"
   await picker.patch(`/tasks/${id}`, { status: "done" });
   // Only a task with such a number looks at the time.
   await sql`update tasks set number = number * 256`.execute(server.context.db);
-  const paths = [
-    "/tasks",
-    "/tasks?q=to",
-    "/tasks/count",
-    `/tasks?since=${cursor}`,
-    "/team/results?days=7",
-  ];
+  const paths = ["/tasks", "/tasks?q=to", "/tasks/count", `/tasks?since=${cursor}`];
   const readAll = () => Promise.all(paths.map(path => lead.get(path)));
   const quick = await readAll();
   expect(quick[2]).toEqual({ unfinished: 1, finished: 1 });

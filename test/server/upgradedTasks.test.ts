@@ -26,6 +26,14 @@ const storedTask = (number, status, id = randomUUID()) => ({
   ...{ dueAt: 9e15, assigneeId: PERSON, creatorId: PERSON, createdAt: at(0), updatedAt: at(50) },
 });
 
+test("stored tasks are counted and found by their titles after the upgrade", async () => {
+  const statuses = ["done", "done", "cancelled", "blocked"];
+  const admin = await upgrade({ tasks: statuses.map((status, n) => storedTask(n + 1, status)) });
+  expect(await admin.get("/tasks/count")).toEqual({ unfinished: 1, finished: 3 });
+  expect(await admin.get("/tasks/count?status=done")).toEqual({ unfinished: 0, finished: 2 });
+  expect(await admin.all("/tasks?q=blocked")).toMatchObject([{ status: "blocked" }]);
+});
+
 test("stored tasks get the time of their last change of status, and the upgrade says what it does", async () => {
   const printed = vi.spyOn(console, "log").mockImplementation(() => {});
   const tasks = ["done", "cancelled", "blocked", "open"].map((status, n) =>

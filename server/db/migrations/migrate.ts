@@ -6,6 +6,7 @@ import { createNotionTables } from "./001/notion";
 import { createPasswordTables } from "./001/passwords";
 import { createCoreTables } from "./001/core";
 import { orderAuditByWriting } from "./002/auditOrder";
+import { addFinishedCounts } from "./002/finishedCounts";
 import { addIssueProgress } from "./002/issueProgress";
 import { addListIndexes, dropOldListIndexes } from "./002/listIndexes";
 import { addInbox } from "./002/inbox";
@@ -15,6 +16,7 @@ import { addPresence } from "./002/presence";
 import { addRoutines } from "./002/routines";
 import { addTaskTimes } from "./002/taskTimes";
 import { rewriteTextKeys } from "./002/textKeys";
+import { indexUnfinishedTitles } from "./002/unfinishedTitles";
 import { type Ddl, ddlFor } from "./ddl";
 import type { Store } from "../store";
 
@@ -40,6 +42,8 @@ const MIGRATIONS: Record<string, ((ddl: Ddl) => Promise<void>)[]> = {
     addNotionOrigin,
     orderAuditByWriting,
     addListIndexes,
+    indexUnfinishedTitles,
+    addFinishedCounts,
   ],
 };
 

@@ -8,6 +8,9 @@ const BY_DUE = {
   by_creator_due: `"creatorId", "dueAt", number, status, priority, "assigneeId", "titleKey"`,
 };
 
+const BY_FINISH = `"finishedAt", number, status, "dueAt", revision, priority,
+  "assigneeId", "creatorId"`;
+
 /** This goes first, so that the steps that rewrite tasks need not keep these indexes up to date. */
 export function dropOldListIndexes({ run }: Ddl): Promise<void> {
   return run(...Object.keys(BY_DUE).map(name => `drop index finished_${name}`));
@@ -21,6 +24,8 @@ export function addListIndexes({ run }: Ddl): Promise<void> {
     ]),
     `create index finished_by_assignee_finish on tasks
       ("assigneeId", "finishedAt", status, "dueAt", number, revision, priority, "creatorId")
-      where stage = 1`
+      where stage = 1`,
+    `create index finished_by_finish on tasks (${BY_FINISH}) where stage = 1`,
+    `create index late_by_finish on tasks (${BY_FINISH}) where stage = 1 and "finishedAt" > "dueAt"`
   );
 }
