@@ -13,7 +13,6 @@ import type { Change } from "../db/change";
 import { insertAll } from "../db/insertAll";
 import { prepared } from "../db/prepared";
 import { isAmong } from "../db/sqlParts";
-import type { Db } from "../db/store";
 import { type NotificationRow, flag } from "../db/tables";
 
 const JOIN_WITHIN_MS = 60_000;
@@ -42,46 +41,28 @@ const findRecipients = prepared((db, { ids }: { ids: string[] }) =>
     .where("active", "=", sql.lit(1))
 );
 
-/** Reads back from each person's newest row, so a busy minute adds nothing to the time. */
-const findLatest = prepared(
-  (db, given: { ids: string[]; since: number; now: number; sender: string; events: string[] }) => {
-    const latest = db
+const EVENTS = Object.keys(NOTIFICATION_EVENTS) as NotificationEvent[];
+
+/** The last row of the latest notification that more events of the group would join. */
+const findJoinable = prepared(
+  (db, given: { userId: string; since: number; now: number; sender: string }, group: string) =>
+    db
       .selectFrom("notifications")
-      .select(["userId", "createdAt", "id", "place"])
-      .where(sql<boolean>`"userId" = users.id`)
+      .select(["createdAt", "id", "place", "delivered"])
+      .where("userId", "=", given.userId)
       .where("createdAt", ">", given.since)
       .where("createdAt", "<=", given.now)
       .where(eb => eb(eb.fn.coalesce("senderId", eb.val("")), "=", given.sender))
-      .where(isAmong("event", given.events))
+      .where(
+        "event",
+        "in",
+        EVENTS.filter(event => ruleOf(event).group === group)
+      )
       .orderBy("createdAt", "desc")
       .orderBy("id", "desc")
       .orderBy("place", "desc")
-      .limit(sql.lit(1));
-    return db
-      .selectFrom("users")
-      .crossJoin("notifications as found")
-      .select(["userId", "found.createdAt", "found.id", "place", "delivered"])
-      .where(isAmong("users.id", given.ids))
-      .where(sql<boolean>`(found."userId", found."createdAt", found.id, found.place) = ${latest}`);
-  }
+      .limit(sql.lit(1))
 );
-
-type Joinable = Awaited<ReturnType<typeof findLatest>>[number];
-
-/** For each of these people, the latest notification that more events of the group would join. */
-async function findJoinable(
-  tx: Db,
-  now: number,
-  senderId: string | null,
-  group: string,
-  ids: string[]
-): Promise<Record<string, Joinable>> {
-  const all = Object.keys(NOTIFICATION_EVENTS) as NotificationEvent[];
-  const events = all.filter(event => ruleOf(event).group === group);
-  const since = now - JOIN_WITHIN_MS;
-  const recent = await findLatest(tx, { ids, since, now, sender: senderId ?? "", events });
-  return keyBy(recent, row => row.userId);
-}
 
 /** Stores notifications with the change that caused them. The toggles decide only what rings. */
 export async function sendNotices(
@@ -102,14 +83,12 @@ export async function sendNotices(
     const { event, id: ownId } = batch[0] as Notice;
     const { kind, about, group } = ruleOf(event);
     const byPerson = groupBy(batch, notice => notice.userId);
-    const joinable = group
-      ? await findJoinable(tx, now, senderId, group, Object.keys(byPerson))
-      : {};
     for (const [userId, theirs] of Object.entries(byPerson)) {
       const person = recipients[userId];
       if (!person) continue;
       const rings = person.pushEnabled === 1 && person[TOGGLE_OF_KIND[kind]] === 1;
-      const earlier = joinable[userId];
+      const recent = { userId, since: now - JOIN_WITHIN_MS, now, sender: senderId ?? "" };
+      const [earlier] = group ? await findJoinable(tx, recent, group) : [];
       const fresh = {
         id: ownId ?? timeOrderedId(),
         createdAt: now,

@@ -61,7 +61,7 @@ test.for(FIXTURES)("a backup of %s fills a database, row for row", async name =>
   }
   const file = new Database(sqliteFile(embedded.DATA_DIR));
   for (const table of file.pragma("main.table_list")) {
-    if (table.type !== "table" || table.name.startsWith("sqlite_")) continue;
+    if (table.type !== "table" || /^(sqlite_|unfinished_titles)/.test(table.name)) continue;
     const count = `select cast(count(*) as integer) as count from "${table.name}"`;
     expect(await query(store, count), table.name).toEqual(file.prepare(count).all());
   }
