@@ -33,8 +33,9 @@ class RequestCounts implements FastifyRateLimitStore {
  * A whole warehouse shares one address, so those who are signed in are counted one by one, and a
  * device that keeps being turned away does not use up everyone's sign-ins.
  */
-function counterKey({ viewer, ip, routeOptions }: FastifyRequest): string {
-  return viewer?.id ?? `${routeOptions.config.access === "public" ? "public" : "refused"} ${ip}`;
+function counterKey(request: FastifyRequest): string {
+  if (request.viewer) return request.viewer.id;
+  return `${request.routeOptions.config.access === "public" ? "public" : "refused"} ${request.ip}`;
 }
 
 /** Also sets the error handler, because a request refused by an earlier hook is counted there. */
