@@ -11,6 +11,7 @@ import { editsIn, startWifi } from "./wifi";
 const SEED = Number(process.env.SEED ?? 2203);
 const STEPS = 1200;
 const FIELDS = ["title", "description", "priority", "status", "assigneeId"];
+const LINKED = ["status", "assigneeId"];
 const FAULTS = ["drop", "lose", "lose", "502", "500", "portal", "429"];
 
 const site = setUpSite();
@@ -47,9 +48,9 @@ const atRest = device =>
   });
 
 /** Queues the edit, and notes how many of the changes to each field its author had seen. */
-async function queue(device, edit, seen, oldest = changes.length) {
+async function queue(device, edit, seen) {
   const saving = device.handheld.outbox.add(edit);
-  device.made.set(device.handheld.entries().at(-1).key, { edit, seen, oldest });
+  device.made.set(device.handheld.entries().at(-1).key, { edit, seen });
   await saving;
   await atRest(device);
 }
@@ -65,13 +66,10 @@ async function act(device, mark) {
   );
   const task = withEdits({ task: stored, editsSent: copy.editsSent }, own);
   const seen = everyField(copy.upTo);
-  // An edit carries one revision, so it may be refused over any change since the oldest of these.
-  let oldest = copy.upTo;
   // Where a person's own edit is drawn over the server's value, they have not seen that value.
   for (const { key, shown } of own) {
     for (const field of FIELDS.filter(one => one in shown && shown[one] !== stored[one])) {
       seen[field] = Math.min(seen[field], device.made.get(key).seen[field]);
-      oldest = Math.min(oldest, device.made.get(key).oldest);
     }
   }
   const assignee = roll.pick([site.picker, site.colleague]);
@@ -86,7 +84,7 @@ async function act(device, mark) {
     () => assigns && taskPatch(task, { assignee }),
     () => assigns && reassignment([task], assignee),
   ])();
-  if (edit) await queue(device, edit, seen, oldest);
+  if (edit) await queue(device, edit, seen);
 }
 
 function checkChange(device, key, taskId, field, value) {
@@ -112,11 +110,14 @@ function checkTasks(device, key, tasks) {
 }
 
 async function checkRefusal(device, entry) {
-  const { edit, oldest } = device.made.get(entry.key.replace(/-left$/, ""));
+  const { edit, seen } = device.made.get(entry.key.replace(/-left$/, ""));
   expect(entry.problem).toBeTruthy();
   if (!entry.clash) return;
-  const unseen = othersChanges(device, edit.about[0], oldest);
-  const crossed = FIELDS.filter(field => field in edit.shown).some(field =>
+  const fields = FIELDS.filter(field => field in edit.shown);
+  const bearing = fields.some(field => LINKED.includes(field)) ? LINKED : fields;
+  // An edit carries one revision: the oldest at which its author saw a field that bears on it.
+  const unseen = othersChanges(device, edit.about[0], Math.min(...bearing.map(one => seen[one])));
+  const crossed = fields.some(field =>
     unseen.some(change => crosses(field, edit.shown[field], change))
   );
   expect(crossed).toBe(true);

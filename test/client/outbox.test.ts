@@ -287,3 +287,37 @@ test("an edit drawn over someone else's change does not pass for having seen it"
   expect(handheld.entries()[0].problem).toMatch(/^It was changed meanwhile\. /);
   expect(await titled("Covered")).toMatchObject([{ description: "Do not ship", priority: "high" }]);
 });
+
+test("a field that its author has seen does not clash, though it shared an edit with a hidden one", async () => {
+  const task = await site.lead.post("/tasks", { title: "Shared" });
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  await handheld.outbox.add(taskPatch(task, { priority: "high" }));
+  const newer = await site.admin.patch(`/tasks/${task.id}`, {
+    description: "Read",
+    priority: "low",
+  });
+  const shown = () => withEdits({ task: newer, editsSent: 0 }, handheld.entries());
+  await handheld.outbox.add(taskPatch(shown(), { description: "Mine", priority: "urgent" }));
+  await handheld.outbox.add(taskPatch(shown(), { description: "Mine again" }));
+  site.wifi.mend();
+  await handheld.drained();
+  expect(handheld.entries().map(entry => entry.state)).toEqual(["rejected", "rejected", "sent"]);
+  expect(await titled("Shared")).toMatchObject([{ description: "Mine again", priority: "low" }]);
+});
+
+test("a reason that a waiting Start hid stays unseen under a later edit, once the Start is gone", async () => {
+  const task = await site.lead.post("/tasks", { title: "Stopped" });
+  const handheld = await site.handheldOf(site.lead);
+  site.wifi.cut();
+  await handheld.outbox.add(statusChange(task, "in_progress"));
+  const blocked = blockedReason => ({ status: "blocked", blockedReason });
+  const newer = await site.admin.patch(`/tasks/${task.id}`, blocked("Recall"));
+  const shown = () => withEdits({ task: newer, editsSent: 0 }, handheld.entries());
+  await handheld.outbox.add(taskPatch(shown(), blocked("No pallets")));
+  await handheld.outbox.skip(handheld.entries()[0].key);
+  await handheld.outbox.add(taskPatch(shown(), { blockedReason: "No wrap" }));
+  site.wifi.mend();
+  await handheld.drained();
+  expect(await titled("Stopped")).toMatchObject([{ blockedReason: "Recall" }]);
+});

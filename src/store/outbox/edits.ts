@@ -1,8 +1,11 @@
 import { omit } from "es-toolkit/object/omit";
 import type { Topic } from "../../../domain/live";
 import type { Clash } from "../../../domain/schemas/clashes";
+import type { EditableField } from "../../../domain/taskFields";
 import type { ServerCall } from "../../api/http";
 import type { Clock } from "../../lib/clock";
+
+export type FieldRevisions = Partial<Record<EditableField, number>>;
 
 /** A write, as the outbox takes it. It is stored as JSON. */
 export interface Edit<Shown = unknown> {
@@ -27,6 +30,8 @@ export interface Edit<Shown = unknown> {
   titles?: Record<string, string>;
   /** By task id, the revision that its author was looking at. */
   seenRevisions?: Record<string, number>;
+  /** By task id, the fields that its author had last seen at an earlier revision than that. */
+  coveredSince?: Record<string, FieldRevisions | undefined>;
   /** The values that a form's changed fields had, for opening that form again. */
   replaces?: unknown;
   /** It stays on the device for a few seconds, while this message offers Undo. */

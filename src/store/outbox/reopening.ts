@@ -2,7 +2,7 @@ import { pick } from "es-toolkit/object/pick";
 import type { Broadcast } from "../../../domain/schemas/broadcasts";
 import type { Comment } from "../../../domain/schemas/comments";
 import type { Issue } from "../../../domain/schemas/issues";
-import type { Task } from "../../../domain/schemas/tasks";
+import type { Task, TaskPatch } from "../../../domain/schemas/tasks";
 import { type Drafts, type TaskEditDraft, draftNames } from "../session/drafts";
 import { dependsOn } from "./answers";
 import type { Edit, OutboxEntry } from "./edits";
@@ -94,7 +94,7 @@ export function reopen(entry: OutboxEntry, { outbox, drafts }: Stores): void {
     const name = draftNames.taskEdit(target.taskId);
     const draft = saved[name] as TaskEditDraft | undefined;
     const changes = { ...formFieldsIn(entry), ...draft?.changes };
-    const revision = entry.seenRevisions?.[target.taskId] ?? 0;
+    const revision = (entry.call.body as TaskPatch).seenRevision ?? 0;
     const before = { ...(entry.replaces as object), ...draft?.before };
     drafts.set(name, { changes, before, revision } satisfies TaskEditDraft);
   }

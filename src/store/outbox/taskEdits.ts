@@ -79,6 +79,14 @@ export function creation(id: string, fields: TaskFields, creator: PersonRef): Ta
   });
 }
 
+/** The server is told one revision for a task, but the edits that follow need each field's own. */
+function whatWasSeen(tasks: readonly ShownTask[]): Pick<Edit, "seenRevisions" | "coveredSince"> {
+  return {
+    seenRevisions: Object.fromEntries(tasks.map(task => [task.id, task.revision])),
+    coveredSince: Object.fromEntries(tasks.map(task => [task.id, task.coveredSince])),
+  };
+}
+
 function fieldEdit(task: ShownTask, changes: TaskChanges, fields: EditableField[]): TaskEdit {
   const patch = pick(patchOf(changes), fields);
   const seenRevision = revisionSeen(task, fields);
@@ -90,7 +98,7 @@ function fieldEdit(task: ShownTask, changes: TaskChanges, fields: EditableField[
     shown,
     call: taskCalls.edit(task.id, { ...patch, seenRevision }),
     about: [task.id],
-    seenRevisions: { [task.id]: seenRevision },
+    ...whatWasSeen([task]),
     replaces: pick(
       task,
       FORM_FIELDS.filter(field => field in shown)
@@ -132,7 +140,7 @@ export function reassignment(seen: readonly ShownTask[], assignee: PersonRef | n
     shown,
     call: taskCalls.reassign({ taskIds, assigneeId, onlyUnfinished: true, seenRevisions }),
     about: taskIds,
-    seenRevisions,
+    ...whatWasSeen(seen),
     titles: Object.fromEntries(seen.map(task => [task.id, task.title])),
     summary: moveSummary(seen.length, assignee),
   });

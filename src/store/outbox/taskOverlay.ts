@@ -1,6 +1,6 @@
 import type { Task } from "../../../domain/schemas/tasks";
 import { type EditableField, changedFields, patched } from "../../../domain/taskFields";
-import { type OutboxEntry, isMissingFrom } from "./edits";
+import { type FieldRevisions, type OutboxEntry, isMissingFrom } from "./edits";
 
 export type TaskEntry = OutboxEntry<Partial<Task>>;
 
@@ -14,7 +14,7 @@ export interface TaskCopy {
 /** A task as its viewer sees it, with their own edits laid over the server's copy. */
 export interface ShownTask extends Task {
   /** For each field, the revision at which a waiting edit began to hide a newer value. */
-  coveredSince?: Partial<Record<EditableField, number>>;
+  coveredSince?: FieldRevisions;
 }
 
 /** Finishing a task clashes with reassigning it, so an edit of either depends on both. */
@@ -37,17 +37,21 @@ export function editsByTask(entries: TaskEntry[]): Map<string, TaskEntry[]> {
   return byTask;
 }
 
-function withEdit(task: ShownTask, { shown, queuedAt, seenRevisions }: TaskEntry): ShownTask {
+function withEdit(task: ShownTask, edit: TaskEntry): ShownTask {
+  const { shown, queuedAt, seenRevisions, coveredSince } = edit;
   const { assignee, deleted = task.deleted } = shown;
-  const seen = seenRevisions?.[task.id] ?? task.revision;
-  const covered = seen < task.revision ? changedFields(task, shown) : [];
+  const edited = patched(task, shown, queuedAt);
+  const seenAt = (field: EditableField): number =>
+    Math.min(seenRevisions?.[task.id] ?? Infinity, coveredSince?.[task.id]?.[field] ?? Infinity);
+  // A new status also hides the reason for a block, though the edit does not name it.
+  const covered = changedFields(task, edited).filter(field => seenAt(field) < task.revision);
   return {
-    ...patched(task, shown, queuedAt),
+    ...edited,
     // The team follows the assignee, and only the server knows the new one's.
     ...(assignee !== undefined && { assignee, teamId: null }),
     ...(covered.length > 0 && {
       coveredSince: {
-        ...Object.fromEntries(covered.map(field => [field, seen])),
+        ...Object.fromEntries(covered.map(field => [field, seenAt(field)])),
         ...task.coveredSince,
       },
     }),
