@@ -46,6 +46,20 @@ test.each(["lose", "drop", "portal", "500", "413", "404"])(
   }
 );
 
+test("batches shrink until a weak link carries them, and are whole again for the next backlog", async () => {
+  site.wifi.fault = request => editsIn(request).length > 15 && "drop";
+  const handheld = await backInRange(creating(60, "Thin"));
+  await handheld.drained();
+  const sizes = () => site.wifi.sent(BATCH).map(request => editsIn(request).length);
+  expect(sizes().filter(size => size > 15).length).toBeLessThanOrEqual(2);
+  expect(sizes()).toContain(12);
+  site.wifi.mend();
+  creating(21, "Thin")(handheld);
+  await handheld.drained();
+  expect(sizes().at(-1)).toBe(20);
+  expect(await titled("Thin")).toHaveLength(81);
+});
+
 test("a refusal inside a batch takes only its dependants with it", async () => {
   const handheld = await backInRange(async ({ create, outbox }) => {
     create("Around");

@@ -1,7 +1,8 @@
+import { LIMITS } from "../../../domain/limits";
 import { type ServerError, isRejection } from "../../api/serverError";
 import { isAsGoodAsSent, refusalIn } from "./answers";
 import { nextBatch } from "./batches";
-import type { OutboxEntry } from "./edits";
+import { type OutboxEntry, isInLine } from "./edits";
 import type { EntryList } from "./outboxEntries";
 import { withoutReplacedAssignments } from "./replacedAssignments";
 import type { Outcome } from "./sendEntry";
@@ -34,6 +35,13 @@ export function createAttempts(
 ): Attempts {
   const { store, entries } = list;
   const noteLineFailing = (): void => store.setState({ entries: entries(), flow: "failing" });
+  let batchSize: number = LIMITS.writesPerBatch;
+
+  /** On a link too weak for it, a batch of the same size would time out again before every edit. */
+  function noteBatchFailing(): void {
+    batchSize = Math.floor(batchSize / 2);
+    noteLineFailing();
+  }
 
   async function record(entry: OutboxEntry, outcome: Outcome): Promise<boolean> {
     // Once closed, the edit stays on disk as it was, and its key makes the next sending harmless.
@@ -49,6 +57,7 @@ export function createAttempts(
       return false;
     }
     await conclude(entry, answer, failure && !isAsGoodAsSent(entry, failure) ? failure : undefined);
+    if (!entries().some(isInLine)) batchSize = LIMITS.writesPerBatch;
     return true;
   }
 
@@ -66,13 +75,13 @@ export function createAttempts(
 
   async function attemptInLine(first: OutboxEntry): Promise<boolean> {
     // After a failure the first edit goes alone, so a link too weak for a batch still gets somewhere.
-    const batch = store.getState().flow === "failing" ? [] : nextBatch(entries());
+    const batch = store.getState().flow === "failing" ? [] : nextBatch(entries(), batchSize);
     if (batch.length < 2) return attempt(first);
     await written();
     if (isClosed()) return false;
     // Even a refusal of the whole request says nothing about the edits in it.
     const outcomes = await sendBatch(batch.map(({ entry, call }) => ({ ...entry, call }))).catch(
-      noteLineFailing
+      noteBatchFailing
     );
     if (!outcomes) return false;
     for (const [index, { entry }] of batch.entries()) {

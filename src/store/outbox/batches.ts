@@ -1,4 +1,3 @@
-import { LIMITS } from "../../../domain/limits";
 import { type Edit, type OutboxEntry, isInLine } from "./edits";
 import { withoutReplacedAssignments } from "./replacedAssignments";
 
@@ -11,10 +10,10 @@ interface BatchedEdit {
 }
 
 /** The edits at the front of the line that can go in one request, each with the call to send. */
-export function nextBatch(queue: OutboxEntry[]): BatchedEdit[] {
+export function nextBatch(queue: OutboxEntry[], mostEdits: number): BatchedEdit[] {
   const batch: BatchedEdit[] = [];
   let characters = 0;
-  for (const entry of queue.filter(isInLine).slice(0, LIMITS.writesPerBatch)) {
+  for (const entry of queue.filter(isInLine).slice(0, mostEdits)) {
     const call = withoutReplacedAssignments(entry, queue);
     if (!call || entry.undoable) break;
     characters += JSON.stringify(call).length;
