@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, memo, useContext } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TALL_TARGET } from "../../theme";
@@ -25,10 +25,10 @@ interface PushedPageProps extends PageProps {
 }
 
 /** A component of its own, so that a page is not drawn again when it is covered. */
-export function PageToasts(): ReactElement | false {
+export const PageToasts = memo(function PageToasts(): ReactElement | false {
   const inPane = useInPane();
   return useIsFocused() && !inPane && <ToastArea />;
-}
+});
 
 /** With no `onBack`, the frame of a tab: its title, and the avatar that opens Profile. */
 export function TabPage({ children, footer, floating, ...heading }: PushedPageProps): ReactElement {

@@ -44,11 +44,16 @@ const TaskBody = memo(function TaskBody({ task }: { task: Task }): ReactElement 
   );
 });
 
-function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElement {
+interface LoadedTaskProps {
+  task: Task;
+  read: Read<Task>;
+  onBlock: (task: Task) => void;
+}
+
+const TaskFrame = memo(function TaskFrame({ task, read, onBlock }: LoadedTaskProps): ReactElement {
   const { queries } = useUserSession().cache;
   useReadWhileOpen({ taskId: task.id });
-  const [blocking, setBlocking] = useState<Task>();
-  const { usual, other } = useTaskChoices(task, () => setBlocking(task));
+  const { usual, other } = useTaskChoices(task, () => onBlock(task));
   return (
     <PushedPage
       title="Task"
@@ -68,8 +73,18 @@ function LoadedTask({ task, read }: { task: Task; read: Read<Task> }): ReactElem
         <AsOf query={read} />
         <TaskBody task={task} />
       </ScrollBody>
-      {blocking && <BlockedSheet task={blocking} onClose={() => setBlocking(undefined)} />}
     </PushedPage>
+  );
+});
+
+/** Holds the sheet, so that the page under it is not drawn again as it opens. */
+function LoadedTask(loaded: Omit<LoadedTaskProps, "onBlock">): ReactElement {
+  const [blocking, setBlocking] = useState<Task>();
+  return (
+    <>
+      <TaskFrame {...loaded} onBlock={setBlocking} />
+      {blocking && <BlockedSheet task={blocking} onClose={() => setBlocking(undefined)} />}
+    </>
   );
 }
 

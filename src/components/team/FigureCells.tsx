@@ -68,20 +68,27 @@ export function FigureCells({ line, ...look }: CellsProps & { line: Line }): Rea
   const styles = useStyles();
   const inTable = look.layout === "table";
   const figures = inTable ? line.figures : line.figures.slice(0, COLUMNS_ON_A_PHONE);
+  // Keyed by place, so that another period changes each cell's words and mounts nothing.
+  const cells = figures.map((figure, column) => (
+    <FigureCell key={column} figure={figure} {...look} />
+  ));
+  if (look.layout === "stacked") return <View style={styles.wrapping}>{cells}</View>;
   return (
-    <View style={[styles.cells, look.layout === "stacked" && styles.wrapping]}>
+    <>
       {inTable && <ProgressCell progress={line.progress} />}
-      {/* Keyed by place, so that another period changes each cell's words and mounts nothing. */}
-      {figures.map((figure, column) => (
-        <FigureCell key={column} figure={figure} {...look} />
-      ))}
-    </View>
+      {cells}
+    </>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  cells: { flexDirection: "row", paddingRight: SPACE.xs },
-  wrapping: { flexWrap: "wrap", columnGap: SPACE.md, paddingHorizontal: SPACE.md },
+  wrapping: {
+    flexDirection: "row",
+    paddingRight: SPACE.xs,
+    flexWrap: "wrap",
+    columnGap: SPACE.md,
+    paddingLeft: SPACE.md,
+  },
   cell: { alignItems: "center", justifyContent: "center" },
   beside: { width: CELL.beside },
   table: { width: CELL.table },

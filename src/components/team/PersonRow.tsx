@@ -72,6 +72,22 @@ function RowLine({
   const largeText = useLargeText();
   const across = layout !== "stacked";
   const news = fitting(line.news, layout);
+  const names = (
+    <>
+      <AppText
+        kind={minor ? "small" : "strong"}
+        tone={minor ? "quiet" : "text"}
+        numberOfLines={across ? 1 : undefined}
+      >
+        {name}
+      </AppText>
+      {!!under && (
+        <AppText kind="small" tone="quiet" numberOfLines={1}>
+          {under}
+        </AppText>
+      )}
+    </>
+  );
   return (
     <View style={[across && styles.across, tap.chosen && styles.chosen]}>
       <Tappable
@@ -83,20 +99,7 @@ function RowLine({
       >
         {!largeText && leading}
         <View style={[styles.fill, inTable && styles.columns]}>
-          <View style={inTable && styles.fill}>
-            <AppText
-              kind={minor ? "small" : "strong"}
-              tone={minor ? "quiet" : "text"}
-              numberOfLines={across ? 1 : undefined}
-            >
-              {name}
-            </AppText>
-            {!!under && (
-              <AppText kind="small" tone="quiet" numberOfLines={1}>
-                {under}
-              </AppText>
-            )}
-          </View>
+          {inTable ? <View style={styles.fill}>{names}</View> : names}
           {(inTable || news.length > 0) && (
             <AppText kind="small" tone="quiet" style={inTable && styles.fill}>
               {news.map(({ label, tone }, at) => (
@@ -110,9 +113,7 @@ function RowLine({
             </AppText>
           )}
           {!inTable && !minor && line.progress && (
-            <View style={styles.progress}>
-              <ProgressBar share={line.progress.share} />
-            </View>
+            <ProgressBar share={line.progress.share} style={styles.progress} />
           )}
         </View>
       </Tappable>
@@ -180,7 +181,7 @@ export const PersonRow = memo(function PersonRow({
 });
 
 const useStyles = themedStyles(palette => ({
-  across: { flexDirection: "row" },
+  across: { flexDirection: "row", paddingRight: SPACE.xs },
   chosen: { backgroundColor: palette.tint.brand },
   fill: { flex: 1, minWidth: 0 },
   person: {
@@ -193,6 +194,6 @@ const useStyles = themedStyles(palette => ({
   },
   tall: { minHeight: TALL_TARGET + SPACE.xs, paddingVertical: 6 },
   columns: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  progress: { paddingTop: 3, paddingBottom: 2, paddingRight: SPACE.sm },
+  progress: { marginTop: 3, marginBottom: 2, marginRight: SPACE.sm },
   indent: { alignItems: "center" },
 }));

@@ -23,6 +23,25 @@ function colourOf(name: string): string | undefined {
   return AVATAR_COLOURS[hash % AVATAR_COLOURS.length];
 }
 
+/** Apart from its square, so that it is not drawn again when only the dot changes. */
+const Initials = memo(function Initials({
+  name,
+  tone,
+  size,
+}: AvatarProps & { size: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <AppText
+      kind="heading"
+      tone={tone}
+      allowFontScaling={false}
+      style={[!tone && styles.initials, { fontSize: size * 0.35, lineHeight: size * 0.5 }]}
+    >
+      {initialsOf(name)}
+    </AppText>
+  );
+});
+
 /** A person's initials on a rounded square. Decorative: their name stands beside it. */
 export const Avatar = memo(function Avatar({
   name,
@@ -42,14 +61,7 @@ export const Avatar = memo(function Avatar({
         { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
       ]}
     >
-      <AppText
-        kind="heading"
-        tone={tone}
-        allowFontScaling={false}
-        style={[!tone && styles.initials, { fontSize: size * 0.35, lineHeight: size * 0.5 }]}
-      >
-        {initialsOf(name)}
-      </AppText>
+      <Initials name={name} tone={tone} size={size} />
       {connected !== undefined && (
         <View style={[styles.dot, connected ? fills.good : fills.quiet]} />
       )}

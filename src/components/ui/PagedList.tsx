@@ -6,7 +6,7 @@ import { AfterFirstFrame } from "./AfterFirstFrame";
 import { Column } from "./layout";
 import { AsOf, type Loadable, NotLoaded } from "./Loaded";
 import { MovableRow } from "./movedRow";
-import { Gutters, useBottomClearance } from "./pageParts";
+import { useBottomClearance, useGutters } from "./pageParts";
 import { RowGroupSlice } from "./RowGroup";
 import { SectionHeading } from "./SectionHeading";
 import { usePalette } from "./themed";
@@ -48,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const palette = usePalette();
   const clearance = useBottomClearance();
+  const gutters = useGutters();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const sections = query.data?.map(item => sectionOf?.(item) ?? "") ?? [];
   const counts = countBy(sections, section => section);
@@ -56,11 +57,11 @@ export function PagedList<Item extends { id: string }>({
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const row = <MovableRow place={index}>{renderItem(item)}</MovableRow>;
-    if (!inCard) return <Gutters style={{ paddingBottom: SPACE[gap] }}>{row}</Gutters>;
+    if (!inCard) return <View style={{ paddingBottom: SPACE[gap] }}>{row}</View>;
     const section = sections[index];
     const first = section !== sections[index - 1];
     return (
-      <Gutters>
+      <>
         {first && !!section && (
           <SectionHeading
             title={section}
@@ -72,7 +73,7 @@ export function PagedList<Item extends { id: string }>({
         <RowGroupSlice first={first} last={section !== sections[index + 1]}>
           {row}
         </RowGroupSlice>
-      </Gutters>
+      </>
     );
   }
 
@@ -80,20 +81,17 @@ export function PagedList<Item extends { id: string }>({
     <AfterFirstFrame>
       <FlatList
         data={query.data}
+        contentContainerStyle={gutters}
         keyExtractor={item => item.id}
         renderItem={renderRow}
         ListHeaderComponent={
-          <Gutters style={!sectionOf && styles.header}>
-            <Column gap="sm">
-              {header}
-              <AsOf query={query} />
-            </Column>
-          </Gutters>
+          <Column gap="sm" style={!sectionOf && styles.header}>
+            {header}
+            <AsOf query={query} />
+          </Column>
         }
         ListEmptyComponent={
-          <Gutters style={styles.spaced}>
-            {query.data ? empty : <NotLoaded query={query} />}
-          </Gutters>
+          <View style={styles.spaced}>{query.data ? empty : <NotLoaded query={query} />}</View>
         }
         ListFooterComponent={
           <View style={{ paddingBottom: clearance }}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { RADIUS, type Tone } from "../../theme";
 import { themedStyles, useFills } from "./themed";
 
@@ -7,13 +7,15 @@ import { themedStyles, useFills } from "./themed";
 export function ProgressBar({
   share,
   tone = "brand",
+  style,
 }: {
   share: number;
   tone?: Tone;
+  style?: ViewProps["style"];
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.track}>
+    <View aria-hidden style={[styles.track, style]}>
       <View style={[styles.bar, useFills()[tone], { width: `${100 * share}%` }]} />
     </View>
   );

@@ -5,6 +5,7 @@ import {
   type ReactNode,
   createContext,
   isValidElement,
+  memo,
 } from "react";
 import { View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "../../theme";
@@ -22,6 +23,10 @@ export const ROW_IN_CARD = {
   paddingVertical: SPACE.sm,
 } as const;
 
+const RowRule = memo(function RowRule(): ReactElement {
+  return <View style={useStyles().rule} />;
+});
+
 /** One card that holds a few rows. Every child gets a rule, so leave out those that draw nothing. */
 export function RowGroup({ children, style, ...rest }: ViewProps): ReactElement {
   const styles = useStyles();
@@ -30,7 +35,7 @@ export function RowGroup({ children, style, ...rest }: ViewProps): ReactElement 
       <InRowGroup value>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
-            {index > 0 && <View style={styles.rule} />}
+            {index > 0 && <RowRule />}
             {row}
           </Fragment>
         ))}
@@ -50,7 +55,7 @@ export function RowGroupSlice({ first, last, children }: RowGroupSliceProps): Re
   const styles = useStyles();
   return (
     <View style={[styles.slice, styles.clipped, first && styles.first, last && styles.last]}>
-      {!first && <View style={styles.rule} />}
+      {!first && <RowRule />}
       <InRowGroup value>{children}</InRowGroup>
     </View>
   );

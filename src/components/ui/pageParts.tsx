@@ -19,9 +19,13 @@ type Width = keyof typeof WIDTH;
 export const ContentWidth = createContext<Width>("page");
 
 /** Keeps content off the screen's sides, and centred at a readable width on a desktop. */
-export function Gutters({ width, style, ...rest }: ViewProps & { width?: Width }): ReactElement {
+export function useGutters(width?: Width): ViewProps["style"] {
   const pageWidth = useContext(ContentWidth);
-  return <View style={[styles.gutters, widths[width ?? pageWidth], style]} {...rest} />;
+  return [styles.gutters, widths[width ?? pageWidth]];
+}
+
+export function Gutters({ width, style, ...rest }: ViewProps & { width?: Width }): ReactElement {
+  return <View style={[useGutters(width), style]} {...rest} />;
 }
 
 /** How much of a page's bottom edge lies under the home bar or a floating button. */
@@ -73,12 +77,7 @@ export function ScrollBody({ children, onRefresh, gap = "lg" }: ScrollBodyProps)
       contentContainerStyle={{ paddingTop: SPACE.xs, paddingBottom: useBottomClearance() }}
     >
       <ScrollToError value={scrollToError}>
-        <Column
-          ref={content}
-          collapsable={false}
-          gap={gap}
-          style={[styles.gutters, widths[useContext(ContentWidth)]]}
-        >
+        <Column ref={content} collapsable={false} gap={gap} style={useGutters()}>
           {children}
         </Column>
       </ScrollToError>
