@@ -105,3 +105,18 @@ test("screens whose script could not be fetched open by themselves once the conn
   await page.context().setOffline(false);
   await expect(page.getByText("No issues reported")).toBeVisible();
 });
+
+test("a picker that opens from the top of a list scrolls by itself", async ({
+  company: { admin },
+  device,
+}) => {
+  const page = await device(admin, { viewport: { width: 390, height: 600 } });
+  await page.getByRole("tab", { name: "Tasks" }).click();
+  await button(page, /^Assignee/).click();
+  const last = page.getByRole("radio", { name: "Sue Supervisor" });
+  await page.getByRole("radio", { name: "Anyone" }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(last).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
+});

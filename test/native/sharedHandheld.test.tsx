@@ -114,6 +114,18 @@ test("a question left open when a sign-in ends is not there for the next person 
   await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 
+test("a sheet that is open when a sign-in ends goes with it", async () => {
+  const task = await site.lead.post("/tasks", { title: "Wrap bay 4", assigneeId: site.picker.id });
+  await site.picker.patch(`/tasks/${task.id}`, { status: "in_progress" });
+  await openApp(`/task/${task.id}`, { as: site.picker });
+  fireEvent.press(await screen.findByLabelText("Mark blocked"));
+  await screen.findByLabelText("Another reason");
+
+  await act(signOut);
+  await screen.findByLabelText("Password");
+  expect(screen.queryByText("What is in the way?", HIDDEN_TOO)).toBeNull();
+});
+
 test("an expired access token is renewed once at start, and the new one is saved", async () => {
   await openApp("/", { as: site.colleague });
   await killApp();

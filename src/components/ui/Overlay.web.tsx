@@ -1,16 +1,28 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal } from "react-native";
-import type { OverlayProps } from "./Overlay";
+import { type OverlayProps, useKeptOpen, useOpenOverlays } from "./openOverlays";
 
-/** In a browser a Modal is part of the page, and keeps the keyboard's focus inside itself. */
-export function Overlay({ title, onDismiss, children }: OverlayProps): ReactElement {
-  return (
-    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
-      {children}
-    </Modal>
-  );
+/** It is drawn by `OverlayArea`, because a list in a sheet that a list had opened would not scroll. */
+export function Overlay(overlay: OverlayProps): null {
+  useKeptOpen(overlay);
+  return null;
 }
 
-export function OverlayArea({ children }: { children: ReactNode }): ReactNode {
-  return children;
+/** In a browser a Modal is part of the page, and keeps the keyboard's focus inside itself. */
+export function OverlayArea({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      {useOpenOverlays().map(overlay => (
+        <Modal
+          key={overlay.id}
+          transparent
+          aria-label={overlay.title}
+          onRequestClose={overlay.onDismiss}
+        >
+          {overlay.children}
+        </Modal>
+      ))}
+    </>
+  );
 }
