@@ -60,7 +60,7 @@ test("a finger leaves the focus ring to the keyboard, and its tap ends the editi
   await expect(page.getByRole("dialog")).toBeHidden();
   expect(await isRinged()).toBe(false);
 
-  await page.keyboard.press("Tab");
+  await button(page, /^Priority: /).press("a");
   expect(await isRinged()).toBe(true);
 
   const search = page.getByLabel("Search tasks");
