@@ -32,7 +32,7 @@ const HOUR_MS = 3_600_000;
 /** No zone's day began longer ago than this. */
 const LONGEST_DAY_MS = 26 * HOUR_MS;
 /** Longer than a day, so that a clock that steps back does not force a new read. */
-const KEPT_MS = 36 * HOUR_MS;
+const LOOK_BACK_MS = 36 * HOUR_MS;
 
 const findChangeToPeople = prepared((db, { since }: { since: number }) =>
   db
@@ -44,7 +44,7 @@ const findChangeToPeople = prepared((db, { since }: { since: number }) =>
 );
 
 async function readAfresh(db: Db, readUpTo: number, now: number): Promise<CacheState> {
-  const from = now - KEPT_MS;
+  const from = now - LOOK_BACK_MS;
   const groups = await readCountedTasks(db, from);
   const chart = await OrgChart.read(db, groups);
   return { chart, groups, from, readUpTo, newest: await latestEntry(db) };
@@ -60,8 +60,8 @@ async function readChanges(
   for (const stage of Object.values(Stage)) await readChangedTasks(db, state, stage, since);
   const peopleChanged = (await findChangeToPeople(db, { since })).length > 0;
   const chart = peopleChanged ? await OrgChart.read(db, groups) : state.chart;
-  const isTimeToTidy = state.from < now - KEPT_MS - HOUR_MS;
-  const from = isTimeToTidy ? now - KEPT_MS : state.from;
+  const isTimeToTidy = state.from < now - LOOK_BACK_MS - HOUR_MS;
+  const from = isTimeToTidy ? now - LOOK_BACK_MS : state.from;
   if (isTimeToTidy) groups.keepOnly(task => isCounted(task, from));
   return { chart, groups, from, readUpTo, newest: await latestEntry(db) };
 }

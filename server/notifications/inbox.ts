@@ -44,7 +44,7 @@ interface Selection {
   only: keyof typeof SELECTIONS;
 }
 
-function rowsOf(
+function selectedRows(
   db: Db,
   { id, now }: Reader,
   { role, only }: Selection
@@ -54,7 +54,7 @@ function rowsOf(
 
 const findEvents = prepared(
   (db, page: Reader & { times: number[]; ids: string[] }, selection: Selection) =>
-    rowsOf(db, page, selection)
+    selectedRows(db, page, selection)
       .leftJoin("tasks", on => on.onRef("tasks.number", "=", "subject").on("about", "=", "task"))
       .leftJoin("issues", on => on.onRef("issues.number", "=", "subject").on("about", "=", "issue"))
       .leftJoin("routines", on =>
@@ -100,7 +100,7 @@ type PageShape = Selection & Paging & { sorting: Sorting; records: number };
 /** Only the first `records` are looked at, since a few large moves can name many thousands. */
 const findHeadings = prepared((db, reader: Reader, shape: PageShape) => {
   const { sorting, records, limit, after } = shape;
-  const rows = rowsOf(db, reader, shape).select(["createdAt", "id"]);
+  const rows = selectedRows(db, reader, shape).select(["createdAt", "id"]);
   const headings = db
     .selectFrom(onePage(rows, sorting, { limit: records - 1, after }).as("first"))
     .select(eb => ["createdAt", "id", eb.fn.countAll<number>().as("records")])

@@ -52,7 +52,7 @@ async function* inBatches(db: Db, people: PeopleQuery, size: number): AsyncGener
   }
 }
 
-function countOf(source: TaskSource): CountQuery {
+function countingQuery(source: TaskSource): CountQuery {
   return source.select(sql<number>`count(*)`.as("count"));
 }
 
@@ -71,9 +71,9 @@ async function* countQueries(search: PlannedSearch, dialect: Dialect): AsyncGene
   const by = filtersOnlyBy(search, ["assigneeId", "under"]) ? "revision" : "due";
   const covered = await peopleCovered(search);
   const narrow = await narrowLookup(search, dialect, covered, by);
-  if (narrow) return yield countOf(throughLookup(search, narrow));
+  if (narrow) return yield countingQuery(throughLookup(search, narrow));
   if (stage === Stage.Unfinished && covered === Infinity) {
-    return yield countOf(throughIndex(search, "unfinished_by_due"));
+    return yield countingQuery(throughIndex(search, "unfinished_by_due"));
   }
   const isSummed = filtersOnlyBy(search, ["status", "under", "creatorId"]);
   if (stage === Stage.Finished && covered > 0 && isSummed) {
@@ -82,10 +82,10 @@ async function* countQueries(search: PlannedSearch, dialect: Dialect): AsyncGene
 
   const { people, rest } = byAssignee(search, "due");
   for await (const batch of inBatches(db, people, PEOPLE_PER_BATCH[nameOf(stage)])) {
-    yield countOf(throughPeople(search, people, assigneeIndex(search, by)).where(batch));
+    yield countingQuery(throughPeople(search, people, assigneeIndex(search, by)).where(batch));
   }
   const outsideTeam = sql<boolean>`not (${isBelow("tasks.assigneeId", viewer.id, "orSelf")})`;
-  if (rest) yield countOf(isSuperadmin(viewer) ? rest : rest.where(outsideTeam));
+  if (rest) yield countingQuery(isSuperadmin(viewer) ? rest : rest.where(outsideTeam));
 }
 
 export async function countTasks(
