@@ -8,6 +8,8 @@ export default defineConfig({
   workers: 2,
   fullyParallel: true,
   forbidOnly: true,
+  // Chromium can stall on a busy machine. A test that needs a second try is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },

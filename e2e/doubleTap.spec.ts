@@ -3,6 +3,7 @@ import { button, field, openTask, taskRow } from "./support/taskSteps";
 
 /** The touches carry their own times, so that a busy machine cannot draw them apart. */
 async function doubleTap(page, control, firstResult) {
+  await control.waitFor();
   const { x, y, width, height } = await control.boundingBox();
   const devtools = await page.context().newCDPSession(page);
   const start = Date.now() / 1000;

@@ -157,10 +157,13 @@ test("a toast covers no button, and shows over an open sheet", async ({ company,
   const page = await device(company.picker);
   await openTask(page, task);
   await company.lead.post("/tasks", { title: "Unload dock 2", assigneeId: company.picker.id });
-  const toast = await page.getByRole("alert").boundingBox();
-  for (const name of ["Back", "Edit", "Start", "Mark done"]) {
-    expect(overlap(toast, await button(page, name).boundingBox())).toBe(false);
-  }
+  // A box is null until its element is laid out, and reading one does not wait for that.
+  await expect(async () => {
+    const toast = await page.getByRole("alert").boundingBox();
+    for (const name of ["Back", "Edit", "Start", "Mark done"]) {
+      expect(overlap(toast, await button(page, name).boundingBox())).toBe(false);
+    }
+  }).toPass({ timeout: 15_000 });
 
   await button(page, "More actions").click();
   await company.lead.post("/tasks", { title: "Unload dock 3", assigneeId: company.picker.id });
