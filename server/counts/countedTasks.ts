@@ -17,9 +17,14 @@ const ROWS_PER_READ = 2000;
 const LONGEST_PERIOD_MS = LONGEST_RESULT_DAYS * 86_400_000;
 
 const COLUMNS = [
-  ...(["number", "status", "priority", "dueAt", "finishedAt"] as const),
-  ...(["assigneeId", "creatorId"] as const),
-];
+  "number",
+  "status",
+  "priority",
+  "dueAt",
+  "finishedAt",
+  "assigneeId",
+  "creatorId",
+] as const;
 type CountedRow = Pick<TaskRow, (typeof COLUMNS)[number]>;
 
 /** It is unfinished, could be among the results, or is done and could be due today. */

@@ -1,5 +1,4 @@
 import { range } from "es-toolkit/math";
-import { memoize } from "es-toolkit/function";
 import type { Insertable } from "kysely";
 import { prepared } from "./prepared";
 import type { Db } from "./store";
@@ -8,13 +7,16 @@ import type { Tables } from "./tables";
 /** Rows go in batches of these sizes alone, so that each table needs only a few statements. */
 const BATCH_SIZES = [50, 10, 2, 1];
 
-const insertOf = memoize((shape: string) => {
-  const [table = "", size, ...columns] = shape.split(" ");
-  return prepared((db, cells: unknown[]) => {
-    let next = 0;
-    const row = (): object => Object.fromEntries(columns.map(name => [name, cells[next++]]));
-    return db.insertInto(table as keyof Tables).values(range(Number(size)).map(row));
-  });
+interface InsertShape {
+  table: keyof Tables;
+  size: number;
+  columns: string[];
+}
+
+const insertRows = prepared((db, cells: unknown[], { table, size, columns }: InsertShape) => {
+  let next = 0;
+  const row = (): object => Object.fromEntries(columns.map(name => [name, cells[next++]]));
+  return db.insertInto(table).values(range(size).map(row));
 });
 
 /** Every row must have the columns of the first. */
@@ -31,7 +33,7 @@ export async function insertAll<Table extends keyof Tables>(
       for (const row of rows.slice(done, done + size) as Record<string, unknown>[]) {
         for (const name of columns) cells.push(row[name]);
       }
-      await insertOf(`${table} ${size} ${columns.join(" ")}`)(tx, cells);
+      await insertRows(tx, cells, { table, size, columns });
     }
   }
 }
